@@ -1,0 +1,29 @@
+const packagesShippedUntranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  '@ronradtke',
+  '@formatjs',
+  'd3-',
+  'internmap',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${packagesShippedUntranspiled.join('|')})`],
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  };
+}
+
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 30_000 };

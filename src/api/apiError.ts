@@ -1,0 +1,42 @@
+export const NETWORK_ERROR_CODE = 'network_error';
+
+interface ApiErrorOptions {
+  code: string;
+  message: string;
+  status: number | null;
+  details?: Record<string, unknown>;
+  cause?: unknown;
+}
+
+/** A failed request. `status` is null when no response arrived. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly code: string;
+  readonly status: number | null;
+  readonly details: Record<string, unknown>;
+
+  constructor({ code, message, status, details = {}, cause }: ApiErrorOptions) {
+    super(message, { cause });
+    this.code = code;
+    this.status = status;
+    this.details = details;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+export function hasErrorStatus(error: unknown, status: number): error is ApiError {
+  return error instanceof ApiError && error.status === status;
+}
+
+/** True when the server did not answer. The request may still have reached it. */
+export function isNetworkError(error: unknown): error is ApiError {
+  return hasErrorCode(error, NETWORK_ERROR_CODE);
+}
+
+/** True for failures that the same request can overcome later: no response, 429 and 5xx. */
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === null || error.status === 429 || error.status >= 500);
+}

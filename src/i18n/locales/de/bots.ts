@@ -1,0 +1,3 @@
+import type { bots as english } from '../en/bots';
+
+export const bots: typeof english = { errors: {} };

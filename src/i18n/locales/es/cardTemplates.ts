@@ -1,0 +1,3 @@
+import type { cardTemplates as english } from '../en/cardTemplates';
+
+export const cardTemplates: typeof english = { errors: {} };
