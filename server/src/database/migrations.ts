@@ -1,0 +1,41 @@
+import { readdir } from 'node:fs/promises';
+import { parse } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+import type { Logger } from 'pino';
+import { createWorkerLogger } from '../jobs/worker-logger.js';
+import type { Queryable } from './database.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  await migrateJobQueue({ connectionString: databaseUrl, logger: createWorkerLogger(logger) });
+  await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    log: (message) => logger.debug(message),
+  });
+}
+
+async function listAppliedMigrations(database: Queryable): Promise<string[]> {
+  const { tableExists } = await database.queryRow<{ tableExists: boolean }>(
+    `select to_regclass('migrations') is not null as "tableExists"`,
+  );
+  if (!tableExists) return [];
+  const rows = await database.queryRows<{ name: string }>('select name from migrations');
+  return rows.map((row) => row.name);
+}
+
+export async function assertDatabaseIsMigrated(database: Queryable): Promise<void> {
+  const appliedNames = await listAppliedMigrations(database);
+  const names = (await readdir(MIGRATIONS_DIRECTORY)).map((fileName) => parse(fileName).name);
+  const pendingCount = names.filter((name) => !appliedNames.includes(name)).length;
+  if (pendingCount > 0) {
+    throw new Error(`The database has ${pendingCount} pending migrations. Run "npm run migrate" first.`);
+  }
+}

@@ -1,0 +1,16 @@
+import type { ServerContext } from './context.js';
+import type { Route } from './http/route.js';
+import type { JobHandler } from './jobs/job.js';
+import type { EventDefinition } from './realtime/event.js';
+
+/** What a directory under `features/` adds to the server. */
+export interface Feature {
+  routes?: Route[];
+  jobs?: JobHandler[];
+  /** The events that clients receive. They are listed in `openapi.json` as `SocketEvents`. */
+  socketEvents?: EventDefinition[];
+  /** Starts per-process work, such as event listeners and timers. */
+  start?(context: ServerContext): void;
+  /** Runs after the last request has finished and before the database is closed. */
+  stop?(context: ServerContext): Promise<void>;
+}

@@ -1,0 +1,9 @@
+import type { Feature } from '../../feature.js';
+import { defineScheduledJob } from '../../jobs/job.js';
+import { accountRoutes } from './routes.js';
+import { deleteExpiredSessions } from './service.js';
+
+export const accountFeature: Feature = {
+  routes: accountRoutes,
+  jobs: [defineScheduledJob('delete_expired_sessions', '10 * * * *', deleteExpiredSessions)],
+};

@@ -1,0 +1,1 @@
+export const botErrorStatuses = { bot_name_taken: 409 };

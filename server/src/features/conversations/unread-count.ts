@@ -1,0 +1,11 @@
+/** The app shows "99+" from here on, so counting further would only cost time. */
+const MAX_UNREAD_COUNT = 100;
+
+/** An SQL expression over a `conversation_readers` row with the alias `reader`. */
+export const UNREAD_COUNT_SQL = `(
+  select count(*)
+  from (select from messages unread
+        where unread.conversation_id = reader.conversation_id and unread.created_at > reader.last_read_at
+          and not (unread.sender_type = 'user' and unread.sender_id = reader.user_id)
+        limit ${MAX_UNREAD_COUNT}) as unread_messages
+)`;

@@ -1,0 +1,4 @@
+import { defineEvent } from '../../realtime/event.js';
+import { membershipUpdateSchema } from './schemas.js';
+
+export const membershipUpdateEvent = defineEvent('membership:update', membershipUpdateSchema);

@@ -1,0 +1,6 @@
+export const mediaErrorStatuses = {
+  media_not_found: 404,
+  media_too_large: 413,
+  media_unsupported: 415,
+  media_store_unavailable: 503,
+};

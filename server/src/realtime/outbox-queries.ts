@@ -1,0 +1,54 @@
+import type { Queryable } from '../database/database.js';
+
+export interface OutboxEvent {
+  name: string;
+  rooms: string[];
+  payload: unknown;
+}
+
+export interface OutboxBatch {
+  snapshot: string;
+  events: OutboxEvent[];
+}
+
+export async function insertOutboxEvents(database: Queryable, events: OutboxEvent[]): Promise<void> {
+  await database.execute(
+    `insert into outbox_events (name, rooms, payload)
+     select name, rooms, payload from json_to_recordset($1) as event (name text, rooms text[], payload json)`,
+    [JSON.stringify(events)],
+  );
+}
+
+/** Deletes the rows of a restored dump, whose transaction IDs lie in the future, and returns a snapshot. */
+export async function initializeOutboxSnapshot(database: Queryable): Promise<string> {
+  const { snapshot } = await database.queryRow<{ snapshot: string }>(
+    `with deleted as (
+       delete from outbox_events where transaction_id >= pg_snapshot_xmax(pg_current_snapshot())
+     )
+     select pg_current_snapshot()::text as snapshot`,
+  );
+  return snapshot;
+}
+
+/**
+ * Takes a new snapshot and, in the same statement, selects the events that `previousSnapshot` could not see.
+ * An ID cursor would skip a transaction that took its ID early and committed late.
+ */
+export function readOutboxBatch(database: Queryable, previousSnapshot: string): Promise<OutboxBatch> {
+  return database.queryRow<OutboxBatch>(
+    `select pg_current_snapshot()::text as snapshot,
+            coalesce(json_agg(json_build_object('name', name, 'rooms', rooms, 'payload', payload) order by id),
+                     '[]') as events
+     from outbox_events
+     where transaction_id between pg_snapshot_xmax($1::pg_snapshot) and pg_snapshot_xmax(pg_current_snapshot())
+        or transaction_id = any (array(select pg_snapshot_xip($1::pg_snapshot)))`,
+    [previousSnapshot],
+  );
+}
+
+export async function deleteOldOutboxEvents(database: Queryable, retentionMs: number): Promise<void> {
+  await database.execute(
+    `delete from outbox_events where created_at < now() - $1 * interval '1 millisecond'`,
+    [retentionMs],
+  );
+}

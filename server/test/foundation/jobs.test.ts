@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { defineJob, enqueueJob } from '../../src/jobs/job.js';
+import { testServer } from '../support/test-server.js';
+import { advanceTime, HOUR_MS, MINUTE_MS } from '../support/time.js';
+
+const { database } = testServer.context;
+const idempotentJob = defineJob('prune_outbox', z.object({}));
+const countJobs = (key) => database.execute('select from graphile_worker.jobs where key = $1', [key]);
+
+test('a delayed job runs once it is due', async () => {
+  await enqueueJob(database, idempotentJob, {}, { key: 'delayed', runAt: new Date(Date.now() + HOUR_MS) });
+  expect(await countJobs('delayed')).toBe(1);
+
+  advanceTime(HOUR_MS);
+
+  await expect.poll(() => countJobs('delayed')).toBe(0);
+});
+
+test('a job that a dead worker holds is released within a minute', async () => {
+  await enqueueJob(database, idempotentJob, {}, { key: 'held', runAt: new Date(Date.now() + MINUTE_MS) });
+  await database.execute(`insert into job_workers (id, last_seen_at) values ('dead', $1)`, [new Date()]);
+  await database.execute(
+    `update graphile_worker._private_jobs set locked_by = 'dead', locked_at = $1 where key = 'held'`,
+    [new Date()],
+  );
+
+  advanceTime(MINUTE_MS);
+
+  await expect.poll(() => countJobs('held')).toBe(0);
+});

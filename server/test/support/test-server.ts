@@ -1,0 +1,48 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, inject } from 'vitest';
+import { createLogger } from '../../src/logger.js';
+import { type ServerOptions, startServer } from '../../src/server.js';
+import { parseSettings } from '../../src/settings.js';
+import { createTestDatabase, dropTestDatabase, getDatabaseUrl } from './databases.js';
+
+const ERROR_LOG_LEVEL = 50;
+
+const databaseName = await createTestDatabase(inject('templateDatabaseName'));
+const mediaDirectory = await mkdtemp(join(tmpdir(), 'shiftwire-media-'));
+const stopFunctions: (() => Promise<void>)[] = [];
+
+/** Starts a server on this test file's database. `environment` overrides its settings. */
+export async function startTestServer(environment = {}, options: Partial<ServerOptions> = {}) {
+  const settings = parseSettings({
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    PORT: '0',
+    MEDIA_DIRECTORY: mediaDirectory,
+    ...environment,
+  });
+  const logLines: string[] = [];
+  const logger = createLogger('debug', {
+    write(line) {
+      logLines.push(line);
+      if (JSON.parse(line).level >= ERROR_LOG_LEVEL || line.includes('Failed task')) console.error(line);
+    },
+  });
+  const server = await startServer({ settings, logger, ...options });
+
+  let stopPromise: Promise<void> | undefined;
+  const stop = () => (stopPromise ??= server.stop());
+  stopFunctions.push(stop);
+  return { url: `http://127.0.0.1:${server.port}`, context: server.context, logLines, stop };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The server of the importing test file, on a database of its own. */
+export const testServer = await startTestServer();
+
+afterAll(async () => {
+  await Promise.all(stopFunctions.map((stop) => stop()));
+  await dropTestDatabase(databaseName);
+  await rm(mediaDirectory, { recursive: true });
+});
