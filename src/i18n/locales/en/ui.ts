@@ -1,1 +1,37 @@
-export const ui = {};
+export const ui = {
+  field: { showText: 'Show characters', hideText: 'Hide characters', clear: 'Clear', choose: 'Choose' },
+  sheet: { dismiss: 'Dismiss' },
+  clipboard: { copy: 'Copy', copied: 'Copied', failed: 'Could not copy. Select the text instead.' },
+  reorder: { handle: 'Move {{name}}', moveUp: 'Move up', moveDown: 'Move down' },
+  state: {
+    loading: 'Loading',
+    error: { title: 'Could not load this', message: 'Check your connection and try again.' },
+    offline: { title: 'You are offline', message: 'This will load as soon as you are connected again.' },
+    noPermission: {
+      title: 'No permission',
+      message: 'Your role does not allow this. Ask an admin for access.',
+    },
+    notFound: { title: 'No longer available', message: 'It was removed, or you no longer have access.' },
+  },
+  value: { yes: 'Yes', no: 'No' },
+  numberInput: {
+    empty: 'Enter a number.',
+    notANumber: 'Enter only a number, such as 10.5.',
+    grouped: 'Leave out the thousands separators, as in 1234.5.',
+    ambiguous: 'This can be read in two ways. Enter {{whole}} or {{decimal}}.',
+    tooLarge: 'This number is too large.',
+  },
+  time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    justNow: 'just now',
+    ago: '{{duration}} ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+    seconds: 's',
+    minutes: 'min',
+    hours: 'h',
+    days_one: 'day',
+    days_other: 'days',
+  },
+};

@@ -1,0 +1,121 @@
+import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion, sizes, spacing } from '../../theme';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called when the user dismisses the sheet. It must set `isVisible` to false. */
+  onClose: () => void;
+  title?: string;
+  description?: string;
+  /** Pass false while a request runs or typed text would be lost; then only the sheet's buttons close it. */
+  isDismissible?: boolean;
+  /** Pass false for ListRows, which bring their own gutter. */
+  isPadded?: boolean;
+  /** Rendered at `UiProviders`, outside the navigator: call navigation hooks in the sheet's owner. */
+  children: ReactNode;
+}
+
+const ANIMATION_CONFIG = { duration: motion.standardMs };
+
+export function Sheet({ isVisible, ...sheetProps }: SheetProps) {
+  return isVisible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+/** Presents on mount. On unmount the library animates the last rendered content out. */
+function PresentedSheet({
+  onClose,
+  title,
+  description,
+  isDismissible = true,
+  isPadded = true,
+  children,
+}: Omit<SheetProps, 'isVisible'>) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { width: windowWidth } = useWindowDimensions();
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (isDismissible) modalRef.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isDismissible]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...backdropProps} isDismissible={isDismissible} />
+    ),
+    [isDismissible],
+  );
+
+  // After an unmount the owner has closed this sheet itself, and may already show the next one.
+  function handleDismiss() {
+    if (isMountedRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={isDismissible}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+      style={{ marginHorizontal: Math.max(0, (windowWidth - sizes.maxContentWidth) / 2) }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
+          {title ? (
+            <View style={styles.header}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {description ? (
+                <Text variant="small" tone="secondary">
+                  {description}
+                </Text>
+              ) : null}
+            </View>
+          ) : null}
+          <View style={isPadded && styles.paddedContent}>{children}</View>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  paddedContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+});
