@@ -131,7 +131,7 @@ export default defineConfig(
           'jsx-attributes': {
             include: ['label', 'title', 'subtitle', 'message', 'placeholder', 'accessibility(Label|Hint)'],
           },
-          callees: { exclude: ['.*'] },
+          callees: { include: ['map'] },
           'object-properties': { include: ['label', 'title', 'message'] },
           words: { exclude: [/^\P{L}*$/u, '[Ss]hiftwire'] },
         },
