@@ -7,6 +7,7 @@ import { common } from './common';
 import { conversations } from './conversations';
 import { entry } from './entry';
 import { members } from './members';
+import { navigation } from './navigation';
 import { push } from './push';
 import { settings } from './settings';
 import { ui } from './ui';
@@ -22,7 +23,7 @@ export const de = {
   conversations,
   entry,
   members,
-  push,
+  navigation, push,
   settings,
   ui,
   workflows,

@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+import { androidFirebaseFile, hasFirebaseFiles, iosFirebaseFile } from './plugins/firebaseFiles';
+
+const applicationId = process.env.APPLICATION_ID ?? 'com.shiftwire.app';
+
+const ACCENT_COLOR = '#EFA04E';
+const DARK_BACKGROUND_COLOR = '#242424';
+const LIGHT_BACKGROUND_COLOR = '#FFFFFF';
+const MICROPHONE_PERMISSION = 'Shiftwire uses the microphone to record the sound of videos that you send.';
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Shiftwire',
+  slug: 'shiftwire',
+  scheme: 'shiftwire',
+  version,
+  platforms: ['android', 'ios'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    googleServicesFile: iosFirebaseFile,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Shiftwire connects to your company’s server on the plant network.',
+    },
+  },
+  android: {
+    package: applicationId,
+    googleServicesFile: androidFirebaseFile,
+    // Cached conversations and unsent work must not leave the phone in a backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: DARK_BACKGROUND_COLOR,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    './plugins/withUserCertificates',
+    ['./plugins/withAsyncStorageSize', { sizeMegabytes: 64 }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 96,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: { backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Shiftwire uses your photos and videos when you attach them to a message or a task.',
+        cameraPermission: 'Shiftwire uses the camera to take photos and videos for messages and tasks.',
+        microphonePermission: MICROPHONE_PERMISSION,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    ['expo-audio', { enableBackgroundPlayback: false, microphonePermission: MICROPHONE_PERMISSION }],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],
+    ...(hasFirebaseFiles ? firebasePlugins : []),
+  ],
+  extra: {
+    defaultServerAddress: process.env.DEFAULT_SERVER_URL ?? '',
+    isCrashReportingEnabled: hasFirebaseFiles,
+  },
+};
+
+export default config;

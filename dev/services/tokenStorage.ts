@@ -1,0 +1,7 @@
+import type { TokenStorage } from '../../src/services/tokenStorage';
+
+export const browserTokenStorage: TokenStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};

@@ -1,0 +1,37 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { isOffline } from '../stores/connectionStore';
+import { isRetryableError } from './apiError';
+
+export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 2;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** Keeps the data out of AsyncStorage. */
+      isMemoryOnly?: boolean;
+      /** Exempts the query from the refetch after a reconnection, because its area's `catchUp` covers it. */
+      hasOwnCatchUp?: boolean;
+    };
+  }
+}
+
+/** Spread into the options of a query whose data is secret or short-lived, such as search results. */
+export const MEMORY_ONLY = { meta: { isMemoryOnly: true }, gcTime: 60_000 } as const;
+
+// `networkMode: 'always'` because the device's idea of being online says nothing about a plant's server.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      staleTime: STALE_TIME_MS,
+      gcTime: CACHE_MAX_AGE_MS,
+      refetchOnWindowFocus: false,
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryableError(error) && !isOffline(),
+    },
+    // Variables and results can hold passwords and secrets, so they go with the component that used them.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});

@@ -1,0 +1,34 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect, useState } from 'react';
+
+import { reportError } from '../services/reportError';
+import { installServices, type Services } from '../services/services';
+import { usePreferencesStore } from '../stores/preferencesStore';
+import { restoreSession, suspendSession } from '../sync/sessionLifecycle';
+import { startTokenRevocation } from '../sync/tokenRevocation';
+
+// By default NetInfo probes a public host, which says nothing about a server on the plant network.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Installs the services and restores preferences, session and cache. Returns true once that is done. */
+export function useAppStartup(services: Services): boolean {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    installServices(services);
+    const stopTokenRevocation = startTokenRevocation();
+
+    Promise.all([usePreferencesStore.persist.rehydrate(), restoreSession(controller.signal)])
+      .catch((error: unknown) => reportError(error, 'Restoring the session'))
+      .finally(() => setIsRestored(true));
+
+    return () => {
+      controller.abort();
+      stopTokenRevocation();
+      suspendSession();
+    };
+  }, [services]);
+
+  return isRestored;
+}

@@ -1,0 +1,7 @@
+import type { AreaNavigation } from './areaNavigation';
+
+export type CardsRoutes = {
+CardDetail: { cardId: string };
+};
+
+export const cardsNavigation: AreaNavigation = {};

@@ -1,0 +1,7 @@
+import type { AreaNavigation } from './areaNavigation';
+
+export type ConversationsRoutes = {
+Topic: { conversationId: string }; Search: undefined;
+};
+
+export const conversationsNavigation: AreaNavigation = {};

@@ -1,0 +1,3 @@
+import type { AreaNavigation } from './areaNavigation';
+
+export const pushNavigation: AreaNavigation = {};

@@ -1,0 +1,36 @@
+export interface CrashReporting {
+  /** Reports a caught error. `context` is a fixed description of the operation, never user content. */
+  recordError: (error: unknown, context: string) => void;
+}
+
+/** Keeps an error's type and stack frames. Its message is dropped because it can quote user content. */
+export function redactError(error: unknown, context: string): Error {
+  const redactedError = new Error(context);
+  if (error instanceof Error) {
+    redactedError.name = error.name;
+    redactedError.stack = error.stack?.replace(error.message, context);
+  }
+  return redactedError;
+}
+
+async function loadCrashlytics() {
+  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+  // Creating the instance installs the SDK's handler for fatal errors.
+  const crashlytics = getCrashlytics();
+  return (error: Error) => recordError(crashlytics, error);
+}
+
+function logReportingFailure(error: unknown): void {
+  console.warn('Crashlytics is unavailable', error);
+}
+
+/** The SDK is loaded only when `isEnabled`: a build without Firebase files does not link it. */
+export function createNativeCrashReporting(isEnabled: boolean): CrashReporting {
+  const reporter = isEnabled ? loadCrashlytics().catch(logReportingFailure) : undefined;
+
+  return {
+    recordError: (error, context) => {
+      reporter?.then((report) => report?.(redactError(error, context))).catch(logReportingFailure);
+    },
+  };
+}

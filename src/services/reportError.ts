@@ -1,0 +1,13 @@
+import { ApiError } from '../api/apiError';
+import { getServices } from './services';
+
+/** Sends an unexpected error to crash reporting. Failed requests are expected and are left out. */
+export function reportError(error: unknown, context: string): void {
+  if (error instanceof ApiError) return;
+  getServices().crashReporting.recordError(error, context);
+}
+
+/** Starts work that nobody waits for, and reports its failure. */
+export function runInBackground(work: Promise<unknown>, context: string): void {
+  work.catch((error: unknown) => reportError(error, context));
+}

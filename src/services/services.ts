@@ -1,0 +1,25 @@
+import type { CrashReporting } from './crashReporting';
+import type { SystemSettings } from './systemSettings';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that the app needs from the device. An entry point hands these to `<App>`. */
+export interface Services {
+  crashReporting: CrashReporting;
+  systemSettings: SystemSettings;
+  tokenStorage: TokenStorage;
+  /** The address that the sign-in screen offers until another one has been used. */
+  defaultServerAddress: string;
+  /** Maps the origin of a validated server address to the origin that requests go to. */
+  resolveServerOrigin: (origin: string) => string;
+}
+
+let installedServices: Services | undefined;
+
+export function installServices(services: Services): void {
+  installedServices = services;
+}
+
+export function getServices(): Services {
+  if (!installedServices) throw new Error('getServices() was called before <App> installed the services');
+  return installedServices;
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { Language } from '../i18n/languages';
+
+/** Settings of the phone rather than of a user: they outlast a sign-out. */
+interface Preferences {
+  language: Language | 'system';
+  theme: 'light' | 'dark' | 'system';
+  lastServerAddress: string | null;
+}
+
+export const usePreferencesStore = create<Preferences>()(
+  persist((): Preferences => ({ language: 'system', theme: 'system', lastServerAddress: null }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes);
+}

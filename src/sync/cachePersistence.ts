@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
+import type { Query } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { AppState } from 'react-native';
+import { z } from 'zod';
+
+import { CACHE_MAX_AGE_MS, queryClient } from '../api/queryClient';
+import { reportError, runInBackground } from '../services/reportError';
+import type { Session } from '../stores/sessionStore';
+import { getUserStorageKey } from '../stores/userStorageKey';
+import { createBoundedStorage, getKeysWithPrefix } from './boundedStorage';
+
+const STORAGE_NAME = 'queryCache';
+const WRITE_DELAY_MS = 500;
+const MAX_PERSISTED_PAGE_COUNT = 2;
+// Android cannot read an entry above about 2 MB, and a character takes up to 3 bytes.
+const STORAGE_LIMITS = { maxEntryLength: 600_000, maxTotalLength: 4_000_000 };
+
+const infiniteDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
+
+function keepFirstPages(data: unknown): unknown {
+  const infiniteData = infiniteDataSchema.safeParse(data).data;
+  if (!infiniteData) return data;
+  return {
+    pages: infiniteData.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: infiniteData.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
+
+function serializeQuery({ state, ...query }: PersistedQuery): string {
+  return JSON.stringify({ ...query, state: { data: keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt } });
+}
+
+/**
+ * Loads the user's cached queries and from then on writes every change back, one entry per query.
+ * Resolves with the function that stops the writing.
+ */
+export async function startCachePersistence(session: Session): Promise<() => void> {
+  const prefix = `${getUserStorageKey(session, STORAGE_NAME)}/`;
+  const storage = createBoundedStorage(prefix, STORAGE_LIMITS);
+  const persister = experimental_createQueryPersister({
+    storage,
+    prefix,
+    maxAge: CACHE_MAX_AGE_MS,
+    buster: Constants.expoConfig?.version,
+    serialize: serializeQuery,
+  });
+  await persister.restoreQueries(queryClient).catch((error: unknown) => reportError(error, 'Restoring the query cache'));
+
+  const changedQueries = new Set<Query>();
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function writeChangedQueries() {
+    clearTimeout(writeTimer);
+    writeTimer = undefined;
+    changedQueries.forEach((query) => runInBackground(persister.persistQuery(query), 'Writing a cached query'));
+    changedQueries.clear();
+  }
+
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
+    const { query } = event;
+    if (query.meta?.isMemoryOnly) return;
+
+    if (event.type === 'updated' && event.action.type === 'success') {
+      changedQueries.add(query);
+      writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
+    } else if (event.type === 'removed' || (event.type === 'updated' && query.state.data === undefined && event.action.type === 'setState')) {
+      changedQueries.delete(query);
+      runInBackground(storage.removeItem(`${prefix}-${query.queryHash}`), 'Removing a cached query');
+    }
+  });
+  const appStateSubscription = AppState.addEventListener('change', writeChangedQueries);
+
+  return () => {
+    unsubscribeFromCache();
+    appStateSubscription.remove();
+    clearTimeout(writeTimer);
+  };
+}
+
+/** Deletes the stored queries of every user. */
+export async function clearPersistedCache(): Promise<void> {
+  const keys = await getKeysWithPrefix(`${STORAGE_NAME}/`);
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}

@@ -1,0 +1,3 @@
+import type { AreaSync } from './areaSync';
+
+export const pushSync: AreaSync = {};
