@@ -1,4 +1,6 @@
 export const NETWORK_ERROR_CODE = 'network_error';
+/** The code of a response that does not come from a Shiftwire server. */
+export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
 
 interface ApiErrorOptions {
   code: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { recordFailedRequest } from '../stores/connectionStore';
 import { endSession, getSession } from '../stores/sessionStore';
-import { ApiError, hasErrorStatus, isNetworkError, NETWORK_ERROR_CODE } from './apiError';
+import { ApiError, hasErrorStatus, isNetworkError, NETWORK_ERROR_CODE, UNEXPECTED_RESPONSE_CODE } from './apiError';
 import { getServerUrl } from './serverAddress';
 import { recordServerTime } from './serverClock';
 
@@ -35,7 +35,7 @@ function createApiError(config: RequestConfig, response: AxiosResponse | undefin
   const status = response?.status ?? null;
   const body = errorBodySchema.safeParse(response?.data).data?.error;
   // A 5xx without our error body comes from a proxy whose upstream is down.
-  const code = body?.code ?? (status === null || status >= 500 ? NETWORK_ERROR_CODE : 'unexpected_response');
+  const code = body?.code ?? (status === null || status >= 500 ? NETWORK_ERROR_CODE : UNEXPECTED_RESPONSE_CODE);
   const message = `${config.method.toUpperCase()} ${config.url} failed with code ${code}, status ${status}`;
   return new ApiError({ code, status, message, details: body?.details, cause });
 }

@@ -20,7 +20,7 @@ export interface TabBadge {
 }
 
 export interface InboxTab {
-  /** Fills the space between the Inbox header and the tab bar; start it with `<InboxTabTitle>`. */
+  /** Fills the space between the Inbox header and the tab bar; start it with `<PageTitle>`. */
   Screen: ComponentType;
   useBadge: () => TabBadge;
 }

@@ -33,3 +33,8 @@ export function setDisplayedEcosystem(ecosystemId: string | undefined): void {
 export function openInboxTab(tabName: InboxTabName): void {
   navigationRef.navigate('Inbox', { screen: 'Tabs', params: { screen: tabName } }, { pop: true });
 }
+
+export function cancelPendingNavigation(): void {
+  pendingNavigation = undefined;
+  displayedEcosystemId = undefined;
+}

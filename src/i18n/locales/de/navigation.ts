@@ -10,6 +10,6 @@ export const navigation: typeof english = {
   adminHeading: 'Verwaltung',
   drawer: { inbox: 'Eingang', alarmReport: 'Alarmbericht', members: 'Mitglieder', bots: 'Bots', workflowTemplates: 'Workflow-Vorlagen', cardTemplates: 'Kartenvorlagen', ecosystemSettings: 'Ökosystem-Einstellungen' },
   connection: { reconnecting: 'Verbindung wird hergestellt…', offline: 'Offline', offlineSince: 'Offline · Stand: {{time}}' },
-  noPermission: { title: 'Keine Berechtigung', message: 'Ihre Rolle erlaubt das nicht. Wenden Sie sich bei Bedarf an einen Admin.' },
+  discard: { title: 'Änderungen verwerfen?', message: 'Ihre Eingaben gehen verloren.', confirm: 'Verwerfen', cancel: 'Weiter bearbeiten' },
   crash: { title: 'Etwas ist schiefgelaufen', message: 'Diese Ansicht konnte nicht angezeigt werden. Nicht gesendete Nachrichten und Antworten bleiben erhalten.' },
 };

@@ -10,6 +10,6 @@ export const navigation: typeof english = {
   adminHeading: 'Administración',
   drawer: { inbox: 'Bandeja de entrada', alarmReport: 'Informe de alarmas', members: 'Miembros', bots: 'Bots', workflowTemplates: 'Plantillas de flujo', cardTemplates: 'Plantillas de tarjeta', ecosystemSettings: 'Ajustes del ecosistema' },
   connection: { reconnecting: 'Reconectando…', offline: 'Sin conexión', offlineSince: 'Sin conexión · actualizado: {{time}}' },
-  noPermission: { title: 'Sin permiso', message: 'Su rol no permite esta acción. Pida acceso a un administrador si lo necesita.' },
+  discard: { title: '¿Descartar los cambios?', message: 'Se perderá lo que ha introducido.', confirm: 'Descartar', cancel: 'Seguir editando' },
   crash: { title: 'Algo ha fallado', message: 'No se ha podido mostrar esta pantalla. Sus mensajes y respuestas sin enviar están a salvo.' },
 };

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/useNow';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { useFormatter } from '../../utils/formatter';
+import { Banner } from '../ui';
+
+/** Most reconnections end sooner than this, and a strip that flashes would move the screen for nothing. */
+const RECONNECTING_DELAY_MS = 1_500;
+const MINUTE_MS = 60_000;
+
+function ReconnectingStrip() {
+  const { t } = useTranslation('navigation');
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), RECONNECTING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isVisible ? <Banner variant="strip" icon="sync-outline" message={t('connection.reconnecting')} /> : null;
+}
+
+function OfflineStrip() {
+  const { t } = useTranslation('navigation');
+  const { formatDateTime } = useFormatter();
+  const nowMs = useNow(MINUTE_MS);
+  const lastUpdatedAtMs = useConnectionStore((state) => state.lastUpdatedAtMs);
+
+  const message =
+    lastUpdatedAtMs === null
+      ? t('connection.offline')
+      : t('connection.offlineSince', { time: formatDateTime(lastUpdatedAtMs, nowMs) });
+  return <Banner variant="strip" icon="cloud-offline-outline" message={message} />;
+}
+
+export function ConnectionStrip() {
+  const status = useConnectionStore((state) => state.status);
+  if (status === 'connected') return null;
+  return status === 'offline' ? <OfflineStrip /> : <ReconnectingStrip />;
+}

@@ -1,0 +1,24 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { createEcosystem, ecosystemsQuery } from '../../api/ecosystems';
+import { cacheEcosystem } from '../../sync/ecosystemsSync';
+import { useIsLive } from '../useConnection';
+
+const OUTDATED_REFETCH_INTERVAL_MS = 1_000;
+const IDLE_REFETCH_INTERVAL_MS = 30_000;
+
+/** The user's ecosystems with live counts. Events only mark the counts outdated, which bounds the requests. */
+export function useEcosystemList() {
+  const isLive = useIsLive();
+
+  return useQuery({
+    ...ecosystemsQuery(),
+    refetchOnMount: 'always',
+    refetchInterval: ({ state }) =>
+      isLive && (state.isInvalidated && !state.error ? OUTDATED_REFETCH_INTERVAL_MS : IDLE_REFETCH_INTERVAL_MS),
+  });
+}
+
+export function useCreateEcosystem() {
+  return useMutation({ mutationFn: createEcosystem, onSuccess: cacheEcosystem });
+}

@@ -1,0 +1,58 @@
+import { fetchCurrentUser } from '../api/accounts';
+import { ecosystemsQuery, membersQuery, type Ecosystem, type Member } from '../api/ecosystems';
+import { queryClient } from '../api/queryClient';
+import type { SocketEvents } from '../api/socket';
+import { runInBackground } from '../services/reportError';
+import { getSession, setCurrentUser } from '../stores/sessionStore';
+import type { AreaSync } from './areaSync';
+import { updateCachedData } from './cacheUpdates';
+
+type MembershipUpdate = SocketEvents['membership:update'];
+
+async function refreshCurrentUser(): Promise<void> {
+  setCurrentUser(await fetchCurrentUser());
+}
+
+export function cacheEcosystem(ecosystem: Ecosystem): void {
+  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) =>
+    ecosystems.some(({ id }) => id === ecosystem.id)
+      ? ecosystems.map((cached) => (cached.id === ecosystem.id ? ecosystem : cached))
+      : [...ecosystems, ecosystem],
+  );
+}
+
+function applyToMembers(members: Member[], { isRemoved, ...member }: MembershipUpdate): Member[] {
+  if (isRemoved) return members.filter(({ userId }) => userId !== member.userId);
+  if (!members.some(({ userId }) => userId === member.userId)) return [...members, member];
+  return members.map((cached) => (cached.userId === member.userId ? member : cached));
+}
+
+function applyToEcosystems(ecosystems: Ecosystem[], { ecosystemId, isRemoved, role, profile }: MembershipUpdate) {
+  if (isRemoved) return ecosystems.filter(({ id }) => id !== ecosystemId);
+  return ecosystems.map((cached) => (cached.id === ecosystemId ? { ...cached, role, profile } : cached));
+}
+
+/** Applies a `membership:update` event, or the result of inviting, changing or removing a member. */
+export function cacheMembership(update: MembershipUpdate): void {
+  updateCachedData(membersQuery(update.ecosystemId).queryKey, (members) => applyToMembers(members, update));
+  if (update.userId !== getSession()?.user.id) return;
+
+  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) => applyToEcosystems(ecosystems, update));
+  // The user's own role decides what every other query returns.
+  void queryClient.invalidateQueries();
+  runInBackground(refreshCurrentUser(), 'Refreshing the current user');
+}
+
+// Only the picker shows these counts; it refetches while it is open and they are outdated.
+function markCountsOutdated(): void {
+  void queryClient.invalidateQueries({ queryKey: ecosystemsQuery().queryKey, refetchType: 'none' });
+}
+
+export const ecosystemsSync: AreaSync = {
+  events: {
+    'membership:update': cacheMembership,
+    'message:new': markCountsOutdated,
+    'message:update': markCountsOutdated,
+  },
+  catchUp: refreshCurrentUser,
+};
