@@ -61,7 +61,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Shiftwire uses your photos and videos when you attach them to a message or a task.',
+        photosPermission:
+          'Shiftwire uses your photos and videos when you attach them to a message or a task.',
         cameraPermission: 'Shiftwire uses the camera to take photos and videos for messages and tasks.',
         microphonePermission: MICROPHONE_PERMISSION,
       },

@@ -22,7 +22,11 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${packagesShippedUntranspiled.join('|')})`],
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      // Jest has no XMLHttpRequest, so requests reach the fake server through axios's Node adapter.
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
   };
 }
 

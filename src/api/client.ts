@@ -52,8 +52,8 @@ function createMethod<M extends Method>(method: M) {
     template: P,
     ...options: OptionsArgument<paths[P][M]>
   ): Promise<ResponseOf<paths[P][M]>>;
-  function callEndpoint(template: string, ...[options = {}]: UntypedOptions[]): Promise<unknown> {
-    const { path, query, body, signal, timeoutMs, target } = options;
+  function callEndpoint(template: string, ...options: (object | undefined)[]): Promise<unknown> {
+    const { path, query, body, signal, timeoutMs, target }: UntypedOptions = options[0] ?? {};
     const config = {
       method,
       url: fillPathTemplate(template, path),

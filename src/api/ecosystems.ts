@@ -18,7 +18,8 @@ export function ecosystemsQuery() {
 export function membersQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['members', ecosystemId],
-    queryFn: async ({ signal }) => (await api.get('/ecosystems/{id}/members', { path: { id: ecosystemId }, signal })).items,
+    queryFn: async ({ signal }) =>
+      (await api.get('/ecosystems/{id}/members', { path: { id: ecosystemId }, signal })).items,
   });
 }
 

@@ -3,7 +3,13 @@ import { z } from 'zod';
 
 import { recordFailedRequest } from '../stores/connectionStore';
 import { endSession, getSession } from '../stores/sessionStore';
-import { ApiError, hasErrorStatus, isNetworkError, NETWORK_ERROR_CODE, UNEXPECTED_RESPONSE_CODE } from './apiError';
+import {
+  ApiError,
+  hasErrorStatus,
+  isNetworkError,
+  NETWORK_ERROR_CODE,
+  UNEXPECTED_RESPONSE_CODE,
+} from './apiError';
 import { getServerUrl } from './serverAddress';
 import { recordServerTime } from './serverClock';
 
@@ -18,7 +24,10 @@ export interface RequestTarget {
 type RequestConfig = AxiosRequestConfig & { method: string; url: string };
 
 const errorBodySchema = z.object({
-  error: z.object({ code: z.string(), details: z.record(z.string(), z.unknown()).optional().catch(undefined) }),
+  error: z.object({
+    code: z.string(),
+    details: z.record(z.string(), z.unknown()).optional().catch(undefined),
+  }),
 });
 
 export function getAuthorizationHeaders({ token }: RequestTarget): Record<string, string> {
@@ -35,7 +44,8 @@ function createApiError(config: RequestConfig, response: AxiosResponse | undefin
   const status = response?.status ?? null;
   const body = errorBodySchema.safeParse(response?.data).data?.error;
   // A 5xx without our error body comes from a proxy whose upstream is down.
-  const code = body?.code ?? (status === null || status >= 500 ? NETWORK_ERROR_CODE : UNEXPECTED_RESPONSE_CODE);
+  const code =
+    body?.code ?? (status === null || status >= 500 ? NETWORK_ERROR_CODE : UNEXPECTED_RESPONSE_CODE);
   const message = `${config.method.toUpperCase()} ${config.url} failed with code ${code}, status ${status}`;
   return new ApiError({ code, status, message, details: body?.details, cause });
 }

@@ -29,7 +29,8 @@ export const queryClient = new QueryClient({
       staleTime: STALE_TIME_MS,
       gcTime: CACHE_MAX_AGE_MS,
       refetchOnWindowFocus: false,
-      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isRetryableError(error) && !isOffline(),
+      retry: (failureCount, error) =>
+        failureCount < MAX_RETRY_COUNT && isRetryableError(error) && !isOffline(),
     },
     // Variables and results can hold passwords and secrets, so they go with the component that used them.
     mutations: { networkMode: 'always', gcTime: 0 },

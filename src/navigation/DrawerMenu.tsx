@@ -13,7 +13,9 @@ import type { DrawerEntry } from './areaNavigation';
 import { areas } from './areas';
 import type { RouteWithoutParams } from './routes';
 
-const drawerEntries = areas.flatMap((area) => area.drawerEntries ?? []).sort((first, second) => first.order - second.order);
+const drawerEntries = areas
+  .flatMap((area) => area.drawerEntries ?? [])
+  .sort((first, second) => first.order - second.order);
 
 interface DrawerMenuProps {
   onClose: () => void;
@@ -38,11 +40,26 @@ export function DrawerMenu({ onClose }: DrawerMenuProps) {
   }
 
   function renderEntry({ route, icon, labelKey }: DrawerEntry) {
-    return <ListRow key={route} icon={icon} title={t(labelKey)} hasChevron={false} style={styles.entry} onPress={() => openScreen(route)} />;
+    return (
+      <ListRow
+        key={route}
+        icon={icon}
+        title={t(labelKey)}
+        hasChevron={false}
+        style={styles.entry}
+        onPress={() => openScreen(route)}
+      />
+    );
   }
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.menu, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}>
+    <View
+      aria-hidden={!isOpen}
+      style={[
+        styles.menu,
+        { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left },
+      ]}
+    >
       <ScrollView contentContainerStyle={styles.entries}>
         <ListRow
           accessibilityLabel={`${t('switchEcosystem')}, ${ecosystem.name}`}
@@ -54,7 +71,13 @@ export function DrawerMenu({ onClose }: DrawerMenuProps) {
           style={styles.ecosystem}
           onPress={() => openScreen('Ecosystems')}
         />
-        <ListRow icon="file-tray-outline" title={t('drawer.inbox')} hasChevron={false} style={[styles.entry, styles.currentEntry]} onPress={onClose} />
+        <ListRow
+          icon="file-tray-outline"
+          title={t('drawer.inbox')}
+          hasChevron={false}
+          style={[styles.entry, styles.currentEntry]}
+          onPress={onClose}
+        />
         {generalEntries.map(renderEntry)}
         {adminEntries.length > 0 && (
           <View style={styles.heading}>
@@ -91,5 +114,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   entry: { paddingHorizontal: spacing.md, borderRadius: radii.control },
   currentEntry: { backgroundColor: colors.raised },
   heading: { paddingHorizontal: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  user: { marginHorizontal: spacing.md, paddingHorizontal: spacing.md, borderTopWidth: sizes.border, borderTopColor: colors.border },
+  user: {
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
 }));

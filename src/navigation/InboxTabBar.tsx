@@ -35,7 +35,13 @@ function TabButton({ name, useBadge, isActive, onPress }: TabButtonProps) {
       style={({ pressed }) => [styles.tab, isActive && styles.activeTab, pressed && styles.pressed]}
     >
       <Icon name={isActive ? tabIcons[name].active : tabIcons[name].inactive} size="lg" tone={tone} />
-      <Text variant="caption" weight="medium" tone={tone} numberOfLines={1} maxFontSizeMultiplier={maxFontScales.fixed}>
+      <Text
+        variant="caption"
+        weight="medium"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.fixed}
+      >
         {label}
       </Text>
       <Badge count={count} tone={isCritical ? 'critical' : 'accent'} style={styles.badge} />
@@ -55,7 +61,13 @@ export function InboxTabBar({ tabs, activeIndex, onSelect }: InboxTabBarProps) {
   return (
     <View role="tablist" style={styles.bar}>
       {tabs.map(({ name, useBadge }, index) => (
-        <TabButton key={name} name={name} useBadge={useBadge} isActive={index === activeIndex} onPress={() => onSelect(name)} />
+        <TabButton
+          key={name}
+          name={name}
+          useBadge={useBadge}
+          isActive={index === activeIndex}
+          onPress={() => onSelect(name)}
+        />
       ))}
     </View>
   );
@@ -70,7 +82,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, minHeight: sizes.row, borderRadius: radii.control },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minHeight: sizes.row,
+    borderRadius: radii.control,
+  },
   activeTab: { backgroundColor: colors.raised },
   pressed: { opacity: opacities.pressed },
   badge: { position: 'absolute', top: spacing.xxs, left: '50%', marginLeft: spacing.xs + spacing.xxs },

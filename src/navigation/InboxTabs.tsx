@@ -31,8 +31,18 @@ function InboxFrame({ activeTabName, children }: InboxFrameProps) {
   const header = (
     <ScreenHeader
       title={ecosystem.name}
-      leadingAction={{ icon: 'menu-outline', label: t('openMenu'), onPress: () => navigation.dispatch(DrawerActions.openDrawer()) }}
-      actions={[{ icon: 'search-outline', label: t('common:actions.search'), onPress: () => navigation.navigate('Search') }]}
+      leadingAction={{
+        icon: 'menu-outline',
+        label: t('openMenu'),
+        onPress: () => navigation.dispatch(DrawerActions.openDrawer()),
+      }}
+      actions={[
+        {
+          icon: 'search-outline',
+          label: t('common:actions.search'),
+          onPress: () => navigation.navigate('Search'),
+        },
+      ]}
     />
   );
 
@@ -49,9 +59,15 @@ export function InboxTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({ state, children }) => <InboxFrame activeTabName={state.routes[state.index]?.name}>{children}</InboxFrame>}
+      layout={({ state, children }) => (
+        <InboxFrame activeTabName={state.routes[state.index]?.name}>{children}</InboxFrame>
+      )}
       tabBar={({ state, navigation }) => (
-        <InboxTabBar tabs={inboxTabs} activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+        <InboxTabBar
+          tabs={inboxTabs}
+          activeIndex={state.index}
+          onSelect={(name) => navigation.navigate(name)}
+        />
       )}
     >
       {inboxTabs.map(({ name, Screen }) => (

@@ -42,8 +42,15 @@ export function SignedInNavigator({ session }: SignedInNavigatorProps) {
       <CurrentEcosystemContext key={ecosystem?.id} value={ecosystem}>
         <AlarmStripContext value={ecosystem && alarmStrip}>
           <UiProviders>
-            <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setDisplayedEcosystem(ecosystem?.id)}>
-              <Stack.Navigator initialRouteName={ecosystem ? 'Inbox' : 'Ecosystems'} screenOptions={stackScreenOptions}>
+            <NavigationContainer
+              ref={navigationRef}
+              theme={theme}
+              onReady={() => setDisplayedEcosystem(ecosystem?.id)}
+            >
+              <Stack.Navigator
+                initialRouteName={ecosystem ? 'Inbox' : 'Ecosystems'}
+                screenOptions={stackScreenOptions}
+              >
                 <Stack.Screen name="Ecosystems" component={EcosystemPickerScreen} />
                 <Stack.Screen name="Inbox" component={InboxDrawer} />
                 {areaScreens}

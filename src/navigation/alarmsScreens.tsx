@@ -1,7 +1,8 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type AlarmsRoutes = {
-AlarmDetail: { alarmId: string }; AlarmReport: undefined;
+  AlarmDetail: { alarmId: string };
+  AlarmReport: undefined;
 };
 
 export const alarmsNavigation: AreaNavigation = {};

@@ -10,4 +10,15 @@ import { pushNavigation } from './pushScreens';
 import { settingsNavigation } from './settingsScreens';
 import { workflowsNavigation } from './workflowsScreens';
 
-export const areas: readonly AreaNavigation[] = [alarmsNavigation, botsNavigation, cardTemplatesNavigation, cardsNavigation, chatNavigation, conversationsNavigation, membersNavigation, pushNavigation, settingsNavigation, workflowsNavigation, ];
+export const areas: readonly AreaNavigation[] = [
+  alarmsNavigation,
+  botsNavigation,
+  cardTemplatesNavigation,
+  cardsNavigation,
+  chatNavigation,
+  conversationsNavigation,
+  membersNavigation,
+  pushNavigation,
+  settingsNavigation,
+  workflowsNavigation,
+];

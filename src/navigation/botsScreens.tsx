@@ -1,7 +1,8 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type BotsRoutes = {
-Bots: undefined; BotDetail: { botId: string };
+  Bots: undefined;
+  BotDetail: { botId: string };
 };
 
 export const botsNavigation: AreaNavigation = {};

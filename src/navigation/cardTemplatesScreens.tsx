@@ -1,7 +1,7 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type CardTemplatesRoutes = {
-CardTemplates: undefined;
+  CardTemplates: undefined;
 };
 
 export const cardTemplatesNavigation: AreaNavigation = {};

@@ -1,7 +1,7 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type CardsRoutes = {
-CardDetail: { cardId: string };
+  CardDetail: { cardId: string };
 };
 
 export const cardsNavigation: AreaNavigation = {};

@@ -1,7 +1,7 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type ChatRoutes = {
-Chat: { conversationId: string; messageId?: string };
+  Chat: { conversationId: string; messageId?: string };
 };
 
 export const chatNavigation: AreaNavigation = {};

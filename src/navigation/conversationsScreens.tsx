@@ -1,7 +1,8 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type ConversationsRoutes = {
-Topic: { conversationId: string }; Search: undefined;
+  Topic: { conversationId: string };
+  Search: undefined;
 };
 
 export const conversationsNavigation: AreaNavigation = {};

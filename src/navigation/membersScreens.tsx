@@ -1,7 +1,8 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type MembersRoutes = {
-Members: undefined; EcosystemSettings: undefined;
+  Members: undefined;
+  EcosystemSettings: undefined;
 };
 
 export const membersNavigation: AreaNavigation = {};

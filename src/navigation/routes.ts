@@ -27,7 +27,15 @@ export type EntryRoutes = {
 export type RootRoutes = {
   Ecosystems: undefined;
   Inbox: NavigatorScreenParams<DrawerRoutes> | undefined;
-} & AlarmsRoutes & BotsRoutes & CardTemplatesRoutes & CardsRoutes & ChatRoutes & ConversationsRoutes & MembersRoutes & SettingsRoutes & WorkflowsRoutes;
+} & AlarmsRoutes &
+  BotsRoutes &
+  CardTemplatesRoutes &
+  CardsRoutes &
+  ChatRoutes &
+  ConversationsRoutes &
+  MembersRoutes &
+  SettingsRoutes &
+  WorkflowsRoutes;
 
 export type RouteWithoutParams = {
   [Name in keyof RootRoutes]: undefined extends RootRoutes[Name] ? Name : never;

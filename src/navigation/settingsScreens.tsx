@@ -1,7 +1,7 @@
 import type { AreaNavigation } from './areaNavigation';
 
 export type SettingsRoutes = {
-Settings: undefined;
+  Settings: undefined;
 };
 
 export const settingsNavigation: AreaNavigation = {};

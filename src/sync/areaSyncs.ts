@@ -9,4 +9,14 @@ import { membersSync } from './membersSync';
 import { pushSync } from './pushSync';
 import { workflowsSync } from './workflowsSync';
 
-export const areaSyncs: readonly AreaSync[] = [ecosystemsSync, alarmsSync, botsSync, cardsSync, chatSync, conversationsSync, membersSync, pushSync, workflowsSync];
+export const areaSyncs: readonly AreaSync[] = [
+  ecosystemsSync,
+  alarmsSync,
+  botsSync,
+  cardsSync,
+  chatSync,
+  conversationsSync,
+  membersSync,
+  pushSync,
+  workflowsSync,
+];

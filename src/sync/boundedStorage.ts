@@ -50,7 +50,9 @@ export function createBoundedStorage(prefix: string, { maxEntryLength, maxTotalL
     const keys = await getKeysWithPrefix(prefix);
     const storedEntries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
     const oldestFirst = storedEntries
-      .flatMap(([key, stored]) => (stored ? [{ key, stored, writtenAtMs: Number(stored.slice(0, TIMESTAMP_LENGTH)) }] : []))
+      .flatMap(([key, stored]) =>
+        stored ? [{ key, stored, writtenAtMs: Number(stored.slice(0, TIMESTAMP_LENGTH)) }] : [],
+      )
       .sort((first, second) => first.writtenAtMs - second.writtenAtMs)
       .map(({ key, stored }): [string, string] => [key, stored.slice(TIMESTAMP_LENGTH)]);
 

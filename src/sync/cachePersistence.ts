@@ -29,7 +29,10 @@ function keepFirstPages(data: unknown): unknown {
 }
 
 function serializeQuery({ state, ...query }: PersistedQuery): string {
-  return JSON.stringify({ ...query, state: { data: keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt } });
+  return JSON.stringify({
+    ...query,
+    state: { data: keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt },
+  });
 }
 
 /**
@@ -46,7 +49,9 @@ export async function startCachePersistence(session: Session): Promise<() => voi
     buster: Constants.expoConfig?.version,
     serialize: serializeQuery,
   });
-  await persister.restoreQueries(queryClient).catch((error: unknown) => reportError(error, 'Restoring the query cache'));
+  await persister
+    .restoreQueries(queryClient)
+    .catch((error: unknown) => reportError(error, 'Restoring the query cache'));
 
   const changedQueries = new Set<Query>();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -54,7 +59,9 @@ export async function startCachePersistence(session: Session): Promise<() => voi
   function writeChangedQueries() {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    changedQueries.forEach((query) => runInBackground(persister.persistQuery(query), 'Writing a cached query'));
+    changedQueries.forEach((query) =>
+      runInBackground(persister.persistQuery(query), 'Writing a cached query'),
+    );
     changedQueries.clear();
   }
 
@@ -65,7 +72,10 @@ export async function startCachePersistence(session: Session): Promise<() => voi
     if (event.type === 'updated' && event.action.type === 'success') {
       changedQueries.add(query);
       writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
-    } else if (event.type === 'removed' || (event.type === 'updated' && query.state.data === undefined && event.action.type === 'setState')) {
+    } else if (
+      event.type === 'removed' ||
+      (event.type === 'updated' && query.state.data === undefined && event.action.type === 'setState')
+    ) {
       changedQueries.delete(query);
       runInBackground(storage.removeItem(`${prefix}-${query.queryHash}`), 'Removing a cached query');
     }

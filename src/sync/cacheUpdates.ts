@@ -19,7 +19,10 @@ queryClient.getQueryCache().subscribe((event) => {
  *
  * `queryKey` is the `queryKey` of a `queryOptions()` object, which carries the type of the data.
  */
-export function updateCachedData<Data>(queryKey: DataTag<QueryKey, Data, Error>, update: (data: Data) => Data): void {
+export function updateCachedData<Data>(
+  queryKey: DataTag<QueryKey, Data, Error>,
+  update: (data: Data) => Data,
+): void {
   const query = queryClient.getQueryCache().find({ queryKey });
   if (!query) return;
 

@@ -13,7 +13,10 @@ async function refetchQueries(): Promise<void> {
 
 /** Fetches whatever changed while no events were arriving. */
 export async function catchUp(): Promise<void> {
-  const results = await Promise.allSettled([refetchQueries(), ...areaSyncs.map(async (area) => area.catchUp?.())]);
+  const results = await Promise.allSettled([
+    refetchQueries(),
+    ...areaSyncs.map(async (area) => area.catchUp?.()),
+  ]);
   for (const result of results) {
     if (result.status === 'rejected') reportError(result.reason, 'Catching up with the server');
   }

@@ -27,7 +27,10 @@ function applyToMembers(members: Member[], { isRemoved, ...member }: MembershipU
   return members.map((cached) => (cached.userId === member.userId ? member : cached));
 }
 
-function applyToEcosystems(ecosystems: Ecosystem[], { ecosystemId, isRemoved, role, profile }: MembershipUpdate) {
+function applyToEcosystems(
+  ecosystems: Ecosystem[],
+  { ecosystemId, isRemoved, role, profile }: MembershipUpdate,
+) {
   if (isRemoved) return ecosystems.filter(({ id }) => id !== ecosystemId);
   return ecosystems.map((cached) => (cached.id === ecosystemId ? { ...cached, role, profile } : cached));
 }

@@ -19,17 +19,26 @@ export function clearAcceptedRevisions(): void {
   highestRevisionsById.clear();
 }
 
-export function pickNewerRevision<Entity extends { revision: number }>(cached: Entity, incoming: Entity): Entity {
+export function pickNewerRevision<Entity extends { revision: number }>(
+  cached: Entity,
+  incoming: Entity,
+): Entity {
   return incoming.revision < cached.revision ? cached : incoming;
 }
 
 /** Replaces the item with the entity's ID unless that item is newer, or appends the entity. */
-export function upsertByRevision<Entity extends Revisioned>(items: readonly Entity[], entity: Entity): Entity[] {
+export function upsertByRevision<Entity extends Revisioned>(
+  items: readonly Entity[],
+  entity: Entity,
+): Entity[] {
   if (!items.some((item) => item.id === entity.id)) return [...items, entity];
   return items.map((item) => (item.id === entity.id ? pickNewerRevision(item, entity) : item));
 }
 
 /** Removes the item with the entity's ID unless that item is newer. */
-export function removeByRevision<Entity extends Revisioned>(items: readonly Entity[], entity: Revisioned): Entity[] {
+export function removeByRevision<Entity extends Revisioned>(
+  items: readonly Entity[],
+  entity: Revisioned,
+): Entity[] {
   return items.filter((item) => item.id !== entity.id || item.revision > entity.revision);
 }

@@ -20,13 +20,19 @@ async function settleAll(tasks: Promise<unknown>[], context: string): Promise<vo
 }
 
 function getCacheUpdateTime(): number | null {
-  const updateTimes = queryClient.getQueryCache().getAll().map((query) => query.state.dataUpdatedAt);
+  const updateTimes = queryClient
+    .getQueryCache()
+    .getAll()
+    .map((query) => query.state.dataUpdatedAt);
   return Math.max(0, ...updateTimes) || null;
 }
 
 async function openSession({ session, selectedEcosystemId }: StoredSession): Promise<void> {
   const stopCachePersistence = await startCachePersistence(session);
-  await settleAll(areaSyncs.map(async (area) => area.onSessionStart?.(session)), 'Loading the data of a session');
+  await settleAll(
+    areaSyncs.map(async (area) => area.onSessionStart?.(session)),
+    'Loading the data of a session',
+  );
 
   useConnectionStore.setState({ lastUpdatedAtMs: getCacheUpdateTime() });
   useSessionStore.setState({ session, selectedEcosystemId, hasExpired: false });

@@ -31,11 +31,16 @@ type Responder = ((request: FakeRequest) => unknown) | object | symbol | undefin
 
 function matchRoute(route: string, methodAndPath: string) {
   const match = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(methodAndPath);
-  return match && Object.fromEntries(Object.entries(match.groups ?? {}).map(([name, value]) => [name, decodeURIComponent(value)]));
+  return (
+    match &&
+    Object.fromEntries(
+      Object.entries(match.groups ?? {}).map(([name, value]) => [name, decodeURIComponent(value)]),
+    )
+  );
 }
 
 /** A real HTTP and Socket.IO server on loopback whose responses each test registers. */
-export async function startFakeServer({ basePath = '' } = {}) {
+export async function startFakeServer() {
   const handlers: { route: string; responder: Responder }[] = [];
   const requests: FakeRequest[] = [];
   const state = {
@@ -46,11 +51,13 @@ export async function startFakeServer({ basePath = '' } = {}) {
     handshakeErrorCode: null as string | null,
     /** When false, open sockets stop answering pings, as a connection that died silently does. */
     answersPings: true,
+    /** The sub-path that the server is published under, as by a reverse proxy. */
+    basePath: '',
   };
 
   async function computeResult(incoming: IncomingMessage) {
     const url = new URL(incoming.url ?? '/', 'http://fake');
-    const methodAndPath = `${incoming.method} ${url.pathname.startsWith(basePath) ? url.pathname.slice(basePath.length) : ''}`;
+    const methodAndPath = `${incoming.method} ${url.pathname}`;
     const bodyText = await text(incoming);
     const handler = handlers.find(({ route }) => matchRoute(route, methodAndPath));
     if (!handler) return new ErrorResponse(404, 'not_found');
@@ -76,24 +83,36 @@ export async function startFakeServer({ basePath = '' } = {}) {
       'Content-Type': 'application/json',
       'X-Server-Time': Date.now() + state.clockOffsetMs,
     });
-    response.end(JSON.stringify(isError ? { error: { code: result.code, message: result.code, details: result.details } } : result));
+    response.end(
+      JSON.stringify(
+        isError ? { error: { code: result.code, message: result.code, details: result.details } } : result,
+      ),
+    );
   }
 
   const httpServer = createServer(handleRequest);
   httpServer.on('connection', (connection) => state.isOffline && connection.destroy());
 
-  const socketServer = new SocketServer(httpServer, { path: `${basePath}/socket.io`, serveClient: false });
+  const socketServer = new SocketServer(httpServer, { serveClient: false });
   socketServer.use((_socket, next) => {
     const code = state.handshakeErrorCode;
     next(code ? Object.assign(new Error(code), { data: { code } }) : undefined);
   });
-  socketServer.on('connection', (socket) => socket.on('ping', (acknowledge) => state.answersPings && acknowledge()));
+  socketServer.on('connection', (socket) =>
+    socket.on('ping', (acknowledge) => state.answersPings && acknowledge()),
+  );
+
+  function removeBasePath(incoming: IncomingMessage) {
+    incoming.url = incoming.url?.startsWith(state.basePath)
+      ? incoming.url.slice(state.basePath.length)
+      : '/outside-base-path';
+  }
+  httpServer.prependListener('request', removeBasePath).prependListener('upgrade', removeBasePath);
 
   await new Promise<void>((resolve) => httpServer.listen(0, '127.0.0.1', resolve));
 
   return {
     origin: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
-    basePath,
     state,
     socketServer,
 

@@ -35,7 +35,9 @@ export function EcosystemCard({ ecosystem, onPress }: EcosystemCardProps) {
         </Text>
       </View>
       <View style={styles.indicators}>
-        {criticalAlarmCount > 0 && <Chip tone="critical" icon={statusIcons.critical} label={String(criticalAlarmCount)} />}
+        {criticalAlarmCount > 0 && (
+          <Chip tone="critical" icon={statusIcons.critical} label={String(criticalAlarmCount)} />
+        )}
         <Badge count={unreadCount} />
         <Icon name="chevron-forward" tone="tertiary" />
       </View>

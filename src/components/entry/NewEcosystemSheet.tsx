@@ -18,7 +18,9 @@ export function NewEcosystemSheet({ onClose }: NewEcosystemSheetProps) {
   function validateName(name: string) {
     const { minimum, maximum } = ECOSYSTEM_NAME_LENGTH;
     const length = Array.from(name.trim()).length;
-    return (length >= minimum && length <= maximum) || t('validation.ecosystemNameLength', { minimum, maximum });
+    return (
+      (length >= minimum && length <= maximum) || t('validation.ecosystemNameLength', { minimum, maximum })
+    );
   }
 
   const submit = handleSubmit(({ name }) => {

@@ -31,8 +31,19 @@ export function PickerHeader({ userName, onOpenSettings, onBack }: PickerHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.header, paddingHorizontal: spacing.gutter },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.gutter,
+  },
   headerWithBack: { paddingLeft: spacing.xs },
-  profile: { alignItems: 'flex-end', justifyContent: 'center', width: sizes.touchTarget, height: sizes.touchTarget, marginLeft: 'auto' },
+  profile: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginLeft: 'auto',
+  },
   pressed: { opacity: opacities.pressed },
 });

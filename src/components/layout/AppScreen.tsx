@@ -36,7 +36,15 @@ function StandardHeader({ title, subtitle, actions, dismissIcon = 'back' }: Stan
 }
 
 /** The frame of every signed-in screen: a header, then the connection and critical-alarm strips. */
-export function AppScreen({ hidesAlarmStrip, footer, edges, style, testID, children, ...headerProps }: AppScreenProps) {
+export function AppScreen({
+  hidesAlarmStrip,
+  footer,
+  edges,
+  style,
+  testID,
+  children,
+  ...headerProps
+}: AppScreenProps) {
   const alarmStrip = useContext(AlarmStripContext);
 
   const header = (

@@ -19,7 +19,9 @@ function ReconnectingStrip() {
     return () => clearTimeout(timer);
   }, []);
 
-  return isVisible ? <Banner variant="strip" icon="sync-outline" message={t('connection.reconnecting')} /> : null;
+  return isVisible ? (
+    <Banner variant="strip" icon="sync-outline" message={t('connection.reconnecting')} />
+  ) : null;
 }
 
 function OfflineStrip() {

@@ -13,7 +13,12 @@ export function useAuthentication<Values extends { serverAddress: string }>(
     mutationFn: async (values: Values) => {
       const { token, user } = await authenticate(values);
       // Another web server, or a captive portal, may answer 200 at a mistyped address.
-      if (!token) throw new ApiError({ code: UNEXPECTED_RESPONSE_CODE, status: 200, message: 'The sign-in response has no token' });
+      if (!token)
+        throw new ApiError({
+          code: UNEXPECTED_RESPONSE_CODE,
+          status: 200,
+          message: 'The sign-in response has no token',
+        });
       await startSession({ serverAddress: values.serverAddress, token, user });
     },
     onError: (error) => reportError(error, 'Starting a session'),

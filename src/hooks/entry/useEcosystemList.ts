@@ -15,7 +15,8 @@ export function useEcosystemList() {
     ...ecosystemsQuery(),
     refetchOnMount: 'always',
     refetchInterval: ({ state }) =>
-      isLive && (state.isInvalidated && !state.error ? OUTDATED_REFETCH_INTERVAL_MS : IDLE_REFETCH_INTERVAL_MS),
+      isLive &&
+      (state.isInvalidated && !state.error ? OUTDATED_REFETCH_INTERVAL_MS : IDLE_REFETCH_INTERVAL_MS),
   });
 }
 

@@ -23,7 +23,9 @@ export function useEntrySchemas() {
     inviteSchema: accountSchema.extend({
       inviteCode: z.string().trim().min(1, t('validation.inviteCodeRequired')),
       displayName: z.string().trim(),
-      password: z.string().min(MIN_PASSWORD_LENGTH, t('validation.passwordLength', { minimum: MIN_PASSWORD_LENGTH })),
+      password: z
+        .string()
+        .min(MIN_PASSWORD_LENGTH, t('validation.passwordLength', { minimum: MIN_PASSWORD_LENGTH })),
     }),
   };
 }

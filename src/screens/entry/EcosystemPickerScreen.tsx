@@ -33,7 +33,11 @@ export function EcosystemPickerScreen({ navigation }: ScreenProps<'Ecosystems'>)
     return (
       <ScrollView contentContainerStyle={styles.list}>
         {items.map((ecosystem) => (
-          <EcosystemCard key={ecosystem.id} ecosystem={ecosystem} onPress={() => openEcosystem(ecosystem.id)} />
+          <EcosystemCard
+            key={ecosystem.id}
+            ecosystem={ecosystem}
+            onPress={() => openEcosystem(ecosystem.id)}
+          />
         ))}
       </ScrollView>
     );

@@ -4,11 +4,28 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { acceptInvite, MAX_DISPLAY_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../api/accounts';
-import { serverAddressInputProps, userIdInputProps, verbatimInputProps } from '../../components/entry/accountInputProps';
+import {
+  acceptInvite,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '../../api/accounts';
+import {
+  serverAddressInputProps,
+  userIdInputProps,
+  verbatimInputProps,
+} from '../../components/entry/accountInputProps';
 import { AuthenticationFailure } from '../../components/entry/AuthenticationFailure';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
-import { BottomBar, Button, ControlledTextField, Screen, ScreenHeader, ScreenScrollView, Text } from '../../components/ui';
+import {
+  BottomBar,
+  Button,
+  ControlledTextField,
+  Screen,
+  ScreenHeader,
+  ScreenScrollView,
+  Text,
+} from '../../components/ui';
 import { useAuthentication } from '../../hooks/entry/useAuthentication';
 import { useEntrySchemas } from '../../hooks/entry/useEntrySchemas';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -31,13 +48,21 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
 
   const footer = (
     <BottomBar>
-      {activation.isError && <AuthenticationFailure error={activation.error} refusal={{ title: t('invite.failed'), hint: t('invite.failedHint') }} />}
+      {activation.isError && (
+        <AuthenticationFailure
+          error={activation.error}
+          refusal={{ title: t('invite.failed'), hint: t('invite.failedHint') }}
+        />
+      )}
       <Button label={t('invite.submit')} isBusy={activation.isPending} onPress={submit} />
     </BottomBar>
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('invite.title')} onBack={() => navigation.goBack()} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t('invite.title')} onBack={() => navigation.goBack()} />}
+      footer={footer}
+    >
       <ScreenScrollView>
         <Text tone="secondary">{t('invite.introduction')}</Text>
         <ControlledTextField
@@ -48,7 +73,13 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
           trailingIcon="lock-closed-outline"
           onSubmitEditing={() => setFocus('userId')}
         />
-        <ControlledTextField {...userIdInputProps} control={control} name="userId" label={t('fields.userId')} onSubmitEditing={() => setFocus('inviteCode')} />
+        <ControlledTextField
+          {...userIdInputProps}
+          control={control}
+          name="userId"
+          label={t('fields.userId')}
+          onSubmitEditing={() => setFocus('inviteCode')}
+        />
         <ControlledTextField
           {...verbatimInputProps}
           control={control}

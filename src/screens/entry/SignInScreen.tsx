@@ -28,7 +28,11 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
   const { signInSchema } = useEntrySchemas();
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { serverAddress: lastServerAddress ?? getServices().defaultServerAddress, userId: '', password: '' },
+    defaultValues: {
+      serverAddress: lastServerAddress ?? getServices().defaultServerAddress,
+      userId: '',
+      password: '',
+    },
   });
   const signIn = useAuthentication(requestSignIn);
 
@@ -51,7 +55,9 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
             {t('signIn.tagline')}
           </Text>
         </View>
-        {hasExpired && signIn.isIdle && <EntryNotice tone="info" title={t('signIn.expired')} hint={t('signIn.expiredHint')} />}
+        {hasExpired && signIn.isIdle && (
+          <EntryNotice tone="info" title={t('signIn.expired')} hint={t('signIn.expiredHint')} />
+        )}
         <ControlledTextField
           {...serverAddressInputProps}
           control={control}
@@ -60,7 +66,13 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
           trailingIcon="lock-closed-outline"
           onSubmitEditing={() => setFocus('userId')}
         />
-        <ControlledTextField {...userIdInputProps} control={control} name="userId" label={t('fields.userId')} onSubmitEditing={() => setFocus('password')} />
+        <ControlledTextField
+          {...userIdInputProps}
+          control={control}
+          name="userId"
+          label={t('fields.userId')}
+          onSubmitEditing={() => setFocus('password')}
+        />
         <ControlledTextField
           control={control}
           name="password"
@@ -71,7 +83,12 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
           returnKeyType="go"
           onSubmitEditing={() => void submit()}
         />
-        {signIn.isError && <AuthenticationFailure error={signIn.error} refusal={{ title: t('signIn.failed'), hint: t('signIn.failedHint') }} />}
+        {signIn.isError && (
+          <AuthenticationFailure
+            error={signIn.error}
+            refusal={{ title: t('signIn.failed'), hint: t('signIn.failedHint') }}
+          />
+        )}
         <View style={styles.actions}>
           <Button label={t('signIn.submit')} isBusy={signIn.isPending} onPress={submit} />
           <Button label={t('signIn.useInviteCode')} variant="link" size="regular" onPress={openInviteCode} />
@@ -82,7 +99,13 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', alignSelf: 'center', width: '100%', maxWidth: MAX_FORM_WIDTH, padding: spacing.xl },
+  content: {
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+    padding: spacing.xl,
+  },
   brand: { gap: spacing.sm, marginBottom: spacing.lg },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,9 +1,20 @@
 import type { entry as english } from '../en/entry';
 
 export const entry: typeof english = {
-  fields: { server: 'Server', userId: 'Benutzer-ID', password: 'Passwort', inviteCode: 'Einladungscode', displayName: 'Ihr Name (optional)', newPassword: 'Passwort wählen' },
+  fields: {
+    server: 'Server',
+    userId: 'Benutzer-ID',
+    password: 'Passwort',
+    inviteCode: 'Einladungscode',
+    displayName: 'Ihr Name (optional)',
+    newPassword: 'Passwort wählen',
+  },
   validation: {
-    serverAddress: { empty: 'Geben Sie die Adresse Ihres Servers ein.', insecure: 'Die Adresse muss mit https:// beginnen.', malformed: 'Geben Sie eine Adresse wie https://werk.example.com ein.' },
+    serverAddress: {
+      empty: 'Geben Sie die Adresse Ihres Servers ein.',
+      insecure: 'Die Adresse muss mit https:// beginnen.',
+      malformed: 'Geben Sie eine Adresse wie https://werk.example.com ein.',
+    },
     userIdRequired: 'Geben Sie Ihre Benutzer-ID oder E-Mail-Adresse ein.',
     passwordRequired: 'Geben Sie Ihr Passwort ein.',
     inviteCodeRequired: 'Geben Sie den Code von Ihrem Admin ein.',
@@ -16,24 +27,28 @@ export const entry: typeof english = {
     useInviteCode: 'Ich habe einen Einladungscode',
     failed: 'Anmeldung fehlgeschlagen',
     failedHint: 'Prüfen Sie Benutzer-ID und Passwort.',
-    unreachableHint: 'Prüfen Sie die Adresse und Ihr Netzwerk. Nutzt der Server ein Firmenzertifikat, muss es auf diesem Telefon installiert sein.',
+    unreachableHint:
+      'Prüfen Sie die Adresse und Ihr Netzwerk. Nutzt der Server ein Firmenzertifikat, muss es auf diesem Telefon installiert sein.',
     wrongServerHint: 'Unter dieser Adresse antwortet kein Shiftwire-Server. Fragen Sie Ihren Admin.',
     expired: 'Sie wurden abgemeldet',
     expiredHint: 'Melden Sie sich erneut an. Nicht gesendete Nachrichten und Antworten bleiben erhalten.',
   },
   invite: {
     title: 'Einladungscode einlösen',
-    introduction: 'Geben Sie die Benutzer-ID und den Code von Ihrem Admin ein und wählen Sie Ihr eigenes Passwort.',
+    introduction:
+      'Geben Sie die Benutzer-ID und den Code von Ihrem Admin ein und wählen Sie Ihr eigenes Passwort.',
     submit: 'Konto aktivieren',
     failed: 'Dieser Code funktioniert nicht',
-    failedHint: 'Prüfen Sie Benutzer-ID und Code. Ein Code gilt einmal und 72 Stunden lang; Ihr Admin kann einen neuen ausstellen.',
+    failedHint:
+      'Prüfen Sie Benutzer-ID und Code. Ein Code gilt einmal und 72 Stunden lang; Ihr Admin kann einen neuen ausstellen.',
   },
   ecosystems: {
     title: 'Ökosysteme',
     subtitle: 'Wählen Sie, wo Sie arbeiten.',
     empty: 'Noch keine Ökosysteme – bitten Sie einen Admin um eine Einladung oder erstellen Sie eines',
     create: 'Neues Ökosystem',
-    createHint: 'Ein Ökosystem ist ein Werk, eine Linie oder ein Team mit eigenen Personen, Maschinen und Alarmen. Sie werden dort Admin.',
+    createHint:
+      'Ein Ökosystem ist ein Werk, eine Linie oder ein Team mit eigenen Personen, Maschinen und Alarmen. Sie werden dort Admin.',
     name: 'Name',
     unreadCount_one: '{{count}} ungelesene Nachricht',
     unreadCount_other: '{{count}} ungelesene Nachrichten',
@@ -43,7 +58,8 @@ export const entry: typeof english = {
   },
   signOut: {
     title: 'Abmelden?',
-    message: 'Dieses Telefon erhält keine Alarme mehr, und Ihre Chats und Entwürfe werden davon entfernt. Nicht gesendete Nachrichten und Antworten bleiben erhalten und werden bei Ihrer nächsten Anmeldung hier gesendet.',
+    message:
+      'Dieses Telefon erhält keine Alarme mehr, und Ihre Chats und Entwürfe werden davon entfernt. Nicht gesendete Nachrichten und Antworten bleiben erhalten und werden bei Ihrer nächsten Anmeldung hier gesendet.',
     confirm: 'Abmelden',
   },
 };

@@ -1,7 +1,18 @@
 export const entry = {
-  fields: { server: 'Server', userId: 'User ID', password: 'Password', inviteCode: 'Invite code', displayName: 'Your name (optional)', newPassword: 'Choose a password' },
+  fields: {
+    server: 'Server',
+    userId: 'User ID',
+    password: 'Password',
+    inviteCode: 'Invite code',
+    displayName: 'Your name (optional)',
+    newPassword: 'Choose a password',
+  },
   validation: {
-    serverAddress: { empty: 'Enter your server’s address.', insecure: 'The address must start with https://', malformed: 'Enter an address like https://plant.example.com' },
+    serverAddress: {
+      empty: 'Enter your server’s address.',
+      insecure: 'The address must start with https://',
+      malformed: 'Enter an address like https://plant.example.com',
+    },
     userIdRequired: 'Enter your user ID or e-mail address.',
     passwordRequired: 'Enter your password.',
     inviteCodeRequired: 'Enter the code that your admin gave you.',
@@ -14,7 +25,8 @@ export const entry = {
     useInviteCode: 'I have an invite code',
     failed: 'Sign-in failed',
     failedHint: 'Check your user ID and password.',
-    unreachableHint: 'Check the address and your network. If the server uses a company certificate, it must be installed on this phone.',
+    unreachableHint:
+      'Check the address and your network. If the server uses a company certificate, it must be installed on this phone.',
     wrongServerHint: 'No Shiftwire server answers at this address. Check it with your admin.',
     expired: 'You were signed out',
     expiredHint: 'Sign in again. Your unsent messages and answers are kept.',
@@ -24,14 +36,16 @@ export const entry = {
     introduction: 'Enter the user ID and the code from your admin, then choose your own password.',
     submit: 'Activate account',
     failed: 'This code does not work',
-    failedHint: 'Check the user ID and the code. A code works once, for 72 hours; your admin can issue a new one.',
+    failedHint:
+      'Check the user ID and the code. A code works once, for 72 hours; your admin can issue a new one.',
   },
   ecosystems: {
     title: 'Ecosystems',
     subtitle: 'Choose where you are working.',
     empty: 'No ecosystems yet – ask an admin for an invite, or create one',
     create: 'New ecosystem',
-    createHint: 'An ecosystem is a plant, line or team with its own people, machines and alarms. You become its admin.',
+    createHint:
+      'An ecosystem is a plant, line or team with its own people, machines and alarms. You become its admin.',
     name: 'Name',
     unreadCount_one: '{{count}} unread message',
     unreadCount_other: '{{count}} unread messages',
@@ -41,7 +55,8 @@ export const entry = {
   },
   signOut: {
     title: 'Sign out?',
-    message: 'Alarms stop on this phone, and your chats and drafts are removed from it. Unsent messages and answers are kept and go out at your next sign-in here.',
+    message:
+      'Alarms stop on this phone, and your chats and drafts are removed from it. Unsent messages and answers are kept and go out at your next sign-in here.',
     confirm: 'Sign out',
   },
 };

@@ -1,9 +1,20 @@
 import type { entry as english } from '../en/entry';
 
 export const entry: typeof english = {
-  fields: { server: 'Servidor', userId: 'ID de usuario', password: 'Contraseña', inviteCode: 'Código de invitación', displayName: 'Su nombre (opcional)', newPassword: 'Elija una contraseña' },
+  fields: {
+    server: 'Servidor',
+    userId: 'ID de usuario',
+    password: 'Contraseña',
+    inviteCode: 'Código de invitación',
+    displayName: 'Su nombre (opcional)',
+    newPassword: 'Elija una contraseña',
+  },
   validation: {
-    serverAddress: { empty: 'Introduzca la dirección de su servidor.', insecure: 'La dirección debe empezar por https://', malformed: 'Introduzca una dirección como https://planta.example.com' },
+    serverAddress: {
+      empty: 'Introduzca la dirección de su servidor.',
+      insecure: 'La dirección debe empezar por https://',
+      malformed: 'Introduzca una dirección como https://planta.example.com',
+    },
     userIdRequired: 'Introduzca su ID de usuario o su correo electrónico.',
     passwordRequired: 'Introduzca su contraseña.',
     inviteCodeRequired: 'Introduzca el código que le dio su administrador.',
@@ -16,8 +27,10 @@ export const entry: typeof english = {
     useInviteCode: 'Tengo un código de invitación',
     failed: 'No se pudo iniciar sesión',
     failedHint: 'Compruebe su ID de usuario y su contraseña.',
-    unreachableHint: 'Compruebe la dirección y su red. Si el servidor usa un certificado de la empresa, debe estar instalado en este teléfono.',
-    wrongServerHint: 'Ningún servidor de Shiftwire responde en esta dirección. Consúltela con su administrador.',
+    unreachableHint:
+      'Compruebe la dirección y su red. Si el servidor usa un certificado de la empresa, debe estar instalado en este teléfono.',
+    wrongServerHint:
+      'Ningún servidor de Shiftwire responde en esta dirección. Consúltela con su administrador.',
     expired: 'Se ha cerrado su sesión',
     expiredHint: 'Inicie sesión de nuevo. Sus mensajes y respuestas sin enviar se conservan.',
   },
@@ -26,14 +39,16 @@ export const entry: typeof english = {
     introduction: 'Introduzca el ID de usuario y el código de su administrador y elija su propia contraseña.',
     submit: 'Activar cuenta',
     failed: 'Este código no funciona',
-    failedHint: 'Compruebe el ID de usuario y el código. Un código vale una sola vez, durante 72 horas; su administrador puede emitir otro.',
+    failedHint:
+      'Compruebe el ID de usuario y el código. Un código vale una sola vez, durante 72 horas; su administrador puede emitir otro.',
   },
   ecosystems: {
     title: 'Ecosistemas',
     subtitle: 'Elija dónde está trabajando.',
     empty: 'Aún no hay ecosistemas – pida una invitación a un administrador o cree uno',
     create: 'Nuevo ecosistema',
-    createHint: 'Un ecosistema es una planta, línea o equipo con sus propias personas, máquinas y alarmas. Usted será su administrador.',
+    createHint:
+      'Un ecosistema es una planta, línea o equipo con sus propias personas, máquinas y alarmas. Usted será su administrador.',
     name: 'Nombre',
     unreadCount_one: '{{count}} mensaje sin leer',
     unreadCount_other: '{{count}} mensajes sin leer',
@@ -43,7 +58,8 @@ export const entry: typeof english = {
   },
   signOut: {
     title: '¿Cerrar sesión?',
-    message: 'Este teléfono dejará de recibir alarmas y se borrarán de él sus chats y borradores. Los mensajes y respuestas sin enviar se conservan y se enviarán cuando vuelva a iniciar sesión aquí.',
+    message:
+      'Este teléfono dejará de recibir alarmas y se borrarán de él sus chats y borradores. Los mensajes y respuestas sin enviar se conservan y se enviarán cuando vuelva a iniciar sesión aquí.',
     confirm: 'Cerrar sesión',
   },
 };

@@ -1,0 +1,20 @@
+import type { Services } from '../../src/services/services';
+
+export const SERVER_ADDRESS = 'https://plant.example';
+
+/** In-memory device services. Every function is a jest mock. */
+export function createFakeServices(serverOrigin: string) {
+  const tokens = new Map<string, string>();
+
+  return {
+    crashReporting: { recordError: jest.fn() },
+    systemSettings: { open: jest.fn(async () => {}) },
+    tokenStorage: {
+      getItem: jest.fn(async (key: string) => tokens.get(key) ?? null),
+      setItem: jest.fn(async (key: string, value: string) => void tokens.set(key, value)),
+      removeItem: jest.fn(async (key: string) => void tokens.delete(key)),
+    },
+    defaultServerAddress: SERVER_ADDRESS,
+    resolveServerOrigin: jest.fn((_origin: string) => serverOrigin),
+  } satisfies Services;
+}

@@ -1,0 +1,5 @@
+export * from './factories';
+export * from './fakeServer';
+export * from './fakeServices';
+export * from './renderApp';
+export * from './testEnvironment';
