@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,12 +41,15 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
 
-  useEffect(() => {
+  // A layout effect, so that `dismiss` precedes the portal's own cleanup, which skips a sheet that has not opened yet.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      modal?.dismiss();
     };
   }, []);
 

@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import {
+  CodeBlock,
+  ConfirmSheet,
+  hideToast,
+  ReorderableList,
+  SelectField,
+  Text,
+} from '../../src/components/ui';
+import { renderUi } from './renderUi';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+afterEach(() => act(hideToast));
+
+function createConfirmSheet(props) {
+  return (
+    <ConfirmSheet
+      isVisible
+      title="Revoke bot?"
+      confirmLabel="Revoke"
+      onConfirm={() => {}}
+      onClose={() => {}}
+      {...props}
+    />
+  );
+}
+
+test('cancelling a confirmation closes it without confirming', async () => {
+  const onClose = jest.fn();
+  const onConfirm = jest.fn();
+  renderUi(createConfirmSheet({ onClose, onConfirm }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('a sheet that its owner hides leaves the screen without calling onClose', async () => {
+  const onClose = jest.fn();
+  renderUi(createConfirmSheet({ onClose }));
+  await screen.findByText('Revoke bot?');
+
+  screen.rerender(createConfirmSheet({ onClose, isVisible: false }));
+
+  await waitFor(() => expect(screen.queryByText('Revoke bot?')).not.toBeOnTheScreen());
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a select field reports the option chosen in its sheet', async () => {
+  const onChange = jest.fn();
+  const options = [
+    { value: 'operator', label: 'Operator' },
+    { value: 'admin', label: 'Admin' },
+  ];
+  renderUi(<SelectField label="Role" options={options} value="operator" onChange={onChange} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Role, Operator' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Admin' }));
+
+  expect(onChange).toHaveBeenCalledWith('admin');
+});
+
+test('a list item can be moved without dragging', async () => {
+  const onReorder = jest.fn();
+  renderUi(
+    <ReorderableList
+      items={['Stop', 'Inspect', 'Measure']}
+      getKey={String}
+      getLabel={String}
+      renderItem={(item) => <Text>{item}</Text>}
+      onReorder={onReorder}
+    />,
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Move Stop' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Move down' }));
+
+  expect(onReorder).toHaveBeenCalledWith(['Inspect', 'Stop', 'Measure']);
+});
+
+test.each([
+  [true, 'Copied'],
+  [false, 'Could not copy. Select the text instead.'],
+])('a clipboard result of %s shows the toast "%s"', async (isCopied, expectedMessage) => {
+  setStringAsync.mockResolvedValue(isCopied);
+  renderUi(<CodeBlock code="swb_secret" />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
