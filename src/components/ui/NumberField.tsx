@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 import { useFieldStyles } from './useFieldStyles';
 import { useInputFocus } from './useInputFocus';
+import { useInputText } from './useInputText';
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'isSecure' | 'trailingIcon' | 'multiline'> {
   /** `large` is the reading input of a step or an action; `regular` matches a TextField in a form. */
@@ -30,6 +31,7 @@ function LargeField({ label, isLabelHidden, hint, error, style, unit, ...inputPr
   const styles = useStyles();
   const hasError = Boolean(error);
   const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
+  const textProps = useInputText(inputProps, isFocused);
   const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({
     isFocused,
     hasError,
@@ -45,6 +47,7 @@ function LargeField({ label, isLabelHidden, hint, error, style, unit, ...inputPr
           maxFontSizeMultiplier={maxFontScales.fixed}
           {...inputColorProps}
           {...inputProps}
+          {...textProps}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[inputStyle, styles.input, hasError && styles.inputWithError]}

@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useFieldStyles } from './useFieldStyles';
 import { useInputFocus } from './useInputFocus';
+import { useInputText } from './useInputText';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label, and the default placeholder. */
@@ -27,6 +28,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation('ui');
   const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
+  const textProps = useInputText(inputProps, isFocused);
   const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({ isFocused });
 
   return (
@@ -41,6 +43,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
         returnKeyType="search"
         {...inputColorProps}
         {...inputProps}
+        {...textProps}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[inputStyle, styles.input]}

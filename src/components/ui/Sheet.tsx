@@ -41,7 +41,7 @@ function PresentedSheet({
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
 
-  // A layout effect, so that `dismiss` precedes the portal's own cleanup, which skips a sheet that has not opened yet.
+  // In a layout effect `dismiss` precedes the portal's cleanup, which skips a sheet that has not opened yet.
   useLayoutEffect(() => {
     const modal = modalRef.current;
     isMountedRef.current = true;
@@ -81,7 +81,7 @@ function PresentedSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top + sizes.touchTarget}
       enablePanDownToClose={isDismissible}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"

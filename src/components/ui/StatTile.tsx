@@ -30,7 +30,7 @@ export function StatTile({ label, value, unit, tone = 'primary', icon, children,
         </Text>
         {icon && <Icon name={icon} tone={tone} />}
       </View>
-      {children}
+      {children ? <View style={styles.footer}>{children}</View> : null}
     </View>
   );
 }
@@ -38,5 +38,6 @@ export function StatTile({ label, value, unit, tone = 'primary', icon, children,
 const styles = StyleSheet.create({
   tile: { gap: spacing.xxs },
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  footer: { marginTop: spacing.xs },
   value: { flexShrink: 1 },
 });

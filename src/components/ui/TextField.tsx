@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFieldStyles } from './useFieldStyles';
 import { useInputFocus } from './useInputFocus';
+import { useInputText } from './useInputText';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Masks the text and adds a button that reveals it. */
@@ -34,6 +35,7 @@ export function TextField({
   const { t } = useTranslation('ui');
   const [isRevealed, setIsRevealed] = useState(false);
   const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
+  const textProps = useInputText(inputProps, isFocused);
   const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({
     isFocused,
     hasError: Boolean(error),
@@ -49,6 +51,7 @@ export function TextField({
           {...inputColorProps}
           {...(isSecure && SECURE_INPUT_PROPS)}
           {...inputProps}
+          {...textProps}
           secureTextEntry={isSecure && !isRevealed}
           onFocus={handleFocus}
           onBlur={handleBlur}
