@@ -8,10 +8,18 @@ create table messages (
   client_id text not null,
   body text not null,
   attachments jsonb not null default '[]',
+  mentions jsonb not null default '[]',
+  -- The state of the command that each addressed bot was sent.
+  commands jsonb not null default '[]',
   card_id uuid,
   card_title text,
   alarm_id uuid,
+  -- In a chat, the quoted message. In a topic, the post that starts the thread.
   parent_id uuid references messages,
+  -- An excerpt of the message replied to. A message's content never changes, so the copy stays true.
+  quote jsonb,
+  reply_count integer not null default 0,
+  last_reply_at timestamptz,
   pinned boolean not null default false,
   revision integer not null default 1,
   -- Unique within the conversation and increasing in commit order.
@@ -21,3 +29,7 @@ create table messages (
   check (body <> '' or attachments <> '[]' or card_id is not null or alarm_id is not null)
 );
 create index messages_card_id_index on messages (card_id, conversation_id) where card_id is not null;
+create index messages_thread_index on messages (parent_id, created_at) where parent_id is not null;
+create index messages_pinned_index on messages (conversation_id, created_at) where pinned;
+create index messages_attachments_index on messages (conversation_id, created_at) where attachments <> '[]';
+create index messages_modified_index on messages (conversation_id, created_at) where revision > 1;

@@ -1,1 +1,1 @@
-export const messageErrorStatuses = {};
+export const messageErrorStatuses = { topic_archived: 409, client_id_reused: 409 };
