@@ -1,0 +1,68 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { type Document, isNode, LineCounter, parseDocument } from 'yaml';
+import { z } from 'zod';
+import { getErrorMessage } from '../utils/errors.js';
+import { ConfigError } from './config-error.js';
+import { type Config, configSchema } from './config-schema.js';
+import { type ConfigIssue, findConflicts } from './find-conflicts.js';
+
+export async function loadConfig(filePath: string): Promise<Config> {
+  const bytes = await readFile(filePath).catch((error: unknown) => {
+    throw new ConfigError(`Cannot read ${filePath}: ${getErrorMessage(error)}`, { cause: error });
+  });
+  return parseConfig(decodeUtf8(bytes, filePath), filePath);
+}
+
+/** Validates `text`, and resolves its relative paths against the directory of `filePath`. */
+export function parseConfig(text: string, filePath: string): Config {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, { lineCounter, prettyErrors: false });
+  const createError = (problems: { offset: number; message: string }[]) =>
+    new ConfigError(
+      problems
+        .map(({ offset, message }) => `${filePath}:${lineCounter.linePos(offset).line}: ${message}`)
+        .join('\n'),
+    );
+  if (document.errors.length > 0) {
+    throw createError(document.errors.map(({ pos, message }) => ({ offset: pos[0], message })));
+  }
+
+  const result = configSchema.safeParse(document.toJS());
+  const issues = result.success ? findConflicts(result.data) : result.error.issues.flatMap(expandIssue);
+  if (result.success && issues.length === 0) return resolvePaths(result.data, filePath);
+  throw createError(
+    issues.map((issue) => ({
+      offset: findOffset(document, issue.path),
+      message: `${z.core.toDotPath(issue.path) || 'top level'}: ${issue.message}`,
+    })),
+  );
+}
+
+function decodeUtf8(bytes: Buffer, filePath: string): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new ConfigError(`${filePath}: expected a file saved as UTF-8`, { cause: error });
+  }
+}
+
+function expandIssue(issue: z.core.$ZodIssue): ConfigIssue[] {
+  if (issue.code !== 'unrecognized_keys') return [issue];
+  return issue.keys.map((key) => ({ path: [...issue.path, key], message: 'unknown setting' }));
+}
+
+/** A missing setting has no position, so its nearest existing parent stands in. */
+function findOffset(document: Document, issuePath: PropertyKey[]): number {
+  const node = document.getIn(issuePath, true);
+  if (isNode(node) && node.range) return node.range[0];
+  return issuePath.length > 0 ? findOffset(document, issuePath.slice(0, -1)) : 0;
+}
+
+function resolvePaths(config: Config, filePath: string): Config {
+  const { dir: baseDirectory, name: fileName } = path.parse(filePath);
+  const dataDirectory = path.resolve(baseDirectory, config.dataDirectory || `${fileName}-data`);
+  if (config.source !== 'csv') return { ...config, dataDirectory };
+  const connection = { ...config.connection, path: path.resolve(baseDirectory, config.connection.path) };
+  return { ...config, dataDirectory, connection };
+}

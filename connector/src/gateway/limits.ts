@@ -1,0 +1,1 @@
+export const MAX_READINGS_PER_REQUEST = 1000;

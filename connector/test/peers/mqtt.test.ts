@@ -1,0 +1,97 @@
+import mqtt from 'mqtt';
+import { expect, onTestFinished, test } from 'vitest';
+import { createConfig } from '../support/config.js';
+import { runSource } from '../support/run-source.js';
+import { startBroker } from './peers.js';
+
+const TAGS = [
+  { key: 'pressure', topic: 'air/pressure' },
+  { key: 'current', topic: 'air/telemetry', jsonPath: '$.motor.current' },
+];
+const AVAILABILITY = { availability: { topic: 'air/status' } };
+const RETAINED = { retain: true, qos: 1 };
+
+async function connectPublisher(broker, options = {}) {
+  const publisher = await mqtt.connectAsync(broker.url, { reconnectPeriod: 0, ...options });
+  publisher.on('error', () => {});
+  onTestFinished(() => void publisher.end(true));
+  return publisher;
+}
+
+const waitForSubscription = (broker) => broker.waitForOutput('air/telemetry (QoS 0)');
+
+async function subscribe(broker, settings = {}) {
+  const connection = { url: broker.url, ...settings };
+  const source = await runSource(createConfig({ source: 'mqtt', connection, tags: TAGS }));
+  await waitForSubscription(broker);
+  return source;
+}
+
+test('reads a plain value and a JSON path', async () => {
+  const broker = await startBroker();
+  const publisher = await connectPublisher(broker);
+  const source = await subscribe(broker);
+
+  publisher.publish('air/pressure', '7.2');
+  publisher.publish('air/telemetry', '{"motor":{"current":41.5}}');
+
+  await expect.poll(source.getLatest).toEqual({ pressure: 7.2, current: 41.5 });
+});
+
+test('a retained message of unknown age is not a reading', async () => {
+  const broker = await startBroker();
+  const publisher = await connectPublisher(broker);
+  await publisher.publishAsync('air/pressure', '9.9', RETAINED);
+  const source = await subscribe(broker);
+
+  publisher.publish('air/pressure', '7.2');
+
+  await expect.poll(() => source.listValues('pressure')).toEqual([7.2]);
+});
+
+test('clearing a retained message is not read as 0', async () => {
+  const broker = await startBroker();
+  const publisher = await connectPublisher(broker);
+  const source = await subscribe(broker);
+
+  publisher.publish('air/pressure', '', RETAINED);
+
+  await expect.poll(source.getLatest).toEqual({ pressure: 'the value is empty' });
+});
+
+test('a retained value is confirmed repeatedly while its publisher is online', async () => {
+  const broker = await startBroker();
+  const publisher = await connectPublisher(broker);
+  await publisher.publishAsync('air/status', 'online', RETAINED);
+  await publisher.publishAsync('air/pressure', '7.2', RETAINED);
+
+  const source = await subscribe(broker, AVAILABILITY);
+
+  await expect.poll(() => source.listValues('pressure').slice(0, 3)).toEqual([7.2, 7.2, 7.2]);
+});
+
+test("the publisher's last will makes its values unknown", async () => {
+  const broker = await startBroker();
+  const publisher = await connectPublisher(broker, { will: { topic: 'air/status', payload: 'offline' } });
+  await publisher.publishAsync('air/status', 'online', RETAINED);
+  await publisher.publishAsync('air/pressure', '7.2', RETAINED);
+  const source = await subscribe(broker, AVAILABILITY);
+  await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
+
+  publisher.stream.destroy();
+
+  await expect.poll(() => source.getLatest().pressure).toBe('the device is reported offline');
+});
+
+test('subscribes again after the broker restarts', async () => {
+  const broker = await startBroker();
+  const source = await subscribe(broker);
+  await broker.stop();
+  await expect.poll(() => source.disconnectReasons).not.toEqual([]);
+
+  const restartedBroker = await startBroker(broker.port);
+  await waitForSubscription(restartedBroker);
+  (await connectPublisher(restartedBroker)).publish('air/pressure', '7.2');
+
+  await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
+});

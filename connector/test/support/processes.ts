@@ -1,0 +1,41 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+import { onTestFinished, vi } from 'vitest';
+
+const OUTPUT_TIMEOUT_MS = 60_000;
+
+export async function findFreePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Starts a process that ends with the test. */
+export function startProcess(command, commandArguments, options = {}) {
+  const child = spawn(command, commandArguments, options);
+  const lines = [];
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', (line) => lines.push(line));
+  }
+  child.on('error', (error) => lines.push(error.message));
+  let hasClosed = false;
+  const exitCode = new Promise((resolve) => child.on('close', resolve)).finally(() => (hasClosed = true));
+
+  function stop(signal = 'SIGKILL') {
+    child.kill(signal);
+    return exitCode;
+  }
+  onTestFinished(() => stop());
+
+  async function waitForOutput(text) {
+    const hasOutput = () => lines.some((line) => line.includes(text));
+    await vi.waitUntil(() => hasOutput() || hasClosed, { timeout: OUTPUT_TIMEOUT_MS }).catch(() => {});
+    if (!hasOutput()) throw new Error(`${command} did not print "${text}":\n${lines.join('\n')}`);
+  }
+
+  return { child, lines, exitCode, stop, waitForOutput };
+}
