@@ -1,6 +1,10 @@
 import type { Logger } from 'pino';
 import { createDatabase, type Database } from './database/database.js';
 import { createSignInLimiters, type SignInLimiters } from './features/accounts/sign-in-limits.js';
+import { createDiskStore } from './features/media/disk-store.js';
+import type { MediaStore } from './features/media/store.js';
+import { createConfiguredSenders } from './features/push/configured-senders.js';
+import type { PushSenders } from './features/push/sender.js';
 import { createEventBus, type EventBus } from './realtime/event-bus.js';
 import { createOutboxNotifier, type OutboxNotifier } from './realtime/outbox-notifier.js';
 import type { Settings } from './settings.js';
@@ -15,15 +19,24 @@ export interface ServerContext {
   /** Aborts when the process starts to shut down. */
   shutdownSignal: AbortSignal;
   signInLimiters: SignInLimiters;
+  mediaStore: MediaStore;
+  pushSenders: PushSenders;
 }
 
 export interface ContextOptions {
   settings: Settings;
   logger: Logger;
   shutdownSignal: AbortSignal;
+  /** Default: the senders that `settings` has credentials for. */
+  pushSenders?: PushSenders;
 }
 
-export function createContext({ settings, logger, shutdownSignal }: ContextOptions): ServerContext {
+export function createContext({
+  settings,
+  logger,
+  shutdownSignal,
+  pushSenders,
+}: ContextOptions): ServerContext {
   const database = createDatabase(settings.DATABASE_URL, logger);
   return {
     settings,
@@ -33,5 +46,7 @@ export function createContext({ settings, logger, shutdownSignal }: ContextOptio
     outboxNotifier: createOutboxNotifier(database, logger),
     shutdownSignal,
     signInLimiters: createSignInLimiters(database),
+    mediaStore: createDiskStore(settings.MEDIA_DIRECTORY),
+    pushSenders: pushSenders ?? createConfiguredSenders(settings),
   };
 }

@@ -1,4 +1,3 @@
-import type { JobHelpers } from 'graphile-worker';
 import type { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import type { Queryable } from '../database/database.js';
@@ -13,7 +12,9 @@ export interface JobHandler {
   name: string;
   /** A crontab time expression in UTC. */
   schedule?: string;
-  run(context: ServerContext, payload: unknown, helpers: JobHelpers): Promise<void>;
+  /** Gives these jobs their own workers, so that they cannot delay other jobs by being slow. */
+  workerPool?: string;
+  run(context: ServerContext, payload: unknown): Promise<void>;
 }
 
 export interface EnqueueOptions {
@@ -21,6 +22,8 @@ export interface EnqueueOptions {
   runAt?: Date;
   /** Replaces the waiting job with the same key. */
   key?: string;
+  /** A replaced job keeps its time, which turns `key` from a debounce into a throttle. */
+  keepsEarlierRunAt?: boolean;
   /** Lower numbers run first. Default: 0. */
   priority?: number;
   maxAttempts?: number;
@@ -32,11 +35,11 @@ export function defineJob<Payload>(name: string, payloadSchema: z.ZodType<Payloa
 
 export function defineJobHandler<Payload>(
   job: JobDefinition<Payload>,
-  handle: (context: ServerContext, payload: Payload, helpers: JobHelpers) => Promise<void>,
+  handle: (context: ServerContext, payload: Payload) => Promise<void>,
 ): JobHandler {
   return {
     name: job.name,
-    run: (context, payload, helpers) => handle(context, job.payloadSchema.parse(payload), helpers),
+    run: (context, payload) => handle(context, job.payloadSchema.parse(payload)),
   };
 }
 
@@ -54,13 +57,21 @@ export async function enqueueJob<Payload>(
   transaction: Queryable,
   job: JobDefinition<Payload>,
   payload: NoInfer<Payload>,
-  { runAt = new Date(), key, priority, maxAttempts }: EnqueueOptions = {},
+  { runAt = new Date(), key, keepsEarlierRunAt, priority, maxAttempts }: EnqueueOptions = {},
 ): Promise<void> {
   await transaction.execute(
     `select from graphile_worker.add_job(
        $1, $2::json, run_at => $3::timestamptz, job_key => $4::text, priority => $5::integer,
-       max_attempts => $6::integer)`,
-    [job.name, JSON.stringify(payload), runAt, key, priority, maxAttempts],
+       max_attempts => $6::integer, job_key_mode => $7::text)`,
+    [
+      job.name,
+      JSON.stringify(payload),
+      runAt,
+      key,
+      priority,
+      maxAttempts,
+      keepsEarlierRunAt ? 'preserve_run_at' : 'replace',
+    ],
   );
 }
 

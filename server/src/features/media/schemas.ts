@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from '../../http/schemas.js';
 
 export const mediaSchema = z
   .object({
@@ -11,3 +12,16 @@ export const mediaSchema = z
   })
   .meta({ id: 'Media' });
 export type Media = z.output<typeof mediaSchema>;
+
+const dimensionSchema = z.coerce
+  .number<number>()
+  .int()
+  .min(1)
+  .max(16_384)
+  .optional()
+  .describe('Of a video, in pixels, so that lists can reserve its space. Images are measured.');
+
+export const videoDimensionsSchema = z.object({ width: dimensionSchema, height: dimensionSchema });
+export type VideoDimensions = z.output<typeof videoDimensionsSchema>;
+
+export const uploadQuerySchema = videoDimensionsSchema.extend({ ecosystemId: idSchema });
