@@ -9,6 +9,7 @@ import { parseInput } from '../src/http/validation.js';
 import { createLogger } from '../src/logger.js';
 import { type RunningServer, startServer } from '../src/server.js';
 import { parseSettings } from '../src/settings.js';
+import { createPushRecorder } from './push-recorder.js';
 
 const serverAdminSchema = z.object({ userId: newUserIdSchema, displayName: displayNameSchema });
 
@@ -22,10 +23,15 @@ export async function startDevServer(): Promise<RunningServer> {
     exposedHeaders: [SERVER_TIME_HEADER, 'Retry-After', 'Content-Disposition'],
     maxAge: 3600,
   });
-  const devRoutes = express.Router();
+  const { pushSenders, router: devRoutes } = createPushRecorder(logger);
 
   await migrateDatabase(settings.DATABASE_URL, logger);
-  const server = await startServer({ settings, logger, middleware: [allowPreviewOrigin, devRoutes] });
+  const server = await startServer({
+    settings,
+    logger,
+    pushSenders,
+    middleware: [allowPreviewOrigin, devRoutes],
+  });
 
   // Does what the create-admin command does, without the cost of a process for each e2e test.
   devRoutes.post('/dev/server-admins', express.json(), async (request, response) => {
