@@ -26,6 +26,7 @@ function createProject(platform) {
       // Jest has no XMLHttpRequest, so requests reach the fake server through axios's Node adapter.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     },
   };
 }
