@@ -25,6 +25,7 @@ function createProject(platform) {
     moduleNameMapper: {
       // Jest has no XMLHttpRequest, so requests reach the fake server through axios's Node adapter.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+      // The prebuilt files of these packages have not been through the worklets plugin.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     },

@@ -30,12 +30,6 @@ export function startConnection(session: Session): () => void {
     useConnectionStore.setState({ status, isLive: false, lastUpdatedAtMs: lastContactAtMs });
   }
 
-  async function catchUpAndGoLive() {
-    const catchUpId = ++latestCatchUpId;
-    await catchUp();
-    if (catchUpId === latestCatchUpId && socket.connected) useConnectionStore.setState({ isLive: true });
-  }
-
   function reconnect() {
     clearTimeout(reconnectTimer);
     if (!isStopped) socket.disconnect().connect();
@@ -48,12 +42,18 @@ export function startConnection(session: Session): () => void {
   }
 
   // A connection that died during sleep or a network change looks open until the heartbeat times out.
-  function verifyConnection() {
+  async function verifyConnection() {
     if (!socket.connected) return;
     const verifiedSocketId = socket.id;
-    socket.timeout(PING_TIMEOUT_MS).emit('ping', (error) => {
-      if (error && socket.connected && socket.id === verifiedSocketId) reconnect();
-    });
+    const pingError = await new Promise((resolve) => socket.timeout(PING_TIMEOUT_MS).emit('ping', resolve));
+    if (pingError && socket.connected && socket.id === verifiedSocketId) reconnect();
+  }
+
+  async function goLiveAfter(work: Promise<unknown>) {
+    const catchUpId = ++latestCatchUpId;
+    useConnectionStore.setState({ isLive: false });
+    await work;
+    if (catchUpId === latestCatchUpId && socket.connected) useConnectionStore.setState({ isLive: true });
   }
 
   socket.io.on('ping', recordContact);
@@ -63,7 +63,7 @@ export function startConnection(session: Session): () => void {
   socket.on('connect', () => {
     recordContact();
     setStatus('connected');
-    void catchUpAndGoLive();
+    void goLiveAfter(catchUp());
   });
 
   socket.on('disconnect', (reason) => {
@@ -80,8 +80,7 @@ export function startConnection(session: Session): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState !== 'active') return;
     if (!socket.connected) return reconnect();
-    verifyConnection();
-    void catchUpAndGoLive();
+    void goLiveAfter(Promise.all([verifyConnection(), catchUp()]));
   });
 
   let previousNetworkType: string | undefined;
@@ -91,7 +90,7 @@ export function startConnection(session: Session): () => void {
   });
 
   const unsubscribeFromFailures = useConnectionStore.subscribe((state, previousState) => {
-    if (state.failedRequestCount > previousState.failedRequestCount) verifyConnection();
+    if (state.failedRequestCount > previousState.failedRequestCount) void verifyConnection();
   });
 
   socket.connect();

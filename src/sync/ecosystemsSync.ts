@@ -47,7 +47,7 @@ export function cacheMembership(update: MembershipUpdate): void {
 }
 
 // Only the picker shows these counts; it refetches while it is open and they are outdated.
-function markCountsOutdated(): void {
+export function markCountsOutdated(): void {
   void queryClient.invalidateQueries({ queryKey: ecosystemsQuery().queryKey, refetchType: 'none' });
 }
 

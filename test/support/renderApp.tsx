@@ -46,7 +46,9 @@ export async function launchApp() {
 }
 
 export async function restartApp() {
+  await changeAppState('background');
   screen.unmount();
+  AppState.currentState = 'active';
   await launchApp();
 }
 

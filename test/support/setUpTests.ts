@@ -16,6 +16,12 @@ console.error = (...values: unknown[]) => {
   if (!String(values[0]).includes('not wrapped in act')) logError(...values);
 };
 
+// The drawer library reads React Native's deprecated InteractionManager at import.
+const logWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (!String(values[0]).startsWith('InteractionManager has been deprecated')) logWarning(...values);
+};
+
 beforeEach(async () => {
   resetServerClock();
   useSessionStore.setState(useSessionStore.getInitialState());
