@@ -1,4 +1,15 @@
 import type { Feature } from '../../feature.js';
+import { botStatusEvent } from './events.js';
+import { botGatewayRoutes } from './gateway-routes.js';
+import { flushBotBuffers, monitorBots } from './monitor.js';
 import { botRoutes } from './routes.js';
 
-export const botFeature: Feature = { routes: botRoutes };
+export const botFeature: Feature = {
+  routes: [...botRoutes, ...botGatewayRoutes],
+  socketEvents: [botStatusEvent],
+  start: (context) => void monitorBots(context),
+  stop: (context) =>
+    flushBotBuffers(context).catch((error: unknown) =>
+      context.logger.warn({ err: error }, 'Writing buffered bot activity failed'),
+    ),
+};

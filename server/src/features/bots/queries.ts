@@ -1,9 +1,12 @@
 import type { Queryable } from '../../database/database.js';
-import type { Bot } from './schemas.js';
+import type { Bot, BotConversation, BotIdentity, DeclaredCommand, UpdateBotRequest } from './schemas.js';
 
-const BOT_COLUMNS = `
-  id, ecosystem_id as "ecosystemId", conversation_id as "conversationId", name, description, status,
-  last_seen_at as "lastSeenAt", created_at as "createdAt", revision`;
+export const BOT_IDENTITY_COLUMNS = `
+  id, ecosystem_id as "ecosystemId", conversation_id as "conversationId", name`;
+
+export const BOT_COLUMNS = `${BOT_IDENTITY_COLUMNS}, description, status, is_online as "isOnline",
+  last_seen_at as "lastSeenAt", heartbeat_timeout_seconds as "heartbeatTimeoutSeconds", commands,
+  created_at as "createdAt", revision`;
 
 export function listBots(database: Queryable, ecosystemId: string): Promise<Bot[]> {
   return database.queryRows<Bot>(
@@ -16,10 +19,46 @@ export function getBot(database: Queryable, botId: string): Promise<Bot> {
   return database.queryRow<Bot>(`select ${BOT_COLUMNS} from bots where id = $1`, [botId]);
 }
 
-export function findActiveBotBySecret(database: Queryable, secretHash: string): Promise<Bot | null> {
-  return database.queryOptionalRow<Bot>(
-    `select ${BOT_COLUMNS} from bots where secret_hash = $1 and status = 'active'`,
-    [secretHash],
+export function lockBot(transaction: Queryable, botId: string): Promise<Bot> {
+  return transaction.queryRow<Bot>(`select ${BOT_COLUMNS} from bots where id = $1 for no key update`, [
+    botId,
+  ]);
+}
+
+export function listActiveBotsInConversation(database: Queryable, conversationId: string): Promise<Bot[]> {
+  return database.queryRows<Bot>(
+    `select ${BOT_COLUMNS} from bots
+     where status = 'active' and id in (select bot_id from conversation_bots where conversation_id = $1)
+     order by lower(name)`,
+    [conversationId],
+  );
+}
+
+export interface SecretOwner extends BotIdentity, Pick<Bot, 'status' | 'isOnline'> {
+  isSecretExpired: boolean;
+}
+
+export function findSecretOwner(database: Queryable, secretHash: string): Promise<SecretOwner | null> {
+  return database.queryOptionalRow<SecretOwner>(
+    `select ${BOT_IDENTITY_COLUMNS}, status, is_online as "isOnline",
+            secret_hash <> $1 and previous_secret_expires_at <= $2 as "isSecretExpired"
+     from bots
+     where secret_hash = $1 or previous_secret_hash = $1`,
+    [secretHash, new Date()],
+  );
+}
+
+/** With `readerId`, only the conversations that this user can read. */
+export function listBotConversations(database: Queryable, botId: string, readerId: string | null = null) {
+  return database.queryRows<BotConversation>(
+    `select c.id, c.kind, c.title
+     from conversation_bots cb
+     join conversations c on c.id = cb.conversation_id
+     where cb.bot_id = $1
+       and ($2::text is null
+            or exists (select from conversation_readers where conversation_id = c.id and user_id = $2))
+     order by c.created_at`,
+    [botId, readerId],
   );
 }
 
@@ -34,5 +73,61 @@ export function insertBot(
      on conflict do nothing
      returning ${BOT_COLUMNS}`,
     [bot.ecosystemId, bot.conversationId, bot.name, bot.description, bot.secretHash, new Date()],
+  );
+}
+
+export function updateBotSettings(database: Queryable, botId: string, changes: UpdateBotRequest) {
+  const { name, description, heartbeatTimeoutSeconds } = changes;
+  return database.queryRow<Bot>(
+    `update bots
+     set name = coalesce($2, name), description = coalesce($3, description),
+         heartbeat_timeout_seconds = case when $4 then $5 else heartbeat_timeout_seconds end,
+         is_heartbeat_configured = is_heartbeat_configured or $4, revision = revision + 1
+     where id = $1
+     returning ${BOT_COLUMNS}`,
+    [botId, name, description, heartbeatTimeoutSeconds !== undefined, heartbeatTimeoutSeconds],
+  );
+}
+
+/** Returns null if the timeout has been set before. */
+export function initializeHeartbeatTimeout(database: Queryable, botId: string, timeoutSeconds: number) {
+  return database.queryOptionalRow<Bot>(
+    `update bots set heartbeat_timeout_seconds = $2, is_heartbeat_configured = true, revision = revision + 1
+     where id = $1 and not is_heartbeat_configured
+     returning ${BOT_COLUMNS}`,
+    [botId, timeoutSeconds],
+  );
+}
+
+/** Returns null if the bot has declared these commands already. */
+export function updateDeclaredCommands(database: Queryable, botId: string, commands: DeclaredCommand[]) {
+  return database.queryOptionalRow<Bot>(
+    `update bots set commands = $2, revision = revision + 1
+     where id = $1 and commands <> $2
+     returning ${BOT_COLUMNS}`,
+    [botId, JSON.stringify(commands)],
+  );
+}
+
+export async function replaceSecretHash(
+  database: Queryable,
+  botId: string,
+  secretHash: string,
+  previousSecretExpiresAt: Date,
+): Promise<void> {
+  await database.execute(
+    `update bots set secret_hash = $2, previous_secret_hash = secret_hash, previous_secret_expires_at = $3
+     where id = $1`,
+    [botId, secretHash, previousSecretExpiresAt],
+  );
+}
+
+/** Returns null if the bot is already revoked. */
+export function markBotRevoked(database: Queryable, botId: string): Promise<Bot | null> {
+  return database.queryOptionalRow<Bot>(
+    `update bots set status = 'revoked', is_online = false, revision = revision + 1
+     where id = $1 and status = 'active'
+     returning ${BOT_COLUMNS}`,
+    [botId],
   );
 }
