@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 import { createDatabase, type Database } from './database/database.js';
 import { createSignInLimiters, type SignInLimiters } from './features/accounts/sign-in-limits.js';
+import { type BotGatewayState, createBotGatewayState } from './features/bots/gateway-state.js';
+import { createPollRegistry, type PollRegistry } from './features/commands/poll-registry.js';
 import { createDiskStore } from './features/media/disk-store.js';
 import type { MediaStore } from './features/media/store.js';
 import { createConfiguredSenders } from './features/push/configured-senders.js';
@@ -19,6 +21,8 @@ export interface ServerContext {
   /** Aborts when the process starts to shut down. */
   shutdownSignal: AbortSignal;
   signInLimiters: SignInLimiters;
+  botGateway: BotGatewayState;
+  pollRegistry: PollRegistry;
   mediaStore: MediaStore;
   pushSenders: PushSenders;
 }
@@ -46,6 +50,8 @@ export function createContext({
     outboxNotifier: createOutboxNotifier(database, logger),
     shutdownSignal,
     signInLimiters: createSignInLimiters(database),
+    botGateway: createBotGatewayState(settings.BOT_RATE_LIMIT_PER_SECOND),
+    pollRegistry: createPollRegistry(),
     mediaStore: createDiskStore(settings.MEDIA_DIRECTORY),
     pushSenders: pushSenders ?? createConfiguredSenders(settings),
   };

@@ -6,10 +6,12 @@ import { listActiveBotsInConversation } from '../bots/queries.js';
 import type { Bot } from '../bots/schemas.js';
 import type { ConversationCaller } from '../conversations/access.js';
 import { assertRole, type Role } from '../ecosystems/roles.js';
-import { findMentionedBots, parseCommand } from './addressing.js';
+import type { MessageCommand } from '../messages/command-schema.js';
+import type { Mention } from '../messages/schemas.js';
+import { parseCommand } from './addressing.js';
 import { computeDeadline, scheduleCommand } from './deadline.js';
 import { insertCommand } from './queries.js';
-import type { MessageCommand, MessageCommandContent } from './schemas.js';
+import type { MessageCommandContent } from './schemas.js';
 
 export interface CommandPlan {
   /** One per addressed bot; empty for a message that addresses none. */
@@ -17,10 +19,22 @@ export interface CommandPlan {
   content: MessageCommandContent;
 }
 
-function resolveRecipients(text: string, bots: Bot[], role: Role): [Bot[], MessageCommandContent] {
-  const normalizedText = text.trim().normalize();
-  const command = parseCommand(normalizedText, bots);
-  if (!command) return [findMentionedBots(normalizedText, bots), { kind: 'mention', text }];
+interface OutgoingMessage {
+  body: string;
+  mentions: Mention[];
+  expiresAt?: Date;
+}
+
+function resolveRecipients(
+  { body: text, mentions }: OutgoingMessage,
+  bots: Bot[],
+  role: Role,
+): [Bot[], MessageCommandContent] {
+  const command = parseCommand(text.trim().normalize(), bots);
+  if (!command) {
+    const mentionedBots = bots.filter((bot) => mentions.some(({ id }) => id === bot.id));
+    return [mentionedBots, { kind: 'mention', text }];
+  }
 
   if (command.recipients.length === 0) {
     throw new ApiError('no_bot_in_chat', `No bot in this conversation can receive "/${command.name}"`);
@@ -35,14 +49,14 @@ function resolveRecipients(text: string, bots: Bot[], role: Role): [Bot[], Messa
 export async function planCommands(
   database: Queryable,
   caller: Pick<ConversationCaller, 'role' | 'conversation'>,
-  { body, expiresAt }: { body: string; expiresAt?: Date },
+  message: OutgoingMessage,
 ): Promise<CommandPlan> {
-  const mayAddressBot = body.trimStart().startsWith('/') || body.includes('@');
+  const mayAddressBot = message.body.trimStart().startsWith('/') || message.mentions.length > 0;
   const bots = mayAddressBot ? await listActiveBotsInConversation(database, caller.conversation.id) : [];
-  const [recipients, content] = resolveRecipients(body, bots, caller.role);
+  const [recipients, content] = resolveRecipients(message, bots, caller.role);
   if (recipients.length === 0) return { commands: [], content };
 
-  const deadline = computeDeadline(expiresAt);
+  const deadline = computeDeadline(message.expiresAt);
   const commands = recipients.map((bot): MessageCommand => ({
     id: randomUUID(),
     botId: bot.id,

@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/database.js';
-import type { CommandContent, CommandReply, DeliveredCommand, MessageCommand } from './schemas.js';
+import type { MessageCommand } from '../messages/command-schema.js';
+import type { CommandContent, CommandReply, DeliveredCommand } from './schemas.js';
 
 const REPLY_TIME_SAMPLE_SIZE = 20;
 

@@ -7,26 +7,12 @@ import {
   timestampSchema,
 } from '../../http/schemas.js';
 import { roleSchema } from '../ecosystems/roles.js';
+import { messageCommandSchema } from '../messages/command-schema.js';
 
 const MAX_POLL_TIMEOUT_SECONDS = 25;
 
 const replyStatusSchema = z.enum(['done', 'failed']);
 const actionInputSchema = z.union([z.number(), z.string()]);
-
-const commandStateShape = {
-  id: z.string(),
-  status: z.enum(['sent', 'done', 'failed']),
-  failureReason: z.enum(['timeout', 'bot_error']).nullable(),
-  /** With the failure reason `timeout`, true means that the machine may have run the command. */
-  wasDelivered: z.boolean(),
-  expiresAt: timestampSchema,
-};
-
-/** The state of a message's command or mention at one bot. */
-export const messageCommandSchema = z
-  .object({ ...commandStateShape, botId: z.string(), botName: z.string() })
-  .meta({ id: 'MessageCommand' });
-export type MessageCommand = z.output<typeof messageCommandSchema>;
 
 const commandReplySchema = z
   .object({ status: replyStatusSchema, body: z.string(), isLate: z.boolean() })
@@ -35,7 +21,7 @@ export type CommandReply = z.output<typeof commandReplySchema>;
 
 export const cardActionSchema = z
   .object({
-    ...commandStateShape,
+    ...messageCommandSchema.omit({ botId: true, botName: true }).shape,
     cardId: z.string(),
     actionId: z.string(),
     label: z.string(),

@@ -8,7 +8,7 @@ export const messageCommandSchema = z
     botName: z.string(),
     status: z.enum(['sent', 'done', 'failed']),
     failureReason: z.enum(['timeout', 'bot_error']).nullable(),
-    wasDelivered: z.boolean(),
+    wasDelivered: z.boolean().describe('After a timeout, true means that the machine may have run it'),
     expiresAt: timestampSchema,
   })
   .meta({ id: 'MessageCommand' });

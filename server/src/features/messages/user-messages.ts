@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.js';
 import type { UserCaller } from '../accounts/authentication.js';
+import { dispatchCommands, planCommands } from '../commands/dispatch.js';
 import { authorizeConversationReader } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { appendMessage } from './append.js';
@@ -24,12 +25,15 @@ export async function sendMessage(
 
   return writeMessageOnce(context, { conversationId, sender, clientId }, async (transaction) => {
     const id = randomUUID();
+    const plan = await planCommands(transaction, caller, { body, mentions, expiresAt: request.expiresAt });
     const reply = parentId ? await resolveReply(transaction, conversation, parentId) : {};
     const attachments = await attachMedia(transaction, { ...sender, ecosystemId }, request.attachmentIds, {
       type: 'conversation',
       id: conversationId,
     });
-    const content = { id, sender, clientId, body, attachments, mentions, ...reply };
-    return appendMessage(transaction, conversation, content);
+    const content = { id, sender, clientId, body, attachments, mentions, commands: plan.commands, ...reply };
+    const message = await appendMessage(transaction, conversation, content);
+    await dispatchCommands(transaction, plan, message);
+    return message;
   });
 }
