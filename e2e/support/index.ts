@@ -1,0 +1,16 @@
+export { expect } from '@playwright/test';
+
+export { createApiClient } from './api-client';
+export { capture } from './capture';
+export {
+  enterEcosystem,
+  openDrawerEntry,
+  openTab,
+  signIn,
+  SIGN_IN_SERVER_ADDRESS,
+  type Device,
+} from './device';
+export { test } from './fixtures';
+export { createEmptyPlant, createPlant, createServerAdmin, type TestBot, type TestUser } from './plant';
+export { listPushes, runSql } from './server';
+export { t } from './translate';
