@@ -1,7 +1,21 @@
+import type { ViewableMedia } from '../hooks/media/useMediaSource';
+import { MediaViewerScreen } from '../screens/chat/MediaViewerScreen';
 import type { AreaNavigation } from './areaNavigation';
+import { Stack } from './Stack';
 
 export type ChatRoutes = {
   Chat: { conversationId: string; messageId?: string };
+  MediaViewer: { items: readonly ViewableMedia[]; initialIndex: number };
 };
 
-export const chatNavigation: AreaNavigation = {};
+export const chatNavigation: AreaNavigation = {
+  screens: (
+    <Stack.Group>
+      <Stack.Screen
+        name="MediaViewer"
+        component={MediaViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+    </Stack.Group>
+  ),
+};

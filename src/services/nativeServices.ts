@@ -1,14 +1,18 @@
 import { buildSettings } from '../config/buildSettings';
 import { createNativeCrashReporting } from './crashReporting';
+import { nativeFileStorage } from './fileStorage';
 import type { Services } from './services';
 import { nativeSystemSettings } from './systemSettings';
 import { nativeTokenStorage } from './tokenStorage';
+import { nativeVideoLoader } from './videoLoader';
 
 export function createNativeServices(): Services {
   return {
     crashReporting: createNativeCrashReporting(buildSettings.isCrashReportingEnabled),
+    fileStorage: nativeFileStorage,
     systemSettings: nativeSystemSettings,
     tokenStorage: nativeTokenStorage,
+    videoLoader: nativeVideoLoader,
     defaultServerAddress: buildSettings.defaultServerAddress,
     resolveServerOrigin: (origin) => origin,
   };

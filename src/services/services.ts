@@ -1,12 +1,16 @@
 import type { CrashReporting } from './crashReporting';
+import type { FileStorage } from './fileStorage';
 import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
+import type { VideoLoader } from './videoLoader';
 
 /** Everything that the app needs from the device. An entry point hands these to `<App>`. */
 export interface Services {
   crashReporting: CrashReporting;
+  fileStorage: FileStorage;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
+  videoLoader: VideoLoader;
   /** The address that the sign-in screen offers until another one has been used. */
   defaultServerAddress: string;
   /** Maps the origin of a validated server address to the origin that requests go to. */

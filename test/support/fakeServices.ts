@@ -1,4 +1,6 @@
 import type { Services } from '../../src/services/services';
+import type { MediaSource } from '../../src/services/videoLoader';
+import { createFakeFileStorage } from './fakeFileStorage';
 
 export const SERVER_ADDRESS = 'https://plant.example';
 
@@ -8,12 +10,14 @@ export function createFakeServices(serverOrigin: string) {
 
   return {
     crashReporting: { recordError: jest.fn() },
+    fileStorage: createFakeFileStorage(),
     systemSettings: { open: jest.fn(async () => {}) },
     tokenStorage: {
       getItem: jest.fn(async (key: string) => tokens.get(key) ?? null),
       setItem: jest.fn(async (key: string, value: string) => void tokens.set(key, value)),
       removeItem: jest.fn(async (key: string) => void tokens.delete(key)),
     },
+    videoLoader: { resolveSource: jest.fn(async (source: MediaSource) => source) },
     defaultServerAddress: SERVER_ADDRESS,
     resolveServerOrigin: jest.fn((_origin: string) => serverOrigin),
   } satisfies Services;

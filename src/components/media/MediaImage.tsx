@@ -1,0 +1,51 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useMediaSource, type MediaQuality, type ViewableMedia } from '../../hooks/media/useMediaSource';
+import { useIsOffline } from '../../hooks/useConnection';
+import { motion } from '../../theme';
+import { Icon } from '../ui';
+
+interface MediaImageProps {
+  media: ViewableMedia;
+  quality?: MediaQuality;
+  contentFit?: ImageContentFit;
+  /** Must give the image its size. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Loads with the user's token. An image that failed is loaded again when the connection returns. */
+export function MediaImage({ media, quality = 'thumbnail', contentFit = 'cover', style }: MediaImageProps) {
+  const { t } = useTranslation('chat');
+  const source = useMediaSource(media, quality);
+  const attemptKey = `${source.uri} ${useIsOffline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {failedAttemptKey === attemptKey ? (
+        <View accessible role="img" aria-label={t('media.unavailable')}>
+          <Icon name="image-outline" size="lg" tone="tertiary" />
+        </View>
+      ) : (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          contentFit={contentFit}
+          cachePolicy="memory-disk"
+          allowDownscaling={quality === 'thumbnail'}
+          transition={motion.fastMs}
+          onError={() => setFailedAttemptKey(attemptKey)}
+          onLoad={() => setFailedAttemptKey(null)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
