@@ -1,10 +1,12 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
+
 export interface CrashReporting {
   /** Reports a caught error. `context` is a fixed description of the operation, never user content. */
   recordError: (error: unknown, context: string) => void;
 }
 
 /** Keeps an error's type and stack frames. Its message is dropped because it can quote user content. */
-export function redactError(error: unknown, context: string): Error {
+function redactError(error: unknown, context: string): Error {
   const redactedError = new Error(context);
   if (error instanceof Error) {
     redactedError.name = error.name;
@@ -13,8 +15,9 @@ export function redactError(error: unknown, context: string): Error {
   return redactedError;
 }
 
-async function loadCrashlytics() {
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+function loadCrashlytics() {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the import throws when the SDK is not linked
+  const { getCrashlytics, recordError }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   // Creating the instance installs the SDK's handler for fatal errors.
   const crashlytics = getCrashlytics();
   return (error: Error) => recordError(crashlytics, error);
@@ -26,7 +29,7 @@ function logReportingFailure(error: unknown): void {
 
 /** The SDK is loaded only when `isEnabled`: a build without Firebase files does not link it. */
 export function createNativeCrashReporting(isEnabled: boolean): CrashReporting {
-  const reporter = isEnabled ? loadCrashlytics().catch(logReportingFailure) : undefined;
+  const reporter = isEnabled ? Promise.resolve().then(loadCrashlytics).catch(logReportingFailure) : undefined;
 
   return {
     recordError: (error, context) => {

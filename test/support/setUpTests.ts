@@ -10,17 +10,21 @@ import { useSessionStore } from '../../src/stores/sessionStore';
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
-// Responses and events from the fake server arrive outside act(), so tests wait with findBy and waitFor.
-const logError = console.error;
-console.error = (...values: unknown[]) => {
-  if (!String(values[0]).includes('not wrapped in act')) logError(...values);
-};
+const ignoredLogMessages = [
+  // Responses and events from the fake server arrive outside act(), so tests wait with findBy and waitFor.
+  'not wrapped in act',
+  // The drawer library reads this React Native export at import.
+  'InteractionManager has been deprecated',
+  // The bottom sheet looks for a native scroll view, which the test renderer does not create.
+  "Couldn't find the scrollable node handle id",
+];
 
-// The drawer library reads React Native's deprecated InteractionManager at import.
-const logWarning = console.warn;
-console.warn = (...values: unknown[]) => {
-  if (!String(values[0]).startsWith('InteractionManager has been deprecated')) logWarning(...values);
-};
+for (const level of ['error', 'warn'] as const) {
+  const logMessage = console[level];
+  console[level] = (...values: unknown[]) => {
+    if (!ignoredLogMessages.some((message) => String(values[0]).includes(message))) logMessage(...values);
+  };
+}
 
 beforeEach(async () => {
   resetServerClock();
