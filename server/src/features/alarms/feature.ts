@@ -1,3 +1,11 @@
 import type { Feature } from '../../feature.js';
+import { alarmActionRoutes } from './action-routes.js';
+import { alarmNewEvent, alarmUpdateEvent } from './events.js';
+import { alarmJobs } from './jobs.js';
+import { alarmRoutes } from './routes.js';
 
-export const alarmFeature: Feature = {};
+export const alarmFeature: Feature = {
+  routes: [...alarmRoutes, ...alarmActionRoutes],
+  jobs: alarmJobs,
+  socketEvents: [alarmNewEvent, alarmUpdateEvent],
+};

@@ -1,0 +1,25 @@
+import type { Transaction } from '../../database/transaction.js';
+import { publishEvent } from '../../realtime/event.js';
+import { getEcosystemRoom } from '../../realtime/rooms.js';
+import { alarmUpdateEvent } from './events.js';
+import { type AlarmRecord, updateAlarm } from './queries.js';
+import { insertTimelineEntry } from './timeline-queries.js';
+import { getNextTimer, scheduleTimer } from './timers.js';
+import type { Transition } from './transitions.js';
+
+/** The one way to change an alarm, which `transaction` has locked: row, timeline, timer, push and event. */
+export async function saveTransition(
+  transaction: Transaction,
+  previous: AlarmRecord,
+  { changes, entries }: Transition,
+): Promise<AlarmRecord> {
+  const alarm = await updateAlarm(transaction, { ...previous, ...changes });
+  for (const entry of entries) await insertTimelineEntry(transaction, alarm, entry);
+
+  const timer = getNextTimer(alarm);
+  if (timer && timer.dueAtMs !== getNextTimer(previous)?.dueAtMs) {
+    await scheduleTimer(transaction, alarm.id, timer);
+  }
+  publishEvent(transaction, alarmUpdateEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
+  return alarm;
+}

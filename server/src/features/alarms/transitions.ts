@@ -1,0 +1,90 @@
+import type { AlarmObservation, AlarmRecord } from './queries.js';
+import { type Alarm, type Severity, severitySchema } from './schemas.js';
+import type { NewTimelineEntry } from './timeline-queries.js';
+
+/** The result of one step of the state machine. `saveTransition` stores and announces it. */
+export interface Transition {
+  changes: Partial<AlarmRecord>;
+  entries: NewTimelineEntry[];
+  pushReason?: 'severity_increased' | 'reminder' | 'escalated';
+}
+
+export const UNSHELVED = { shelvedUntil: null, shelveReason: null };
+
+function isMoreSevere(severity: Severity, other: Severity): boolean {
+  return severitySchema.options.indexOf(severity) > severitySchema.options.indexOf(other);
+}
+
+function requestAcknowledgement(): Partial<AlarmRecord> {
+  return {
+    acknowledgedBy: null,
+    acknowledgedAt: null,
+    acknowledgementRequestedAt: new Date().toISOString(),
+    remindedAt: null,
+  };
+}
+
+export function createRepeatTransition(alarm: Alarm, observation: AlarmObservation): Transition {
+  const { severity } = observation;
+  const hasSeverityRisen = isMoreSevere(severity, alarm.peakSeverity);
+  const endsShelving = alarm.shelvedUntil !== null && severity === 'critical';
+  const staysShelved = alarm.shelvedUntil !== null && !endsShelving;
+
+  const entries: NewTimelineEntry[] = [];
+  if (hasSeverityRisen) entries.push({ kind: 'severity_increased' });
+  if (endsShelving) entries.push({ kind: 'unshelved' });
+
+  return {
+    changes: {
+      severity,
+      title: observation.title ?? alarm.title,
+      value: observation.value ?? alarm.value,
+      threshold: observation.threshold ?? alarm.threshold,
+      unit: observation.unit ?? alarm.unit,
+      workflowTemplateId: observation.workflowTemplateId ?? alarm.workflowTemplateId,
+      occurrenceCount: alarm.occurrenceCount + 1,
+      lastSeenAt: new Date().toISOString(),
+      ...(endsShelving && UNSHELVED),
+      ...(hasSeverityRisen && {
+        ...requestAcknowledgement(),
+        peakSeverity: severity,
+        state: alarm.state === 'escalated' ? 'escalated' : 'active',
+      }),
+    },
+    entries,
+    pushReason: hasSeverityRisen && !staysShelved ? 'severity_increased' : undefined,
+  };
+}
+
+export function createAcknowledgeTransition(alarm: Alarm, userId: string, comment?: string): Transition {
+  const now = new Date().toISOString();
+  return {
+    changes: {
+      state: alarm.state === 'escalated' ? 'escalated' : 'acknowledged',
+      acknowledgedBy: userId,
+      acknowledgedAt: now,
+      firstAcknowledgedAt: alarm.firstAcknowledgedAt ?? now,
+    },
+    entries: [{ kind: 'acknowledged', userId, comment }],
+  };
+}
+
+/** `userId` is null for automatic escalation. */
+export function createEscalateTransition(userId: string | null, comment?: string): Transition {
+  return {
+    changes: { state: 'escalated', ...requestAcknowledgement(), ...UNSHELVED },
+    entries: [{ kind: 'escalated', userId, comment }],
+    pushReason: 'escalated',
+  };
+}
+
+export function createResolveTransition(
+  resolution: NonNullable<Alarm['resolution']>,
+  entry: NewTimelineEntry,
+): Transition {
+  const resolvedAt = new Date().toISOString();
+  return {
+    changes: { state: 'resolved', resolution, resolvedBy: entry.userId ?? null, resolvedAt, ...UNSHELVED },
+    entries: [entry],
+  };
+}
