@@ -27,6 +27,7 @@ create table alarms (
   -- The workflow run that was started from the alarm and has not been cancelled.
   run_id uuid,
   previous_alarm_id uuid references alarms,
+  previous_resolved_at timestamptz,
   is_recurrence boolean not null,
   raised_at timestamptz not null,
   last_seen_at timestamptz not null,

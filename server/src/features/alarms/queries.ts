@@ -75,7 +75,8 @@ export function insertAlarm(
   const { severity, title, value, threshold, unit, fieldKey, workflowTemplateId } = observation;
   return database.queryOptionalRow<AlarmRecord>(
     `with previous as (
-       select id, resolution = 'run' and resolved_at > $17::timestamptz - interval '1 hour' as was_just_repaired
+       select id, resolved_at,
+              resolution = 'run' and resolved_at > $17::timestamptz - interval '1 hour' as was_just_repaired
        from alarms
        where bot_id = $3 and code = $7 and asset_key = $5 and state = 'resolved'
        order by resolved_at desc
@@ -84,9 +85,10 @@ export function insertAlarm(
        insert into alarms (id, ecosystem_id, bot_id, asset, asset_key, is_asset_implicit, code, severity,
                            peak_severity, title, value, threshold, unit, field_key, workflow_template_id,
                            card_id, card_snapshot, raised_at, last_seen_at, acknowledgement_requested_at,
-                           previous_alarm_id, is_recurrence)
+                           previous_alarm_id, previous_resolved_at, is_recurrence)
        values ($1, $2, $3, $4, $5, $6, $7, $8, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $17, $17,
-               (select id from previous), exists (select from previous where was_just_repaired))
+               (select id from previous), (select resolved_at from previous),
+               exists (select from previous where was_just_repaired))
        on conflict (bot_id, code, asset_key) where state <> 'resolved' do nothing
        returning *
      ), entry as (

@@ -1,6 +1,7 @@
 import type { Transaction } from '../../database/transaction.js';
 import { publishEvent } from '../../realtime/event.js';
 import { getEcosystemRoom } from '../../realtime/rooms.js';
+import { enqueueAlarmPush } from '../push/service.js';
 import { alarmUpdateEvent } from './events.js';
 import { type AlarmRecord, updateAlarm } from './queries.js';
 import { insertTimelineEntry } from './timeline-queries.js';
@@ -11,7 +12,7 @@ import type { Transition } from './transitions.js';
 export async function saveTransition(
   transaction: Transaction,
   previous: AlarmRecord,
-  { changes, entries }: Transition,
+  { changes, entries, pushReason }: Transition,
 ): Promise<AlarmRecord> {
   const alarm = await updateAlarm(transaction, { ...previous, ...changes });
   for (const entry of entries) await insertTimelineEntry(transaction, alarm, entry);
@@ -20,6 +21,7 @@ export async function saveTransition(
   if (timer && timer.dueAtMs !== getNextTimer(previous)?.dueAtMs) {
     await scheduleTimer(transaction, alarm.id, timer);
   }
+  if (pushReason) await enqueueAlarmPush(transaction, alarm, pushReason);
   publishEvent(transaction, alarmUpdateEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
   return alarm;
 }

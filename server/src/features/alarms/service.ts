@@ -4,6 +4,7 @@ import { getEcosystemRoom } from '../../realtime/rooms.js';
 import type { Bot } from '../bots/schemas.js';
 import { findCardByKey } from '../cards/queries.js';
 import { appendMessage } from '../messages/append.js';
+import { enqueueAlarmPush } from '../push/service.js';
 import { type AlarmKeyInput, createAlarmKey } from './alarm-key.js';
 import { alarmNewEvent } from './events.js';
 import { type AlarmObservation, type AlarmRecord, insertAlarm, lockOpenAlarm } from './queries.js';
@@ -22,6 +23,7 @@ async function announceNewAlarm(transaction: Transaction, alarm: AlarmRecord): P
   // Published before the chat message, so that it is the first to leave the server.
   publishEvent(transaction, alarmNewEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
 
+  await enqueueAlarmPush(transaction, alarm, 'raised');
   const timer = getNextTimer(alarm);
   if (timer) await scheduleTimer(transaction, alarm.id, timer);
 
