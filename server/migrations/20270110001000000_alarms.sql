@@ -61,7 +61,7 @@ create table alarms (
 create unique index alarms_open_key on alarms (bot_id, code, asset_key) where state <> 'resolved';
 create index alarms_open_index on alarms (ecosystem_id) where state <> 'resolved';
 create index alarms_card_id_index on alarms (card_id, ecosystem_id) where card_id is not null;
-create index alarms_raised_at_index on alarms (ecosystem_id, raised_at);
+create index alarms_raised_at_index on alarms (ecosystem_id, raised_at, id);
 create index alarms_previous_index on alarms (bot_id, code, asset_key, resolved_at) where state = 'resolved';
 create index alarms_history_index on alarms (ecosystem_id, resolved_at, id) where state = 'resolved';
 create index alarms_history_severity_index on alarms (ecosystem_id, peak_severity, resolved_at, id)

@@ -1,0 +1,81 @@
+import type { ExportQuery } from './report-schemas.js';
+
+const english = {
+  delimiter: ',',
+  decimalSeparator: '.',
+  columns: {
+    raisedAt: 'Raised',
+    severity: 'Highest severity',
+    botName: 'Bot',
+    asset: 'Asset',
+    title: 'Alarm',
+    code: 'Code',
+    value: 'Value',
+    threshold: 'Limit',
+    unit: 'Unit',
+    occurrenceCount: 'Times reported',
+    state: 'State',
+    acknowledgedAt: 'First acknowledged',
+    acknowledgedByName: 'Last acknowledged by',
+    resolvedAt: 'Resolved',
+    resolvedByName: 'Resolved by',
+    comments: 'Comments',
+  },
+  severities: { info: 'Info', warning: 'Warning', critical: 'Critical' },
+  states: { active: 'Active', acknowledged: 'Acknowledged', escalated: 'Escalated', resolved: 'Resolved' },
+};
+
+export type ExportTexts = typeof english;
+
+/** Spreadsheet programs expect a semicolon between cells where the decimal separator is a comma. */
+export const exportTexts: Record<ExportQuery['language'], ExportTexts> = {
+  en: english,
+  de: {
+    delimiter: ';',
+    decimalSeparator: ',',
+    columns: {
+      raisedAt: 'Ausgelöst',
+      severity: 'Höchste Stufe',
+      botName: 'Bot',
+      asset: 'Anlage',
+      title: 'Alarm',
+      code: 'Code',
+      value: 'Wert',
+      threshold: 'Grenzwert',
+      unit: 'Einheit',
+      occurrenceCount: 'Meldungen',
+      state: 'Status',
+      acknowledgedAt: 'Zuerst quittiert',
+      acknowledgedByName: 'Zuletzt quittiert von',
+      resolvedAt: 'Behoben',
+      resolvedByName: 'Behoben von',
+      comments: 'Kommentare',
+    },
+    severities: { info: 'Info', warning: 'Warnung', critical: 'Kritisch' },
+    states: { active: 'Aktiv', acknowledged: 'Quittiert', escalated: 'Eskaliert', resolved: 'Behoben' },
+  },
+  es: {
+    delimiter: ';',
+    decimalSeparator: ',',
+    columns: {
+      raisedAt: 'Generada',
+      severity: 'Gravedad máxima',
+      botName: 'Bot',
+      asset: 'Equipo',
+      title: 'Alarma',
+      code: 'Código',
+      value: 'Valor',
+      threshold: 'Límite',
+      unit: 'Unidad',
+      occurrenceCount: 'Avisos',
+      state: 'Estado',
+      acknowledgedAt: 'Primer reconocimiento',
+      acknowledgedByName: 'Último reconocimiento de',
+      resolvedAt: 'Resuelta',
+      resolvedByName: 'Resuelta por',
+      comments: 'Comentarios',
+    },
+    severities: { info: 'Información', warning: 'Advertencia', critical: 'Crítica' },
+    states: { active: 'Activa', acknowledged: 'Reconocida', escalated: 'Escalada', resolved: 'Resuelta' },
+  },
+};

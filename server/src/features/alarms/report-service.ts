@@ -1,0 +1,85 @@
+import type { Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { stringify } from 'csv-stringify';
+import type { Queryable } from '../../database/database.js';
+import { type ExportTexts, exportTexts } from './export-texts.js';
+import { createDateTimeFormat, listLocalDays, type LocalDay } from './local-time.js';
+import {
+  countAlarmsPerDay,
+  type ExportedAlarm,
+  getReportTotals,
+  listExportedAlarms,
+  rankAlarms,
+} from './report-queries.js';
+import type { AlarmReport, ExportQuery, ReportQuery } from './report-schemas.js';
+
+const EXPORT_BATCH_SIZE = 500;
+const LOWEST_UUID = '00000000-0000-0000-0000-000000000000';
+
+function getPeriodStart(days: LocalDay[]): Date {
+  return new Date(Math.min(...days.map((day) => day.startsAt.getTime())));
+}
+
+export async function getAlarmReport(
+  database: Queryable,
+  ecosystemId: string,
+  query: ReportQuery,
+): Promise<AlarmReport> {
+  const localDays = listLocalDays(query.days, query.timeZone);
+  const since = getPeriodStart(localDays);
+  const [totals, days, rankings] = await Promise.all([
+    getReportTotals(database, ecosystemId, since),
+    countAlarmsPerDay(database, ecosystemId, localDays),
+    rankAlarms(database, ecosystemId, since),
+  ]);
+  return { ...totals, days, ...rankings };
+}
+
+function toCsvRecord(alarm: ExportedAlarm, texts: ExportTexts, dateTimeFormat: Intl.DateTimeFormat) {
+  const formatTime = (time: string | null) => time && dateTimeFormat.format(new Date(time));
+  return {
+    ...alarm,
+    severity: texts.severities[alarm.peakSeverity],
+    state: texts.states[alarm.state],
+    raisedAt: formatTime(alarm.raisedAt),
+    acknowledgedAt: formatTime(alarm.firstAcknowledgedAt),
+    resolvedAt: formatTime(alarm.resolvedAt),
+  };
+}
+
+async function* generateCsvRecords(database: Queryable, ecosystemId: string, query: ExportQuery) {
+  const dateTimeFormat = createDateTimeFormat(query.timeZone);
+  const since = getPeriodStart(listLocalDays(query.days, query.timeZone));
+
+  let after: { raisedAt: string; id: string } | undefined = {
+    raisedAt: since.toISOString(),
+    id: LOWEST_UUID,
+  };
+  while (after) {
+    const alarms: ExportedAlarm[] = await listExportedAlarms(database, ecosystemId, after, EXPORT_BATCH_SIZE);
+    yield* alarms.map((alarm) => toCsvRecord(alarm, exportTexts[query.language], dateTimeFormat));
+    after = alarms[EXPORT_BATCH_SIZE - 1];
+  }
+}
+
+/** Streams one row per alarm. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
+export function writeAlarmCsv(
+  database: Queryable,
+  ecosystemId: string,
+  query: ExportQuery,
+  output: Writable,
+) {
+  const { columns, delimiter, decimalSeparator } = exportTexts[query.language];
+  const csvStream = stringify({
+    bom: true,
+    header: true,
+    columns,
+    delimiter,
+    record_delimiter: 'windows',
+    // A program that splits at the other delimiter must not find a formula inside a cell.
+    quoted_string: true,
+    escape_formulas: true,
+    cast: { number: (value) => String(value).replace('.', decimalSeparator) },
+  });
+  return pipeline(generateCsvRecords(database, ecosystemId, query), csvStream, output);
+}
