@@ -4,6 +4,8 @@ import { version } from './package.json';
 import { androidFirebaseFile, hasFirebaseFiles, iosFirebaseFile } from './plugins/firebaseFiles';
 
 const applicationId = process.env.APPLICATION_ID ?? 'com.shiftwire.app';
+// Apple grants the critical alerts entitlement on request; without it, signing fails.
+const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 const ACCENT_COLOR = '#EFA04E';
 const DARK_BACKGROUND_COLOR = '#242424';
@@ -29,7 +31,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
-    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
+    },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Shiftwire connects to your company’s server on the plant network.',
     },
@@ -67,7 +72,10 @@ const config: ExpoConfig = {
         microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: ACCENT_COLOR, sounds: ['./assets/alarm.wav'] },
+    ],
     ['expo-audio', { enableBackgroundPlayback: false, microphonePermission: MICROPHONE_PERMISSION }],
     ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -77,6 +85,7 @@ const config: ExpoConfig = {
   extra: {
     defaultServerAddress: process.env.DEFAULT_SERVER_URL ?? '',
     isCrashReportingEnabled: hasFirebaseFiles,
+    hasCriticalAlerts,
   },
 };
 

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/services';
 import { browserCrashReporting } from './crashReporting';
 import { createBrowserFileStorage } from './fileStorage';
+import { browserPush } from './push';
 import { browserSystemSettings } from './systemSettings';
 import { browserTokenStorage } from './tokenStorage';
 import { browserVideoLoader } from './videoLoader';
@@ -9,6 +10,7 @@ export function createBrowserServices(): Omit<Services, 'defaultServerAddress' |
   return {
     crashReporting: browserCrashReporting,
     fileStorage: createBrowserFileStorage(),
+    push: browserPush,
     systemSettings: browserSystemSettings,
     tokenStorage: browserTokenStorage,
     videoLoader: browserVideoLoader,

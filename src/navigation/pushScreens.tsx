@@ -1,3 +1,4 @@
 import type { AreaNavigation } from './areaNavigation';
+import { PushNavigation } from './PushNavigation';
 
-export const pushNavigation: AreaNavigation = {};
+export const pushNavigation: AreaNavigation = { signedInComponents: [PushNavigation] };

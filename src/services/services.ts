@@ -1,5 +1,6 @@
 import type { CrashReporting } from './crashReporting';
 import type { FileStorage } from './fileStorage';
+import type { Push } from './push';
 import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
 import type { VideoLoader } from './videoLoader';
@@ -8,6 +9,7 @@ import type { VideoLoader } from './videoLoader';
 export interface Services {
   crashReporting: CrashReporting;
   fileStorage: FileStorage;
+  push: Push;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;
   videoLoader: VideoLoader;

@@ -1,3 +1,52 @@
+import { registerDevice, unregisterDevice } from '../api/push';
+import { i18n } from '../i18n';
+import { reportError, runInBackground } from '../services/reportError';
+import { getServices } from '../services/services';
+import { usePushStore } from '../stores/pushStore';
 import type { AreaSync } from './areaSync';
 
-export const pushSync: AreaSync = {};
+let hasRequestedPermission = false;
+let removeTokenListener: (() => void) | undefined;
+
+/** Asks at most once per launch or sign-in, because closing the dialog counts as a return to the foreground. */
+async function obtainPermission(): Promise<boolean> {
+  const { push } = getServices();
+  await push.createChannels(i18n.t('channels', { ns: 'push', returnObjects: true }));
+  const permission = await push.getPermission();
+  if (permission.isGranted || !permission.canAskAgain || hasRequestedPermission) return permission.isGranted;
+
+  hasRequestedPermission = true;
+  return (await push.requestPermission()).isGranted;
+}
+
+/** Tells the server where pushes reach this phone, or that they do not. */
+async function updateRegistration(): Promise<void> {
+  const { push } = getServices();
+  const isGranted = await obtainPermission();
+  usePushStore.setState({ isPermissionDenied: !isGranted });
+  if (!isGranted) return unregisterDevice();
+
+  const token = await push.getToken().catch((error: unknown) => reportError(error, 'Getting the push token'));
+  usePushStore.setState({ isTokenUnavailable: !token });
+  if (token) await registerDevice(token, push.platform);
+}
+
+export const pushSync: AreaSync = {
+  onSessionStart() {
+    const { push } = getServices();
+    hasRequestedPermission = false;
+    usePushStore.setState(usePushStore.getInitialState());
+    removeTokenListener?.();
+    removeTokenListener = push.addTokenListener((token) =>
+      runInBackground(registerDevice(token, push.platform), 'Registering a rotated push token'),
+    );
+  },
+  // Not awaited: the permission dialog and the provider must not hold up the catch-up.
+  catchUp: () => Promise.resolve(runInBackground(updateRegistration(), 'Registering for push')),
+  onSessionEnd() {
+    const { push } = getServices();
+    removeTokenListener?.();
+    runInBackground(push.unregister(), 'Unregistering from push');
+    return push.dismissAll();
+  },
+};

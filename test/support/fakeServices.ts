@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { createFakePush } from './fakePush';
 import type { MediaSource } from '../../src/services/videoLoader';
 import { createFakeFileStorage } from './fakeFileStorage';
 
@@ -11,6 +12,7 @@ export function createFakeServices(serverOrigin: string) {
   return {
     crashReporting: { recordError: jest.fn() },
     fileStorage: createFakeFileStorage(),
+    push: createFakePush(),
     systemSettings: { open: jest.fn(async () => {}) },
     tokenStorage: {
       getItem: jest.fn(async (key: string) => tokens.get(key) ?? null),

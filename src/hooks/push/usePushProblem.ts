@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { pushStatusQuery } from '../../api/push';
+import { getServices } from '../../services/services';
+import { usePushStore } from '../../stores/pushStore';
+
+export type PushProblem = 'serverWithoutPush' | 'permissionDenied' | 'tokenUnavailable';
+
+/** Returns why alarms cannot reach this phone while the app is closed, or null if no reason is known. */
+export function usePushProblem(): PushProblem | null {
+  const { data: status } = useQuery(pushStatusQuery);
+  const { isPermissionDenied, isTokenUnavailable } = usePushStore();
+
+  if (isPermissionDenied) return 'permissionDenied';
+  if (status && !status.platforms.includes(getServices().push.platform)) return 'serverWithoutPush';
+  return isTokenUnavailable ? 'tokenUnavailable' : null;
+}
