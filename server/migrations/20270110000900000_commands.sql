@@ -8,7 +8,7 @@ create table commands (
   -- The properties that the bot receives for this kind.
   content jsonb not null,
   message_id uuid references messages,
-  card_id uuid,
+  card_id uuid references cards on delete cascade,
   action_id text,
   action_label text,
   client_id text,

@@ -1,3 +1,10 @@
+import { botsQuery, type Bot } from '../api/bots';
 import type { AreaSync } from './areaSync';
+import { updateCachedData } from './cacheUpdates';
+import { upsertByRevision } from './revisions';
 
-export const botsSync: AreaSync = {};
+export function cacheBot(bot: Bot): void {
+  updateCachedData(botsQuery(bot.ecosystemId).queryKey, (bots) => upsertByRevision(bots, bot));
+}
+
+export const botsSync: AreaSync = { events: { 'bot:status': cacheBot } };

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../../context.js';
+import type { Queryable } from '../../database/database.js';
+import { runTransaction } from '../../database/transaction.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { getCard } from '../cards/queries.js';
+import type { MemberCaller } from '../ecosystems/access.js';
+import { assertRole } from '../ecosystems/roles.js';
+import { parseActionInput } from './action-input.js';
+import { findActionConversationId, findCardActionByClientId } from './action-queries.js';
+import { computeDeadline, scheduleCommand } from './deadline.js';
+import { insertCommand, type NewCommand } from './queries.js';
+import { publishCardAction } from './results.js';
+import type { CardAction, CardActionRequest } from './schemas.js';
+
+async function findRepeatedAction(
+  database: Queryable,
+  userId: string,
+  cardId: string,
+  { actionId, clientId }: CardActionRequest,
+): Promise<CardAction | null> {
+  const stored = await findCardActionByClientId(database, userId, clientId);
+  if (!stored || (stored.cardId === cardId && stored.actionId === actionId)) return stored;
+  throw new ApiError('client_id_reused', `clientId ${JSON.stringify(clientId)} belongs to another action`);
+}
+
+/** Authorizes and validates the request. The command text comes from the card, never from the client. */
+async function buildActionCommand(
+  database: Queryable,
+  { userId, role }: MemberCaller,
+  cardId: string,
+  { actionId, clientId, ...request }: CardActionRequest,
+): Promise<NewCommand> {
+  const { botId, key: cardKey, isReadOnly, actions } = await getCard(database, cardId);
+  if (isReadOnly || botId === null || cardKey === null) {
+    throw new ApiError('card_read_only', `Card "${cardId}" has no active bot`);
+  }
+  const action = actions.find(({ id }) => id === actionId);
+  if (!action) throw createNotFoundError('actionId', actionId);
+  assertRole(role, action.minRole);
+  const conversationId = await findActionConversationId(database, { cardId, botId, userId });
+  if (!conversationId) {
+    throw new ApiError(
+      'action_unavailable',
+      `No conversation of the caller and the bot holds card "${cardId}"`,
+    );
+  }
+
+  const input = parseActionInput(action, request.input);
+  return {
+    id: randomUUID(),
+    botId,
+    conversationId,
+    userId,
+    content: { kind: 'action', cardKey, actionId, command: action.command, input },
+    expiresAt: computeDeadline(request.expiresAt).toISOString(),
+    action: { cardId, id: actionId, label: action.label, clientId },
+  };
+}
+
+/** A repeated `clientId` returns the stored action in its current state, even after the deadline. */
+export async function startCardAction(
+  context: ServerContext,
+  caller: MemberCaller,
+  cardId: string,
+  request: CardActionRequest,
+): Promise<CardAction> {
+  const repeatedAction = await findRepeatedAction(context.database, caller.userId, cardId, request);
+  if (repeatedAction) return repeatedAction;
+  const command = await buildActionCommand(context.database, caller, cardId, request);
+
+  return runTransaction(context, async (transaction) => {
+    if (await insertCommand(transaction, command)) {
+      await scheduleCommand(transaction, command);
+      return publishCardAction(transaction, command.id);
+    }
+    const concurrentAction = await findRepeatedAction(transaction, caller.userId, cardId, request);
+    if (concurrentAction) return concurrentAction;
+    throw new ApiError('action_in_progress', `actionId ${JSON.stringify(request.actionId)} is in flight`);
+  });
+}

@@ -1,0 +1,29 @@
+import type { ServerContext } from '../../context.js';
+import { runTransaction, type Transaction } from '../../database/transaction.js';
+import { publishEvent } from '../../realtime/event.js';
+import { listCardRooms } from '../cards/audience.js';
+import { messageCommandSchema } from '../messages/command-schema.js';
+import { updateMessageCommand } from '../messages/updates.js';
+import { getCardAction } from './action-queries.js';
+import { cardActionStatusEvent } from './events.js';
+import { type Command, markCommandTimedOut } from './queries.js';
+import type { CardAction } from './schemas.js';
+
+export async function publishCardAction(transaction: Transaction, commandId: string): Promise<CardAction> {
+  const action = await getCardAction(transaction, commandId);
+  publishEvent(transaction, cardActionStatusEvent, action, await listCardRooms(transaction, action.cardId));
+  return action;
+}
+
+/** Shows the command's new state on its message or its card. */
+export async function publishCommandState(transaction: Transaction, command: Command): Promise<void> {
+  if (command.messageId === null) await publishCardAction(transaction, command.id);
+  else await updateMessageCommand(transaction, command.messageId, messageCommandSchema.parse(command));
+}
+
+export function expireCommand(context: ServerContext, { commandId }: { commandId: string }): Promise<void> {
+  return runTransaction(context, async (transaction) => {
+    const command = await markCommandTimedOut(transaction, commandId);
+    if (command) await publishCommandState(transaction, command);
+  });
+}
