@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
-import type { Query } from '@tanstack/react-query';
+import type { QueryCacheNotifyEvent } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { AppState } from 'react-native';
 import { z } from 'zod';
@@ -35,6 +35,11 @@ function serializeQuery({ state, ...query }: PersistedQuery): string {
   });
 }
 
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  if (event.type === 'updated') return event.action.type === 'success' || event.action.type === 'setState';
+  return event.type === 'removed';
+}
+
 /**
  * Loads the user's cached queries and from then on writes every change back, one entry per query.
  * Resolves with the function that stops the writing.
@@ -53,32 +58,29 @@ export async function startCachePersistence(session: Session): Promise<() => voi
     .restoreQueries(queryClient)
     .catch((error: unknown) => reportError(error, 'Restoring the query cache'));
 
-  const changedQueries = new Set<Query>();
+  const queryCache = queryClient.getQueryCache();
+  const changedQueryHashes = new Set<string>();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function writeQuery(queryHash: string) {
+    const query = queryCache.get(queryHash);
+    const hasData = query?.state.data !== undefined;
+    return hasData ? persister.persistQuery(query) : storage.removeItem(`${prefix}-${queryHash}`);
+  }
 
   function writeChangedQueries() {
     clearTimeout(writeTimer);
     writeTimer = undefined;
-    changedQueries.forEach((query) =>
-      runInBackground(persister.persistQuery(query), 'Writing a cached query'),
+    changedQueryHashes.forEach((queryHash) =>
+      runInBackground(writeQuery(queryHash), 'Writing a cached query'),
     );
-    changedQueries.clear();
+    changedQueryHashes.clear();
   }
 
-  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
-    const { query } = event;
-    if (query.meta?.isMemoryOnly) return;
-
-    if (event.type === 'updated' && event.action.type === 'success') {
-      changedQueries.add(query);
-      writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
-    } else if (
-      event.type === 'removed' ||
-      (event.type === 'updated' && query.state.data === undefined && event.action.type === 'setState')
-    ) {
-      changedQueries.delete(query);
-      runInBackground(storage.removeItem(`${prefix}-${query.queryHash}`), 'Removing a cached query');
-    }
+  const unsubscribeFromCache = queryCache.subscribe((event) => {
+    if (event.query.meta?.isMemoryOnly || !isDataChange(event)) return;
+    changedQueryHashes.add(event.query.queryHash);
+    writeTimer ??= setTimeout(writeChangedQueries, WRITE_DELAY_MS);
   });
   const appStateSubscription = AppState.addEventListener('change', writeChangedQueries);
 

@@ -1,8 +1,9 @@
-import type { DataTag, Query, QueryKey } from '@tanstack/react-query';
+import type { DataTag, QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 
-const updatesToReplay = new WeakMap<Query, (() => void)[]>();
+/** Keyed by the query object, so that a removed query takes its updates with it. */
+const updatesToReplay = new WeakMap<object, (() => void)[]>();
 
 queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || event.query.state.fetchStatus !== 'idle') return;

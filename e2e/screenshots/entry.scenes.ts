@@ -1,0 +1,66 @@
+import { capture, createPlant, createServerAdmin, enterEcosystem, expect, signIn, t, test } from '../support';
+
+const LONG_NAME = 'Final assembly and end-of-line testing, hall 12 north wing';
+
+test('sign-in and invite code', async ({ openDevice }) => {
+  const { page, goOffline } = await openDevice();
+  await page.getByRole('button', { name: t('entry:signIn.submit'), exact: true }).waitFor();
+  await capture(page, 'sign-in');
+
+  await goOffline();
+  await signIn(page, { id: 'm.okafor', password: 'correct horse' });
+  await page.getByText(t('errors.network_error')).waitFor();
+  await capture(page, 'sign-in-unreachable');
+
+  await page.getByRole('button', { name: t('entry:signIn.useInviteCode') }).click();
+  await page.getByRole('button', { name: t('entry:invite.submit') }).click();
+  await page.getByText(t('entry:validation.inviteCodeRequired')).waitFor();
+  await capture(page, 'invite-code');
+});
+
+test('ecosystem picker without ecosystems', async ({ openDevice }) => {
+  const admin = await createServerAdmin();
+  const { page, delayRequests, failRequests } = await openDevice();
+  const resumeRequests = await delayRequests('GET /ecosystems');
+  await signIn(page, admin);
+  await page.getByText(t('entry:ecosystems.subtitle')).waitFor();
+  await capture(page, 'ecosystems-loading');
+
+  await resumeRequests();
+  await page.getByText(t('entry:ecosystems.empty')).waitFor();
+  await capture(page, 'ecosystems-empty');
+
+  await failRequests('POST /ecosystems');
+  await page.getByRole('button', { name: t('entry:ecosystems.create') }).click();
+  await page.getByLabel(t('entry:ecosystems.name'), { exact: true }).fill('Line 3');
+  await page.getByRole('button', { name: t('actions.create'), exact: true }).click();
+  await page.getByText(t('errors.unknown')).waitFor();
+  await capture(page, 'new-ecosystem-failed');
+});
+
+test('ecosystem picker and drawer', async ({ openDevice }) => {
+  const { admin, bot } = await createPlant();
+  for (const name of ['Paint shop', LONG_NAME]) await admin.api.post('/ecosystems', { name });
+  const { page, goOffline } = await openDevice({ ...admin, ecosystemName: undefined });
+  await page.getByText('Paint shop').waitFor();
+  await bot.api.post('/bot/alarms', {
+    severity: 'critical',
+    title: 'Oil temperature',
+    value: 95,
+    threshold: 80,
+    unit: '°C',
+  });
+  await page.getByRole('button', { name: t('entry:ecosystems.criticalCount', { count: 1 }) }).waitFor();
+  await capture(page, 'ecosystems');
+
+  await enterEcosystem(page, 'Line 3');
+  await goOffline();
+  await page.getByText(t('navigation:connection.offline')).first().waitFor();
+  await capture(page, 'inbox-offline');
+
+  await page.getByRole('button', { name: t('navigation:openMenu') }).click();
+  await expect(page.getByRole('button', { name: t('navigation:switchEcosystem') })).toBeInViewport({
+    ratio: 1,
+  });
+  await capture(page, 'drawer');
+});
