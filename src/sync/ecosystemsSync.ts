@@ -55,7 +55,8 @@ export const ecosystemsSync: AreaSync = {
   events: {
     'membership:update': cacheMembership,
     'message:new': markCountsOutdated,
-    'message:update': markCountsOutdated,
+    'alarm:new': markCountsOutdated,
+    'alarm:update': markCountsOutdated,
   },
   catchUp: refreshCurrentUser,
 };
