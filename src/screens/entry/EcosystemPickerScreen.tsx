@@ -4,10 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Ecosystem } from '../../api/ecosystems';
 import { EcosystemCard } from '../../components/entry/EcosystemCard';
+import { EcosystemListSkeleton } from '../../components/entry/EcosystemListSkeleton';
 import { NewEcosystemSheet } from '../../components/entry/NewEcosystemSheet';
 import { PickerHeader } from '../../components/entry/PickerHeader';
 import { AppScreen } from '../../components/layout/AppScreen';
-import { BottomBar, Button, CardSkeleton, EmptyState, PageTitle, QueryBoundary } from '../../components/ui';
+import { BottomBar, Button, EmptyState, PageTitle, QueryBoundary } from '../../components/ui';
 import { useEcosystemList } from '../../hooks/entry/useEcosystemList';
 import { useOptionalEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useCurrentUser } from '../../hooks/session/useSession';
@@ -60,7 +61,7 @@ export function EcosystemPickerScreen({ navigation }: ScreenProps<'Ecosystems'>)
   return (
     <AppScreen header={header} footer={footer}>
       <PageTitle title={t('ecosystems.title')} subtitle={t('ecosystems.subtitle')} />
-      <QueryBoundary query={ecosystems} skeleton={<CardSkeleton />}>
+      <QueryBoundary query={ecosystems} skeleton={<EcosystemListSkeleton />}>
         {renderEcosystems}
       </QueryBoundary>
       {isCreating && <NewEcosystemSheet onClose={() => setIsCreating(false)} />}
