@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.js';
+import { cardTemplateRoutes } from './routes.js';
 
-export const cardTemplateFeature: Feature = {};
+export const cardTemplateFeature: Feature = { routes: cardTemplateRoutes };

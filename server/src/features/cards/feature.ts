@@ -1,3 +1,19 @@
 import type { Feature } from '../../feature.js';
+import { defineJobHandler, defineScheduledJob } from '../../jobs/job.js';
+import { deleteExpiredReadings } from './reading-queries.js';
+import { finishRuleDelay } from './readings.js';
+import { cardRoutes } from './routes.js';
+import { ruleDelayJob } from './rule-effects.js';
+import { cardUpdateEvent, waitForCardUpdates } from './updates.js';
 
-export const cardFeature: Feature = {};
+export const cardFeature: Feature = {
+  routes: cardRoutes,
+  jobs: [
+    defineJobHandler(ruleDelayJob, finishRuleDelay),
+    defineScheduledJob('delete_expired_readings', '23 * * * *', ({ database }) =>
+      deleteExpiredReadings(database),
+    ),
+  ],
+  socketEvents: [cardUpdateEvent],
+  stop: waitForCardUpdates,
+};

@@ -1,0 +1,104 @@
+import type { ServerContext } from '../../context.js';
+import { runTransaction, type Transaction } from '../../database/transaction.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { createInputError } from '../../http/validation.js';
+import type { BotCaller } from '../bots/authentication.js';
+import { getBot } from '../bots/queries.js';
+import { applyFieldReadings, getRuleAlarmCode, listActivations } from './alarm-plan.js';
+import { evaluateRules } from './alarm-rules.js';
+import { getFieldState, getTrustedNumber, type Reading } from './field-states.js';
+import { parseFieldValue } from './field-values.js';
+import type { PostReadingsRequest } from './gateway-schemas.js';
+import { READING_RETENTION_MS, storeFieldStates } from './reading-queries.js';
+import { applyAlarmChanges, loadOpenRuleAlarms, scheduleRuleDelays } from './rule-effects.js';
+import { type FieldDefinition, ruleDirectionSchema } from './schemas.js';
+import { scheduleCardUpdate } from './updates.js';
+import { lockCard, lockCardByKey, type LockedCard } from './write-queries.js';
+
+/**
+ * Stores `readings`, evaluates them against the rules of `card.fields`, and raises or resolves alarms. With
+ * no readings it still drops the states, and resolves the alarms, of fields and rules that were deleted.
+ */
+export async function recordReadings(
+  transaction: Transaction,
+  bot: BotCaller,
+  card: LockedCard,
+  readings: Reading[],
+): Promise<void> {
+  const openAlarms = await loadOpenRuleAlarms(transaction, card);
+  const outcomes = card.fields.map((field) => {
+    const closedDirections = ruleDirectionSchema.options.filter(
+      (direction) =>
+        !openAlarms.some(({ code }) => code === getRuleAlarmCode(card.key, field.key, direction)),
+    );
+    const fieldReadings = readings.filter(({ key }) => key === field.key);
+    return applyFieldReadings(field, getFieldState(field, card.fieldStates), fieldReadings, closedDirections);
+  });
+  const numericReadings = readings.flatMap(({ key, value, status, time }) => {
+    const number = getTrustedNumber(value, status);
+    return number === null ? [] : { key, value: number, time };
+  });
+
+  const states = outcomes.map(({ state }) => state);
+  await storeFieldStates(transaction, card.id, states, numericReadings);
+  await scheduleRuleDelays(transaction, card, outcomes);
+  await applyAlarmChanges(transaction, bot, card, outcomes, openAlarms);
+}
+
+function parseReadings(fields: FieldDefinition[], inputs: PostReadingsRequest['readings']): Reading[] {
+  const now = Date.now();
+  const fieldsByKey = new Map(fields.map((field) => [field.key, field]));
+  const readings = inputs.map(({ key, value, status = 'ok', ageMs = 0 }, index) => {
+    const field = fieldsByKey.get(key);
+    if (!field) {
+      const expectedKeys = [...fieldsByKey.keys()].join(', ');
+      const message = `the card has no field ${JSON.stringify(key.slice(0, 80))}; expected one of: ${expectedKeys}`;
+      throw createInputError(`readings[${index}].key`, message);
+    }
+    return {
+      key,
+      value: parseFieldValue(field, value),
+      status,
+      time: now - Math.round(ageMs),
+      isStatic: false,
+    };
+  });
+  return readings.filter(({ time }) => time >= now - READING_RETENTION_MS);
+}
+
+export async function postReadings(context: ServerContext, bot: BotCaller, request: PostReadingsRequest) {
+  const { cardId, acceptedCount } = await runTransaction(context, async (transaction) => {
+    const card = await lockCardByKey(transaction, bot.id, request.cardKey);
+    if (!card) throw createNotFoundError('cardKey', request.cardKey);
+    // Dated after the lock, so that time order is commit order.
+    const readings = parseReadings(card.fields, request.readings);
+    await recordReadings(transaction, bot, card, readings);
+    return { cardId: card.id, acceptedCount: readings.length };
+  });
+  scheduleCardUpdate(context, cardId);
+  return { acceptedCount };
+}
+
+/** Activates the field's rules whose delay has passed, unless the value has come back in the meantime. */
+export async function finishRuleDelay(context: ServerContext, job: { cardId: string; fieldKey: string }) {
+  await runTransaction(context, async (transaction) => {
+    const card = await lockCard(transaction, job.cardId);
+    const bot = await getBot(transaction, card.botId);
+    const outcomes = card.fields.map((field) => {
+      const stored = getFieldState(field, card.fieldStates);
+      if (field.key !== job.fieldKey) return { field, state: stored, activations: [] };
+      const value = getTrustedNumber(stored.value, stored.reportedStatus);
+      const ruleStates = evaluateRules(field.alarmRules, stored.ruleStates, value, Date.now());
+      const state = { ...stored, ruleStates };
+      return { field, state, activations: listActivations(field, stored, state) };
+    });
+    if (bot.status === 'revoked' || outcomes.every(({ activations }) => activations.length === 0)) return;
+
+    const openAlarms = await loadOpenRuleAlarms(transaction, card);
+    const states = outcomes.map(({ state }) => state);
+    await storeFieldStates(transaction, card.id, states, []);
+    await scheduleRuleDelays(transaction, card, outcomes);
+    await applyAlarmChanges(transaction, bot, card, outcomes, openAlarms);
+  });
+  scheduleCardUpdate(context, job.cardId);
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../../context.js';
+import { runTransaction, type Transaction } from '../../database/transaction.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
+import type { BotCaller } from '../bots/authentication.js';
+import { type CardTemplateRow, lockCardTemplateByKey } from '../card-templates/queries.js';
+import { authorizeBotConversation } from '../conversations/access.js';
+import { attachMedia } from '../media/attachment.js';
+import { appendMessage } from '../messages/append.js';
+import { getFieldState, type Reading } from './field-states.js';
+import { parseFieldValue } from './field-values.js';
+import type { PostCardRequest } from './gateway-schemas.js';
+import { assertLinkedWorkflowsArePublished } from './linked-workflows.js';
+import { getCard } from './queries.js';
+import { recordReadings } from './readings.js';
+import { type Card, fieldDefinitionSchema } from './schemas.js';
+import { scheduleCardUpdate } from './updates.js';
+import {
+  type CardDefinition,
+  type LockedCard,
+  lockOrInsertCard,
+  updateCardAsset,
+  updateCardDefinition,
+  updateCardMedia,
+} from './write-queries.js';
+
+export function getTemplateDefinition(template: CardTemplateRow): CardDefinition {
+  const { id, name, fields, actions, staleAfterSeconds } = template;
+  return { templateId: id, title: name, fields, actions, staleAfterSeconds };
+}
+
+/** Replaces the card's definition. Fields keep their values; the alarms of deleted rules are resolved. */
+export async function redefineCard(
+  transaction: Transaction,
+  bot: BotCaller,
+  card: LockedCard,
+  definition: CardDefinition,
+  readings: Reading[] = [],
+): Promise<void> {
+  const { fields } = definition;
+  await updateCardDefinition(transaction, card.id, definition);
+  await recordReadings(transaction, bot, { ...card, fields }, readings);
+  if (fields.some(({ alarmRules }) => alarmRules.length > 0))
+    await enableDefaultHeartbeat(transaction, bot.id);
+}
+
+/** Posts the message that holds a new card. */
+export async function announceCard(
+  transaction: Transaction,
+  bot: BotCaller,
+  card: { id: string; title: string },
+  conversationId = bot.conversationId,
+): Promise<void> {
+  const conversation = await authorizeBotConversation(transaction, bot.id, conversationId);
+  const sender = { type: 'bot', id: bot.id, name: bot.name } as const;
+  await appendMessage(transaction, conversation, { sender, body: '', card });
+}
+
+/** A template's definition wins over the one in the request. */
+async function chooseDefinition(
+  transaction: Transaction,
+  bot: BotCaller,
+  card: LockedCard,
+  template: CardTemplateRow | null,
+  request: PostCardRequest,
+): Promise<CardDefinition> {
+  if (template && card.templateId !== null && card.templateId !== template.id) {
+    const message = `templateKey "${template.key}": card "${card.key}" is attached to another template`;
+    throw new ApiError('card_template_conflict', message);
+  }
+  if (template) return getTemplateDefinition(template);
+  if (card.templateId !== null) return { templateId: card.templateId, fields: card.fields };
+
+  const fields = (request.fields ?? []).map((field) => fieldDefinitionSchema.parse(field));
+  await assertLinkedWorkflowsArePublished(transaction, bot.ecosystemId, fields);
+  const { title, actions, staleAfterSeconds } = request;
+  return { templateId: null, title, fields, actions, staleAfterSeconds };
+}
+
+/** A field without a value leaves a reading alone, so that a bot can declare its card at every start. */
+function listPostedValues(card: LockedCard, definition: CardDefinition, request: PostCardRequest): Reading[] {
+  const time = Date.now();
+  return definition.fields.flatMap((field) => {
+    const { value, status } = request.fields?.find(({ key }) => key === field.key) ?? {};
+    const state = getFieldState(field, card.fieldStates);
+    const hasStaticValue = state.value !== null && state.measuredAt === null;
+    if (value === undefined || (value === null && !hasStaticValue)) return [];
+    return {
+      key: field.key,
+      value: parseFieldValue(field, value),
+      status: status ?? 'ok',
+      time,
+      isStatic: true,
+    };
+  });
+}
+
+async function replaceMedia(
+  transaction: Transaction,
+  bot: BotCaller,
+  cardId: string,
+  mediaId: string | null,
+) {
+  const uploader = { ecosystemId: bot.ecosystemId, type: 'bot', id: bot.id } as const;
+  const mediaIds = mediaId === null ? [] : [mediaId];
+  const [media] = await attachMedia(transaction, uploader, mediaIds, { type: 'card', id: cardId });
+  await updateCardMedia(transaction, cardId, media ?? null);
+}
+
+async function lockNamedTemplate(transaction: Transaction, bot: BotCaller, templateKey: string) {
+  const template = await lockCardTemplateByKey(transaction, bot.ecosystemId, templateKey);
+  if (!template) throw createNotFoundError('templateKey', templateKey);
+  return template;
+}
+
+export async function postCard(
+  context: ServerContext,
+  bot: BotCaller,
+  request: PostCardRequest,
+): Promise<Card> {
+  const { key = randomUUID(), templateKey, asset, mediaId, conversationId } = request;
+  const { card, isNew } = await runTransaction(context, async (transaction) => {
+    const template = templateKey ? await lockNamedTemplate(transaction, bot, templateKey) : null;
+    const stored = await lockOrInsertCard(transaction, bot, key);
+    const definition = await chooseDefinition(transaction, bot, stored, template, request);
+    const readings = listPostedValues(stored, definition, request);
+
+    if (asset !== undefined) await updateCardAsset(transaction, stored.id, asset);
+    if (mediaId !== undefined) await replaceMedia(transaction, bot, stored.id, mediaId);
+    if (stored.isNew) {
+      await announceCard(transaction, bot, { id: stored.id, title: definition.title ?? key }, conversationId);
+    }
+    await redefineCard(transaction, bot, { ...stored, asset: asset ?? stored.asset }, definition, readings);
+    return { card: await getCard(transaction, stored.id), isNew: stored.isNew };
+  });
+  if (!isNew) scheduleCardUpdate(context, card.id);
+  return card;
+}
