@@ -3,6 +3,7 @@ import { createDatabase, type Database } from './database/database.js';
 import { createSignInLimiters, type SignInLimiters } from './features/accounts/sign-in-limits.js';
 import { type BotGatewayState, createBotGatewayState } from './features/bots/gateway-state.js';
 import { createPollRegistry, type PollRegistry } from './features/commands/poll-registry.js';
+import { type CardUpdateThrottle, createCardUpdateThrottle } from './features/cards/update-throttle.js';
 import { createDiskStore } from './features/media/disk-store.js';
 import type { MediaStore } from './features/media/store.js';
 import { createConfiguredSenders } from './features/push/configured-senders.js';
@@ -23,6 +24,7 @@ export interface ServerContext {
   signInLimiters: SignInLimiters;
   botGateway: BotGatewayState;
   pollRegistry: PollRegistry;
+  cardUpdateThrottle: CardUpdateThrottle;
   mediaStore: MediaStore;
   pushSenders: PushSenders;
 }
@@ -52,6 +54,7 @@ export function createContext({
     signInLimiters: createSignInLimiters(database),
     botGateway: createBotGatewayState(settings.BOT_RATE_LIMIT_PER_SECOND),
     pollRegistry: createPollRegistry(),
+    cardUpdateThrottle: createCardUpdateThrottle(),
     mediaStore: createDiskStore(settings.MEDIA_DIRECTORY),
     pushSenders: pushSenders ?? createConfiguredSenders(settings),
   };

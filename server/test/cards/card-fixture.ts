@@ -14,7 +14,8 @@ export async function createCardFixture(fields: object[] = [createOilField()]) {
   const postCard = (overrides = {}) =>
     getBody(bot.post('/bot/cards', { key: 'press', title: 'Press-07 status', fields, ...overrides }));
   const card = await postCard();
-  const postReadings = (readings: object[]) => getBody(bot.post('/bot/readings', { cardKey: 'press', readings }));
+  const postReadings = (readings: object[]) =>
+    getBody(bot.post('/bot/readings', { cardKey: 'press', readings }));
 
   return {
     ...fixture,

@@ -69,7 +69,10 @@ test.each([
   ['fields', { fields: Array.from({ length: 31 }, (_, index) => ({ label: `Field ${index}` })) }],
   ['fields[1].key', { fields: [{ label: 'Oil' }, { label: 'Oil' }] }],
   ['fields[0].max', { fields: [{ label: 'Oil', min: 5, max: 5 }] }],
-  ['actions', { actions: Array.from({ length: 7 }, (_, id) => ({ id: `${id}`, label: 'Go', command: 'go' })) }],
+  [
+    'actions',
+    { actions: Array.from({ length: 7 }, (_, id) => ({ id: `${id}`, label: 'Go', command: 'go' })) },
+  ],
   ['title', { title: undefined }],
   ['key', { key: 'line:press' }],
 ])('a card with an invalid %s is refused with that name', async (path, overrides) => {

@@ -13,17 +13,20 @@ function createMinuteReadings(fromMinutesAgo: number, count: number, value = 70)
   }));
 }
 
-test.each(['15m', '1h', '8h', '24h', '7d'])('a single spike and dip survive in the %s range', async (range) => {
-  const { postReadings, postOil, getHistory } = await createCardFixture();
-  await postReadings(createMinuteReadings(10, 10));
-  await postOil(140, { ageMs: 5 * MINUTE_MS });
-  await postOil(-4, { ageMs: 5 * MINUTE_MS });
+test.each(['15m', '1h', '8h', '24h', '7d'])(
+  'a single spike and dip survive in the %s range',
+  async (range) => {
+    const { postReadings, postOil, getHistory } = await createCardFixture();
+    await postReadings(createMinuteReadings(10, 10));
+    await postOil(140, { ageMs: 5 * MINUTE_MS });
+    await postOil(-4, { ageMs: 5 * MINUTE_MS });
 
-  const points = (await getHistory({ range })).segments.flat();
+    const points = (await getHistory({ range })).segments.flat();
 
-  expect(Math.max(...points.map(({ max }) => max))).toBe(140);
-  expect(Math.min(...points.map(({ min }) => min))).toBe(-4);
-});
+    expect(Math.max(...points.map(({ max }) => max))).toBe(140);
+    expect(Math.min(...points.map(({ min }) => min))).toBe(-4);
+  },
+);
 
 test('a bucket averages all of its readings', async () => {
   const { postReadings, getHistory } = await createCardFixture();
@@ -63,7 +66,10 @@ test('a window can be centered on an earlier time', async () => {
 });
 
 test('sparklines cover the trend fields only', async () => {
-  const { card, operator, postOil } = await createCardFixture([createOilField(), { label: 'Parts', value: 4 }]);
+  const { card, operator, postOil } = await createCardFixture([
+    createOilField(),
+    { label: 'Parts', value: 4 },
+  ]);
   await postOil(70);
 
   const { items } = await getBody(operator.get(`/cards/${card.id}/sparklines`));

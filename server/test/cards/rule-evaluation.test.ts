@@ -15,7 +15,10 @@ const ruleArbitrary = fc.record({
 });
 const rulesArbitrary = fc.uniqueArray(ruleArbitrary, { selector: (rule) => rule.direction + rule.severity });
 /** One value per second. */
-const valuesArbitrary = fc.array(fc.option(fc.integer({ min: -10, max: 10 })), { maxLength: 40, size: 'max' });
+const valuesArbitrary = fc.array(fc.option(fc.integer({ min: -10, max: 10 })), {
+  maxLength: 40,
+  size: 'max',
+});
 
 function evaluateAll(rules, values) {
   return values.reduce((states, value, second) => evaluateRules(rules, states, value, second * 1000), []);
@@ -37,7 +40,9 @@ test('the active rule is the most severe one that was past its threshold for its
       const states = evaluateAll(rules, values);
 
       for (const direction of ['above', 'below'] as const) {
-        const activeRules = rules.filter((rule) => rule.direction === direction && isExpectedActive(rule, values));
+        const activeRules = rules.filter(
+          (rule) => rule.direction === direction && isExpectedActive(rule, values),
+        );
         const expectedSeverity = ['critical', 'warning', 'info'].find((severity) =>
           activeRules.some((rule) => rule.severity === severity),
         );

@@ -3,7 +3,6 @@ import { runTransaction, type Transaction } from '../../database/transaction.js'
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { getBot } from '../bots/queries.js';
-import { assertLinkedWorkflowsArePublished } from '../cards/linked-workflows.js';
 import { attachTemplateCard, detachTemplateCard, updateTemplateCards } from '../cards/template-cards.js';
 import { scheduleCardUpdate } from '../cards/updates.js';
 import { lockTemplateCards } from '../cards/write-queries.js';
@@ -44,7 +43,6 @@ export function createCardTemplate(
   request: CreateCardTemplateRequest,
 ): Promise<CardTemplate> {
   return runTransaction(context, async (transaction) => {
-    await assertLinkedWorkflowsArePublished(transaction, caller.ecosystemId, request.fields);
     const template = await insertCardTemplate(transaction, caller.ecosystemId, request);
     if (!template) {
       throw new ApiError('card_template_key_taken', `key "${request.key}" belongs to another card template`);
@@ -67,7 +65,6 @@ export async function updateCardTemplate(
         `revision ${request.revision}: the current one is ${revision}`,
       );
     }
-    await assertLinkedWorkflowsArePublished(transaction, caller.ecosystemId, request.fields);
     const template = await updateCardTemplateRow(transaction, templateId, request);
     await recordAuditEntry(transaction, caller, 'card_template_updated', template.name);
     return updateTemplateCards(transaction, template);

@@ -10,7 +10,6 @@ import {
 
 export interface OpenRuleAlarm {
   code: string;
-  asset: string;
   severity: RuleSeverity;
   value: number | null;
 }

@@ -59,7 +59,7 @@ export async function storeFieldStates(
 
 export function listOpenRuleAlarms(database: Queryable, botId: string, cardKey: string) {
   return database.queryRows<OpenRuleAlarm>(
-    `select code, asset, severity, value
+    `select code, severity, value
      from alarms
      where bot_id = $1 and state <> 'resolved' and starts_with(code, $2)`,
     [botId, `rule:${cardKey}:`],

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createInputError } from '../../http/validation.js';
+import { recordBotActivity } from '../bots/activity.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { getBot } from '../bots/queries.js';
 import { applyFieldReadings, getRuleAlarmCode, listActivations } from './alarm-plan.js';
@@ -76,6 +77,7 @@ export async function postReadings(context: ServerContext, bot: BotCaller, reque
     return { cardId: card.id, acceptedCount: readings.length };
   });
   scheduleCardUpdate(context, cardId);
+  recordBotActivity(context, bot.id, { kind: 'readings_sent', subject: request.cardKey });
   return { acceptedCount };
 }
 

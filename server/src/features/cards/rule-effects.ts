@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Transaction } from '../../database/transaction.js';
 import { defineJob, enqueueJob } from '../../jobs/job.js';
+import { raiseAlarm, resolveAlarmByKey } from '../alarms/service.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { type FieldOutcome, type OpenRuleAlarm, planAlarmChanges } from './alarm-plan.js';
 import { getDelayDeadline, isSameRule } from './alarm-rules.js';
@@ -56,15 +57,13 @@ export async function applyAlarmChanges(
 ): Promise<void> {
   for (const change of planAlarmChanges(card.key, outcomes, openAlarms)) {
     const { code } = change;
-    // The asset is part of an alarm's key, so an open alarm keeps its own when the card's changes.
-    const asset = openAlarms.find((alarm) => alarm.code === code)?.asset ?? card.asset ?? bot.name;
     if (change.type === 'resolve') {
-      await resolveAlarmByKey(transaction, bot, { asset, code });
+      await resolveAlarmByKey(transaction, bot, { code });
       continue;
     }
     const { field, rule, value } = change;
     await raiseAlarm(transaction, bot, {
-      asset,
+      asset: card.asset,
       code,
       severity: rule.severity,
       title: rule.title ?? field.label,

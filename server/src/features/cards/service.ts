@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
+import { recordBotActivity } from '../bots/activity.js';
 import type { BotCaller } from '../bots/authentication.js';
+import { enableDefaultHeartbeat } from '../bots/service.js';
 import { type CardTemplateRow, lockCardTemplateByKey } from '../card-templates/queries.js';
 import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
@@ -10,7 +12,6 @@ import { appendMessage } from '../messages/append.js';
 import { getFieldState, type Reading } from './field-states.js';
 import { parseFieldValue } from './field-values.js';
 import type { PostCardRequest } from './gateway-schemas.js';
-import { assertLinkedWorkflowsArePublished } from './linked-workflows.js';
 import { getCard } from './queries.js';
 import { recordReadings } from './readings.js';
 import { type Card, fieldDefinitionSchema } from './schemas.js';
@@ -72,7 +73,6 @@ async function chooseDefinition(
   if (card.templateId !== null) return { templateId: card.templateId, fields: card.fields };
 
   const fields = (request.fields ?? []).map((field) => fieldDefinitionSchema.parse(field));
-  await assertLinkedWorkflowsArePublished(transaction, bot.ecosystemId, fields);
   const { title, actions, staleAfterSeconds } = request;
   return { templateId: null, title, fields, actions, staleAfterSeconds };
 }
@@ -134,5 +134,6 @@ export async function postCard(
     return { card: await getCard(transaction, stored.id), isNew: stored.isNew };
   });
   if (!isNew) scheduleCardUpdate(context, card.id);
+  recordBotActivity(context, bot.id, { kind: 'card_posted', subject: card.title });
   return card;
 }

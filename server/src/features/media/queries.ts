@@ -76,6 +76,8 @@ export function findReadableMedia(database: Queryable, userId: string, mediaId: 
                          and case link.owner_type
                            when 'conversation' then exists (
                              select from conversation_readers where conversation_id = link.owner_id and user_id = $1)
+                           when 'card' then exists (
+                             select from card_readers where card_id = link.owner_id and user_id = $1)
                          end))`,
     [userId, mediaId],
   );
