@@ -42,8 +42,12 @@ export function spawnScript(scriptPath: string, options: ProcessOptions): ChildP
   return spawnNode(['--import', 'tsx', scriptPath], repositoryDirectory, options);
 }
 
-export function spawnExpo(expoArguments: string[], options: ProcessOptions): ChildProcess {
-  return spawnNode([require.resolve('expo/bin/cli'), ...expoArguments], repositoryDirectory, options);
+/** Runs the Expo CLI in offline mode, in which it needs neither the internet nor an Expo account. */
+export function spawnExpo(expoArguments: string[], { env, stdio }: ProcessOptions): ChildProcess {
+  return spawnNode([require.resolve('expo/bin/cli'), ...expoArguments], repositoryDirectory, {
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio,
+  });
 }
 
 function hasExited(child: ChildProcess): boolean {

@@ -56,8 +56,9 @@ function startMachines(settings: DevSettings, serverUrl: string): ChildProcess {
 }
 
 function startExpo({ appPort, serverPort, isLanEnabled }: DevSettings): ChildProcess {
-  return spawnExpo(['start', 'dev', '--port', String(appPort), isLanEnabled ? '--lan' : '--localhost'], {
-    env: { EXPO_PUBLIC_DEV_SERVER_PORT: String(serverPort), EXPO_NO_TELEMETRY: '1' },
+  const options = ['--dev-client', '--port', String(appPort), isLanEnabled ? '--lan' : '--localhost'];
+  return spawnExpo(['start', 'dev', ...options], {
+    env: { EXPO_PUBLIC_DEV_SERVER_PORT: String(serverPort) },
     stdio: 'inherit',
   });
 }
@@ -91,7 +92,7 @@ async function runDevelopmentStack(): Promise<number> {
 
   trackProcess(startMachines(settings, serverUrl));
   const expo = trackProcess(startExpo(settings));
-  await waitForUrl(`http://localhost:${settings.appPort}/status`, expo);
+  await waitForUrl(`http://localhost:${settings.appPort}`, expo);
   printInstructions(settings, serverUrl);
 
   await Promise.race([waitForExit(server), waitForExit(expo)]);

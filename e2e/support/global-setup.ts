@@ -49,7 +49,6 @@ async function startServer(): Promise<void> {
 async function exportApp(): Promise<void> {
   const options = ['--no-minify', '--platform', 'web', '--output-dir', exportDirectory];
   const exporter = spawnExpo(['export', ...options, './dev'], {
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   cleanupSteps.push(() => stopProcess(exporter));
