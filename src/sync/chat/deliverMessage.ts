@@ -1,0 +1,108 @@
+import { ApiError, hasErrorCode, isRetryableError } from '../../api/apiError';
+import { uploadMedia } from '../../api/media';
+import { postMessage, type Message } from '../../api/messages';
+import { getServerNow } from '../../api/serverClock';
+import { reportError, runInBackground } from '../../services/reportError';
+import { isOffline } from '../../stores/connectionStore';
+import {
+  deleteQueuedMessage,
+  findQueuedMessage,
+  setUploadProgress,
+  updateQueuedMessage,
+  type QueuedMessage,
+} from '../../stores/sendQueueStore';
+import { getSession } from '../../stores/sessionStore';
+import { EPOCH } from '../../utils/chat/timeline';
+import { deleteLocalMedia, type LocalMedia } from '../../utils/localMedia';
+import { cacheMessage } from './messageCache';
+
+/** `continue`: the queue can go on at once. `retry`: the same message must be tried again after a delay. */
+export type DeliveryOutcome = 'continue' | 'retry';
+
+export async function removeFromQueue(clientId: string): Promise<void> {
+  const queued = findQueuedMessage(clientId);
+  if (!queued) return;
+  await deleteQueuedMessage(clientId);
+  await Promise.all(queued.attachments.map(({ local }) => deleteLocalMedia(local)));
+}
+
+/** Caches a message from a response or an event, and drops its queued copy. */
+export function receiveMessage(message: Message): void {
+  cacheMessage(message);
+  if (message.senderType === 'user' && message.senderId === getSession()?.user.id) {
+    runInBackground(removeFromQueue(message.clientId), 'Removing a sent message from the queue');
+  }
+}
+
+/**
+ * The server applies this only if the body addresses a bot, which the app cannot always know. Past the
+ * deadline, the time is one that no clock error can move into the future.
+ */
+function getExpiresAt({ body, deadlineMs }: QueuedMessage): string | undefined {
+  if (!body.startsWith('/') && !body.includes('@')) return undefined;
+  const remainingMs = deadlineMs - Date.now();
+  return remainingMs > 0 ? new Date(getServerNow() + remainingMs).toISOString() : EPOCH;
+}
+
+async function uploadAttachment({ clientId, ecosystemId }: QueuedMessage, local: LocalMedia, signal: AbortSignal) {
+  const onProgress = (fraction: number) => setUploadProgress(local.fileName, fraction);
+  const uploaded = await uploadMedia(ecosystemId, local, { signal, onProgress }).finally(() =>
+    setUploadProgress(local.fileName, null),
+  );
+  await updateQueuedMessage(clientId, ({ attachments }) => ({
+    attachments: attachments.map((entry) => (entry.local.fileName === local.fileName ? { local, uploaded } : entry)),
+  }));
+}
+
+async function submitMessage(queued: QueuedMessage, signal: AbortSignal): Promise<void> {
+  const { clientId, conversationId, body, attachments, quote, threadId } = queued;
+  if (queued.state === 'waiting') await updateQueuedMessage(clientId, () => ({ state: 'sending' }));
+  const request = {
+    conversationId,
+    clientId,
+    body,
+    attachmentIds: attachments.flatMap(({ uploaded }) => uploaded?.id ?? []),
+    parentId: quote?.messageId ?? threadId ?? undefined,
+    expiresAt: getExpiresAt(queued),
+  };
+  const message = await postMessage(request, signal);
+  cacheMessage(message);
+  await removeFromQueue(clientId);
+}
+
+async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promise<DeliveryOutcome> {
+  if (hasErrorCode(error, 'media_not_found')) {
+    await updateQueuedMessage(clientId, ({ attachments }) => ({
+      state: 'waiting',
+      attachments: attachments.map(({ local }) => ({ local, uploaded: null })),
+    }));
+    return 'retry';
+  }
+  if (error instanceof ApiError && !isRetryableError(error)) {
+    await updateQueuedMessage(clientId, () => ({ state: 'failed', error: { code: error.code, status: error.status } }));
+    return 'continue';
+  }
+  reportError(error, 'Sending a queued message');
+  await updateQueuedMessage(clientId, ({ state }) => ({ state: state === 'sending' ? 'unconfirmed' : state }));
+  return 'retry';
+}
+
+/** Takes one step for a queued message: uploads its next attachment, or submits it. */
+export async function deliverMessage(queued: QueuedMessage, signal: AbortSignal): Promise<DeliveryOutcome> {
+  // Holding a command back while offline is what lets the app say for certain that it was not sent.
+  if (queued.isCommand && queued.state === 'waiting') {
+    if (Date.now() >= queued.deadlineMs) {
+      await updateQueuedMessage(queued.clientId, () => ({ state: 'failed' }));
+      return 'continue';
+    }
+    if (isOffline()) return 'retry';
+  }
+
+  try {
+    const nextUpload = queued.attachments.find(({ uploaded }) => !uploaded);
+    await (nextUpload ? uploadAttachment(queued, nextUpload.local, signal) : submitMessage(queued, signal));
+    return 'continue';
+  } catch (error) {
+    return signal.aborted ? 'continue' : handleFailure(queued, error);
+  }
+}

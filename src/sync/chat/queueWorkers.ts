@@ -1,0 +1,84 @@
+import { reportError } from '../../services/reportError';
+import { useSendQueueStore, type QueuedMessage } from '../../stores/sendQueueStore';
+import { deliverMessage, type DeliveryOutcome } from './deliverMessage';
+
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** Sends one conversation's messages, one at a time. */
+interface Worker {
+  attempt?: { clientId: string; controller: AbortController };
+  /** Ends the current retry delay early. */
+  resume?: () => void;
+}
+
+const workersByConversationId = new Map<string, Worker>();
+
+function findNextMessage(conversationId: string): QueuedMessage | undefined {
+  const { messages } = useSendQueueStore.getState();
+  return messages.find((message) => message.conversationId === conversationId && message.state !== 'failed');
+}
+
+/** The jitter keeps all phones of a plant from retrying at the same moment after an outage. */
+function waitBeforeRetry(worker: Worker, failureCount: number): Promise<void> {
+  const maxDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, maxDelayMs * (0.5 + Math.random() / 2));
+    worker.resume = () => {
+      clearTimeout(timer);
+      resolve();
+    };
+  });
+}
+
+function attemptDelivery(worker: Worker, message: QueuedMessage): Promise<DeliveryOutcome> {
+  const controller = new AbortController();
+  worker.attempt = { clientId: message.clientId, controller };
+  return deliverMessage(message, controller.signal).catch((error: unknown) => {
+    reportError(error, 'Storing the state of a queued message');
+    return 'retry';
+  });
+}
+
+async function runWorker(conversationId: string): Promise<void> {
+  const worker: Worker = {};
+  workersByConversationId.set(conversationId, worker);
+  const isStopped = () => workersByConversationId.get(conversationId) !== worker;
+
+  let failureCount = 0;
+  for (let message = findNextMessage(conversationId); message; message = findNextMessage(conversationId)) {
+    const outcome = await attemptDelivery(worker, message);
+    if (outcome === 'continue') failureCount = 0;
+    else if (!isStopped()) await waitBeforeRetry(worker, failureCount++);
+    if (isStopped()) return;
+  }
+  workersByConversationId.delete(conversationId);
+}
+
+/** Starts sending a conversation's queue, or cuts its retry delay short. */
+export function wakeWorker(conversationId: string): void {
+  const worker = workersByConversationId.get(conversationId);
+  if (worker) worker.resume?.();
+  else void runWorker(conversationId);
+}
+
+export function wakeAllWorkers(): void {
+  useSendQueueStore.getState().messages.forEach(({ conversationId }) => wakeWorker(conversationId));
+}
+
+/** Aborts the request in flight for this message, if any. Its worker goes on with the queue as it is then. */
+export function abortAttempt({ conversationId, clientId }: QueuedMessage): void {
+  const worker = workersByConversationId.get(conversationId);
+  if (worker?.attempt?.clientId !== clientId) return;
+  worker.attempt.controller.abort();
+  worker.resume?.();
+}
+
+export function stopAllWorkers(): void {
+  const workers = [...workersByConversationId.values()];
+  workersByConversationId.clear();
+  for (const worker of workers) {
+    worker.attempt?.controller.abort();
+    worker.resume?.();
+  }
+}

@@ -1,0 +1,87 @@
+import { randomUUID } from 'expo-crypto';
+
+import {
+  addQueuedMessage,
+  findQueuedMessage,
+  getNextSequence,
+  loadSendQueue,
+  unloadSendQueue,
+  updateQueuedMessage,
+  type QueuedMessage,
+} from '../../stores/sendQueueStore';
+import { useSessionStore, type Session } from '../../stores/sessionStore';
+import { deleteLocalMedia, storeMedia, type LocalMedia, type PickedMedia } from '../../utils/localMedia';
+import { removeFromQueue } from './deliverMessage';
+import { abortAttempt, stopAllWorkers, wakeAllWorkers, wakeWorker } from './queueWorkers';
+
+const COMMAND_TIMEOUT_MS = 15_000;
+
+export interface OutgoingMessage extends Pick<
+  QueuedMessage,
+  'ecosystemId' | 'conversationId' | 'threadId' | 'quote' | 'body' | 'isCommand'
+> {
+  attachments: readonly PickedMedia[];
+}
+
+/** Loads the user's queue and sends it for as long as that session is open. */
+export async function startSendQueue(session: Session): Promise<void> {
+  await loadSendQueue(session);
+  const unsubscribe = useSessionStore.subscribe((state) => {
+    if (state.session) return wakeAllWorkers();
+    unsubscribe();
+    stopAllWorkers();
+    unloadSendQueue();
+  });
+}
+
+/** Resolves once the message and copies of its attachments are stored. If it rejects, nothing is queued. */
+export async function enqueueMessage(session: Session, { attachments, ...content }: OutgoingMessage) {
+  const deadlineMs = Date.now() + COMMAND_TIMEOUT_MS;
+  const storedMedia: LocalMedia[] = [];
+  try {
+    for (const attachment of attachments) storedMedia.push(await storeMedia(attachment));
+    await addQueuedMessage(session, {
+      ...content,
+      clientId: randomUUID(),
+      sequence: getNextSequence(),
+      attachments: storedMedia.map((local) => ({ local, uploaded: null })),
+      deadlineMs,
+      state: 'waiting',
+      error: null,
+    });
+  } catch (error) {
+    await Promise.all(storedMedia.map(deleteLocalMedia));
+    throw error;
+  }
+  wakeWorker(content.conversationId);
+}
+
+/** Moves a message that was not sent to the end of the queue, with a new deadline. */
+export async function retryMessage({ clientId, conversationId }: QueuedMessage): Promise<void> {
+  await updateQueuedMessage(clientId, () => ({
+    sequence: getNextSequence(),
+    deadlineMs: Date.now() + COMMAND_TIMEOUT_MS,
+    state: 'waiting',
+    error: null,
+  }));
+  wakeWorker(conversationId);
+}
+
+export async function discardMessage(queued: QueuedMessage): Promise<void> {
+  const removal = removeFromQueue(queued.clientId);
+  abortAttempt(queued);
+  await removal;
+}
+
+/** Takes an attachment that has not been uploaded off its message. A message left empty is discarded. */
+export async function cancelAttachment(clientId: string, local: LocalMedia): Promise<void> {
+  const queued = findQueuedMessage(clientId);
+  if (!queued) return;
+  const attachments = queued.attachments.filter((entry) => entry.local.fileName !== local.fileName);
+  if (attachments.length === 0 && queued.body === '') return discardMessage(queued);
+
+  const update = updateQueuedMessage(clientId, () => ({ attachments }));
+  abortAttempt(queued);
+  await update;
+  await deleteLocalMedia(local);
+}

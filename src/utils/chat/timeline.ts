@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import type { Message } from '../../api/messages';
+
+export const timelineScopeSchema = z.object({
+  conversationId: z.string(),
+  filter: z.enum(['posts', 'pinned', 'attachments']).optional(),
+  /** Lists the replies to this topic post. */
+  threadId: z.string().optional(),
+  /** Starts around this message instead of at the newest. */
+  anchorId: z.string().optional(),
+});
+
+/** Which of a conversation's messages a timeline lists. */
+export type TimelineScope = z.infer<typeof timelineScopeSchema>;
+
+/** A range of consecutive messages. */
+export interface Timeline {
+  scope: TimelineScope;
+  /** Oldest first. */
+  messages: Message[];
+  /**
+   * No message up to this `createdAt` is missing. Only a fetch advances it: an event that follows a
+   * disconnection says nothing about the messages before it.
+   */
+  syncedUntil: string;
+  hasOlder: boolean;
+  hasNewer: boolean;
+}
+
+export const EPOCH = new Date(0).toISOString();
+
+function isInScope(message: Message, { filter, threadId }: TimelineScope): boolean {
+  if (threadId) return message.parentId === threadId;
+  if (filter === 'posts') return message.parentId === null;
+  if (filter === 'pinned') return message.pinned;
+  if (filter === 'attachments') return message.attachments.length > 0;
+  return true;
+}
+
+function isInRange({ createdAt }: Message, { messages, syncedUntil, hasOlder, hasNewer }: Timeline): boolean {
+  if (hasOlder && createdAt < (messages[0]?.createdAt ?? EPOCH)) return false;
+  return !hasNewer || createdAt <= syncedUntil;
+}
+
+/** Adds `incoming` in order and keeps the higher revision of each. Unchanged messages keep their identity. */
+export function mergeMessages(timeline: Timeline, incoming: readonly Message[]): Timeline {
+  const messagesById = new Map(timeline.messages.map((message) => [message.id, message]));
+  for (const message of incoming) {
+    if (message.revision > (messagesById.get(message.id)?.revision ?? 0)) messagesById.set(message.id, message);
+  }
+  const messages = [...messagesById.values()]
+    .filter((message) => isInScope(message, timeline.scope))
+    .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1));
+  return { ...timeline, messages };
+}
+
+/** Applies one new or changed message, unless it lies outside the loaded range, where it would hide a gap. */
+export function applyMessage(timeline: Timeline, message: Message): Timeline {
+  return isInRange(message, timeline) ? mergeMessages(timeline, [message]) : timeline;
+}
+
+export function keepNewestMessages(timeline: Timeline, maxCount: number): Timeline {
+  if (timeline.messages.length <= maxCount) return timeline;
+  return { ...timeline, messages: timeline.messages.slice(-maxCount), hasOlder: true };
+}
