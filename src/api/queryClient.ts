@@ -12,6 +12,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Keeps the data out of AsyncStorage. */
       isMemoryOnly?: boolean;
+      /** Returns the part of the data to keep in AsyncStorage, for data that grows without bound. */
+      getStoredData?: () => unknown;
       /** Exempts the query from the refetch after a reconnection, because its area's `catchUp` covers it. */
       hasOwnCatchUp?: boolean;
     };

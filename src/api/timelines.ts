@@ -1,9 +1,9 @@
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
 
 import {
+  applyMessages,
   EPOCH,
   keepNewestMessages,
-  mergeMessages,
   timelineScopeSchema,
   type Timeline,
   type TimelineScope,
@@ -27,7 +27,11 @@ function addMilliseconds(timestamp: string, offsetMs: number): string {
 }
 
 async function fetchTimeline(scope: TimelineScope, signal: AbortSignal): Promise<Timeline> {
-  const { items, olderCursor, newerCursor } = await fetchTimelinePage(scope, { around: scope.anchorId }, signal);
+  const { items, olderCursor, newerCursor } = await fetchTimelinePage(
+    scope,
+    { around: scope.anchorId },
+    signal,
+  );
   return {
     scope,
     messages: items,
@@ -56,7 +60,10 @@ async function fetchChanges({ scope, messages, syncedUntil, hasNewer }: Timeline
   // If trimming has dropped the messages at the cursor, any that are missing after it cannot be placed.
   if (!oldest || oldest.createdAt > syncedUntil) return null;
 
-  const loadedRange = { after: addMilliseconds(oldest.createdAt, -1), before: addMilliseconds(syncedUntil, 1) };
+  const loadedRange = {
+    after: addMilliseconds(oldest.createdAt, -1),
+    before: addMilliseconds(syncedUntil, 1),
+  };
   const [added, modified] = await Promise.all([
     hasNewer ? [] : fetchRange(scope, { after: syncedUntil }, signal),
     fetchRange(scope, { ...loadedRange, filter: 'modified' }, signal),
@@ -86,11 +93,12 @@ export function timelineQuery(scope: TimelineScope) {
     queryKey,
     async queryFn({ signal }): Promise<Timeline> {
       const cached = getCached();
-      const changes = cached && (await fetchChanges(cached, signal));
+      // Any old message can be pinned, so pins form no range that a cursor could continue.
+      const changes = cached && scope.filter !== 'pinned' && (await fetchChanges(cached, signal));
       if (!cached || !changes) return fetchTimeline(scope, signal);
 
       const current = getCached() ?? cached;
-      const merged = mergeMessages(current, [...changes.modified, ...changes.added]);
+      const merged = applyMessages(current, [...changes.modified, ...changes.added]);
       return { ...merged, syncedUntil: changes.added.at(-1)?.createdAt ?? current.syncedUntil };
     },
     // It compares by index, so it would copy every message when older ones are prepended.

@@ -85,7 +85,9 @@ export async function addQueuedMessage(session: Session, message: QueuedMessage)
   const storagePrefix = getStoragePrefix(session);
   await AsyncStorage.setItem(storagePrefix + message.clientId, JSON.stringify(message));
   useSendQueueStore.setState((state) =>
-    state.storagePrefix === storagePrefix ? { messages: sortBySequence([...state.messages, message]) } : state,
+    state.storagePrefix === storagePrefix
+      ? { messages: sortBySequence([...state.messages, message]) }
+      : state,
   );
 }
 

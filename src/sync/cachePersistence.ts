@@ -29,9 +29,10 @@ function keepFirstPages(data: unknown): unknown {
 }
 
 function serializeQuery({ state, ...query }: PersistedQuery): string {
+  const getStoredData = queryClient.getQueryCache().get(query.queryHash)?.meta?.getStoredData;
   return JSON.stringify({
     ...query,
-    state: { data: keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt },
+    state: { data: getStoredData?.() ?? keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt },
   });
 }
 

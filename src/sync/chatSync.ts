@@ -10,5 +10,6 @@ export const chatSync: AreaSync = {
   events: { 'message:new': receiveMessage, 'message:update': receiveMessage },
   catchUp: async () => wakeAllWorkers(),
   onSessionStart: (session) => Promise.all([startSendQueue(session), loadDrafts(session)]),
-  onSessionEnd: (session) => Promise.all([deleteDrafts(session), Image.clearMemoryCache(), Image.clearDiskCache()]),
+  onSessionEnd: (session) =>
+    Promise.all([deleteDrafts(session), Image.clearMemoryCache(), Image.clearDiskCache()]),
 };

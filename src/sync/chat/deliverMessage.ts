@@ -44,13 +44,19 @@ function getExpiresAt({ body, deadlineMs }: QueuedMessage): string | undefined {
   return remainingMs > 0 ? new Date(getServerNow() + remainingMs).toISOString() : EPOCH;
 }
 
-async function uploadAttachment({ clientId, ecosystemId }: QueuedMessage, local: LocalMedia, signal: AbortSignal) {
+async function uploadAttachment(
+  { clientId, ecosystemId }: QueuedMessage,
+  local: LocalMedia,
+  signal: AbortSignal,
+) {
   const onProgress = (fraction: number) => setUploadProgress(local.fileName, fraction);
   const uploaded = await uploadMedia(ecosystemId, local, { signal, onProgress }).finally(() =>
     setUploadProgress(local.fileName, null),
   );
   await updateQueuedMessage(clientId, ({ attachments }) => ({
-    attachments: attachments.map((entry) => (entry.local.fileName === local.fileName ? { local, uploaded } : entry)),
+    attachments: attachments.map((entry) =>
+      entry.local.fileName === local.fileName ? { local, uploaded } : entry,
+    ),
   }));
 }
 
@@ -79,11 +85,16 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
     return 'retry';
   }
   if (error instanceof ApiError && !isRetryableError(error)) {
-    await updateQueuedMessage(clientId, () => ({ state: 'failed', error: { code: error.code, status: error.status } }));
+    await updateQueuedMessage(clientId, () => ({
+      state: 'failed',
+      error: { code: error.code, status: error.status },
+    }));
     return 'continue';
   }
   reportError(error, 'Sending a queued message');
-  await updateQueuedMessage(clientId, ({ state }) => ({ state: state === 'sending' ? 'unconfirmed' : state }));
+  await updateQueuedMessage(clientId, ({ state }) => ({
+    state: state === 'sending' ? 'unconfirmed' : state,
+  }));
   return 'retry';
 }
 

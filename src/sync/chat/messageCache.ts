@@ -1,8 +1,14 @@
 import { messageQuery, type Message } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
-import { fetchTimelinePage, getTimelineScope, getTimelinesKey, RETAINED_MESSAGE_COUNT, timelineQuery } from '../../api/timelines';
 import {
-  applyMessage,
+  fetchTimelinePage,
+  getTimelineScope,
+  getTimelinesKey,
+  RETAINED_MESSAGE_COUNT,
+  timelineQuery,
+} from '../../api/timelines';
+import {
+  applyMessages,
   keepNewestMessages,
   mergeMessages,
   type Timeline,
@@ -15,10 +21,12 @@ import { pickNewerRevision } from '../revisions';
 export function cacheMessage(message: Message): void {
   updateCachedData(messageQuery(message.id).queryKey, (cached) => pickNewerRevision(cached, message));
 
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: getTimelinesKey(message.conversationId) })) {
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: getTimelinesKey(message.conversationId) })) {
     const maxCount = query.getObserversCount() > 0 ? Infinity : RETAINED_MESSAGE_COUNT;
     updateCachedData(timelineQuery(getTimelineScope(query.queryKey)).queryKey, (timeline) =>
-      keepNewestMessages(applyMessage(timeline, message), maxCount),
+      keepNewestMessages(applyMessages(timeline, [message]), maxCount),
     );
   }
 }

@@ -25,7 +25,9 @@ export function createQuote(message: QuotableMessage): Quote {
 
 export function getQuotePreview({ senderType, excerpt, attachment }: Quote, t: TFunction<'chat'>): string {
   const text =
-    senderType === 'bot' ? excerpt.replace(MARKDOWN_LINK_PATTERN, '$1').replace(MARKDOWN_MARKER_PATTERN, '') : excerpt;
+    senderType === 'bot'
+      ? excerpt.replace(MARKDOWN_LINK_PATTERN, '$1').replace(MARKDOWN_MARKER_PATTERN, '')
+      : excerpt;
   if (text !== '') return text.replace(/\s+/g, ' ');
   if (attachment) return t(isVideo(attachment) ? 'media.video' : 'media.photo');
   return t('message.alarm');

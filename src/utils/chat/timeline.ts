@@ -47,7 +47,8 @@ function isInRange({ createdAt }: Message, { messages, syncedUntil, hasOlder, ha
 export function mergeMessages(timeline: Timeline, incoming: readonly Message[]): Timeline {
   const messagesById = new Map(timeline.messages.map((message) => [message.id, message]));
   for (const message of incoming) {
-    if (message.revision > (messagesById.get(message.id)?.revision ?? 0)) messagesById.set(message.id, message);
+    if (message.revision > (messagesById.get(message.id)?.revision ?? 0))
+      messagesById.set(message.id, message);
   }
   const messages = [...messagesById.values()]
     .filter((message) => isInScope(message, timeline.scope))
@@ -55,9 +56,10 @@ export function mergeMessages(timeline: Timeline, incoming: readonly Message[]):
   return { ...timeline, messages };
 }
 
-/** Applies one new or changed message, unless it lies outside the loaded range, where it would hide a gap. */
-export function applyMessage(timeline: Timeline, message: Message): Timeline {
-  return isInRange(message, timeline) ? mergeMessages(timeline, [message]) : timeline;
+/** Applies new or changed messages, except those outside the loaded range, where they would hide a gap. */
+export function applyMessages(timeline: Timeline, incoming: readonly Message[]): Timeline {
+  const inRange = incoming.filter((message) => isInRange(message, timeline));
+  return inRange.length > 0 ? mergeMessages(timeline, inRange) : timeline;
 }
 
 export function keepNewestMessages(timeline: Timeline, maxCount: number): Timeline {
