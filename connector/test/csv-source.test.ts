@@ -33,6 +33,7 @@ test.each([
   ['other letter case and padding', ' PARTS , oil  °c\n 12 , 81.5\n'],
   ['quoted cells with line breaks', '"Oil\n°C","Note","Parts"\n"81.5","new\n""die""","12"\n'],
   ['a header repeated in another order', `${HEADER}06:00,70,1\nParts,Oil °C\n12,81.5\n`],
+  ['a row of totals at the end', `${HEADER}06:00,81.5,12\nTotal,999,99\n`],
   ['a DOS end-of-file mark', `${HEADER}06:00,81.5,12\r\n\x1a`],
   ['semicolons and decimal commas', 'Oil °C;Parts\n81,5;12;\n', GERMAN_SETTINGS],
   ['Windows-1252', Buffer.from(`${HEADER}06:00,81.5,12\n`, 'latin1'), { encoding: 'windows-1252' }],

@@ -82,6 +82,7 @@ test.each([
   ['an offset leaves no floating-point noise', { scale: 0.1, offset: -40.3 }, 403, 0],
   ['a state code becomes its name', { states: { 1: 'Running' } }, 1, 'Running'],
   ['a code without a name stays visible', { states: { 1: 'Running' } }, 7, '7'],
+  ["a sensor's overflow value is unknown", {}, 3.4e38, null],
   ['NaN is unknown', {}, NaN, null],
   ['NUL padding is removed', {}, 'B-17\0\0', 'B-17'],
 ])('%s', (_name, tagSettings, rawValue, expected) => {

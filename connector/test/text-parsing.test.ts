@@ -15,6 +15,7 @@ describe('numbers', () => {
     ['81,5', COMMA, 81.5],
     ['+  0012.50', POINT, 12.5],
     ['\u22125', POINT, -5],
+    ['81.5-', POINT, -81.5],
     ['1,5E+03', COMMA, 1500],
     ['1.234,5', GERMAN, 1234.5],
     ['1\u00a0234,5', { ...COMMA, thousandsSeparator: ' ' }, 1234.5],

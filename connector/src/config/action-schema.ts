@@ -7,6 +7,7 @@ const writeValueSchema = z.union([z.number(), z.boolean()], 'expected a number, 
 export const actionSchema = z.strictObject({
   id: keySchema,
   label: labelSchema,
+  description: z.string().trim().min(1).max(200).optional(),
   minRole: z.enum(['operator', 'supervisor', 'admin']).default('operator'),
   requiresConfirmation: z.boolean().default(false),
   value: writeValueSchema.optional(),
@@ -14,6 +15,7 @@ export const actionSchema = z.strictObject({
   choices: z
     .array(z.strictObject({ label: labelSchema, value: writeValueSchema }))
     .min(2)
+    .max(12)
     .optional(),
 });
 

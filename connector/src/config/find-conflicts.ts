@@ -60,6 +60,10 @@ function findTagConflicts(tag: Tag, index: number): ConfigIssue[] {
   if (tag.states && tag.alarmRules) {
     addIssue('alarmRules', 'expected no alarmRules together with states; add a second tag for the number');
   }
+  const ruleKinds = (tag.alarmRules ?? []).map(({ direction, severity }) => `${direction} ${severity}`);
+  if (new Set(ruleKinds).size < ruleKinds.length) {
+    addIssue('alarmRules', 'expected at most one rule for each direction and severity');
+  }
   if (tag.max === undefined && (tag.displayType === 'gauge' || tag.displayType === 'progress')) {
     addIssue('max', `expected a number, since displayType is ${tag.displayType}`);
   }

@@ -6,8 +6,8 @@ const alarmRuleSchema = z.strictObject({
   threshold: z.number(),
   severity: z.enum(['info', 'warning', 'critical']),
   deadband: z.number().nonnegative().optional(),
-  delaySeconds: z.int().nonnegative().optional(),
-  title: z.string().trim().min(1).optional(),
+  delaySeconds: z.number().min(0).max(86_400).optional(),
+  title: z.string().trim().min(1).max(120).optional(),
   workflowTemplateId: z.uuid().optional(),
 });
 

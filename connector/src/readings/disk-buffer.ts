@@ -1,7 +1,7 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Mutex } from 'async-mutex';
-import { MAX_READINGS_PER_REQUEST } from '../gateway/limits.js';
+import { MAX_READINGS_PER_REQUEST } from '../gateway/split-readings.js';
 import type { Reading } from './reading.js';
 import { appendReadings, getClockOffsetMs, readReadings } from './segment-file.js';
 

@@ -14,12 +14,10 @@ interface UploaderOptions {
   logger: Logger;
   /** Makes one attempt. */
   sendReadings: (readings: Reading[]) => Promise<void>;
-  /** Runs after a failed attempt and before the backoff. It may throw to stop the uploader. */
-  onFailure: (error: Error) => Promise<void>;
 }
 
 /** Sends readings from memory while the server answers, and through the disk buffer while it does not. */
-export function createReadingUploader({ buffer, logger, sendReadings, onFailure }: UploaderOptions) {
+export function createReadingUploader({ buffer, logger, sendReadings }: UploaderOptions) {
   let pendingReadings: Reading[] = [];
   let isOnline = true;
   let lastRequest = { startedAtMs: -Infinity, finishedAtMs: -Infinity };
@@ -70,7 +68,7 @@ export function createReadingUploader({ buffer, logger, sendReadings, onFailure 
   async function runUploadLoop(tracker: TagTracker, signal: AbortSignal): Promise<void> {
     const handleFailure = (error: Error) => {
       isOnline = false;
-      return onFailure(error);
+      logger.warn(`Readings are buffered on disk: ${getErrorMessage(error)}`);
     };
     while (!signal.aborted) {
       await retryUntilAborted(() => uploadOnce(tracker), { signal, onFailure: handleFailure });

@@ -3,6 +3,8 @@ import { applyScaling } from '../sources/scaling.js';
 import type { Sample, TagValue } from '../sources/source.js';
 
 const MAX_TEXT_LENGTH = 120;
+/** The server's limit. Sensors report faults with values beyond it, such as 3.4e38. */
+const MAX_MAGNITUDE = 1e18;
 
 export type TagState =
   { value: TagValue; observedAtMs: number } | { value: null; observedAtMs: number; failureReason: string };
@@ -14,7 +16,7 @@ export function createTagState(tag: Tag, sample: Sample, nowMs: number): TagStat
 
   const observedAtMs = nowMs - (sample.ageMs ?? 0);
   const value = typeof sample.value === 'number' ? applyScaling(sample.value, tag) : sample.value;
-  if (typeof value === 'number' && !Number.isFinite(value)) {
+  if (typeof value === 'number' && !(Math.abs(value) <= MAX_MAGNITUDE)) {
     return { value: null, observedAtMs: nowMs, failureReason: `the value is ${value}` };
   }
   if (tag.states) {

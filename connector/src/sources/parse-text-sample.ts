@@ -49,12 +49,13 @@ export function parseTextSample(tag: TextTag, rawText: string, format: NumberFor
 
 /** Returns null unless `text` is a finite number in exactly this format. */
 export function parseDecimal(text: string, { decimalMark, thousandsSeparator }: NumberFormat): number | null {
-  // Spreadsheets group with no-break spaces, and scales pad between the sign and the digits.
+  // Spreadsheets group with no-break spaces, scales pad after the sign, and old programs put it last.
   const normalized = text
     .replace(/\s/g, ' ')
     .trim()
     .replace('\u2212', '-')
-    .replace(/^([+-]) +/, '$1');
+    .replace(/^([+-]) +/, '$1')
+    .replace(/^(\d.*)-$/, '-$1');
   const [integerPart = '', ...fractionParts] = normalized.split(decimalMark);
   const [firstGroup = '', ...groups] = thousandsSeparator
     ? integerPart.split(thousandsSeparator)

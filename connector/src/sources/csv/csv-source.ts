@@ -2,7 +2,7 @@ import type { SourceConfig } from '../../config/config-schema.js';
 import { sleep } from '../../utils/timing.js';
 import type { Sample, SampleListener, Source } from '../source.js';
 import { createFileFollower } from './file-follower.js';
-import { createRowParser } from './row-parser.js';
+import { createRowClassifier, type DataRow, parseRow } from './row-parser.js';
 import { createRowSplitter } from './row-splitter.js';
 
 /** After this long without a change, the writer is taken to have finished writing. */
@@ -28,20 +28,23 @@ export function createCsvSource(config: SourceConfig<'csv'>): Source {
  */
 function createFilePoller({ connection, tags }: SourceConfig<'csv'>, onSample: SampleListener) {
   let splitter = createRowSplitter(connection);
-  let parser = createRowParser(connection, tags);
+  let classifier = createRowClassifier(connection, tags);
   let isReadingExistingRows = true;
-  let dataRows: string[][] = [];
+  let dataRows: DataRow[] = [];
   let changedAtMs: number | null = null;
 
   const readChanges = createFileFollower(connection.path, {
     onRestart() {
       splitter = createRowSplitter(connection);
-      parser = createRowParser(connection, tags);
+      classifier = createRowClassifier(connection, tags);
       isReadingExistingRows = true;
     },
     onData(chunk) {
-      dataRows.push(...splitter.appendChunk(chunk).filter(parser.acceptRow));
-      if (isReadingExistingRows) dataRows = dataRows.slice(-1);
+      for (const cells of splitter.appendChunk(chunk)) {
+        const row = classifier.classifyRow(cells);
+        if (isReadingExistingRows && row !== 'ignored') dataRows = [];
+        if (typeof row === 'object') dataRows.push(row);
+      }
     },
   });
 
@@ -55,15 +58,16 @@ function createFilePoller({ connection, tags }: SourceConfig<'csv'>, onSample: S
 
     // If an unterminated row follows, the file's age is that row's and not the previous row's.
     if (isReadingExistingRows && splitter.hasUnterminatedRow()) dataRows = [];
-    dataRows.flatMap((cells) => parser.parseRow(cells, true)).forEach(reportSample);
+    dataRows.flatMap((row) => parseRow(row, tags, connection, true)).forEach(reportSample);
     dataRows = [];
     isReadingExistingRows = false;
     if (!isSettled) return;
 
     const cells = splitter.hasUnterminatedRow() ? splitter.takeUnterminatedRow() : undefined;
-    if (cells && parser.acceptRow(cells)) {
-      parser.parseRow(cells, connection.readUnterminatedLine).forEach(reportSample);
+    const row = cells && classifier.classifyRow(cells);
+    if (typeof row === 'object') {
+      parseRow(row, tags, connection, connection.readUnterminatedLine).forEach(reportSample);
     }
-    parser.assertHeader();
+    classifier.assertHeader();
   };
 }

@@ -4,11 +4,20 @@ import type { CsvConnection, CsvTag } from './schema.js';
 
 const MAX_TITLE_ROW_COUNT = 100;
 const MAX_QUOTED_HEADER_LENGTH = 200;
+/** The first cell of a row of totals or averages, which is no reading. */
+const SUMMARY_LABEL_PATTERN =
+  /^((grand |sub)?totals?|sum|average|mean|(gesamt)?summe|gesamt|mittelwert|durchschnitt|suma|promedio):?$/;
+
+export interface DataRow {
+  /** The normalized column names. */
+  header: string[];
+  cells: string[];
+}
 
 const normalizeName = (name: string) => name.normalize('NFKC').replace(/\s+/g, ' ').trim().toLowerCase();
 
-/** Finds the header, which is the first row that names every configured column, and reads rows by it. */
-export function createRowParser(connection: CsvConnection, tags: CsvTag[]) {
+/** Finds the header, which is the first row that names every configured column. */
+export function createRowClassifier(connection: CsvConnection, tags: CsvTag[]) {
   const columnNames = tags.map((tag) => normalizeName(tag.column));
   const titleRows: string[][] = [];
   let header: string[] | null = null;
@@ -38,46 +47,54 @@ export function createRowParser(connection: CsvConnection, tags: CsvTag[]) {
     header = names;
   }
 
-  /** With a comma as delimiter, an unquoted "81,5" adds a cell and shifts every cell after it. */
-  function isAligned(cells: string[], names: string[]): boolean {
-    if (connection.delimiter === ',') return cells.length === names.length;
-    return cells.slice(names.length).every((cell) => cell.trim() === '');
-  }
-
   return {
-    /** Returns whether `cells` is a data row. A repeated header replaces the previous one. */
-    acceptRow(cells: string[]): boolean {
+    /** A header may be repeated, also with its columns in another order. */
+    classifyRow(cells: string[]): DataRow | 'header' | 'ignored' {
       if (countKnownColumns(cells) === columnNames.length) {
         setHeader(cells);
-        return false;
+        return 'header';
       }
       if (!header && titleRows.push(cells) > MAX_TITLE_ROW_COUNT) throw createHeaderError();
-      return header !== null;
+      return !header || SUMMARY_LABEL_PATTERN.test(normalizeName(cells[0] ?? ''))
+        ? 'ignored'
+        : { header, cells };
     },
 
     /** Throws if the rows so far hold no header. */
     assertHeader(): void {
       if (!header && titleRows.length > 0) throw createHeaderError();
     },
-
-    parseRow(cells: string[], isTerminated: boolean): Sample[] {
-      const names = header ?? [];
-      return tags.map((tag) => {
-        const index = names.indexOf(normalizeName(tag.column));
-        if (!isAligned(cells, names)) {
-          const failureReason =
-            `the row has ${cells.length} cells and the header has ${names.length}; a decimal comma needs ` +
-            'quotation marks or another connection.delimiter';
-          return { tagKey: tag.key, failureReason };
-        }
-        if (!isTerminated && index === cells.length - 1) {
-          const failureReason =
-            'the last line has no line break, so its last cell may be incomplete; ' +
-            'if the machine always writes whole lines, set connection.readUnterminatedLine: true';
-          return { tagKey: tag.key, failureReason };
-        }
-        return parseTextSample(tag, cells[index] ?? '', connection);
-      });
-    },
   };
+}
+
+/** If the row is not terminated, its last cell is not trusted. */
+export function parseRow(
+  row: DataRow,
+  tags: CsvTag[],
+  connection: CsvConnection,
+  isTerminated: boolean,
+): Sample[] {
+  const alignmentProblem = findAlignmentProblem(row, connection.delimiter);
+  return tags.map((tag) => {
+    if (alignmentProblem) return { tagKey: tag.key, failureReason: alignmentProblem };
+    const index = row.header.indexOf(normalizeName(tag.column));
+    if (!isTerminated && index === row.cells.length - 1) {
+      const failureReason =
+        'the last line has no line break, so its last cell may be incomplete; ' +
+        'if the machine always writes whole lines, set connection.readUnterminatedLine: true';
+      return { tagKey: tag.key, failureReason };
+    }
+    return parseTextSample(tag, row.cells[index] ?? '', connection);
+  });
+}
+
+/** With a comma as delimiter, an unquoted "81,5" adds a cell and shifts every cell after it. */
+function findAlignmentProblem({ header, cells }: DataRow, delimiter: string): string | null {
+  const problem = `the row has ${cells.length} cells and the header has ${header.length}`;
+  if (delimiter !== ',')
+    return cells.slice(header.length).some((cell) => cell.trim() !== '') ? problem : null;
+  if (cells.length > header.length) {
+    return `${problem}; a decimal comma needs quotation marks or another connection.delimiter`;
+  }
+  return cells.length < header.length ? problem : null;
 }

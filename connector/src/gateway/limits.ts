@@ -1,1 +1,0 @@
-export const MAX_READINGS_PER_REQUEST = 1000;

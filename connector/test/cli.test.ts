@@ -1,0 +1,40 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { startCli, writeConfigFile } from './support/connector-process.js';
+
+async function runCli(...cliArguments) {
+  const cli = startCli(cliArguments);
+  return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
+}
+
+async function checkCsvFile(content) {
+  const configPath = writeConfigFile({
+    source: 'csv',
+    connection: { path: 'log.csv', delimiter: ';', decimalMark: '.' },
+    tags: [{ key: 'oil', label: 'Oil temperature', column: 'Oil', scale: 0.1, unit: '°C' }],
+  });
+  await writeFile(path.join(path.dirname(configPath), 'log.csv'), content);
+  return runCli('check-config', configPath);
+}
+
+test('check-config prints the scaled value of each tag, without needing the secret', async () => {
+  expect(await checkCsvFile('Oil\n815\n')).toEqual({
+    exitCode: 0,
+    output: expect.stringContaining('│ oil │ Oil temperature │ 81.5  │ °C   │'),
+  });
+});
+
+test('check-config fails and says why a tag has no value', async () => {
+  expect(await checkCsvFile('Oil\n81,5\n')).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('oil: "81,5" is not a number with decimalMark "."'),
+  });
+});
+
+test('run without the secret names its variable', async () => {
+  expect(await runCli('run', writeConfigFile())).toEqual({
+    exitCode: 78,
+    output: 'The environment variable SHIFTWIRE_BOT_SECRET is not set',
+  });
+});

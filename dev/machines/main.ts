@@ -1,0 +1,48 @@
+import { setMaxListeners } from 'node:events';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { createGatewayClient } from '../../connector/src/gateway';
+import { getErrorMessage } from '../../connector/src/utils/errors';
+import { createCompressor } from './compressor';
+import { createConveyor } from './conveyor';
+import { runMachine, type MachineContext } from './machine';
+import { createOven } from './oven';
+import { runPress } from './press';
+
+const environmentSchema = z.object({ SHIFTWIRE_SERVER_URL: z.url(), SHIFTWIRE_BOT_SECRETS_FILE: z.string() });
+const secretsSchema = z.record(z.enum(['Press-07', 'Curing oven', 'Conveyor 2', 'Compressor']), z.string());
+
+const { SHIFTWIRE_SERVER_URL: serverUrl, SHIFTWIRE_BOT_SECRETS_FILE: secretsPath } = environmentSchema.parse(
+  process.env,
+);
+const secrets = secretsSchema.parse(JSON.parse(readFileSync(secretsPath, 'utf8')));
+const dataDirectory = path.dirname(secretsPath);
+
+// The time of this file tells the next start how much history is missing.
+const lastRunPath = path.join(dataDirectory, 'machines-last-run');
+const lastRunTime = statSync(lastRunPath, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+process.on('exit', () => writeFileSync(lastRunPath, ''));
+
+const controller = new AbortController();
+const { signal } = controller;
+setMaxListeners(0, signal);
+for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName, () => controller.abort());
+
+/** A machine that fails, for example because its bot was revoked, leaves the others running. */
+function startMachine(botName: keyof typeof secrets, run: (context: MachineContext) => Promise<void>): void {
+  function onError(error: unknown): void {
+    if (!signal.aborted) console.warn(`Simulated machine ${botName}: ${getErrorMessage(error)}`);
+  }
+  const client = createGatewayClient({ serverUrl, secret: secrets[botName], signal });
+  run({ client, lastRunTime, onError, signal }).catch(onError);
+}
+
+startMachine('Press-07', (context) =>
+  runPress({ serverUrl, secret: secrets['Press-07'], dataDirectory }, context),
+);
+startMachine('Curing oven', (context) => runMachine(createOven(), context));
+startMachine('Conveyor 2', (context) => runMachine(createConveyor(), context));
+startMachine('Compressor', (context) => runMachine(createCompressor(), context));

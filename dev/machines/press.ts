@@ -1,0 +1,41 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { retryUntilAborted } from '../../connector/src/utils/retry';
+import { waitForAbort } from '../../connector/src/utils/timing';
+import { spawnScript, stopProcess } from '../scripts/processes';
+import { backfillHistory } from './history';
+import type { MachineContext } from './machine';
+import { createPressConfig, PRESS_CARD_KEY } from './pressConfig';
+import { startPressDevice } from './pressDevice';
+import { createPressModel } from './pressModel';
+
+interface PressSettings {
+  serverUrl: string;
+  secret: string;
+  dataDirectory: string;
+}
+
+/** Runs a simulated Modbus TCP device, and the real connector in front of it. */
+export async function runPress(
+  { serverUrl, secret, dataDirectory }: PressSettings,
+  { client, lastRunTime, signal }: MachineContext,
+): Promise<void> {
+  const model = createPressModel();
+  const device = await startPressDevice(model);
+  const configPath = path.join(dataDirectory, 'press-07.yaml');
+  // JSON is valid YAML.
+  await writeFile(configPath, JSON.stringify(createPressConfig(serverUrl, device.port), null, 2));
+  const connector = spawnScript('connector/src/main.ts', {
+    arguments: ['run', configPath],
+    env: { SHIFTWIRE_BOT_SECRET: secret, LOG_LEVEL: 'warn' },
+  });
+
+  // The server refuses the history until the connector has posted the card.
+  const backfill = () => backfillHistory(client, PRESS_CARD_KEY, model.getValues, lastRunTime);
+  await retryUntilAborted(backfill, { signal, onFailure: () => {} });
+
+  await waitForAbort(signal);
+  await stopProcess(connector);
+  device.stop();
+}
