@@ -1,9 +1,10 @@
+import { fork } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { retryUntilAborted } from '../../connector/src/utils/retry';
 import { waitForAbort } from '../../connector/src/utils/timing';
-import { spawnScript, stopProcess } from '../scripts/processes';
+import { repositoryDirectory, stopProcess } from '../scripts/processes';
 import { backfillHistory } from './history';
 import type { MachineContext } from './machine';
 import { createPressConfig, PRESS_CARD_KEY } from './pressConfig';
@@ -26,9 +27,8 @@ export async function runPress(
   const configPath = path.join(dataDirectory, 'press-07.yaml');
   // JSON is valid YAML.
   await writeFile(configPath, JSON.stringify(createPressConfig(serverUrl, device.port), null, 2));
-  const connector = spawnScript('connector/src/main.ts', {
-    arguments: ['run', configPath],
-    env: { SHIFTWIRE_BOT_SECRET: secret, LOG_LEVEL: 'warn' },
+  const connector = fork(path.join(repositoryDirectory, 'connector/src/main.ts'), ['run', configPath], {
+    env: { ...process.env, SHIFTWIRE_BOT_SECRET: secret, LOG_LEVEL: 'warn' },
   });
 
   // The server refuses the history until the connector has posted the card.
