@@ -73,7 +73,7 @@ test('a card template supplies the limits, and may leave out a tag', async () =>
   const alarmRules = [{ direction: 'above', threshold: 80, severity: 'critical' }];
   await plant.post(`/ecosystems/${plant.ecosystem.id}/card-templates`, {
     key: 'hydraulics',
-    title: 'Hydraulics',
+    name: 'Hydraulics',
     fields: [{ key: 'oil', label: 'Oil', alarmRules }],
   });
   const { appendLine } = await connectCsvMachine(plant, {
