@@ -8,7 +8,8 @@ import { MAX_PASSWORD_LENGTH, requestSignIn } from '../../api/accounts';
 import { serverAddressInputProps, userIdInputProps } from '../../components/entry/accountInputProps';
 import { AuthenticationFailure } from '../../components/entry/AuthenticationFailure';
 import { EntryNotice } from '../../components/entry/EntryNotice';
-import { Button, ControlledTextField, Screen, ScreenScrollView, Text, Wordmark } from '../../components/ui';
+import { SignInBrand } from '../../components/entry/SignInBrand';
+import { Button, ControlledTextField, Screen, ScreenScrollView } from '../../components/ui';
 import { useAuthentication } from '../../hooks/entry/useAuthentication';
 import { useEntrySchemas } from '../../hooks/entry/useEntrySchemas';
 import type { EntryRoutes } from '../../navigation/routes';
@@ -49,12 +50,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
   return (
     <Screen>
       <ScreenScrollView bottomOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
-        <View style={styles.brand}>
-          <Wordmark layout="stacked" />
-          <Text tone="secondary" align="center">
-            {t('signIn.tagline')}
-          </Text>
-        </View>
+        <SignInBrand />
         {hasExpired && signIn.isIdle && (
           <EntryNotice tone="info" title={t('signIn.expired')} hint={t('signIn.expiredHint')} />
         )}
@@ -106,6 +102,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_FORM_WIDTH,
     padding: spacing.xl,
   },
-  brand: { gap: spacing.sm, marginBottom: spacing.lg },
   actions: { gap: spacing.sm, marginTop: spacing.sm },
 });

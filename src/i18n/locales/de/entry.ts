@@ -34,7 +34,7 @@ export const entry: typeof english = {
     expiredHint: 'Melden Sie sich erneut an. Nicht gesendete Nachrichten und Antworten bleiben erhalten.',
   },
   invite: {
-    title: 'Einladungscode einlösen',
+    title: 'Code einlösen',
     introduction:
       'Geben Sie die Benutzer-ID und den Code von Ihrem Admin ein und wählen Sie Ihr eigenes Passwort.',
     submit: 'Konto aktivieren',

@@ -35,7 +35,7 @@ export const entry: typeof english = {
     expiredHint: 'Inicie sesión de nuevo. Sus mensajes y respuestas sin enviar se conservan.',
   },
   invite: {
-    title: 'Use su código de invitación',
+    title: 'Usar el código',
     introduction: 'Introduzca el ID de usuario y el código de su administrador y elija su propia contraseña.',
     submit: 'Activar cuenta',
     failed: 'Este código no funciona',
