@@ -5,6 +5,7 @@ import { MEMORY_ONLY } from './queryClient';
 
 export type Bot = Schemas['Bot'];
 export type BotActivity = Schemas['BotActivity'];
+export type BotConversation = Schemas['BotConversation'];
 export type BotDiagnostics = Schemas['BotDiagnostics'];
 export type BotWithSecret = Schemas['BotWithSecret'];
 export type BotFields = Pick<Bot, 'name' | 'description'>;

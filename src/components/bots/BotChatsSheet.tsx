@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { BotConversation, BotDiagnostics } from '../../api/bots';
+import { ListRow } from '../ui';
+import { BotRowSheet } from './BotRowSheet';
+
+interface BotChatsSheetProps {
+  diagnostics: BotDiagnostics;
+  onOpen: (conversation: BotConversation) => void;
+  onClose: () => void;
+}
+
+export function BotChatsSheet({ diagnostics, onOpen, onClose }: BotChatsSheetProps) {
+  const { t } = useTranslation('bots');
+  const { conversations, hiddenConversationCount } = diagnostics;
+
+  return (
+    <BotRowSheet title={t('chats.title')} description={t('chats.hint')} onClose={onClose}>
+      {conversations.map((conversation) => (
+        <ListRow
+          key={conversation.id}
+          icon={conversation.kind === 'topic' ? 'albums-outline' : 'chatbubbles-outline'}
+          title={conversation.title}
+          onPress={() => onOpen(conversation)}
+        />
+      ))}
+      {hiddenConversationCount > 0 && (
+        <ListRow
+          icon="lock-closed-outline"
+          tone="secondary"
+          title={t('chats.hidden', { count: hiddenConversationCount })}
+        />
+      )}
+    </BotRowSheet>
+  );
+}

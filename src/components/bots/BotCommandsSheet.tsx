@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Bot } from '../../api/bots';
+import { Chip, ListRow } from '../ui';
+import { BotRowSheet } from './BotRowSheet';
+
+interface BotCommandsSheetProps {
+  commands: Bot['commands'];
+  onClose: () => void;
+}
+
+export function BotCommandsSheet({ commands, onClose }: BotCommandsSheetProps) {
+  const { t } = useTranslation(['bots', 'common']);
+
+  return (
+    <BotRowSheet
+      title={t('commands.title')}
+      description={t(commands.length > 0 ? 'commands.hint' : 'commands.empty')}
+      onClose={onClose}
+    >
+      {commands.map(({ name, usage, description, minRole }) => (
+        <ListRow
+          key={name}
+          title={usage ? `/${name} ${usage}` : `/${name}`}
+          subtitle={description}
+          subtitleLineCount={0}
+          trailing={
+            minRole !== 'operator' && <Chip icon="lock-closed-outline" label={t(`common:roles.${minRole}`)} />
+          }
+        />
+      ))}
+    </BotRowSheet>
+  );
+}

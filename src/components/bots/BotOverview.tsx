@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bot, BotConversation } from '../../api/bots';
+import type { useBotDiagnostics } from '../../hooks/bots/useBotDiagnostics';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useFormatter } from '../../utils/formatter';
+import { Banner, ListRow, ListSkeleton, ScreenScrollView, Surface } from '../ui';
+import { BotActivitySheet } from './BotActivitySheet';
+import { BotChatsSheet } from './BotChatsSheet';
+import { BotCommandsSheet } from './BotCommandsSheet';
+import { BotHeading } from './BotHeading';
+import { BotStatistics } from './BotStatistics';
+import { HeartbeatRow } from './HeartbeatRow';
+import { RecentBotActivity } from './RecentBotActivity';
+
+interface BotOverviewProps {
+  bot: Bot;
+  diagnosticsQuery: ReturnType<typeof useBotDiagnostics>;
+  isAppOffline: boolean;
+  onOpenConversation: (conversation: BotConversation) => void;
+}
+
+export function BotOverview({ bot, diagnosticsQuery, isAppOffline, onOpenConversation }: BotOverviewProps) {
+  const { t } = useTranslation(['bots', 'common']);
+  const { formatDateTime } = useFormatter();
+  const [openSheet, setOpenSheet] = useState<'activity' | 'chats' | 'commands' | null>(null);
+  const { data: diagnostics, error, refetch } = diagnosticsQuery;
+  const isActive = bot.status === 'active';
+  const closeSheet = () => setOpenSheet(null);
+
+  function openConversation(conversation: BotConversation) {
+    closeSheet();
+    onOpenConversation(conversation);
+  }
+
+  return (
+    <ScreenScrollView>
+      <BotHeading bot={bot} isAppOffline={isAppOffline} />
+      {!isActive && <Banner icon="ban-outline" message={t('detail.revokedNotice')} />}
+      {isActive && diagnostics?.previousSecretExpiresAt ? (
+        <Banner
+          icon="key-outline"
+          message={t('detail.previousSecret', { time: formatDateTime(diagnostics.previousSecretExpiresAt) })}
+        />
+      ) : null}
+      <BotStatistics
+        lastSeenAt={diagnostics?.lastSeenAt ?? bot.lastSeenAt}
+        typicalReplyMs={diagnostics?.typicalReplyMs ?? null}
+        isStale={isAppOffline || !diagnostics || error !== null}
+      />
+      {diagnostics && (
+        <RecentBotActivity activities={diagnostics.activities} onOpen={() => setOpenSheet('activity')} />
+      )}
+      {!diagnostics && error && (
+        <Banner
+          message={t('activity.loadFailed', { reason: getErrorMessage(error) })}
+          action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
+        />
+      )}
+      {!diagnostics && !error && (
+        <Surface isPadded={false}>
+          <ListSkeleton rowCount={2} />
+        </Surface>
+      )}
+      <Surface isPadded={false}>
+        <ListRow
+          icon="chatbubbles-outline"
+          title={t('chats.title')}
+          value={
+            diagnostics && String(diagnostics.conversations.length + diagnostics.hiddenConversationCount)
+          }
+          isDisabled={!diagnostics}
+          onPress={() => setOpenSheet('chats')}
+        />
+        <ListRow
+          icon="code-slash-outline"
+          title={t('commands.title')}
+          value={String(bot.commands.length)}
+          onPress={() => setOpenSheet('commands')}
+        />
+        {isActive && <HeartbeatRow bot={bot} />}
+      </Surface>
+
+      {openSheet === 'activity' && diagnostics && (
+        <BotActivitySheet activities={diagnostics.activities} onClose={closeSheet} />
+      )}
+      {openSheet === 'chats' && diagnostics && (
+        <BotChatsSheet diagnostics={diagnostics} onOpen={openConversation} onClose={closeSheet} />
+      )}
+      {openSheet === 'commands' && <BotCommandsSheet commands={bot.commands} onClose={closeSheet} />}
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,59 @@
+import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bot } from '../../api/bots';
+import { useSetHeartbeatTimeout } from '../../hooks/bots/useBotMutations';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useFormatter } from '../../utils/formatter';
+import { ListRow, OptionSheet, showToast } from '../ui';
+
+const TIMEOUT_OPTIONS_SECONDS = [
+  null,
+  ...[2, 5, 10, 30].map((minutes) => minutes * secondsInMinute),
+  ...[1, 8, 24].map((hours) => hours * secondsInHour),
+];
+
+interface HeartbeatRowProps {
+  bot: Bot;
+}
+
+export function HeartbeatRow({ bot }: HeartbeatRowProps) {
+  const { t } = useTranslation('bots');
+  const { formatDuration } = useFormatter();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const update = useSetHeartbeatTimeout(bot.id);
+
+  function formatTimeout(timeoutSeconds: number | null): string {
+    return timeoutSeconds === null
+      ? t('heartbeat.off')
+      : formatDuration(timeoutSeconds * millisecondsInSecond);
+  }
+
+  function saveTimeout(timeoutSeconds: number | null) {
+    update.mutate(timeoutSeconds, {
+      onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }),
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="pulse-outline"
+        title={t('heartbeat.title')}
+        value={formatTimeout(update.isPending ? update.variables : bot.heartbeatTimeoutSeconds)}
+        isDisabled={update.isPending}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('heartbeat.title')}
+        description={t('heartbeat.hint')}
+        options={TIMEOUT_OPTIONS_SECONDS.map((value) => ({ value, label: formatTimeout(value) }))}
+        value={bot.heartbeatTimeoutSeconds}
+        onChange={saveTimeout}
+      />
+    </>
+  );
+}
