@@ -1,3 +1,79 @@
+import {
+  alarmListQuery,
+  alarmQuery,
+  criticalAlarmsQuery,
+  getAlarmHistoryKey,
+  type Alarm,
+} from '../api/alarms';
+import { queryClient } from '../api/queryClient';
+import { getServices } from '../services/services';
+import { useAlarmArrivalStore } from '../stores/alarmArrivalStore';
+import { getAlarmListName, isUnacknowledgedCritical } from '../utils/alarmRules';
 import type { AreaSync } from './areaSync';
+import { updateCachedData } from './cacheUpdates';
+import { markCountsOutdated } from './ecosystemsSync';
+import { acceptRevision, removeByRevision, upsertByRevision } from './revisions';
 
-export const alarmsSync: AreaSync = {};
+function placeInList(alarms: Alarm[], alarm: Alarm, belongsToList: boolean): Alarm[] {
+  return belongsToList ? upsertByRevision(alarms, alarm) : removeByRevision(alarms, alarm);
+}
+
+/** Plain repeats can arrive every second, and they are the only change that leaves the timeline alone. */
+function isPlainRepeat(cached: Alarm, alarm: Alarm): boolean {
+  return (
+    alarm.revision - cached.revision === alarm.occurrenceCount - cached.occurrenceCount &&
+    alarm.peakSeverity === cached.peakSeverity &&
+    alarm.shelvedUntil === cached.shelvedUntil
+  );
+}
+
+function updateDetail(alarm: Alarm): void {
+  const { queryKey } = alarmQuery(alarm.id);
+  updateCachedData(queryKey, (detail) => {
+    if (alarm.revision <= detail.revision) return detail;
+    // Deferred, because storing the result of this update would clear the invalidation.
+    if (!isPlainRepeat(detail, alarm)) queueMicrotask(() => void queryClient.invalidateQueries({ queryKey }));
+    return { ...detail, ...alarm };
+  });
+}
+
+/** Applies an event, or the response to an action, to every query that holds the alarm. */
+export function cacheAlarm(alarm: Alarm): void {
+  if (!acceptRevision(alarm)) return;
+
+  for (const listName of ['open', 'shelved'] as const) {
+    updateCachedData(alarmListQuery(alarm.ecosystemId, listName).queryKey, (alarms) =>
+      placeInList(alarms, alarm, getAlarmListName(alarm) === listName),
+    );
+  }
+  updateCachedData(criticalAlarmsQuery().queryKey, (alarms) =>
+    placeInList(alarms, alarm, isUnacknowledgedCritical(alarm)),
+  );
+  updateDetail(alarm);
+  if (alarm.state === 'resolved') {
+    void queryClient.invalidateQueries({ queryKey: getAlarmHistoryKey(alarm.ecosystemId) });
+  }
+  if (alarm.peakSeverity === 'critical') markCountsOutdated();
+}
+
+function handleNewAlarm(alarm: Alarm): void {
+  cacheAlarm(alarm);
+  useAlarmArrivalStore.setState({ alarm });
+}
+
+function handleAlarmUpdate(alarm: Alarm): void {
+  const openAlarms = queryClient.getQueryData(alarmListQuery(alarm.ecosystemId, 'open').queryKey);
+  const cached = openAlarms?.find(({ id }) => id === alarm.id);
+  cacheAlarm(alarm);
+  if (cached && cached.revision < alarm.revision && cached.peakSeverity !== alarm.peakSeverity) {
+    useAlarmArrivalStore.setState({ alarm });
+  }
+}
+
+export const alarmsSync: AreaSync = {
+  events: { 'alarm:new': handleNewAlarm, 'alarm:update': handleAlarmUpdate },
+  onSessionEnd() {
+    useAlarmArrivalStore.setState({ alarm: null });
+    getServices().fileSharing.deleteSharedFiles();
+  },
+};

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import type { Queryable } from '../../database/database.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { createInputError } from '../../http/validation.js';
+import { recordBotActivity } from '../bots/activity.js';
 import { findCardByKey } from '../cards/queries.js';
 import { findAlarm } from './queries.js';
 import { claimClientId, getRequestAlarmId, setRequestAlarmId } from './request-queries.js';
@@ -30,20 +31,27 @@ async function applyRequest(transaction: Transaction, bot: AlarmBot, request: Bo
 }
 
 /** A post with a known `clientId` changes nothing and returns its alarm as it is now. */
-export function postBotAlarm(
+async function applyRequestOnce(transaction: Transaction, bot: AlarmBot, request: BotAlarmRequest) {
+  const { clientId } = request;
+  if (clientId && !(await claimClientId(transaction, bot.id, clientId))) {
+    const alarmId = await getRequestAlarmId(transaction, bot.id, clientId);
+    return alarmId ? findAlarm(transaction, alarmId) : null;
+  }
+
+  const alarm = await applyRequest(transaction, bot, request);
+  if (clientId && alarm) await setRequestAlarmId(transaction, bot.id, clientId, alarm.id);
+  return alarm;
+}
+
+export async function postBotAlarm(
   context: ServerContext,
   bot: AlarmBot,
   request: BotAlarmRequest,
 ): Promise<Alarm | null> {
-  return runTransaction(context, async (transaction) => {
-    const { clientId } = request;
-    if (clientId && !(await claimClientId(transaction, bot.id, clientId))) {
-      const alarmId = await getRequestAlarmId(transaction, bot.id, clientId);
-      return alarmId ? findAlarm(transaction, alarmId) : null;
-    }
-
-    const alarm = await applyRequest(transaction, bot, request);
-    if (clientId && alarm) await setRequestAlarmId(transaction, bot.id, clientId, alarm.id);
-    return alarm;
+  const alarm = await runTransaction(context, (transaction) => applyRequestOnce(transaction, bot, request));
+  recordBotActivity(context, bot.id, {
+    kind: request.state === 'resolved' ? 'alarm_resolved' : 'alarm_raised',
+    subject: alarm?.title ?? request.asset,
   });
+  return alarm;
 }

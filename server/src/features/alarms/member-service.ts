@@ -97,7 +97,7 @@ export function closeAlarm(context: ServerContext, { alarmId, userId }: AlarmAct
     const alarm = await lockAlarm(transaction, alarmId);
     assertAlarmIsOpen(alarm);
     const bot = await getBot(transaction, alarm.botId);
-    if (bot.status === 'active' && bot.lastSeenAt && Date.now() - Date.parse(bot.lastSeenAt) < 60_000) {
+    if (bot.isOnline) {
       throw new ApiError('alarm_bot_online', `Bot ${bot.id} is online and resolves its own alarms`);
     }
     const transition = createResolveTransition('closed', { kind: 'closed', userId, comment: reason });

@@ -1,0 +1,11 @@
+import { Asset } from 'expo-asset';
+
+import alarmSoundAsset from '../../assets/alarm.wav';
+import type { AlarmSound } from '../../src/services/alarmSound';
+
+export const browserAlarmSound: AlarmSound = {
+  async play() {
+    // A browser refuses to play sound on a page that nobody has touched yet.
+    if (navigator.userActivation.hasBeenActive) await new Audio(Asset.fromModule(alarmSoundAsset).uri).play();
+  },
+};

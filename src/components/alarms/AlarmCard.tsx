@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { Alarm } from '../../api/alarms';
+import { openAlarm, performAlarmAction } from '../../hooks/alarms/alarmActions';
+import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
+import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
+import { opacities, sizes, spacing } from '../../theme';
+import { getAlarmListName } from '../../utils/alarmRules';
+import { Button, Chip, Surface, Text } from '../ui';
+import { AlarmBand } from './AlarmBand';
+import { AlarmStatusLine } from './AlarmStatusLine';
+
+interface AlarmCardProps {
+  alarm: Alarm;
+  onLongPress?: () => void;
+}
+
+/** An alarm in a list or a chat. */
+export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCardProps) {
+  const { t } = useTranslation('alarms');
+  const { getTitle, getValue, getLimit, getName } = useAlarmTexts();
+  const status = useAlarmStatus(alarm);
+  const isOpen = getAlarmListName(alarm) === 'open';
+  const [title, value, limit] = [getTitle(alarm), getValue(alarm), getLimit(alarm)];
+
+  return (
+    <Surface isPadded={false} testID="alarm-card">
+      <Pressable
+        role="button"
+        onPress={() => openAlarm(alarm)}
+        onLongPress={onLongPress}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <AlarmBand alarm={alarm} />
+        <View style={styles.body}>
+          <View style={styles.names}>
+            <Text variant="heading" numberOfLines={2}>
+              {alarm.asset}
+            </Text>
+            {title && (
+              <Text variant="small" tone="secondary" numberOfLines={2}>
+                {title}
+              </Text>
+            )}
+          </View>
+          <View style={styles.values}>
+            {value && (
+              <Text variant="reading" tone={isOpen ? alarm.severity : 'secondary'} align="right">
+                {value}
+              </Text>
+            )}
+            {limit && (
+              <Text variant="caption" tone="tertiary" align="right">
+                {limit}
+              </Text>
+            )}
+          </View>
+        </View>
+        {alarm.isRecurrence && <Chip icon="repeat" label={t('recurrence')} style={styles.recurrence} />}
+        {status && <AlarmStatusLine status={status} style={[styles.footer, isOpen && styles.buttonSpace]} />}
+      </Pressable>
+      {!status && (
+        <Button
+          // Lists recycle rows, and the busy state must not pass to another alarm.
+          key={alarm.id}
+          label={t('actions.acknowledge')}
+          accessibilityLabel={t('actions.acknowledgeNamed', { name: getName(alarm) })}
+          icon="checkmark"
+          size="regular"
+          variant={alarm.severity === 'critical' ? 'inverse' : 'secondary'}
+          onPress={() => performAlarmAction(alarm.id, { kind: 'acknowledge' })}
+          style={styles.footer}
+        />
+      )}
+    </Surface>
+  );
+});
+
+const styles = StyleSheet.create({
+  pressed: { opacity: opacities.pressed },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  names: { flex: 1 },
+  values: { maxWidth: '50%' },
+  recurrence: { alignSelf: 'flex-start', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  footer: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  // As high as the button that it replaces, so that an acknowledgement moves no other row.
+  buttonSpace: { minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,60 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Alarm, AlarmDetail } from '../../api/alarms';
+import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
+import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme';
+import { Banner, ScreenScrollView, Skeleton, SkeletonGroup, Text } from '../ui';
+import { AlarmSource } from './AlarmSource';
+import { AlarmTimeline } from './AlarmTimeline';
+import { PreviousOccurrenceCard } from './PreviousOccurrenceCard';
+
+/** The header may cut a longer name, so it is repeated in full. */
+const MAX_HEADER_NAME_LENGTH = 50;
+
+interface AlarmDetailContentProps {
+  alarm: Alarm;
+  detailQuery: UseQueryResult<AlarmDetail>;
+}
+
+export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentProps) {
+  const { t } = useTranslation(['alarms', 'common']);
+  const navigation = useAppNavigation();
+  const status = useAlarmStatus(alarm);
+  const name = useAlarmTexts().getName(alarm);
+  const { data: detail, isError, refetch } = detailQuery;
+  const previousOccurrence = detail?.previousOccurrence;
+
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      {name.length > MAX_HEADER_NAME_LENGTH && <Text variant="small">{name}</Text>}
+      {status && <Banner tone={status.tone} icon={status.icon} message={status.text} />}
+      {alarm.isRecurrence && <Banner tone="warning" icon="repeat" message={t('recurrence')} />}
+      <AlarmSource alarm={alarm} cardTitle={detail?.cardSnapshot?.title} />
+      {previousOccurrence && (
+        <PreviousOccurrenceCard
+          occurrence={previousOccurrence}
+          onPress={() => navigation.push('AlarmDetail', { alarmId: previousOccurrence.alarmId })}
+        />
+      )}
+      {detail && <AlarmTimeline alarm={detail} />}
+      {!detail && isError && (
+        <Banner
+          message={t('timeline.failed')}
+          action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
+        />
+      )}
+      {!detail && !isError && (
+        <SkeletonGroup style={styles.content}>
+          <Skeleton width="30%" />
+          <Skeleton width="70%" />
+        </SkeletonGroup>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -1,0 +1,102 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Alarm } from '../../api/alarms';
+import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
+import { useNow } from '../../hooks/useNow';
+import { maxFontScales, sizes, spacing } from '../../theme';
+import { getDisplayedSeverity } from '../../utils/alarmRules';
+import { useFormatter } from '../../utils/formatter';
+import { ScreenHeader, statusIcons, Text } from '../ui';
+import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
+
+/** A longer value is set smaller, to leave room for the asset. */
+const MAX_DISPLAY_VALUE_LENGTH = 4;
+
+interface AlarmHeaderProps {
+  alarm: Alarm;
+  onBack: () => void;
+  onOpenMenu: () => void;
+}
+
+/** The top of Alarm detail. It reaches under the status bar and does not scroll, so its text grows only a little. */
+export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
+  const { t } = useTranslation(['alarms', 'common']);
+  const { getTitle, getLimit } = useAlarmTexts();
+  const { formatDateTime, formatAgo, formatNumber } = useFormatter();
+  const nowMs = useNow();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  const severity = getDisplayedSeverity(alarm);
+  const tone = getFillTextTone(alarm);
+  const textProps = { tone, maxFontSizeMultiplier: maxFontScales.fixed };
+  const nameProps = {
+    ...textProps,
+    tone: hasGradientFill(alarm) ? tone : 'primary',
+    numberOfLines: 2,
+  } as const;
+  const [title, limit, value] = [getTitle(alarm), getLimit(alarm), formatNumber(alarm.value)];
+
+  return (
+    <AlarmFill alarm={alarm} style={{ paddingTop: insets.top }}>
+      {isFocused && hasGradientFill(alarm) && <StatusBar style={severity === 'warning' ? 'dark' : 'light'} />}
+      <ScreenHeader
+        title={`${t(`common:severities.${severity}`)} · ${t(`states.${alarm.shelvedUntil ? 'shelved' : alarm.state}`)}`}
+        titleIcon={statusIcons[severity]}
+        tone={tone}
+        onBack={onBack}
+        actions={[{ icon: 'ellipsis-horizontal', label: t('actions.more'), onPress: onOpenMenu }]}
+      />
+      <View style={styles.summary}>
+        <View style={styles.names}>
+          <Text {...nameProps} role="heading" variant="title">
+            {alarm.asset}
+          </Text>
+          {title && <Text {...nameProps}>{title}</Text>}
+          <Text {...textProps} variant="small">
+            {t('detail.raised', {
+              time: formatDateTime(alarm.raisedAt, nowMs),
+              ago: formatAgo(alarm.raisedAt, nowMs),
+            })}
+          </Text>
+        </View>
+        <View style={styles.values}>
+          {alarm.value !== null && (
+            <Text
+              {...textProps}
+              variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}
+              align="right"
+            >
+              {value}
+              {alarm.unit && <Text {...textProps} variant="heading">{` ${alarm.unit}`}</Text>}
+            </Text>
+          )}
+          {limit && (
+            <Text {...textProps} variant="small" align="right">
+              {limit}
+            </Text>
+          )}
+        </View>
+      </View>
+    </AlarmFill>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+  names: { flex: 1 },
+  values: { maxWidth: '50%' },
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Alarm } from '../../api/alarms';
+import { useAlarmBot } from '../../hooks/alarms/useAlarmBot';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOffline } from '../../hooks/useConnection';
+import { Avatar, ListRow, Surface } from '../ui';
+
+interface AlarmSourceProps {
+  alarm: Alarm;
+  cardTitle?: string;
+}
+
+/** The bot that raised the alarm. Leads to the linked card, or without one to the bot's chat. */
+export function AlarmSource({ alarm, cardTitle }: AlarmSourceProps) {
+  const { t } = useTranslation('alarms');
+  const navigation = useAppNavigation();
+  const bot = useAlarmBot(alarm);
+  const isOffline = useIsOffline();
+  const { cardId, botName, conversationId } = alarm;
+
+  function describeBot(): string {
+    if (!bot || isOffline) return t('source.unknown', { name: botName });
+    if (bot.status === 'revoked') return t('source.revoked', { name: botName });
+    return t(bot.isOnline ? 'source.online' : 'source.offline', { name: botName });
+  }
+
+  return (
+    <Surface isPadded={false}>
+      <ListRow
+        leading={<Avatar kind="machine" />}
+        title={cardId ? (cardTitle ?? t('source.card')) : t('actions.openChat', { name: botName })}
+        subtitle={describeBot()}
+        onPress={() =>
+          cardId
+            ? navigation.navigate('CardDetail', { cardId })
+            : navigation.navigate('Chat', { conversationId })
+        }
+      />
+    </Surface>
+  );
+}

@@ -1,0 +1,42 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { useAlarmCount, useAlarmHistory } from '../../hooks/alarms/useAlarmLists';
+import { useBots } from '../../hooks/bots/useBots';
+import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { useNow } from '../../hooks/useNow';
+import { useFormatter } from '../../utils/formatter';
+import { EmptyState } from '../ui';
+
+/** Says that all is well, and what that rests on. Render it only while the data is live. */
+export function NoOpenAlarms() {
+  const { t } = useTranslation('alarms');
+  const { formatAgo } = useFormatter();
+  const nowMs = useNow(millisecondsInMinute);
+  const bots = useBots(useCurrentEcosystem().id).data?.filter((bot) => bot.status === 'active');
+  const lastResolvedAt = useAlarmHistory({}).data?.[0]?.resolvedAt;
+  const shelvedCount = useAlarmCount('shelved').count;
+  const offlineCount = bots?.filter((bot) => !bot.isOnline).length ?? 0;
+
+  function describeMachines(count: number): string {
+    if (count === 0) return t('empty.noMachines');
+    return offlineCount > 0
+      ? t('empty.machinesOffline', { count: offlineCount })
+      : t('empty.machinesReporting', { count });
+  }
+
+  const sentences = [
+    bots && describeMachines(bots.length),
+    shelvedCount > 0 && t('empty.shelvedCount', { count: shelvedCount }),
+    lastResolvedAt && t('empty.lastResolved', { ago: formatAgo(lastResolvedAt, nowMs) }),
+  ];
+
+  return (
+    <EmptyState
+      icon="shield-checkmark-outline"
+      tone={offlineCount > 0 ? 'neutral' : 'ok'}
+      title={t('empty.open')}
+      message={sentences.filter(Boolean).join('\n')}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import {
+  alarmAssetsQuery,
+  alarmHistoryQuery,
+  alarmListQuery,
+  criticalAlarmsQuery,
+  type Alarm,
+  type AlarmHistoryFilter,
+  type AlarmListName,
+} from '../../api/alarms';
+import { sortAlarms } from '../../utils/alarmRules';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+
+const FAILED_QUERY_RETRY_INTERVAL_MS = 5_000;
+
+/** Events update only a list that has loaded, so a failed load must not wait for the next reconnection. */
+const RETRY_UNTIL_LOADED = {
+  refetchInterval: (query: { state: { error: unknown } }) =>
+    query.state.error ? FAILED_QUERY_RETRY_INTERVAL_MS : false,
+} as const;
+
+function countAlarms(alarms: Alarm[]) {
+  return { count: alarms.length, isCritical: alarms.some((alarm) => alarm.severity === 'critical') };
+}
+
+export function useAlarmList(listName: AlarmListName) {
+  return useQuery({ ...alarmListQuery(useCurrentEcosystem().id, listName), select: sortAlarms });
+}
+
+export function useAlarmCount(listName: AlarmListName) {
+  const { data } = useQuery({
+    ...alarmListQuery(useCurrentEcosystem().id, listName),
+    ...RETRY_UNTIL_LOADED,
+    select: countAlarms,
+  });
+  return data ?? countAlarms([]);
+}
+
+export function useAlarmHistory(filter: AlarmHistoryFilter) {
+  return useInfiniteQuery({
+    ...alarmHistoryQuery(useCurrentEcosystem().id, filter),
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useAlarmAssets() {
+  return useQuery(alarmAssetsQuery(useCurrentEcosystem().id));
+}
+
+export function useCriticalAlarms() {
+  return useQuery({ ...criticalAlarmsQuery(), ...RETRY_UNTIL_LOADED, select: sortAlarms }).data;
+}

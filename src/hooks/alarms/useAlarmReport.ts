@@ -1,0 +1,32 @@
+import { useQuery } from '@tanstack/react-query';
+import { formatISO } from 'date-fns/formatISO';
+import { useTranslation } from 'react-i18next';
+
+import { alarmReportQuery, downloadAlarmCsv } from '../../api/alarmReport';
+import { getServerNow } from '../../api/serverClock';
+import { showToast } from '../../components/ui';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { isLanguage } from '../../i18n/languages';
+import { reportError } from '../../services/reportError';
+import { getServices } from '../../services/services';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+
+export function useAlarmReport(dayCount: number) {
+  const { t, i18n } = useTranslation('alarms');
+  const ecosystem = useCurrentEcosystem();
+  const reportQuery = useQuery(alarmReportQuery(ecosystem.id, dayCount));
+
+  async function shareCsv() {
+    const date = formatISO(getServerNow(), { representation: 'date' });
+    const language = isLanguage(i18n.language) ? i18n.language : 'en';
+    try {
+      const content = await downloadAlarmCsv(ecosystem.id, dayCount, language);
+      await getServices().fileSharing.shareCsv(t('report.fileName', { date, dayCount }), content);
+    } catch (error) {
+      reportError(error, 'Sharing the alarm report');
+      showToast(getErrorMessage(error), { tone: 'critical' });
+    }
+  }
+
+  return { reportQuery, shareCsv };
+}

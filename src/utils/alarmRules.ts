@@ -1,0 +1,31 @@
+import type { Alarm, AlarmListName, AlarmSeverity } from '../api/alarms';
+
+const severityRanks: Record<AlarmSeverity, number> = { critical: 0, warning: 1, info: 2 };
+
+export function needsAcknowledgement(alarm: Alarm): boolean {
+  return alarm.state !== 'resolved' && alarm.acknowledgedBy === null;
+}
+
+export function isUnacknowledgedCritical(alarm: Alarm): boolean {
+  return alarm.severity === 'critical' && needsAcknowledgement(alarm);
+}
+
+/** Returns null for a resolved alarm. */
+export function getAlarmListName(alarm: Alarm): AlarmListName | null {
+  if (alarm.state === 'resolved') return null;
+  return alarm.shelvedUntil ? 'shelved' : 'open';
+}
+
+/** A resolved alarm is remembered by the highest severity that it reached. */
+export function getDisplayedSeverity(alarm: Alarm): AlarmSeverity {
+  return alarm.state === 'resolved' ? alarm.peakSeverity : alarm.severity;
+}
+
+/** Critical, warning, info, and newest first within each. */
+export function sortAlarms(alarms: readonly Alarm[]): Alarm[] {
+  return [...alarms].sort(
+    (first, second) =>
+      severityRanks[first.severity] - severityRanks[second.severity] ||
+      Date.parse(second.raisedAt) - Date.parse(first.raisedAt),
+  );
+}
