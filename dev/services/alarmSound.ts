@@ -1,7 +1,8 @@
 import { Asset } from 'expo-asset';
 
-import alarmSoundAsset from '../../assets/alarm.wav';
 import type { AlarmSound } from '../../src/services/alarmSound';
+
+const alarmSoundAsset: number = require('../../assets/alarm.wav');
 
 export const browserAlarmSound: AlarmSound = {
   async play() {

@@ -1,5 +1,7 @@
 import type { Services } from '../../src/services/services';
+import { browserAlarmSound } from './alarmSound';
 import { browserCrashReporting } from './crashReporting';
+import { browserFileSharing } from './fileSharing';
 import { createBrowserFileStorage } from './fileStorage';
 import { browserPush } from './push';
 import { browserSystemSettings } from './systemSettings';
@@ -8,7 +10,9 @@ import { browserVideoLoader } from './videoLoader';
 
 export function createBrowserServices(): Omit<Services, 'defaultServerAddress' | 'resolveServerOrigin'> {
   return {
+    alarmSound: browserAlarmSound,
     crashReporting: browserCrashReporting,
+    fileSharing: browserFileSharing,
     fileStorage: createBrowserFileStorage(),
     push: browserPush,
     systemSettings: browserSystemSettings,

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 
-import alarmSoundAsset from '../../assets/alarm.wav';
+const alarmSoundAsset: number = require('../../assets/alarm.wav');
 
 export interface AlarmSound {
   play: () => Promise<void>;

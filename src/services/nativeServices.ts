@@ -1,5 +1,7 @@
 import { buildSettings } from '../config/buildSettings';
+import { createNativeAlarmSound } from './alarmSound';
 import { createNativeCrashReporting } from './crashReporting';
+import { nativeFileSharing } from './fileSharing';
 import { nativeFileStorage } from './fileStorage';
 import { createNativePush } from './push';
 import type { Services } from './services';
@@ -9,7 +11,9 @@ import { nativeVideoLoader } from './videoLoader';
 
 export function createNativeServices(): Services {
   return {
+    alarmSound: createNativeAlarmSound(),
     crashReporting: createNativeCrashReporting(buildSettings.isCrashReportingEnabled),
+    fileSharing: nativeFileSharing,
     fileStorage: nativeFileStorage,
     push: createNativePush(buildSettings.hasCriticalAlerts),
     systemSettings: nativeSystemSettings,

@@ -1,4 +1,6 @@
+import type { AlarmSound } from './alarmSound';
 import type { CrashReporting } from './crashReporting';
+import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
 import type { Push } from './push';
 import type { SystemSettings } from './systemSettings';
@@ -7,7 +9,9 @@ import type { VideoLoader } from './videoLoader';
 
 /** Everything that the app needs from the device. An entry point hands these to `<App>`. */
 export interface Services {
+  alarmSound: AlarmSound;
   crashReporting: CrashReporting;
+  fileSharing: FileSharing;
   fileStorage: FileStorage;
   push: Push;
   systemSettings: SystemSettings;

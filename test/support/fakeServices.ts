@@ -10,7 +10,12 @@ export function createFakeServices(serverOrigin: string) {
   const tokens = new Map<string, string>();
 
   return {
+    alarmSound: { play: jest.fn(async () => {}) },
     crashReporting: { recordError: jest.fn() },
+    fileSharing: {
+      shareCsv: jest.fn(async (_fileName: string, _content: ArrayBuffer) => {}),
+      deleteSharedFiles: jest.fn(),
+    },
     fileStorage: createFakeFileStorage(),
     push: createFakePush(),
     systemSettings: { open: jest.fn(async () => {}) },

@@ -30,6 +30,7 @@ export function handleSessionRoutes({
   ecosystems = [createEcosystem({ role })],
 }: SessionOptions = {}) {
   server.handleByDefault('GET /me', user);
+  server.handleByDefault('GET /me/critical-alarms', { items: [] });
   server.handleByDefault('POST /auth/logout');
   server.handleByDefault('GET /ecosystems', { items: ecosystems });
   server.handleByDefault('GET /ecosystems/:id/members', {

@@ -17,9 +17,9 @@ import { useAlarmTexts } from './useAlarmTexts';
 
 const ALARMS_TAB: string = 'Alarms';
 
-/** An escalation asks for a new acknowledgement, so it sounds again. */
+/** An escalation and a reminder sound again; their pushes stay silent while the app is open. */
 function getAnnouncementKey(alarm: Alarm): string {
-  return `${alarm.id}:${alarm.state}`;
+  return [alarm.id, alarm.state, alarm.remindedAt].join();
 }
 
 /** Watches the list instead of events, so that an alarm found by a catch-up sounds too. */

@@ -7,7 +7,6 @@ import type { Alarm, Severity } from './schemas.js';
 /** An alarm with the inputs of its timers, which clients do not receive. */
 export interface AlarmRecord extends Alarm {
   acknowledgementRequestedAt: string;
-  remindedAt: string | null;
   autoEscalationSeconds: number | null;
 }
 
@@ -34,10 +33,10 @@ export const ALARM_COLUMNS = `
   a.acknowledged_at as "acknowledgedAt", a.first_acknowledged_at as "firstAcknowledgedAt",
   a.shelved_until as "shelvedUntil", a.shelve_reason as "shelveReason", a.resolution,
   a.resolved_by as "resolvedBy", (select display_name from users where id = a.resolved_by) as "resolvedByName",
-  a.resolved_at as "resolvedAt", a.revision`;
+  a.resolved_at as "resolvedAt", a.reminded_at as "remindedAt", a.revision`;
 
 const RECORD_COLUMNS = `${ALARM_COLUMNS},
-  a.acknowledgement_requested_at as "acknowledgementRequestedAt", a.reminded_at as "remindedAt",
+  a.acknowledgement_requested_at as "acknowledgementRequestedAt",
   (select auto_escalation_seconds from ecosystems where id = a.ecosystem_id) as "autoEscalationSeconds"`;
 
 const SELECT_RECORDS = `select ${RECORD_COLUMNS} from alarms a join bots b on b.id = a.bot_id`;

@@ -33,6 +33,7 @@ export const alarmSchema = z
     isRecurrence: z.boolean().describe('Raised within an hour after a run resolved the same fault'),
     raisedAt: timestampSchema,
     lastSeenAt: timestampSchema,
+    remindedAt: timestampSchema.nullable().describe('The last reminder to acknowledge the alarm'),
     acknowledgedBy: z.string().nullable(),
     acknowledgedByName: z.string().nullable(),
     acknowledgedAt: timestampSchema.nullable(),
