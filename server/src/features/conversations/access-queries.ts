@@ -8,12 +8,14 @@ export interface ConversationHeader {
   kind: 'chat' | 'topic';
   title: string;
   isOpen: boolean;
+  isDirect: boolean;
   archived: boolean;
 }
 
 /** The columns of a `ConversationHeader`, from `conversations` with the alias `c`. */
 export const CONVERSATION_HEADER_COLUMNS = `
-  c.id, c.ecosystem_id as "ecosystemId", c.kind, c.title, c.is_open as "isOpen", c.archived`;
+  c.id, c.ecosystem_id as "ecosystemId", c.kind, c.title, c.is_open as "isOpen",
+  c.direct_user_ids is not null as "isDirect", c.archived`;
 
 export function getConversationHeader(database: Queryable, conversationId: string) {
   return database.queryRow<ConversationHeader>(
