@@ -5,7 +5,7 @@ import { ApiError } from '../../http/errors.js';
 import { publishEvent } from '../../realtime/event.js';
 import { BOT_SECRET_PREFIX, generateSecret, hashSecret } from '../../secrets.js';
 import { recordAuditEntry } from '../audit/service.js';
-import { addBotToOwnChat, createBotChat } from '../conversations/bot-chats.js';
+import { addBotToOwnChat, createBotChat, renameBotChat } from '../conversations/bot-chats.js';
 import type { MemberCaller } from '../ecosystems/access.js';
 import { recordBotActivity } from './activity.js';
 import { botSecretChangeEvent, publishBotStatus } from './events.js';
@@ -72,6 +72,7 @@ export function updateBot(
     const bot = await updateBotSettings(transaction, botId, changes).catch((error: unknown) => {
       throw isUniqueViolation(error, 'bots_name_key') ? createNameTakenError(changes.name) : error;
     });
+    await renameBotChat(transaction, bot);
     await recordAuditEntry(transaction, caller, 'bot_updated', bot.name);
     publishBotStatus(transaction, bot);
     return bot;
