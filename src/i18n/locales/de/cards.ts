@@ -1,3 +1,75 @@
 import type { cards as english } from '../en/cards';
 
-export const cards: typeof english = { errors: {} };
+export const cards: typeof english = {
+  title: 'Karte',
+  empty: 'Diese Karte zeigt noch nichts an.',
+  unavailable: 'Diese Karte ist für Sie nicht verfügbar.',
+  loadFailed: 'Die Karte konnte nicht geladen werden. {{reason}}',
+  openHint: 'Öffnet alle Werte und ihren Verlauf',
+  moreFields_one: '{{count}} weiterer Wert',
+  moreFields_other: '{{count}} weitere Werte',
+  updated: 'Aktualisiert {{age}}',
+  liveUpdated: 'Live · aktualisiert {{age}}',
+  liveness: {
+    live: 'Live',
+    waiting: 'Wartet auf Werte',
+    stale: 'Keine neuen Werte',
+    machineSilent: 'Maschine antwortet nicht',
+    botOffline: 'Bot offline',
+    botRevoked: 'Bot widerrufen',
+    disconnected: 'Nicht live',
+  },
+  explanation: {
+    waiting: '{{botName}} hat für diese Karte noch keine Werte gesendet.',
+    stale: '{{botName}} ist verbunden, sendet aber keine Werte mehr.',
+    machineSilent:
+      '{{botName}} ist verbunden, aber die Maschine antwortet nicht. Prüfen Sie Strom und Kabel.',
+    botOffline: '{{botName}} ist nicht verbunden. Die Maschine läuft möglicherweise weiter.',
+    botRevoked: '{{botName}} wurde widerrufen. Diese Karte ändert sich nicht mehr.',
+  },
+  field: {
+    noAnswer: 'Keine Antwort',
+    progress: '{{percent}} % von {{target}}',
+  },
+  chart: {
+    range: 'Zeitraum',
+    ranges: {
+      '1h': '1 Std.',
+      '8h': '8 Std.',
+      '24h': '24 Std.',
+      '7d': '7 Tage',
+    },
+    limit: 'Grenzwert {{value}}',
+    now: 'jetzt',
+    summary: 'Diagramm mit Werten von {{min}} bis {{max}}',
+    empty: 'Keine Messwerte in diesem Zeitraum',
+    show: 'Zeigt das Diagramm',
+    hide: 'Blendet das Diagramm aus',
+  },
+  action: {
+    description: '{{botName}} führt dies sofort aus.',
+    send: 'An {{botName}} senden',
+    range: '{{min}} bis {{max}}',
+    outOfRange: 'Geben Sie eine Zahl von {{min}} bis {{max}} ein',
+    mayHaveRun: 'Möglicherweise ausgeführt – prüfen Sie die Maschine',
+    needsRole: 'Ihre Rolle erlaubt die Aktionen dieser Karte nicht.',
+    needsChat: 'Nur die Personen im Chat dieser Karte können ihre Aktionen ausführen.',
+    outcome: {
+      pending: 'Gesendet',
+      done: 'Erledigt',
+      failed: 'Fehlgeschlagen',
+      noResponse: 'Bot hat nicht geantwortet',
+      unconfirmed: 'Keine Bestätigung',
+      notSent: 'Nicht gesendet',
+    },
+    lateReply: {
+      done: 'Später als erledigt gemeldet',
+      failed: 'Später als fehlgeschlagen gemeldet',
+    },
+  },
+  recentActions: {
+    title: 'Letzte Aktionen',
+    empty: 'Bisher hat niemand eine Aktion ausgeführt.',
+  },
+  errors: {},
+};

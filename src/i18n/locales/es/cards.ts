@@ -1,3 +1,75 @@
 import type { cards as english } from '../en/cards';
 
-export const cards: typeof english = { errors: {} };
+export const cards: typeof english = {
+  title: 'Tarjeta',
+  empty: 'Esta tarjeta aún no muestra nada.',
+  unavailable: 'Esta tarjeta no está disponible para usted.',
+  loadFailed: 'No se pudo cargar la tarjeta. {{reason}}',
+  openHint: 'Abre todos los valores y su historial',
+  moreFields_one: '{{count}} valor más',
+  moreFields_other: '{{count}} valores más',
+  updated: 'Actualizada {{age}}',
+  liveUpdated: 'En vivo · actualizada {{age}}',
+  liveness: {
+    live: 'En vivo',
+    waiting: 'Esperando valores',
+    stale: 'Sin valores nuevos',
+    machineSilent: 'La máquina no responde',
+    botOffline: 'Bot desconectado',
+    botRevoked: 'Bot revocado',
+    disconnected: 'No está en vivo',
+  },
+  explanation: {
+    waiting: '{{botName}} aún no ha enviado valores para esta tarjeta.',
+    stale: '{{botName}} está conectado, pero ha dejado de enviar valores.',
+    machineSilent:
+      '{{botName}} está conectado, pero la máquina no responde. Revise la alimentación y el cable.',
+    botOffline: '{{botName}} no está conectado. Puede que la máquina siga en marcha.',
+    botRevoked: '{{botName}} fue revocado. Esta tarjeta ya no cambia.',
+  },
+  field: {
+    noAnswer: 'Sin respuesta',
+    progress: '{{percent}} % de {{target}}',
+  },
+  chart: {
+    range: 'Periodo',
+    ranges: {
+      '1h': '1 h',
+      '8h': '8 h',
+      '24h': '24 h',
+      '7d': '7 días',
+    },
+    limit: 'Límite {{value}}',
+    now: 'ahora',
+    summary: 'Gráfico con valores de {{min}} a {{max}}',
+    empty: 'No hay lecturas en este periodo',
+    show: 'Muestra el gráfico',
+    hide: 'Oculta el gráfico',
+  },
+  action: {
+    description: '{{botName}} lo hará de inmediato.',
+    send: 'Enviar a {{botName}}',
+    range: '{{min}} a {{max}}',
+    outOfRange: 'Introduzca un número de {{min}} a {{max}}',
+    mayHaveRun: 'Puede que se haya ejecutado: revise la máquina',
+    needsRole: 'Su rol no permite las acciones de esta tarjeta.',
+    needsChat: 'Solo las personas del chat de esta tarjeta pueden ejecutar sus acciones.',
+    outcome: {
+      pending: 'Enviada',
+      done: 'Hecho',
+      failed: 'Falló',
+      noResponse: 'El bot no respondió',
+      unconfirmed: 'Sin confirmación',
+      notSent: 'No enviada',
+    },
+    lateReply: {
+      done: 'Notificada como hecha más tarde',
+      failed: 'Notificada como fallida más tarde',
+    },
+  },
+  recentActions: {
+    title: 'Acciones recientes',
+    empty: 'Nadie ha ejecutado una acción todavía.',
+  },
+  errors: {},
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CardActionsState } from '../../hooks/cards/useCardActions';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { spacing } from '../../theme';
+import { Banner, SectionLabel, Skeleton, SkeletonGroup, Text } from '../ui';
+import { ActionEntryRow } from './ActionEntryRow';
+
+interface RecentActionsProps {
+  state: CardActionsState;
+  now: number;
+}
+
+export function RecentActions({ state: { entries, query }, now }: RecentActionsProps) {
+  const { t } = useTranslation(['cards', 'common']);
+  const storedEntries = entries.filter(({ userName }) => userName !== null);
+  const retry = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
+
+  return (
+    <View testID="recent-actions" style={styles.section}>
+      <SectionLabel>{t('recentActions.title')}</SectionLabel>
+      {storedEntries.map((entry) => (
+        <ActionEntryRow key={entry.clientId} entry={entry} now={now} />
+      ))}
+      {query.data?.length === 0 && (
+        <Text variant="small" tone="secondary">
+          {t('recentActions.empty')}
+        </Text>
+      )}
+      {!query.data && query.error && <Banner message={getErrorMessage(query.error)} action={retry} />}
+      {query.isPending && (
+        <SkeletonGroup>
+          <Skeleton width="70%" />
+        </SkeletonGroup>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.md } });

@@ -1,0 +1,67 @@
+import type { CardAction } from '../../api/cards';
+import type { ActionAttempt } from '../../stores/actionAttemptsStore';
+
+/** The server reports a timeout slightly after the deadline. */
+const RESULT_GRACE_MS = 3_000;
+const SUCCESS_NOTICE_MS = 30_000;
+const FAILURE_NOTICE_MS = 10 * 60_000;
+
+export type ActionOutcome = 'pending' | 'done' | 'failed' | 'noResponse' | 'unconfirmed' | 'notSent';
+
+/** One line of a card's actions: a stored action, or an attempt that the server has not confirmed. */
+export interface ActionEntry extends Pick<
+  CardAction,
+  'clientId' | 'actionId' | 'label' | 'input' | 'createdAt'
+> {
+  outcome: ActionOutcome;
+  /** Null for an attempt on this phone. */
+  userName: string | null;
+  mayHaveRun: boolean;
+  reply: CardAction['reply'];
+  error?: unknown;
+}
+
+function getOpenOutcome(expiresAt: string, now: number): ActionOutcome {
+  return now > Date.parse(expiresAt) + RESULT_GRACE_MS ? 'unconfirmed' : 'pending';
+}
+
+function getStoredOutcome({ status, failureReason, expiresAt }: CardAction, now: number): ActionOutcome {
+  if (status === 'sent') return getOpenOutcome(expiresAt, now);
+  return failureReason === 'timeout' ? 'noResponse' : status;
+}
+
+function toStoredEntry(action: CardAction, now: number): ActionEntry {
+  const outcome = getStoredOutcome(action, now);
+  const isUnanswered = outcome === 'noResponse' && action.wasDelivered && action.reply === null;
+  return { ...action, outcome, mayHaveRun: isUnanswered || outcome === 'unconfirmed' };
+}
+
+function toAttemptEntry(
+  { request, label, createdAt, phase, error }: ActionAttempt,
+  now: number,
+): ActionEntry {
+  const outcome = phase === 'sending' ? getOpenOutcome(request.expiresAt, now) : phase;
+  const mayHaveRun = outcome === 'unconfirmed';
+  return { ...request, label, createdAt, outcome, userName: null, mayHaveRun, reply: null, error };
+}
+
+/** Newest first. */
+export function buildActionEntries(actions: CardAction[], attempts: ActionAttempt[], now: number) {
+  const storedClientIds = new Set(actions.map(({ clientId }) => clientId));
+  return [
+    ...attempts
+      .filter(({ request }) => !storedClientIds.has(request.clientId))
+      .map((attempt) => toAttemptEntry(attempt, now)),
+    ...actions.map((action) => toStoredEntry(action, now)),
+  ].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+}
+
+/** The latest entry of each action while it is news. A failure stays longer than a success. */
+export function selectNotices(entries: ActionEntry[], now: number): ActionEntry[] {
+  return entries
+    .filter((entry) => entries.find(({ actionId }) => actionId === entry.actionId) === entry)
+    .filter(
+      ({ outcome, createdAt }) =>
+        now - Date.parse(createdAt) < (outcome === 'done' ? SUCCESS_NOTICE_MS : FAILURE_NOTICE_MS),
+    );
+}

@@ -1,0 +1,35 @@
+import type { Card, CardField } from '../../api/cards';
+
+export type Liveness =
+  'live' | 'static' | 'waiting' | 'stale' | 'machineSilent' | 'botOffline' | 'botRevoked' | 'disconnected';
+
+interface LivenessInput {
+  card: Card;
+  /** Undefined until the bots have loaded. */
+  bot: { status: string; isOnline: boolean } | undefined;
+  isAppLive: boolean;
+  now: number;
+}
+
+export function isUnanswered({ status, reportedAt }: CardField): boolean {
+  return status === 'unknown' && reportedAt !== null;
+}
+
+export function isStale(field: CardField, staleAfterSeconds: number, now: number): boolean {
+  if (field.measuredAt === null) return false;
+  return isUnanswered(field) || now - Date.parse(field.measuredAt) > staleAfterSeconds * 1000;
+}
+
+/** Names the first broken link on the way from the machine to this phone, starting at the phone. */
+export function getLiveness({ card, bot, isAppLive, now }: LivenessInput): Liveness {
+  if (card.botId === null) return 'static';
+  if (card.isReadOnly || bot?.status === 'revoked') return 'botRevoked';
+  if (!isAppLive) return 'disconnected';
+  if (card.fields.length > 0 && card.fields.every(({ reportedAt }) => reportedAt === null)) return 'waiting';
+  if (bot && !bot.isOnline) return 'botOffline';
+
+  const readFields = card.fields.filter((field) => field.measuredAt !== null || isUnanswered(field));
+  if (readFields.length === 0) return 'static';
+  if (readFields.every(isUnanswered)) return 'machineSilent';
+  return readFields.every((field) => isStale(field, card.staleAfterSeconds, now)) ? 'stale' : 'live';
+}
