@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { conversationsQuery, type Conversation, type ConversationKind } from '../../api/conversations';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+
+export function getActivityTime(conversation: Conversation): string {
+  return conversation.lastMessage?.createdAt ?? conversation.createdAt;
+}
+
+/** Returns a sorted copy, latest activity first. */
+export function sortByActivity(conversations: readonly Conversation[]): Conversation[] {
+  return [...conversations].sort(
+    (first, second) => Date.parse(getActivityTime(second)) - Date.parse(getActivityTime(first)),
+  );
+}
+
+/**
+ * The user's chats and topics, in no order, kept current by socket events. Sort them outside `select`: its
+ * result is compared by index, so reordering there would copy every item and render every row.
+ */
+export function useConversations(ecosystemId: string) {
+  return useQuery(conversationsQuery(ecosystemId));
+}
+
+export function useUnreadCount(kind: ConversationKind): number {
+  const { data: unreadCount = 0 } = useQuery({
+    ...conversationsQuery(useCurrentEcosystem().id),
+    select: (conversations) =>
+      conversations
+        .filter((conversation) => conversation.kind === kind)
+        .reduce((sum, conversation) => sum + conversation.unreadCount, 0),
+  });
+  return unreadCount;
+}

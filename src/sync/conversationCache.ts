@@ -1,0 +1,77 @@
+import {
+  CONVERSATION_LISTS_KEY,
+  conversationsQuery,
+  fetchConversation,
+  type Conversation,
+} from '../api/conversations';
+import { queryClient } from '../api/queryClient';
+import { runInBackground } from '../services/reportError';
+import { updateCachedData } from './cacheUpdates';
+import { pickNewerRevision } from './revisions';
+
+type ConversationAddress = Pick<Conversation, 'id' | 'ecosystemId'>;
+
+/** The ecosystems whose conversation list is cached or loading. */
+export function listCachedEcosystemIds(): string[] {
+  const queries = queryClient.getQueryCache().findAll({ queryKey: CONVERSATION_LISTS_KEY });
+  return queries.map(({ queryKey }) => String(queryKey.at(-1)));
+}
+
+export function findCachedConversation({ id, ecosystemId }: ConversationAddress): Conversation | undefined {
+  const conversations = queryClient.getQueryData(conversationsQuery(ecosystemId).queryKey);
+  return conversations?.find((conversation) => conversation.id === id);
+}
+
+/** `update` must be idempotent. The other conversations keep their identity, so their rows do not render. */
+export function updateCachedConversation(
+  { id, ecosystemId }: ConversationAddress,
+  update: (conversation: Conversation) => Conversation,
+): void {
+  updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
+    conversations.map((conversation) => (conversation.id === id ? update(conversation) : conversation)),
+  );
+}
+
+export function getLastMessageTime(conversation: Conversation): string {
+  return conversation.lastMessage?.createdAt ?? '';
+}
+
+function isReadStateBehind(conversation: Conversation, other: Conversation): boolean {
+  return (
+    getLastMessageTime(conversation) < getLastMessageTime(other) || conversation.lastReadAt < other.lastReadAt
+  );
+}
+
+function mergeConversation(cached: Conversation, incoming: Conversation): Conversation {
+  const { lastMessage, lastReadAt, unreadCount } = isReadStateBehind(incoming, cached) ? cached : incoming;
+  return { ...pickNewerRevision(cached, incoming), lastMessage, lastReadAt, unreadCount };
+}
+
+/** Applies the server's copy of a conversation, from a response or a `conversation:read` event. */
+export function cacheConversation(incoming: Conversation): void {
+  const cached = findCachedConversation(incoming);
+  // One copy has the newer message and the other the newer read mark, so neither has the right count.
+  if (
+    cached &&
+    getLastMessageTime(incoming) < getLastMessageTime(cached) &&
+    isReadStateBehind(cached, incoming)
+  ) {
+    refreshConversation(incoming.id);
+  }
+
+  updateCachedData(conversationsQuery(incoming.ecosystemId).queryKey, (conversations) =>
+    conversations.some(({ id }) => id === incoming.id)
+      ? conversations.map((item) => (item.id === incoming.id ? mergeConversation(item, incoming) : item))
+      : [...conversations, incoming],
+  );
+}
+
+export function refreshConversation(conversationId: string): void {
+  runInBackground(fetchConversation(conversationId).then(cacheConversation), 'Refreshing a conversation');
+}
+
+export function removeCachedConversation({ id, ecosystemId }: ConversationAddress): void {
+  updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
+    conversations.filter((conversation) => conversation.id !== id),
+  );
+}

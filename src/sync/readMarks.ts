@@ -1,0 +1,49 @@
+import { isRetryableError } from '../api/apiError';
+import { markConversationRead, type Conversation } from '../api/conversations';
+import { runInBackground } from '../services/reportError';
+import { cacheConversation, getLastMessageTime, updateCachedConversation } from './conversationCache';
+import { markCountsOutdated } from './ecosystemsSync';
+
+/** The newest mark per conversation ID that the server has not confirmed. */
+const unsentMarks = new Map<string, string>();
+const sendingConversationIds = new Set<string>();
+
+/** Keeps one request in flight per conversation, so a busy chat sends only its newest mark. */
+async function sendReadMarks(conversationId: string): Promise<void> {
+  if (sendingConversationIds.has(conversationId)) return;
+  sendingConversationIds.add(conversationId);
+  try {
+    for (let mark = unsentMarks.get(conversationId); mark; mark = unsentMarks.get(conversationId)) {
+      cacheConversation(await markConversationRead(conversationId, mark));
+      if (unsentMarks.get(conversationId) === mark) unsentMarks.delete(conversationId);
+      markCountsOutdated();
+    }
+  } catch (error) {
+    if (!isRetryableError(error)) unsentMarks.delete(conversationId);
+    throw error;
+  } finally {
+    sendingConversationIds.delete(conversationId);
+  }
+}
+
+/** Reading up to the last message clears the count at once. Any other count comes from the server. */
+export function advanceReadMark(conversation: Conversation, lastReadAt: string): void {
+  const unsentMark = unsentMarks.get(conversation.id) ?? '';
+  if (lastReadAt <= conversation.lastReadAt || lastReadAt <= unsentMark) return;
+
+  updateCachedConversation(conversation, (cached) =>
+    lastReadAt > cached.lastReadAt && lastReadAt >= getLastMessageTime(cached)
+      ? { ...cached, lastReadAt, unreadCount: 0 }
+      : cached,
+  );
+  unsentMarks.set(conversation.id, lastReadAt);
+  runInBackground(sendReadMarks(conversation.id), 'Sending a read mark');
+}
+
+export function sendUnsentReadMarks() {
+  return Promise.all([...unsentMarks.keys()].map(sendReadMarks));
+}
+
+export function clearUnsentReadMarks(): void {
+  unsentMarks.clear();
+}
