@@ -84,3 +84,38 @@ test('a card template supplies the limits, and may leave out a tag', async () =>
 
   await expect.poll(plant.listAlarms).toMatchObject([{ severity: 'critical', value: 92 }]);
 });
+
+test('readings wait while the secret is refused, and arrive under its replacement', async () => {
+  const plant = await startPlant();
+  const { configPath, connector, appendLine } = await connectCsvMachine(plant);
+  const { secret } = await plant.post(`/bots/${plant.bot.id}/rotate-secret`, { gracePeriodHours: 0 });
+  appendLine('71,ok\n72,ok');
+  await connector.waitForOutput('Readings are buffered on disk: The server answered 401');
+  expect(await connector.stop('SIGTERM')).toBe(0);
+
+  startConnector({ secret }, configPath);
+
+  await expect.poll(plant.listStoredReadings).toContainEqual(expect.objectContaining({ value: 71 }));
+  expect(connector.lines.join()).not.toContain(plant.secret);
+});
+
+test('a field that an admin removes from the template does not hold back the other tags', async () => {
+  const plant = await startPlant();
+  const oilField = { key: 'oil', label: 'Oil' };
+  const definition = {
+    key: 'hydraulics',
+    name: 'Hydraulics',
+    fields: [oilField, { key: 'note', label: 'Note' }],
+  };
+  const template = await plant.post(`/ecosystems/${plant.ecosystem.id}/card-templates`, definition);
+  const { connector, appendLine } = await connectCsvMachine(plant, {
+    card: { key: 'press', templateKey: 'hydraulics' },
+  });
+  await plant.sendRequest('PUT', `/card-templates/${template.id}`, { ...definition, fields: [oilField] });
+  appendLine('71,worn');
+  await connector.waitForOutput('Tag note is not sent');
+
+  appendLine('72,worn');
+
+  await expect.poll(() => plant.getField('oil')).toMatchObject({ value: 72 });
+});

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { parsePayload } from '../src/sources/mqtt/parse-payload.js';
 import { parseDecimal } from '../src/sources/parse-text-sample.js';
 import { createLineSplitter, parseLine } from '../src/sources/serial/parse-lines.js';
@@ -51,6 +51,9 @@ describe('numbers', () => {
 });
 
 describe('serial lines', () => {
+  beforeEach(() => void vi.useFakeTimers());
+  afterEach(() => void vi.useRealTimers());
+
   function readLine(line, pattern) {
     const { tags } = createConfig({
       source: 'serial',
@@ -67,6 +70,17 @@ describe('serial lines', () => {
     });
 
     fc.assert(property, { seed: 1 });
+  });
+
+  test('a line that was under way when the port opened is dropped', () => {
+    expect(createLineSplitter()('3.5\n23.5\n')).toEqual(['23.5']);
+  });
+
+  test('a first line that follows silence is kept', () => {
+    const splitLines = createLineSplitter();
+    vi.advanceTimersByTime(1000);
+
+    expect(splitLines('23.5\n')).toEqual(['23.5']);
   });
 
   test('endless text without a line break names the baud rate', () => {

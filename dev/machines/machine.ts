@@ -50,8 +50,12 @@ export async function runMachine(machine: SimulatedMachine, context: MachineCont
   await client.postCard({ ...card, mediaId: image && (await client.uploadMedia(image)).id });
   await postCurrentValues(machine, client);
 
-  function handleCommand(command: PolledCommand): CommandReply {
-    if (command.kind === 'action') return machine.runAction(command.actionId, command.input);
+  async function handleCommand(command: PolledCommand): Promise<CommandReply> {
+    if (command.kind === 'action') {
+      const reply = machine.runAction(command.actionId, command.input);
+      await postCurrentValues(machine, client);
+      return reply;
+    }
     if (command.kind === 'mention' || command.command === 'status') {
       return { status: 'done', body: machine.describeStatus(), cardKey: card.key };
     }

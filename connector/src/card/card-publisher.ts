@@ -5,15 +5,22 @@ import { type GatewayClient, GatewayError, type ReadingInput } from '../gateway/
 import type { Reading } from '../readings/reading.js';
 import { createCardInput } from './create-card-input.js';
 
+/** While a template lacks a tag's field, the card is checked this often for it. */
+const MISSING_FIELD_CHECK_INTERVAL_MS = 60_000;
+
 /** Posts the card and the commands before the first readings, and again when the card has changed. */
 export function createCardPublisher(client: GatewayClient, config: Config, logger: Logger) {
   let fieldKeys: Set<string> | null = null;
+  let fieldKeysExpireAtMs = Infinity;
 
   async function registerCard(): Promise<Set<string>> {
     const card = await client.postCard(createCardInput(config));
     await client.declareCommands(listCommands(config.language));
     const keys = new Set(card.fields.map((field) => field.key));
-    for (const tag of config.tags.filter(({ key }) => !keys.has(key))) {
+    const missingTags = config.tags.filter(({ key }) => !keys.has(key));
+    fieldKeysExpireAtMs =
+      missingTags.length > 0 ? performance.now() + MISSING_FIELD_CHECK_INTERVAL_MS : Infinity;
+    for (const tag of missingTags) {
       logger.warn(`Tag ${tag.key} is not sent, because the card's template has no field with that key`);
     }
     logger.info(`Card ${config.card.key} is registered`);
@@ -44,7 +51,8 @@ export function createCardPublisher(client: GatewayClient, config: Config, logge
   }
 
   return async function sendReadings(readings: Reading[]): Promise<void> {
-    const keys = (fieldKeys ??= await registerCard());
+    if (!fieldKeys || performance.now() > fieldKeysExpireAtMs) fieldKeys = await registerCard();
+    const keys = fieldKeys;
     const knownReadings = readings.filter((reading) => keys.has(reading.key));
     if (!(await tryPostReadings(knownReadings))) return;
     for (const key of keys) {

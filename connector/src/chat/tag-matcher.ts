@@ -32,6 +32,6 @@ export function createTagMatcher<TagType extends Tag>(tags: TagType[], stopWords
 
     const [best, second] = index.search(question);
     if (!best || (second && best.score < second.score * MIN_SCORE_RATIO)) return null;
-    return tags[best.id] ?? null;
+    return tags[Number(best.id)] ?? null;
   };
 }

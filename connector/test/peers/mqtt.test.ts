@@ -1,6 +1,7 @@
 import mqtt from 'mqtt';
 import { expect, onTestFinished, test } from 'vitest';
 import { createConfig } from '../support/config.js';
+import { startCli, writeConfigFile } from '../support/connector-process.js';
 import { runSource } from '../support/run-source.js';
 import { startBroker } from './peers.js';
 
@@ -89,9 +90,35 @@ test('subscribes again after the broker restarts', async () => {
   await broker.stop();
   await expect.poll(() => source.disconnectReasons).not.toEqual([]);
 
-  const restartedBroker = await startBroker(broker.port);
+  const restartedBroker = await startBroker({ port: broker.port });
   await waitForSubscription(restartedBroker);
   (await connectPublisher(restartedBroker)).publish('air/pressure', '7.2');
 
   await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
+});
+
+async function checkWithPassword(password) {
+  const broker = await startBroker({ password: 'test-password' });
+  const publisher = await connectPublisher(broker, { username: 'connector', password: 'test-password' });
+  await publisher.publishAsync('air/status', 'online', RETAINED);
+  await publisher.publishAsync('air/pressure', '7.2', RETAINED);
+  const credentials = { username: 'connector', passwordVariable: 'MQTT_PASSWORD' };
+  const connection = { url: broker.url, credentials, ...AVAILABILITY };
+  const configPath = writeConfigFile({ source: 'mqtt', connection, tags: [TAGS[0]] });
+  const cli = startCli(['check-config', configPath], { MQTT_PASSWORD: password });
+  return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
+}
+
+test('check-config signs in with the password from the environment', async () => {
+  expect(await checkWithPassword('test-password')).toEqual({
+    exitCode: 0,
+    output: expect.stringContaining('7.2'),
+  });
+});
+
+test('check-config names a wrong password as the cause', async () => {
+  expect(await checkWithPassword('wrong')).toEqual({
+    exitCode: 1,
+    output: expect.stringContaining('Not authorized'),
+  });
 });

@@ -1,4 +1,6 @@
+import { execFileSync } from 'node:child_process';
 import { writeFile } from 'node:fs/promises';
+import { userInfo } from 'node:os';
 import path from 'node:path';
 import { createTemporaryDirectory } from '../support/config.js';
 import { findFreePort, startProcess } from '../support/processes.js';
@@ -47,10 +49,22 @@ export async function startSerialPair(directory = createTemporaryDirectory()) {
   return { directory, devicePath, connectorPath, stop: () => socat.stop('SIGTERM') };
 }
 
-export async function startBroker(fixedPort = undefined) {
+/** With a `password`, the broker admits only the user "connector". */
+export async function startBroker({ port: fixedPort = undefined, password = undefined } = {}) {
   const port = fixedPort ?? (await findFreePort());
-  const configPath = path.join(createTemporaryDirectory(), 'mosquitto.conf');
-  await writeFile(configPath, `listener ${port} 127.0.0.1\nallow_anonymous true\nlog_type all\n`);
+  const directory = createTemporaryDirectory();
+  const [configPath, passwordPath] = ['mosquitto.conf', 'passwords'].map((name) =>
+    path.join(directory, name),
+  );
+  if (password) execFileSync('mosquitto_passwd', ['-c', '-b', passwordPath, 'connector', password]);
+  const settings = [
+    // Started as root, mosquitto would switch to a user who cannot read the directory.
+    `user ${userInfo().username}`,
+    `listener ${port} 127.0.0.1`,
+    password ? `password_file ${passwordPath}` : 'allow_anonymous true',
+    'log_type all',
+  ];
+  await writeFile(configPath, settings.join('\n'));
   // Debian installs mosquitto in /usr/sbin, which is not on every user's PATH.
   const env = { ...process.env, PATH: `${process.env.PATH}:/usr/sbin` };
   const broker = startProcess('mosquitto', ['-c', configPath], { env });

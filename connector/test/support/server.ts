@@ -62,6 +62,7 @@ export async function startPlant() {
     url,
     secret,
     ecosystem,
+    bot,
     post,
     sendRequest,
     startServer,

@@ -39,9 +39,12 @@ export function createFileFollower(filePath: string, listener: FileListener) {
       previous = { inode, size, modifiedAt, fingerprint: await getFingerprint(file, size) };
       if (start === 0) listener.onRestart();
       if (size > start) {
-        for await (const chunk of file.createReadStream({ start, end: size - 1, autoClose: false })) {
-          listener.onData(chunk);
-        }
+        const chunks: AsyncIterable<Buffer> = file.createReadStream({
+          start,
+          end: size - 1,
+          autoClose: false,
+        });
+        for await (const chunk of chunks) listener.onData(chunk);
       }
       return { hasChanged: true, modifiedAt };
     } finally {

@@ -5,17 +5,27 @@ import type { SerialTag } from './schema.js';
 type Range = [start: number, end: number];
 
 const MAX_LINE_LENGTH = 4096;
+/** Text that arrives this soon after opening may be the end of a line: "3.5" of "23.5". */
+const LINE_START_SILENCE_MS = 500;
 
-/** Returns a function that takes text as it arrives and returns the lines that it completes. */
+/**
+ * Returns a function that takes text as it arrives and returns the lines that it completes. Create it when
+ * the port opens.
+ */
 export function createLineSplitter(): (text: string) => string[] {
+  const openedAtMs = performance.now();
+  let isLineTruncated: boolean | undefined;
   let pendingText = '';
   return (text) => {
+    isLineTruncated ??= performance.now() - openedAtMs < LINE_START_SILENCE_MS;
     const lines = (pendingText + text).split(/[\r\n]/);
     pendingText = lines.pop() ?? '';
     if (pendingText.length > MAX_LINE_LENGTH) {
       throw new Error(`No line break in ${MAX_LINE_LENGTH} characters; check connection.baudRate and parity`);
     }
-    return lines;
+    if (!isLineTruncated || lines.length === 0) return lines;
+    isLineTruncated = false;
+    return lines.slice(1);
   };
 }
 
