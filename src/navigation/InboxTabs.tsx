@@ -20,7 +20,7 @@ const inboxTabs = INBOX_TAB_NAMES.flatMap((name) => {
 
 interface InboxFrameProps {
   activeTabName?: string;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 function InboxFrame({ activeTabName, children }: InboxFrameProps) {
@@ -54,8 +54,6 @@ function InboxFrame({ activeTabName, children }: InboxFrameProps) {
 }
 
 export function InboxTabs() {
-  if (inboxTabs.length === 0) return <InboxFrame />;
-
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
