@@ -21,6 +21,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${packagesShippedUntranspiled.join('|')})`],
     moduleNameMapper: {
       // Jest has no XMLHttpRequest, so requests reach the fake server through axios's Node adapter.
