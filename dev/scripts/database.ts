@@ -6,7 +6,7 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgr
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 /** The existing database through which development and test databases are created. */
-const maintenanceDatabaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+const maintenanceDatabaseUrl: string = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(maintenanceDatabaseUrl);
