@@ -2,6 +2,7 @@ import { createNotFoundError } from '../../http/errors.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { requireUser } from '../accounts/authentication.js';
+import { recordBotActivity } from '../bots/activity.js';
 import { requireBot } from '../bots/authentication.js';
 import { findMembership } from '../ecosystems/member-queries.js';
 import { sendMedia, sendThumbnail } from './download.js';
@@ -38,8 +39,12 @@ export const mediaRoutes = [
     isFileUpload: true,
     response: mediaSchema,
     status: 201,
-    handle: ({ context, caller, ...upload }) =>
-      uploadMedia(context, { ecosystemId: caller.ecosystemId, type: 'bot', id: caller.id }, upload),
+    handle: async ({ context, caller, ...upload }) => {
+      const uploader = { ecosystemId: caller.ecosystemId, type: 'bot', id: caller.id } as const;
+      const media = await uploadMedia(context, uploader, upload);
+      recordBotActivity(context, caller.id, { kind: 'media_uploaded' });
+      return media;
+    },
   }),
   defineRoute({
     method: 'get',
