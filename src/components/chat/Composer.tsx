@@ -1,0 +1,108 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { useComposer, type ComposerOptions } from '../../hooks/chat/useComposer';
+import { updateDraft } from '../../stores/draftStore';
+import { createThemedStyles, maxFontScales, sizes, spacing, typography } from '../../theme';
+import { Banner, IconButton } from '../ui';
+import { useFieldStyles } from '../ui/useFieldStyles';
+import { AttachButton } from './AttachButton';
+import { DraftAttachments } from './DraftAttachments';
+import { QuotePreview } from './QuotePreview';
+import { SuggestionList } from './SuggestionList';
+
+interface ComposerProps extends ComposerOptions {
+  placeholder: string;
+}
+
+const MAX_VISIBLE_LINE_COUNT = 5;
+
+export function Composer({ placeholder, ...options }: ComposerProps) {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const { inputColorProps } = useFieldStyles({});
+  const inputRef = useRef<TextInput>(null);
+  const { draft, problem, canSend, suggestions, setCaretIndex, chooseSuggestion, send } = useComposer(options);
+  const { draftKey } = options;
+
+  const restoredQuoteRef = useRef(draft.quote);
+  useEffect(() => {
+    if (draft.quote && draft.quote !== restoredQuoteRef.current) inputRef.current?.focus();
+  }, [draft.quote]);
+
+  return (
+    <View style={styles.composer}>
+      <SuggestionList
+        suggestions={suggestions}
+        onChoose={(suggestion) => {
+          chooseSuggestion(suggestion);
+          inputRef.current?.focus();
+        }}
+      />
+      {problem && <Banner tone="warning" message={problem} />}
+      {draft.quote && (
+        <View style={styles.reply}>
+          <QuotePreview quote={draft.quote} lineCount={1} style={styles.quote} />
+          <IconButton
+            icon="close"
+            iconSize="md"
+            tone="secondary"
+            label={t('composer.cancelReply')}
+            onPress={() => updateDraft(draftKey, { quote: null })}
+          />
+        </View>
+      )}
+      <DraftAttachments attachments={draft.attachments} onChange={(attachments) => updateDraft(draftKey, { attachments })} />
+      <View style={styles.pill}>
+        <AttachButton draftKey={draftKey} />
+        <TextInput
+          ref={inputRef}
+          {...inputColorProps}
+          aria-label={t('composer.label')}
+          placeholder={placeholder}
+          value={draft.text}
+          onChangeText={(text) => updateDraft(draftKey, { text })}
+          onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
+          multiline
+          maxFontSizeMultiplier={maxFontScales.large}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          label={t('composer.send')}
+          variant={canSend ? 'inverse' : 'plain'}
+          isDisabled={!canSend}
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  composer: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  reply: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  quote: { flex: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: spacing.xxs,
+    borderWidth: sizes.focusBorder,
+    borderColor: colors.border,
+    borderRadius: sizes.mainAction / 2,
+  },
+  input: {
+    ...typography.body,
+    flex: 1,
+    alignSelf: 'center',
+    minWidth: 0,
+    maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.xl,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    color: colors.text.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

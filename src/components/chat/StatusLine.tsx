@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+
+import { opacities, sizes, spacing, useTheme } from '../../theme';
+import { Icon, Text, type IconName } from '../ui';
+import { usePressGuard } from '../ui/usePressGuard';
+
+interface StatusLineProps {
+  text: string;
+  /** A second line, such as the reason. */
+  detail?: string;
+  /** Without an icon the line shows a spinner. */
+  icon?: IconName;
+  tone?: 'tertiary' | 'warning' | 'critical';
+  align?: 'left' | 'right';
+  /** Adds "Try again", and makes the whole line its target. */
+  onRetry?: () => Promise<unknown>;
+}
+
+/** The quiet line under a message that is not simply sent. */
+export function StatusLine({ text, detail, icon, tone = 'tertiary', align = 'right', onRetry }: StatusLineProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isPending, handlePress } = usePressGuard(() => onRetry?.());
+  const alignment = align === 'right' && styles.alignedRight;
+
+  const content = (
+    <View aria-live="polite" style={[styles.lines, alignment]}>
+      <View style={styles.line}>
+        {icon ? (
+          <Icon name={icon} size="xs" tone={tone} />
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.text[tone]} style={styles.spinner} />
+        )}
+        <Text variant="caption" tone={tone} align={align} style={styles.text}>
+          {text}
+        </Text>
+        {onRetry && (
+          <Text variant="caption" weight="semibold" tone={tone}>
+            {`· ${t('actions.retry')}`}
+          </Text>
+        )}
+      </View>
+      {detail && (
+        <Text variant="caption" tone={tone} align={align}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+
+  if (!onRetry) return content;
+  return (
+    <Pressable
+      role="button"
+      disabled={isPending}
+      onPress={handlePress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { maxWidth: '100%', paddingTop: spacing.xxs },
+  alignedRight: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  text: { flexShrink: 1 },
+  spinner: { width: sizes.icon.xs, height: sizes.icon.xs, transform: [{ scale: 0.6 }] },
+  // The target reaches into the gaps around the line, so that it is large without spreading the messages.
+  button: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget, marginVertical: -spacing.md, paddingVertical: spacing.md },
+  pressed: { opacity: opacities.pressed },
+});

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_BODY_LENGTH } from '../../api/messages';
+import { EMPTY_DRAFT, getDraft, updateDraft } from '../../stores/draftStore';
+import { addressesBot, getSuggestions, type Participants, type Suggestion } from '../../utils/chat/suggestions';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+import { useDraft } from './useDraft';
+import type { SendMessage } from './useSendMessage';
+
+export interface ComposerOptions {
+  draftKey: string;
+  participants: Participants;
+  /** False only if the conversation is known to have no bot. */
+  mayHaveBot: boolean;
+  sendMessage: SendMessage;
+}
+
+export function useComposer({ draftKey, participants, mayHaveBot, sendMessage }: ComposerOptions) {
+  const { t } = useTranslation('chat');
+  const { role } = useCurrentEcosystem();
+  const draft = useDraft(draftKey);
+  const [caretIndex, setCaretIndex] = useState(Infinity);
+  const body = draft.text.trim();
+
+  function getProblem(): string | null {
+    const excessLength = [...body].length - MAX_BODY_LENGTH;
+    if (excessLength > 0) return t('composer.tooLong', { count: excessLength });
+    return body.startsWith('/') && !mayHaveBot ? t('composer.noBot') : null;
+  }
+
+  function chooseSuggestion({ completedText }: Suggestion) {
+    updateDraft(draftKey, { text: completedText });
+    setCaretIndex(Infinity);
+  }
+
+  // The field is cleared first, so that what is typed while a large video is being copied is kept.
+  async function send() {
+    const { quote, attachments } = draft;
+    updateDraft(draftKey, EMPTY_DRAFT);
+    const isQueued = await sendMessage({ body, quote, attachments, isCommand: addressesBot(body, participants.bots) });
+    if (!isQueued) updateDraft(draftKey, { ...draft, text: draft.text + getDraft(draftKey).text });
+  }
+
+  const problem = getProblem();
+  return {
+    draft,
+    problem,
+    canSend: problem === null && (body !== '' || draft.attachments.length > 0),
+    suggestions: getSuggestions(draft.text, caretIndex, participants, role),
+    setCaretIndex,
+    chooseSuggestion,
+    send,
+  };
+}
