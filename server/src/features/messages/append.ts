@@ -15,7 +15,7 @@ type Destination = Pick<ConversationHeader, 'id' | 'ecosystemId' | 'isOpen'> &
 export interface MessageContent extends Partial<
   Pick<
     Message,
-    'id' | 'clientId' | 'attachments' | 'mentions' | 'commands' | 'alarmId' | 'parentId' | 'quote'
+    'clientId' | 'attachments' | 'mentions' | 'commands' | 'alarmId' | 'parentId' | 'quote'
   >
 > {
   sender: MessageSender;
@@ -24,7 +24,7 @@ export interface MessageContent extends Partial<
 }
 
 function buildMessage(conversationId: string, content: MessageContent): NewMessage {
-  const id = content.id ?? randomUUID();
+  const id = randomUUID();
   return {
     id,
     conversationId,

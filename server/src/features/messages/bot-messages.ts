@@ -1,9 +1,13 @@
 import type { ServerContext } from '../../context.js';
+import { createNotFoundError } from '../../http/errors.js';
+import { recordBotActivity } from '../bots/activity.js';
 import type { BotCaller } from '../bots/authentication.js';
+import { findCardByKey } from '../cards/queries.js';
 import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { appendMessage, commitTextMessage } from './append.js';
 import { resolveMentions } from './mentions.js';
+import { notifyRecipients } from './notifications.js';
 import type { MessageSender } from './queries.js';
 import type { PostBotMessageRequest } from './request-schemas.js';
 import type { Message } from './schemas.js';
@@ -13,12 +17,12 @@ function isPlainText({ body, cardKey, attachmentIds }: PostBotMessageRequest): b
   return !cardKey && attachmentIds.length === 0 && !body.includes('@');
 }
 
-export async function postBotMessage(
+async function storeBotMessage(
   context: ServerContext,
   bot: BotCaller,
   request: PostBotMessageRequest,
 ): Promise<Message> {
-  const { conversationId = bot.conversationId, clientId, body } = request;
+  const { conversationId = bot.conversationId, clientId, body, cardKey } = request;
   const { ecosystemId } = bot;
   const sender: MessageSender = { type: 'bot', id: bot.id, name: bot.name };
   const identity = { conversationId, sender, clientId };
@@ -34,10 +38,21 @@ export async function postBotMessage(
   const conversation = await authorizeBotConversation(context.database, bot.id, conversationId);
   const mentions = await resolveMentions(context.database, conversationId, body);
   return writeMessageOnce(context, identity, async (transaction) => {
+    const card = cardKey === undefined ? undefined : await findCardByKey(transaction, bot.id, cardKey);
+    if (card === null) throw createNotFoundError('cardKey', String(cardKey));
     const attachments = await attachMedia(transaction, { ...sender, ecosystemId }, request.attachmentIds, {
       type: 'conversation',
       id: conversationId,
     });
-    return appendMessage(transaction, conversation, { sender, clientId, body, attachments, mentions });
+    const content = { sender, clientId, body, attachments, mentions, card };
+    const message = await appendMessage(transaction, conversation, content);
+    await notifyRecipients(transaction, conversation, message);
+    return message;
   });
+}
+
+export async function postBotMessage(context: ServerContext, bot: BotCaller, request: PostBotMessageRequest): Promise<Message> {
+  const message = await storeBotMessage(context, bot, request);
+  recordBotActivity(context, bot.id, { kind: 'message_posted' });
+  return message;
 }

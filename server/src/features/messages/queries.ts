@@ -49,6 +49,14 @@ export function lockConversation(transaction: Queryable, conversationId: string)
   );
 }
 
+export async function listReaderIds(database: Queryable, conversationId: string): Promise<string[]> {
+  const readers = await database.queryRows<{ userId: string }>(
+    'select user_id as "userId" from conversation_readers where conversation_id = $1',
+    [conversationId],
+  );
+  return readers.map(({ userId }) => userId);
+}
+
 export function listMentionCandidates(database: Queryable, conversationId: string) {
   return database.queryRows<Mention>(
     `select 'user' as type, u.id, u.display_name as name

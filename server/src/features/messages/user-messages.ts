@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.js';
 import type { UserCaller } from '../accounts/authentication.js';
 import { dispatchCommands, planCommands } from '../commands/dispatch.js';
@@ -6,6 +5,7 @@ import { authorizeConversationReader } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { appendMessage } from './append.js';
 import { resolveMentions } from './mentions.js';
+import { notifyRecipients } from './notifications.js';
 import type { MessageSender } from './queries.js';
 import { resolveReply } from './replies.js';
 import type { SendMessageRequest } from './request-schemas.js';
@@ -24,16 +24,16 @@ export async function sendMessage(
   const mentions = await resolveMentions(context.database, conversationId, body);
 
   return writeMessageOnce(context, { conversationId, sender, clientId }, async (transaction) => {
-    const id = randomUUID();
     const plan = await planCommands(transaction, caller, { body, mentions, expiresAt: request.expiresAt });
     const reply = parentId ? await resolveReply(transaction, conversation, parentId) : {};
     const attachments = await attachMedia(transaction, { ...sender, ecosystemId }, request.attachmentIds, {
       type: 'conversation',
       id: conversationId,
     });
-    const content = { id, sender, clientId, body, attachments, mentions, commands: plan.commands, ...reply };
+    const content = { sender, clientId, body, attachments, mentions, commands: plan.commands, ...reply };
     const message = await appendMessage(transaction, conversation, content);
     await dispatchCommands(transaction, plan, message);
+    await notifyRecipients(transaction, conversation, message);
     return message;
   });
 }
