@@ -1,4 +1,5 @@
 import type { ViewableMedia } from '../hooks/media/useMediaSource';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { MediaViewerScreen } from '../screens/chat/MediaViewerScreen';
 import type { AreaNavigation } from './areaNavigation';
 import { Stack } from './Stack';
@@ -11,6 +12,7 @@ export type ChatRoutes = {
 export const chatNavigation: AreaNavigation = {
   screens: (
     <Stack.Group>
+      <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen
         name="MediaViewer"
         component={MediaViewerScreen}

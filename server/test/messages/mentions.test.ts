@@ -49,7 +49,7 @@ test('someone who cannot read the conversation is not mentioned', async () => {
 
 test('every message of a direct chat pushes to the other person', async () => {
   const { operator, supervisor, ecosystemId } = await createChatFixture();
-  const chatId = await createConversation(operator, ecosystemId, { kind: 'chat', isDirect: true, memberIds: [supervisor.id] });
+  const chatId = await createConversation(operator, ecosystemId, { kind: 'chat', memberIds: [supervisor.id] });
   const [recipientDevice, senderDevice] = [await registerDevice(supervisor), await registerDevice(operator)];
 
   await sendMessage(operator, chatId, 'Got a minute?');

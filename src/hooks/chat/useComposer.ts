@@ -11,12 +11,10 @@ import type { SendMessage } from './useSendMessage';
 export interface ComposerOptions {
   draftKey: string;
   participants: Participants;
-  /** False only if the conversation is known to have no bot. */
-  mayHaveBot: boolean;
   sendMessage: SendMessage;
 }
 
-export function useComposer({ draftKey, participants, mayHaveBot, sendMessage }: ComposerOptions) {
+export function useComposer({ draftKey, participants, sendMessage }: ComposerOptions) {
   const { t } = useTranslation('chat');
   const { role } = useCurrentEcosystem();
   const draft = useDraft(draftKey);
@@ -26,7 +24,7 @@ export function useComposer({ draftKey, participants, mayHaveBot, sendMessage }:
   function getProblem(): string | null {
     const excessLength = [...body].length - MAX_BODY_LENGTH;
     if (excessLength > 0) return t('composer.tooLong', { count: excessLength });
-    return body.startsWith('/') && !mayHaveBot ? t('composer.noBot') : null;
+    return body.startsWith('/') && !participants.mayHaveBot ? t('composer.noBot') : null;
   }
 
   function chooseSuggestion({ completedText }: Suggestion) {

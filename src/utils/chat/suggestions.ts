@@ -23,9 +23,11 @@ export interface Suggestion {
 
 export interface Participants {
   /** Without the user. */
-  people: readonly Member[];
+  people: readonly Pick<Member, 'userId' | 'displayName' | 'role' | 'profile'>[];
   /** The conversation's active bots. */
   bots: readonly Bot[];
+  /** False only if the conversation is known to have no bot. */
+  mayHaveBot: boolean;
 }
 
 function normalizeText(text: string): string {

@@ -56,7 +56,8 @@ export const chat: typeof english = {
   "mention": {
     "sendMessage": "Nachricht senden",
     "online": "Online",
-    "offline": "Offline"
+    "offline": "Offline",
+    "you": "Das sind Sie"
   },
   "composer": {
     "label": "Nachricht",

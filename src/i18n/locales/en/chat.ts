@@ -54,7 +54,8 @@ export const chat = {
   "mention": {
     "sendMessage": "Send a message",
     "online": "Online",
-    "offline": "Offline"
+    "offline": "Offline",
+    "you": "That is you"
   },
   "composer": {
     "label": "Message",

@@ -56,7 +56,8 @@ export const chat: typeof english = {
   "mention": {
     "sendMessage": "Enviar un mensaje",
     "online": "En línea",
-    "offline": "Sin conexión"
+    "offline": "Sin conexión",
+    "you": "Es usted"
   },
   "composer": {
     "label": "Mensaje",

@@ -1,0 +1,93 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Conversation } from '../../api/conversations';
+import type { Message } from '../../api/messages';
+import { useParticipants } from '../../hooks/chat/useParticipants';
+import { useSendMessage } from '../../hooks/chat/useSendMessage';
+import { useStreamFocus } from '../../hooks/chat/useStreamFocus';
+import { getDraftKey, updateDraft } from '../../stores/draftStore';
+import { createQuote } from '../../utils/chat/messagePreview';
+import type { TimelineScope } from '../../utils/chat/timeline';
+import { EmptyState } from '../ui';
+import { Composer } from './Composer';
+import { KeyboardSpacer } from './KeyboardSpacer';
+import { MessageActionsProvider } from './MessageActionsProvider';
+import { MessageStream } from './MessageStream';
+
+interface ConversationViewProps {
+  conversation: Conversation;
+  /** Opens at this message, however old. A later change needs a new `key`. */
+  messageId?: string;
+  /** Shows the replies to this topic post. */
+  threadId?: string;
+  /** Precedes the first message. */
+  header?: ReactElement;
+  /** Shows a topic's posts as cards that lead to their threads. Memoize it. */
+  onOpenThread?: (post: Message) => void;
+  /** Replaces the composer of an archived topic. */
+  readOnlyNotice?: ReactNode;
+}
+
+/** The inside of a chat, topic or thread: stream, queue, composer and menus. It must reach the screen's bottom. */
+export function ConversationView(props: ConversationViewProps) {
+  const { conversation, messageId, threadId, header, onOpenThread, readOnlyNotice } = props;
+  const { id: conversationId, ecosystemId } = conversation;
+  const { t } = useTranslation('chat');
+  const filter = onOpenThread ? 'posts' : undefined;
+  const scope = useMemo<TimelineScope>(() => ({ conversationId, threadId, filter }), [conversationId, threadId, filter]);
+  const participants = useParticipants(conversation);
+  const { focus, showMessage, showLatest } = useStreamFocus(scope, messageId);
+  const sendMessage = useSendMessage({ ecosystemId, conversationId, threadId: threadId ?? null }, showLatest);
+  const draftKey = getDraftKey(conversationId, threadId);
+
+  function replyTo(message: Message) {
+    if (onOpenThread) onOpenThread(message);
+    else if (message.id !== threadId) updateDraft(draftKey, { quote: createQuote(message) });
+  }
+
+  function getPlaceholder(): string {
+    if (threadId) return t('composer.placeholderReply');
+    if (onOpenThread) return t('composer.placeholderPost');
+    return t(participants.mayHaveBot ? 'composer.placeholderWithCommands' : 'composer.label');
+  }
+
+  const emptyState = (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('stream.emptyTitle')}
+      message={t(participants.mayHaveBot ? 'stream.emptyMessageWithBot' : 'stream.emptyMessage')}
+    />
+  );
+
+  return (
+    <MessageActionsProvider
+      conversation={conversation}
+      participants={participants}
+      sendMessage={sendMessage}
+      showMessage={showMessage}
+      onReply={replyTo}
+    >
+      <View style={styles.stream}>
+        <MessageStream
+          conversation={conversation}
+          scope={scope}
+          focus={focus}
+          header={header}
+          emptyState={emptyState}
+          onOpenThread={onOpenThread}
+          onShowLatest={showLatest}
+        />
+      </View>
+      {conversation.archived ? (
+        readOnlyNotice
+      ) : (
+        <Composer draftKey={draftKey} participants={participants} sendMessage={sendMessage} placeholder={getPlaceholder()} />
+      )}
+      <KeyboardSpacer />
+    </MessageActionsProvider>
+  );
+}
+
+const styles = StyleSheet.create({ stream: { flex: 1 } });

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Conversation } from '../../api/conversations';
+import type { Message } from '../../api/messages';
+import { pinMessage } from '../../hooks/chat/pinMessage';
+import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { copyText, MenuSheet, type MenuItem } from '../ui';
+
+interface MessageMenuProps {
+  message: Message;
+  conversation: Conversation;
+  onReply: (message: Message) => void;
+  onClose: () => void;
+}
+
+export function MessageMenu({ message, conversation, onReply, onClose }: MessageMenuProps) {
+  const { t } = useTranslation('chat');
+  const navigation = useAppNavigation();
+  const isSupervisor = useHasRole('supervisor');
+  const isWritable = !conversation.archived;
+  const isPost = conversation.kind === 'topic' && message.parentId === null;
+
+  const items: (MenuItem | false)[] = [
+    isWritable && { label: t('menu.reply'), icon: 'arrow-undo-outline', onPress: () => onReply(message) },
+    message.body !== '' && { label: t('menu.copy'), icon: 'copy-outline', onPress: () => void copyText(message.body) },
+    isSupervisor &&
+      isWritable &&
+      isPost && {
+        label: t(message.pinned ? 'menu.unpin' : 'menu.pin'),
+        icon: 'pin-outline',
+        onPress: () => pinMessage(message, !message.pinned),
+      },
+    isSupervisor && {
+      label: t('menu.createTask'),
+      icon: 'checkbox-outline',
+      onPress: () => navigation.navigate('NewRun', { sourceMessageId: message.id, conversationId: conversation.id }),
+    },
+  ];
+
+  return <MenuSheet isVisible onClose={onClose} items={items.filter((item) => item !== false)} />;
+}

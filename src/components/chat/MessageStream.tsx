@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import type { Conversation } from '../../api/conversations';
+import type { Message } from '../../api/messages';
+import { useReadTracking } from '../../hooks/chat/useReadTracking';
+import type { StreamFocus } from '../../hooks/chat/useStreamFocus';
+import { useStreamRows } from '../../hooks/chat/useStreamRows';
+import { useTimeline } from '../../hooks/chat/useTimeline';
+import { trimTimeline } from '../../sync/chat/messageCache';
+import type { TimelineScope } from '../../utils/chat/timeline';
+import { QueryBoundary } from '../ui';
+import { MessageList } from './MessageList';
+import { StreamSkeleton } from './StreamSkeleton';
+
+interface MessageStreamProps {
+  conversation: Conversation;
+  scope: TimelineScope;
+  focus: StreamFocus;
+  header?: ReactElement;
+  emptyState: ReactElement;
+  onOpenThread?: (post: Message) => void;
+  onShowLatest: () => void;
+}
+
+export function MessageStream({ conversation, scope, emptyState, ...listProps }: MessageStreamProps) {
+  const { anchorId } = listProps.focus;
+  const { query, older, newer } = useTimeline({ ...scope, anchorId });
+  const { unreadAfter, reportSeen } = useReadTracking(conversation);
+  const rows = useStreamRows(scope, query.data, unreadAfter);
+  // Queued messages show even where the history could not be loaded.
+  const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
+
+  return (
+    <QueryBoundary query={{ ...query, data: hasContent ? rows : undefined }} skeleton={<StreamSkeleton />}>
+      {() =>
+        rows.length === 0 && !listProps.header ? (
+          emptyState
+        ) : (
+          <MessageList
+            key={anchorId}
+            {...listProps}
+            rows={rows}
+            older={older}
+            newer={newer}
+            unreadCount={conversation.unreadCount}
+            onMessageSeen={reportSeen}
+            onTrim={() => trimTimeline({ ...scope, anchorId })}
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import type { Conversation } from '../../api/conversations';
+import { useMarkRead } from '../conversations/useMarkRead';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Moves the read mark to the newest message seen, while the screen is really in front of the user. */
+export function useReadTracking(conversation: Conversation) {
+  const [unreadAfter] = useState(conversation.unreadCount > 0 ? conversation.lastReadAt : null);
+  const [seenUntil, setSeenUntil] = useState<string | null>(null);
+  const markRead = useMarkRead(conversation.id);
+  const isFocused = useIsFocused();
+  const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+
+  useEffect(() => {
+    if (seenUntil && isFocused && isInForeground) markRead(seenUntil);
+  }, [seenUntil, isFocused, isInForeground, markRead]);
+
+  /** `unreadAfter` is the read mark at opening, so that the new-messages line stays where it was. */
+  return { unreadAfter, reportSeen: setSeenUntil };
+}
