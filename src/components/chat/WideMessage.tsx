@@ -69,7 +69,7 @@ export function WideMessage({ message, hasHeader, onPress }: WideMessageProps) {
       )}
       <AttachmentGrid attachments={message.attachments} onLongPress={handleLongPress} />
       {/* The keys keep the list's recycling from handing one card's open sheet to another. */}
-      {alarmId && <AlarmMessage key={alarmId} alarmId={alarmId} />}
+      {alarmId && <AlarmMessage key={alarmId} alarmId={alarmId} body={body} onLongPress={handleLongPress} />}
       {cardId && !alarmId && <CardMessage key={cardId} cardId={cardId} onLongPress={handleLongPress} />}
       <CommandStatus message={message} align="left" />
     </View>

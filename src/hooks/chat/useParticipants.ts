@@ -1,24 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Conversation } from '../../api/conversations';
+import { conversationMembersQuery, type Conversation } from '../../api/conversations';
 import { useBots } from '../bots/useBots';
-import { useConversationMembers } from '../conversations/useConversationMembers';
 import { useCurrentUser } from '../session/useSession';
 
 /** The conversation's other people and active bots, as far as they have loaded. */
 export function useParticipants(conversation: Conversation) {
   const userId = useCurrentUser().id;
-  const members = useConversationMembers(conversation.id).data;
+  const members = useQuery(conversationMembersQuery(conversation.id)).data;
   const allBots = useBots(conversation.ecosystemId).data;
-  const { botIds } = conversation;
+  const { botIds, memberCount } = conversation;
 
   return useMemo(() => {
     const bots = allBots?.filter(({ id, status }) => status === 'active' && botIds.includes(id));
     return {
       people: members?.filter((member) => member.userId !== userId) ?? [],
       bots: bots ?? [],
-      memberCount: members?.length ?? null,
+      memberCount: memberCount ?? members?.length ?? null,
       mayHaveBot: (bots ?? botIds).length > 0,
     };
-  }, [members, allBots, botIds, userId]);
+  }, [members, allBots, botIds, memberCount, userId]);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { COMMAND_TIMEOUT_MS } from '../../api/commands';
 import {
   addQueuedMessage,
   findQueuedMessage,
@@ -13,8 +14,6 @@ import { useSessionStore, type Session } from '../../stores/sessionStore';
 import { deleteLocalMedia, storeMedia, type LocalMedia, type PickedMedia } from '../../utils/localMedia';
 import { removeFromQueue } from './deliverMessage';
 import { abortAttempt, stopAllWorkers, wakeAllWorkers, wakeWorker } from './queueWorkers';
-
-const COMMAND_TIMEOUT_MS = 15_000;
 
 export interface OutgoingMessage extends Pick<
   QueuedMessage,

@@ -1,5 +1,6 @@
 import type { Bot } from '../../api/bots';
-import type { Member, Role } from '../../api/ecosystems';
+import type { ConversationMember } from '../../api/conversations';
+import type { Role } from '../../api/ecosystems';
 import { includesRole } from '../roles';
 import { findMentions } from './textSegments';
 
@@ -23,7 +24,7 @@ export interface Suggestion {
 
 export interface Participants {
   /** Without the user. */
-  people: readonly Pick<Member, 'userId' | 'displayName' | 'role' | 'profile'>[];
+  people: readonly ConversationMember[];
   /** The conversation's active bots. */
   bots: readonly Bot[];
   /** False only if the conversation is known to have no bot. */
