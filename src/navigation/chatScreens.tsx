@@ -6,6 +6,7 @@ import { Stack } from './Stack';
 
 export type ChatRoutes = {
   Chat: { conversationId: string; messageId?: string };
+  ChatInfo: { conversationId: string };
   MediaViewer: { items: readonly ViewableMedia[]; initialIndex: number };
 };
 

@@ -2,6 +2,7 @@ import type { Bot } from '../../api/bots';
 import type { ConversationMember } from '../../api/conversations';
 import type { Role } from '../../api/ecosystems';
 import { includesRole } from '../roles';
+import { foldText } from '../textSearch';
 import { findMentions } from './textSegments';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -9,7 +10,6 @@ const COMMAND_QUERY_PATTERN = /^\/(\S*)$/;
 /** Names contain spaces, so the query runs from the "@" to the caret. */
 const MENTION_QUERY_PATTERN = /(?<![\p{L}\p{N}])@([^@\n]{0,60})$/u;
 const COMMAND_NAME_PATTERN = /^\/[\p{L}\p{N}_-]*(?![\p{L}\p{N}_@-])/u;
-const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
 
 export interface Suggestion {
   key: string;
@@ -31,23 +31,26 @@ export interface Participants {
   mayHaveBot: boolean;
 }
 
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(DIACRITIC_PATTERN, '').toLowerCase();
-}
-
 function matchesWordStart(name: string, query: string): boolean {
-  return ` ${normalizeText(name)}`.includes(` ${normalizeText(query)}`);
+  return ` ${foldText(name)}`.includes(` ${foldText(query)}`);
 }
 
 function suggestCommands(query: string, suffix: string, bots: readonly Bot[], role: Role): Suggestion[] {
   return bots.flatMap((bot) =>
     bot.commands.flatMap(({ name, usage, description, minRole }) => {
       const title = bots.length > 1 ? `/${name}@${bot.name}` : `/${name}`;
-      if (!includesRole(role, minRole) || !normalizeText(title).startsWith(`/${normalizeText(query)}`)) return [];
+      if (!includesRole(role, minRole) || !foldText(title).startsWith(`/${foldText(query)}`)) return [];
       // Bots declare either the parameters alone or the whole form.
       const parameters = usage?.startsWith(`/${name}`) ? usage.slice(name.length + 1).trim() : usage;
       const completedText = `${title} ${suffix}`;
-      return { key: title, kind: 'command', title, usage: parameters ?? undefined, description, completedText };
+      return {
+        key: title,
+        kind: 'command',
+        title,
+        usage: parameters ?? undefined,
+        description,
+        completedText,
+      };
     }),
   );
 }
