@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import type * as nativeServicesModule from '../src/services/nativeServices';
 import type { Services } from '../src/services/services';
+import { injectBrowserStyles } from './browserStyles';
 import { createBrowserServices } from './services/browserServices';
 import { DEV_SERVER_ADDRESS, resolveDevServerOrigin } from './services/devServer';
 
@@ -21,5 +22,7 @@ const services: Services = {
   defaultServerAddress: DEV_SERVER_ADDRESS,
   resolveServerOrigin: resolveDevServerOrigin,
 };
+
+if (Platform.OS === 'web') injectBrowserStyles();
 
 registerRootComponent(() => createElement(App, { services }));
