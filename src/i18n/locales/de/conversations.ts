@@ -22,6 +22,7 @@ export const conversations: typeof english = {
   },
   row: {
     sender: '{{name}}: {{text}}',
+    card: 'Karte: {{title}}',
     you: 'Sie',
     draft: 'Entwurf:',
     noMessages: 'Noch keine Nachrichten',
@@ -61,7 +62,7 @@ export const conversations: typeof english = {
     self: '{{name}} (Sie)',
     formerMember: 'Nicht mehr in {{ecosystem}}',
     addPeople: 'Personen hinzufügen',
-    addPeopleHint: 'Sie können auch ältere Nachrichten lesen.',
+    addPeopleHint: 'Neue Personen können auch ältere Nachrichten lesen.',
     addCount_one: '{{count}} Person hinzufügen',
     addCount_other: '{{count}} Personen hinzufügen',
     message: 'Nachricht senden',
@@ -70,7 +71,7 @@ export const conversations: typeof english = {
     addBotHint: 'Er kann hier schreiben und erhält nur Befehle und Erwähnungen.',
     botState: { online: 'Online', offline: 'Offline', revoked: 'Widerrufen' },
     media: 'Fotos und Videos',
-    showAll: 'Alle anzeigen',
+    noMediaHint: 'Hier gesendete Fotos und Videos werden auf dieser Seite gesammelt.',
     noMedia: 'Noch nichts geteilt',
   },
   remove: {

@@ -17,6 +17,7 @@ export const conversations = {
   },
   row: {
     sender: '{{name}}: {{text}}',
+    card: 'Card: {{title}}',
     you: 'You',
     draft: 'Draft:',
     noMessages: 'No messages yet',
@@ -65,7 +66,7 @@ export const conversations = {
     addBotHint: 'It can post here, and receives only commands and mentions.',
     botState: { online: 'Online', offline: 'Offline', revoked: 'Revoked' },
     media: 'Photos and videos',
-    showAll: 'Show all',
+    noMediaHint: 'Photos and videos sent here are collected on this page.',
     noMedia: 'Nothing shared yet',
   },
   remove: {

@@ -19,6 +19,7 @@ export const conversations: typeof english = {
   },
   row: {
     sender: '{{name}}: {{text}}',
+    card: 'Tarjeta: {{title}}',
     you: 'Usted',
     draft: 'Borrador:',
     noMessages: 'Aún no hay mensajes',
@@ -70,7 +71,7 @@ export const conversations: typeof english = {
     addBotHint: 'Puede publicar aquí y solo recibe comandos y menciones.',
     botState: { online: 'En línea', offline: 'Sin conexión', revoked: 'Revocado' },
     media: 'Fotos y vídeos',
-    showAll: 'Ver todo',
+    noMediaHint: 'Las fotos y los vídeos enviados aquí se reúnen en esta página.',
     noMedia: 'Aún no se ha compartido nada',
   },
   remove: {

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Conversation } from '../../api/conversations';
+import { sortByActivity } from '../../hooks/conversations/useConversations';
+import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
+import { Icon, ListRow } from '../ui';
+import { ConversationRow } from './ConversationRow';
+
+interface ConversationListProps {
+  conversations: readonly Conversation[];
+}
+
+const ARCHIVE_TOGGLE = 'archiveToggle';
+
+/** Latest activity first. Archived topics follow behind a row that reveals them. */
+export function ConversationList({ conversations }: ConversationListProps) {
+  const { t } = useTranslation('conversations');
+  const openConversation = useOpenConversation();
+  const [showsArchived, setShowsArchived] = useState(false);
+
+  const { rows, archivedCount } = useMemo(() => {
+    const sorted = sortByActivity(conversations);
+    const archived = sorted.filter((conversation) => conversation.archived);
+    const rows: (Conversation | typeof ARCHIVE_TOGGLE)[] = sorted.filter(
+      (conversation) => !conversation.archived,
+    );
+    if (archived.length > 0) rows.push(ARCHIVE_TOGGLE, ...(showsArchived ? archived : []));
+    return { rows, archivedCount: archived.length };
+  }, [conversations, showsArchived]);
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => (row === ARCHIVE_TOGGLE ? row : row.id)}
+      getItemType={(row) => typeof row}
+      // Otherwise a conversation that moves to the top would end up above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item: row }) =>
+        row === ARCHIVE_TOGGLE ? (
+          <ListRow
+            title={t('topics.archived')}
+            tone="secondary"
+            value={String(archivedCount)}
+            trailing={<Icon name={showsArchived ? 'chevron-up' : 'chevron-down'} tone="tertiary" />}
+            hasDivider
+            onPress={() => setShowsArchived(!showsArchived)}
+          />
+        ) : (
+          <ConversationRow conversation={row} onPress={openConversation} />
+        )
+      }
+    />
+  );
+}

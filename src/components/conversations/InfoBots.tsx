@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Bot } from '../../api/bots';
+import { removeConversationBot, type Conversation } from '../../api/conversations';
+import { useBots } from '../../hooks/bots/useBots';
+import { useAddMembers } from '../../hooks/conversations/useConversationMutations';
+import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
+import { useIsLive } from '../../hooks/useConnection';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { refreshConversation } from '../../sync/conversationCache';
+import { Avatar, IconButton, ListRow, MenuSheet, showToast } from '../ui';
+import { ConfirmChangeSheet } from './ConfirmChangeSheet';
+import { ListSectionLabel } from './ListSectionLabel';
+
+export function InfoBots({ conversation }: { conversation: Conversation }) {
+  const { t } = useTranslation(['conversations', 'common']);
+  const { data: allBots = [] } = useBots(conversation.ecosystemId);
+  const canManage = useHasRole('supervisor') && !conversation.archived;
+  const isLive = useIsLive();
+  const addition = useAddMembers(conversation.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const [botToRemove, setBotToRemove] = useState<Bot | null>(null);
+
+  const bots = allBots.filter(({ id }) => conversation.botIds.includes(id));
+  const candidates = canManage ? allBots.filter((bot) => bot.status === 'active' && !bots.includes(bot)) : [];
+  if (bots.length === 0 && candidates.length === 0) return null;
+
+  function getStateLabel({ status, isOnline }: Bot) {
+    if (status === 'revoked') return t('info.botState.revoked');
+    return isLive ? t(isOnline ? 'info.botState.online' : 'info.botState.offline') : undefined;
+  }
+
+  function addBot({ id }: Bot) {
+    addition.mutate(
+      { botIds: [id] },
+      { onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }) },
+    );
+  }
+
+  async function removeBot({ id }: Bot) {
+    await removeConversationBot(conversation.id, id);
+    refreshConversation(conversation.id);
+  }
+
+  return (
+    <>
+      <ListSectionLabel>{t('info.bots')}</ListSectionLabel>
+      {bots.map((bot) => (
+        <ListRow
+          key={bot.id}
+          title={bot.name}
+          subtitle={getStateLabel(bot)}
+          leading={<Avatar kind="machine" />}
+          trailing={
+            canManage &&
+            bot.id !== conversation.ownerBotId && (
+              <IconButton
+                icon="remove-circle-outline"
+                tone="secondary"
+                label={t('remove.label', { name: bot.name })}
+                onPress={() => setBotToRemove(bot)}
+              />
+            )
+          }
+        />
+      ))}
+      {candidates.length > 0 && (
+        <ListRow
+          title={t('info.addBot')}
+          tone="accent"
+          leading={<Avatar kind="machine" icon="add" />}
+          hasChevron={false}
+          isDisabled={addition.isPending}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      <MenuSheet
+        isVisible={isAdding}
+        onClose={() => setIsAdding(false)}
+        title={t('info.addBot')}
+        description={t('info.addBotHint')}
+        items={candidates.map((bot) => ({
+          label: bot.name,
+          description: bot.description,
+          icon: 'hardware-chip-outline',
+          onPress: () => addBot(bot),
+        }))}
+      />
+      {botToRemove && (
+        <ConfirmChangeSheet
+          title={t('remove.title', { name: botToRemove.name })}
+          description={t('remove.botMessage')}
+          confirmLabel={t('common:actions.remove')}
+          applyChange={() => removeBot(botToRemove)}
+          onClose={() => setBotToRemove(null)}
+        />
+      )}
+    </>
+  );
+}

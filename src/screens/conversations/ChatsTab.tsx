@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConversationList } from '../../components/conversations/ConversationList';
+import { EmptyState, PageTitle, QueryBoundary } from '../../components/ui';
+import { useConversations } from '../../hooks/conversations/useConversations';
+import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function ChatsTab() {
+  const { t } = useTranslation('conversations');
+  const navigation = useAppNavigation();
+  const query = useConversations(useCurrentEcosystem().id);
+  const createAction = {
+    icon: 'create-outline',
+    label: t('chats.create'),
+    onPress: () => navigation.navigate('NewChat'),
+  } as const;
+
+  return (
+    <>
+      <PageTitle title={t('chats.title')} actions={[createAction]} />
+      <QueryBoundary query={query}>
+        {(conversations) => {
+          const chats = conversations.filter(({ kind }) => kind === 'chat');
+          if (chats.length > 0) return <ConversationList conversations={chats} />;
+          return (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('chats.empty.title')}
+              message={t('chats.empty.message')}
+              action={createAction}
+            />
+          );
+        }}
+      </QueryBoundary>
+    </>
+  );
+}
