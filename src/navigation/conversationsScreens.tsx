@@ -9,6 +9,8 @@ import { NewChatScreen } from '../screens/conversations/NewChatScreen';
 import { NewConversationScreen } from '../screens/conversations/NewConversationScreen';
 import { SearchScreen } from '../screens/conversations/SearchScreen';
 import { SharedMediaScreen } from '../screens/conversations/SharedMediaScreen';
+import { ThreadScreen } from '../screens/conversations/ThreadScreen';
+import { TopicScreen } from '../screens/conversations/TopicScreen';
 import { TopicsTab } from '../screens/conversations/TopicsTab';
 import type { AreaNavigation } from './areaNavigation';
 import { Stack } from './Stack';
@@ -40,6 +42,8 @@ export const conversationsNavigation: AreaNavigation = {
       <Stack.Screen name="ChatInfo" component={ChatInfoScreen} />
       <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
       <Stack.Screen name="SharedMedia" component={SharedMediaScreen} />
+      <Stack.Screen name="Topic" component={TopicScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
     </Stack.Group>
   ),

@@ -97,6 +97,8 @@ export const conversations: typeof english = {
     notice: 'Dieses Thema ist archiviert und schreibgeschützt.',
   },
   topic: {
+    title: 'Thema',
+    open: 'Thema öffnen',
     thread: 'Antworten',
     pinned: 'Angeheftete Beiträge',
     pinnedCount_one: 'Angehefteter Beitrag',

@@ -91,6 +91,8 @@ export const conversations = {
     notice: 'This topic is archived and read-only.',
   },
   topic: {
+    title: 'Topic',
+    open: 'Open topic',
     thread: 'Thread',
     pinned: 'Pinned posts',
     pinnedCount_one: 'Pinned post',

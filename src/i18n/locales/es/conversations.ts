@@ -96,6 +96,8 @@ export const conversations: typeof english = {
     notice: 'Este tema está archivado y es de solo lectura.',
   },
   topic: {
+    title: 'Tema',
+    open: 'Abrir tema',
     thread: 'Hilo',
     pinned: 'Publicaciones fijadas',
     pinnedCount_one: 'Publicación fijada',

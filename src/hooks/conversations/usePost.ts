@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { messageQuery } from '../../api/messages';
+import { queryClient } from '../../api/queryClient';
+import { timelineQuery } from '../../api/timelines';
+
+/** The post that starts a thread. It begins as the topic's cached copy, so a thread also opens offline. */
+export function usePost(conversationId: string, postId: string) {
+  return useQuery({
+    ...messageQuery(postId),
+    initialData: () =>
+      queryClient
+        .getQueryData(timelineQuery({ conversationId, filter: 'posts' }).queryKey)
+        ?.messages.find(({ id }) => id === postId),
+    initialDataUpdatedAt: 0,
+  });
+}
