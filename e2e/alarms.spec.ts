@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { createEmptyPlant, createPlant, expect, listPushes, openDrawerEntry, openTab, test } from './support';
+
+const OIL_ALARM = { severity: 'critical', asset: 'Press-07', value: 92, threshold: 80 };
+const DELIVERY_TIMEOUT_MS = 3_000;
+
+async function openAlarmsTab(openDevice, user) {
+  const device = await openDevice(user);
+  await openTab(device.page, 'Alarms');
+  return { ...device, cards: device.page.getByTestId('alarm-list').getByTestId('alarm-card') };
+}
+
+/** The list recycles its rows, so their order on screen is not their order in the document. */
+async function getTopCardText(cards): Promise<string | undefined> {
+  const rows = await cards.evaluateAll((elements) =>
+    elements.map((element) => ({ top: element.getBoundingClientRect().top, text: element.textContent })),
+  );
+  return rows.sort((first, second) => first.top - second.top)[0]?.text;
+}
+
+test("acceptance check 3: a critical alarm is first on every member's tab, and is pushed", async ({
+  openDevice,
+}) => {
+  const { admin, supervisor, operator, bot } = await createPlant();
+  const pushToken = randomUUID();
+  await admin.api.put('/me/device', { pushToken, platform: 'android' });
+  await bot.api.post('/bot/alarms', { severity: 'info', asset: 'Conveyor 2' });
+  const devices = [await openAlarmsTab(openDevice, operator), await openAlarmsTab(openDevice, supervisor)];
+  for (const { cards } of devices) await expect(cards).toHaveCount(1);
+
+  await bot.api.post('/bot/alarms', OIL_ALARM);
+
+  const options = { timeout: DELIVERY_TIMEOUT_MS };
+  const listOwnPushes = async () => (await listPushes()).filter((push) => push.pushToken === pushToken);
+  await Promise.all([
+    ...devices.map(({ cards }) =>
+      expect.poll(() => getTopCardText(cards), options).toMatch(/Critical.*Press-07.*92.*Limit 80/),
+    ),
+    expect.poll(listOwnPushes, options).toHaveLength(1),
+  ]);
+});
+
+test("acceptance check 4: an acknowledgement shows the operator's name, live on a second device", async ({
+  openDevice,
+}) => {
+  const { supervisor, operator, bot } = await createPlant();
+  await bot.api.post('/bot/alarms', OIL_ALARM);
+  const secondDevice = await openAlarmsTab(openDevice, supervisor);
+  const { page, cards } = await openAlarmsTab(openDevice, operator);
+  await cards.getByText('Press-07').click();
+  const detail = page.getByTestId('alarm-detail');
+
+  await detail.getByRole('button', { name: 'Acknowledge', exact: true }).click();
+
+  await expect(detail.getByText('Critical · Acknowledged')).toBeVisible();
+  await expect(detail.getByText('Acknowledged by Jonas Weber')).toBeVisible();
+  await expect(detail.getByText('Jonas Weber acknowledged')).toBeVisible();
+  await expect(secondDevice.cards).toContainText('Acknowledged by Jonas Weber');
+});
+
+test('acceptance check 5: a repeated alarm stays one alarm and shows the new value', async ({
+  openDevice,
+}) => {
+  const { operator, bot } = await createPlant();
+  await bot.api.post('/bot/alarms', OIL_ALARM);
+  const { cards } = await openAlarmsTab(openDevice, operator);
+  await expect(cards.getByText('92', { exact: true })).toBeVisible();
+
+  await bot.api.post('/bot/alarms', { ...OIL_ALARM, value: 95 });
+
+  await expect(cards.getByText('95', { exact: true })).toBeVisible();
+  await expect(cards).toHaveCount(1);
+});
+
+test('an alarm raised during an outage shows after reconnecting', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page, cards, goOffline, goOnline } = await openAlarmsTab(openDevice, operator);
+  await expect(page.getByText('No active alarms')).toBeVisible();
+  await goOffline();
+  await expect(page.getByText('No active alarms')).toBeHidden();
+
+  await bot.api.post('/bot/alarms', OIL_ALARM);
+  await goOnline();
+
+  await expect(cards).toHaveCount(1, { timeout: 15_000 });
+});
+
+test('the strip opens a critical alarm of another ecosystem', async ({ openDevice }) => {
+  const { operator } = await createPlant();
+  const paintShop = await createEmptyPlant('Paint shop');
+  await paintShop.admin.api.post(`/ecosystems/${paintShop.ecosystem.id}/members`, {
+    userId: operator.id,
+    role: 'operator',
+  });
+  const booth = await paintShop.addBot('Booth 1');
+  const { page } = await openDevice(operator);
+
+  await booth.api.post('/bot/alarms', { severity: 'critical', title: 'Extraction stopped' });
+  await page.getByRole('button', { name: /Critical alarm: Booth 1.*In Paint shop/ }).click();
+
+  await expect(page.getByTestId('alarm-detail').getByText('Raised by Booth 1')).toBeVisible();
+});
+
+test('500 open alarms mount only the rows near the screen', async ({ openDevice }) => {
+  const { operator, addBot } = await createPlant();
+  // Five bots, because one may post 100 alarms a second.
+  for (const botName of ['A', 'B', 'C', 'D', 'E']) {
+    const bot = await addBot(botName);
+    await Promise.all(
+      Array.from({ length: 100 }, (_, code) => bot.api.post('/bot/alarms', { severity: 'info', code })),
+    );
+  }
+
+  const { page, cards } = await openAlarmsTab(openDevice, operator);
+
+  await expect(page.getByRole('tab', { name: 'Open 500' })).toBeVisible();
+  await expect(cards.first()).toBeVisible();
+  expect(await cards.count()).toBeLessThan(20);
+});
+
+test('a supervisor exports the report as CSV with a byte order mark', async ({ openDevice }) => {
+  const { supervisor, bot } = await createPlant();
+  await bot.api.post('/bot/alarms', { severity: 'warning', title: 'Öltemperatur' });
+  const { page } = await openDevice(supervisor);
+  await openDrawerEntry(page, 'alarmReport');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export as CSV' }).click(),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFF"Raised",.*\r\n.*"Öltemperatur"/);
+});
