@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
 import { openAlarm, performAlarmAction } from '../../hooks/alarms/alarmActions';
 import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
-import { opacities, sizes, spacing } from '../../theme';
+import { createThemedStyles, opacities, sizes, spacing } from '../../theme';
 import { getAlarmListName } from '../../utils/alarmRules';
 import { Button, Chip, Surface, Text } from '../ui';
 import { AlarmBand } from './AlarmBand';
@@ -20,6 +20,7 @@ interface AlarmCardProps {
 /** An alarm in a list or a chat. */
 export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCardProps) {
   const { t } = useTranslation('alarms');
+  const styles = useStyles();
   const { getTitle, getValue, getLimit, getName } = useAlarmTexts();
   const status = useAlarmStatus(alarm);
   const isOpen = getAlarmListName(alarm) === 'open';
@@ -59,7 +60,7 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
           </View>
         </View>
         {alarm.isRecurrence && <Chip icon="repeat" label={t('recurrence')} style={styles.recurrence} />}
-        {status && <AlarmStatusLine status={status} style={[styles.footer, isOpen && styles.buttonSpace]} />}
+        {status && <AlarmStatusLine status={status} style={isOpen ? styles.buttonSpace : styles.footer} />}
       </Pressable>
       {!status && (
         <Button
@@ -78,7 +79,7 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { opacity: opacities.pressed },
   body: {
     flexDirection: 'row',
@@ -93,5 +94,11 @@ const styles = StyleSheet.create({
   recurrence: { alignSelf: 'flex-start', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   // As high as the button that it replaces, so that an acknowledgement moves no other row.
-  buttonSpace: { minHeight: sizes.touchTarget },
-});
+  buttonSpace: {
+    minHeight: sizes.touchTarget + spacing.sm,
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.lg,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+}));

@@ -7,7 +7,10 @@ import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
-import { Banner, ScreenScrollView, Skeleton, SkeletonGroup, Text } from '../ui';
+import { getDisplayedSeverity } from '../../utils/alarmRules';
+import { CardSnapshot } from '../cards/CardSnapshot';
+import { FieldHistoryChart } from '../cards/FieldHistoryChart';
+import { Banner, ScreenScrollView, SectionLabel, Skeleton, SkeletonGroup, Surface, Text } from '../ui';
 import { AlarmSource } from './AlarmSource';
 import { AlarmTimeline } from './AlarmTimeline';
 import { PreviousOccurrenceCard } from './PreviousOccurrenceCard';
@@ -26,6 +29,7 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
   const status = useAlarmStatus(alarm);
   const name = useAlarmTexts().getName(alarm);
   const { data: detail, isError, refetch } = detailQuery;
+  const { cardId, fieldKey, threshold } = alarm;
   const previousOccurrence = detail?.previousOccurrence;
 
   return (
@@ -33,6 +37,16 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
       {name.length > MAX_HEADER_NAME_LENGTH && <Text variant="small">{name}</Text>}
       {status && <Banner tone={status.tone} icon={status.icon} message={status.text} />}
       {alarm.isRecurrence && <Banner tone="warning" icon="repeat" message={t('recurrence')} />}
+      {cardId && fieldKey && alarm.value !== null && (
+        <FieldHistoryChart
+          cardId={cardId}
+          fieldKey={fieldKey}
+          around={alarm.raisedAt}
+          limits={threshold === null ? [] : [{ threshold }]}
+          tone={getDisplayedSeverity(alarm)}
+          unit={alarm.unit}
+        />
+      )}
       <AlarmSource alarm={alarm} cardTitle={detail?.cardSnapshot?.title} />
       {previousOccurrence && (
         <PreviousOccurrenceCard
@@ -41,6 +55,12 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
         />
       )}
       {detail && <AlarmTimeline alarm={detail} />}
+      {detail?.cardSnapshot && (
+        <Surface style={styles.snapshot}>
+          <SectionLabel>{t('detail.snapshot')}</SectionLabel>
+          <CardSnapshot fields={detail.cardSnapshot.fields} />
+        </Surface>
+      )}
       {!detail && isError && (
         <Banner
           message={t('timeline.failed')}
@@ -57,4 +77,4 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({ content: { gap: spacing.md }, snapshot: { marginTop: spacing.sm } });

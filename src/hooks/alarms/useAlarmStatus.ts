@@ -21,14 +21,15 @@ export function useAlarmStatus(alarm: Alarm): AlarmStatus | null {
   const { resolvedAt, resolvedByName, shelvedUntil, acknowledgedByName } = alarm;
 
   if (resolvedAt) {
-    const values = { duration: formatAge(alarm.raisedAt, resolvedAt), name: resolvedByName };
+    const name = resolvedByName ?? acknowledgedByName;
+    const values = { duration: formatAge(alarm.raisedAt, resolvedAt), name };
     if (alarm.resolution === 'closed') {
       return { icon: 'close-circle-outline', tone: 'neutral', text: t('status.closed', values) };
     }
     if (alarm.firstAcknowledgedAt === null) {
       return { icon: 'eye-off-outline', tone: 'warning', text: t('status.clearedUnacknowledged', values) };
     }
-    const text = t(resolvedByName ? 'status.fixed' : 'status.resolved', values);
+    const text = t(name ? 'status.fixed' : 'status.resolved', values);
     return { icon: 'checkmark-done', tone: 'ok', text };
   }
   if (shelvedUntil) {
