@@ -1,0 +1,43 @@
+import type { EditorTarget } from '../../hooks/cardTemplates/useEditorRows';
+import type { TemplateEditorState } from '../../hooks/cardTemplates/useTemplateEditor';
+import { replaceItem } from '../../utils/cardTemplates/replaceItem';
+import { ActionDefinitionSheet } from './ActionDefinitionSheet';
+import { FieldSheet } from './FieldSheet';
+
+interface EditorSheetProps {
+  editor: TemplateEditorState;
+  target: EditorTarget;
+  onClose: () => void;
+}
+
+/** Edits one field or action, and writes it into the draft. */
+export function EditorSheet({ editor, target, onClose }: EditorSheetProps) {
+  const { fields, actions } = editor.draft;
+
+  if (target.section === 'fields') {
+    const field = fields.find(({ key }) => key === target.field?.key);
+    return (
+      <FieldSheet
+        field={field}
+        usedKeys={fields.filter((other) => other !== field).map(({ key }) => key)}
+        onSave={(saved) => {
+          editor.setFields(replaceItem(fields, field, saved));
+          onClose();
+        }}
+        onClose={onClose}
+      />
+    );
+  }
+  const action = actions.find(({ id }) => id === target.action?.id);
+  return (
+    <ActionDefinitionSheet
+      action={action}
+      usedIds={actions.filter((other) => other !== action).map(({ id }) => id)}
+      onSave={(saved) => {
+        editor.setActions(replaceItem(actions, action, saved));
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}

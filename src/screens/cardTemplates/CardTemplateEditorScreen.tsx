@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TemplateEditor } from '../../components/cardTemplates/TemplateEditor';
+import { AppScreen } from '../../components/layout/AppScreen';
+import { DiscardSheet } from '../../components/layout/DiscardSheet';
+import { Banner, BottomBar, Button, hideToast } from '../../components/ui';
+import { useCardTemplates } from '../../hooks/cardTemplates/useCardTemplates';
+import { useTemplateEditor } from '../../hooks/cardTemplates/useTemplateEditor';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function CardTemplateEditorScreen({ navigation, route }: ScreenProps<'CardTemplateEditor'>) {
+  const { t } = useTranslation(['cardTemplates', 'common']);
+  const { data: templates } = useCardTemplates();
+  // Kept from the first render, so that a refetch cannot replace the draft.
+  const [template] = useState(() => templates?.find(({ id }) => id === route.params.templateId));
+  const editor = useTemplateEditor(template, ({ id: templateId }) => {
+    hideToast();
+    if (template) navigation.goBack();
+    else navigation.replace('CardTemplate', { templateId });
+  });
+  const nameError = editor.errors.name && t('validation.nameRequired');
+  const error =
+    nameError ?? editor.errors.fields?.message ?? (editor.saveError && getErrorMessage(editor.saveError));
+  const cardCount = template?.cards.length ?? 0;
+
+  return (
+    <AppScreen
+      title={t(template ? 'editor.edit' : 'list.new')}
+      subtitle={cardCount > 0 ? t('editor.affectedCards', { count: cardCount }) : undefined}
+      dismissIcon="close"
+      footer={
+        <BottomBar>
+          {error ? <Banner tone="critical" message={error} /> : null}
+          <Button label={t('common:actions.save')} isBusy={editor.isSaving} onPress={editor.save} />
+        </BottomBar>
+      }
+    >
+      <TemplateEditor editor={editor} />
+      <DiscardSheet {...editor.discardSheetProps} />
+    </AppScreen>
+  );
+}
