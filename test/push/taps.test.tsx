@@ -1,0 +1,47 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { useSessionStore } from '../../src/stores/sessionStore';
+import { createEcosystem, ECOSYSTEM_ID, renderApp, services, USER_ID } from '../support';
+
+const ALARM_TARGET = { kind: 'alarm', alarmId: 'alarm-1', ecosystemId: ECOSYSTEM_ID, userId: USER_ID };
+
+const getRouteNames = () => navigationRef.getRootState().routes.map((route) => route.name);
+
+test('a launching tap that is delivered twice opens one Alarm detail in its ecosystem', async () => {
+  const tap = { id: 'launch', data: { ...ALARM_TARGET, ecosystemId: 'paint-shop' } };
+  services.push.emitTap(tap);
+  services.push.emitTap(tap);
+  const ecosystems = [createEcosystem(), createEcosystem({ id: 'paint-shop', name: 'Paint shop' })];
+
+  await renderApp({ ecosystems, selectedEcosystemId: null });
+
+  await waitFor(() => expect(getRouteNames()).toEqual(['Inbox', 'AlarmDetail']));
+  expect(useSessionStore.getState().selectedEcosystemId).toBe('paint-shop');
+});
+
+test("a tap on the previous user's notification opens nothing", async () => {
+  await renderApp();
+
+  await act(async () =>
+    services.push.emitTap({ id: 'foreign', data: { ...ALARM_TARGET, userId: 'j.weber' } }),
+  );
+
+  expect(getRouteNames()).toEqual(['Inbox']);
+});
+
+test('while the app is live, an alarm push shows no second banner', async () => {
+  await renderApp();
+
+  const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
+
+  expect(shouldAlert(ALARM_TARGET)).toBe(false);
+});
+
+test('a test alarm shows while the app is open', async () => {
+  await renderApp();
+
+  const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
+
+  expect(shouldAlert({ kind: 'test', userId: USER_ID })).toBe(true);
+});
