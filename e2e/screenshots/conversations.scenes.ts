@@ -1,0 +1,140 @@
+import { createConversation, goBack, postMessage, pressButton, searchFor } from '../conversation-steps';
+import { capture, createEmptyPlant, createPlant, openTab, t, test } from '../support';
+
+const LONG_TITLE = 'Planned shutdown of the packaging line, hall 12, in week 34';
+
+async function createBusyPlant() {
+  const plant = await createPlant();
+  const { ecosystem, admin, supervisor, operator, bot } = plant;
+  const inspector = await plant.addMember({
+    role: 'operator',
+    displayName: 'Priya Nair',
+    profile: 'Quality inspector',
+  });
+  await plant.addMember({ role: 'operator', displayName: 'Tomás Silva', profile: 'Mechanic' });
+  const oven = await plant.addBot('Curing oven');
+  const memberIds = [admin.id, supervisor.id, operator.id, inspector.id];
+  const create = (request) => createConversation(supervisor, ecosystem.id, request);
+
+  await create({ kind: 'chat', title: LONG_TITLE, memberIds });
+  const directChat = await create({ kind: 'chat', memberIds: [admin.id] });
+  const { createdAt } = await postMessage(supervisor, directChat.id, 'Thanks, I will take it from here');
+  await admin.api.post(`/conversations/${directChat.id}/read`, { lastReadAt: createdAt });
+  await oven.api.post('/bot/messages', { body: 'Batch 4471 finished in **42 min**' });
+  const team = await create({ kind: 'chat', title: 'Maintenance team', memberIds });
+  await postMessage(admin, team.id, 'The new oil cooler fan for Press-07 is on shelf C3');
+  const description = 'Who is where, and what runs next.';
+  const shift = await create({
+    kind: 'chat',
+    title: 'Early shift',
+    description,
+    memberIds,
+    botIds: [bot.id],
+  });
+  await postMessage(inspector, shift.id, 'Put the first five parts from the press on my table, please.');
+  await postMessage(operator, shift.id, 'Die change is done, running again at 22 strokes');
+  await bot.api.post('/bot/cards', {
+    title: 'Press-07 status',
+    fields: [{ label: 'Oil', value: 71, unit: '°C' }],
+  });
+
+  const audit = await create({ kind: 'topic', title: 'Customer audit' });
+  await postMessage(inspector, audit.id, 'Passed, with no findings.');
+  await supervisor.api.patch(`/conversations/${audit.id}`, { archived: true });
+  await create({ kind: 'topic', title: 'Shift leads', description: 'Planning and staffing.', memberIds });
+  const safety = await create({
+    kind: 'topic',
+    title: 'Safety',
+    description: 'Near misses, hazards and what we do about them.',
+  });
+  const rule = await postMessage(
+    supervisor,
+    safety.id,
+    'Lock out and tag before you reach into any machine.',
+  );
+  await supervisor.api.patch(`/messages/${rule.id}`, { pinned: true });
+  const post = await postMessage(
+    operator,
+    safety.id,
+    'Near miss at bay 2: the forklift cannot see people coming.',
+  );
+  await postMessage(
+    inspector,
+    safety.id,
+    'Same for me last week, on my way from the lab to the press.',
+    post.id,
+  );
+  await postMessage(admin, safety.id, 'A mirror is ordered.', post.id);
+  return plant;
+}
+
+test('conversations: chats', async ({ openDevice }) => {
+  const { page } = await openDevice((await createBusyPlant()).admin);
+  await page.getByText('Early shift').waitFor();
+  await capture(page, 'conversations/chats');
+
+  await pressButton(page, 'Early shift');
+  await pressButton(page, t('chat:header.info'));
+  await page.getByText('Quality inspector').waitFor();
+  await capture(page, 'conversations/info');
+  await pressButton(page, t('conversations:leave.action.chat'));
+  await capture(page, 'conversations/leave');
+  await pressButton(page, t('common:actions.cancel'));
+  await pressButton(page, t('conversations:info.edit.chat'));
+  await capture(page, 'conversations/edit');
+});
+
+test('conversations: new group', async ({ openDevice }) => {
+  const { page } = await openDevice((await createBusyPlant()).admin);
+  await pressButton(page, t('conversations:chats.create'));
+  await page.getByText('Tomás Silva').waitFor();
+  await capture(page, 'conversations/new-chat');
+
+  await pressButton(page, t('conversations:chats.createGroup'));
+  await pressButton(page, t('conversations:form.choosePeople'));
+  await capture(page, 'conversations/new-group');
+  await page.getByRole('textbox', { name: t('conversations:form.name') }).fill('Late shift');
+  await pressButton(page, t('conversations:form.choosePeople'));
+  await page.getByRole('checkbox', { name: 'Lena Brandt' }).click();
+  await capture(page, 'conversations/choose-people');
+});
+
+test('conversations: topics', async ({ openDevice }) => {
+  const { page } = await openDevice((await createBusyPlant()).admin);
+  await openTab(page, 'Topics');
+  await pressButton(page, t('conversations:topics.archived'));
+  await capture(page, 'conversations/topics');
+
+  await pressButton(page, 'Customer audit');
+  await page.getByText(t('conversations:archive.notice')).waitFor();
+  await capture(page, 'conversations/archived-topic');
+  await goBack(page);
+  await pressButton(page, 'Safety');
+  await page.getByText('Near miss at bay 2').waitFor();
+  await capture(page, 'conversations/topic');
+  await page.getByText('Near miss at bay 2').click();
+  await page.getByText('Same for me').waitFor();
+  await capture(page, 'conversations/thread');
+});
+
+test('conversations: search', async ({ openDevice }) => {
+  const { page, goOffline } = await openDevice((await createBusyPlant()).admin);
+  await searchFor(page, 'press');
+  await page.getByText('cooler fan').last().waitFor();
+  await page.getByText(t('conversations:search.messages'), { exact: true }).waitFor();
+  await capture(page, 'conversations/search');
+
+  await page.getByRole('searchbox').fill('gearbox');
+  await page.getByText(t('conversations:search.noMatch.title')).waitFor();
+  await capture(page, 'conversations/search-no-match');
+  await goOffline();
+  await page.getByRole('searchbox').fill('shift');
+  await page.getByText(t('conversations:search.offline')).waitFor();
+  await capture(page, 'conversations/search-offline');
+});
+
+test('conversations: empty', async ({ openDevice }) => {
+  const { page } = await openDevice((await createEmptyPlant()).admin);
+  await page.getByText(t('conversations:chats.empty.title')).waitFor();
+  await capture(page, 'conversations/chats-empty');
+});
