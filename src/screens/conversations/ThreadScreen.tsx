@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ConversationView } from '../../components/chat/ConversationView';
 import { PostMessage } from '../../components/chat/PostMessage';
@@ -9,6 +10,7 @@ import { QueryBoundary } from '../../components/ui';
 import { useConversation } from '../../hooks/conversations/useConversation';
 import { usePost } from '../../hooks/conversations/usePost';
 import type { ScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme';
 
 export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
   const { t } = useTranslation('conversations');
@@ -37,7 +39,11 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
                 conversation={topic}
                 threadId={postId}
                 messageId={messageId}
-                header={<PostMessage message={post} />}
+                header={
+                  <View style={styles.post}>
+                    <PostMessage message={post} />
+                  </View>
+                }
                 readOnlyNotice={<ArchivedNotice conversationId={conversationId} />}
               />
             )}
@@ -47,3 +53,5 @@ export function ThreadScreen({ route, navigation }: ScreenProps<'Thread'>) {
     </AppScreen>
   );
 }
+
+const styles = StyleSheet.create({ post: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md } });

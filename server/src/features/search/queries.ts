@@ -16,10 +16,13 @@ export interface SearchRequest {
 }
 
 const IS_BEFORE_CURSOR = '(created_at, id) < ($4, $5::uuid)';
-/** The subqueries are evaluated once per statement instead of once per row. */
+/**
+ * The subqueries are evaluated once per statement. `is true` keeps the second one a hashed filter: as a join,
+ * the planner would repeat the scan of the word index for every conversation.
+ */
 const IS_MATCH = `
   search_vector @@ (select to_search_query($3))
-  and conversation_id in (select unnest(list_readable_conversation_ids($2, $1)))`;
+  and (conversation_id in (select unnest(list_readable_conversation_ids($2, $1)))) is true`;
 
 function selectMessages(database: Queryable, matchesSql: string, request: SearchRequest) {
   const { userId, ecosystemId, text, before, limit } = request;
