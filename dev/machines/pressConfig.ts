@@ -49,7 +49,6 @@ export function createPressConfig(serverUrl: string, devicePort: number) {
         register: 40004,
         states: { 0: 'Stopped', 1: 'Running', 2: 'Fault' },
       },
-      { key: 'speed', label: 'Speed', aliases: ['fast', 'strokes'], register: 40005, unit: 'strokes/min' },
     ],
     actions: [
       { id: 'reset_counter', label: 'Reset counter', value: 0, write: { register: 40003 } },

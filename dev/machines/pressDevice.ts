@@ -9,7 +9,7 @@ const PART_COUNT_ADDRESS = 2;
 const SPEED_ADDRESS = 4;
 const RUNNING_STATE = 1;
 
-/** Serves the press as holding registers 40001 to 40005 on a free loopback port. */
+/** Serves the press on a free loopback port: readings in 40001 to 40004, the speed setpoint in 40005. */
 export async function startPressDevice(model: PressModel): Promise<{ port: number; stop: () => void }> {
   function getHoldingRegister(address: number, _unitId: number): number {
     const values = model.getValues(Date.now());
@@ -18,7 +18,6 @@ export async function startPressDevice(model: PressModel): Promise<{ port: numbe
       values.pressure,
       values.part_count,
       RUNNING_STATE,
-      values.speed,
     ];
     return registers[address] ?? 0;
   }

@@ -45,7 +45,6 @@ export function createPressModel() {
         oil_temperature: roundTo(67 + overheat + 3 * getNoise(time, 31), 1),
         pressure: Math.round(182 + 14 * getNoise(time, 32)),
         part_count: getPartCount(time),
-        speed,
       };
     },
     setPartCount,
