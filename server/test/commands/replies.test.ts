@@ -41,6 +41,16 @@ test('a failed reply marks the command as a bot error', async () => {
   ]);
 });
 
+test("a reply that quotes the bot's secret is shown without it", async () => {
+  const { bot, operator, replyPath } = await createDeliveredCommand();
+
+  await getBody(bot.post(replyPath, { status: 'failed', body: `Request with ${bot.secret} failed` }));
+
+  expect(await listBotMessages(operator, bot.conversationId)).toMatchObject([
+    { body: 'Request with [secret] failed' },
+  ]);
+});
+
 test('a repeated reply is shown once', async () => {
   const { bot, operator, replyPath } = await createDeliveredCommand();
   const reply = () => getBody(bot.post(replyPath, { status: 'done', body: 'Running' }));

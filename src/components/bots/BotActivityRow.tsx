@@ -17,6 +17,7 @@ interface BotActivityRowProps {
 
 function describeActivity({ kind, subject, refusal }: BotActivity, t: TFunction<'bots'>): string {
   if (refusal) return t(`refusals.${refusal.reason}`, { parameter: refusal.parameter });
+  if (kind === 'command_answered') return t('activity.kinds.command_answered', { command: subject });
   const description = t(`activity.kinds.${kind}`);
   return subject ? `${description} · ${subject}` : description;
 }

@@ -5,8 +5,6 @@ import { spacing } from '../../theme';
 import { Avatar, Text } from '../ui';
 import { BotStatusChip } from './BotStatusChip';
 
-const MIN_TEXT_WIDTH = 140;
-
 interface BotHeadingProps {
   bot: Bot;
   isAppOffline: boolean;
@@ -43,5 +41,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });

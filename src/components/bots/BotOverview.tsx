@@ -49,7 +49,7 @@ export function BotOverview({ bot, diagnosticsQuery, isAppOffline, onOpenConvers
         typicalReplyMs={diagnostics?.typicalReplyMs ?? null}
         isStale={isAppOffline || !diagnostics || error !== null}
       />
-      {diagnostics && (
+      {diagnostics && (isActive || diagnostics.activities.length > 0) && (
         <RecentBotActivity activities={diagnostics.activities} onOpen={() => setOpenSheet('activity')} />
       )}
       {!diagnostics && error && (

@@ -6,6 +6,7 @@ import {
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
+import { redactSecrets } from '../../secrets.js';
 import { roleSchema } from '../ecosystems/roles.js';
 import { messageCommandSchema } from '../messages/command-schema.js';
 
@@ -92,7 +93,8 @@ export const pollRequestSchema = z.object({
 
 export const replyRequestSchema = z.object({
   status: acceptAnyCase(replyStatusSchema),
-  body: createTextSchema(0, 4_000).default(''),
+  // A bot that reports an exception may quote its own request.
+  body: createTextSchema(0, 4_000).overwrite(redactSecrets).default(''),
   cardKey: z.string().trim().optional(),
 });
 export type ReplyRequest = z.output<typeof replyRequestSchema>;

@@ -75,7 +75,7 @@ export const bots: typeof english = {
       readings_sent: 'Messwerte gesendet',
       media_uploaded: 'Foto oder Video hochgeladen',
       commands_declared: 'Befehle gemeldet',
-      command_answered: 'Beantwortet',
+      command_answered: '{{command}} beantwortet',
       mention_answered: 'Frage beantwortet',
       action_answered: 'Aktion beantwortet',
       refused: 'Anfrage abgelehnt',

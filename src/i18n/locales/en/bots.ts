@@ -71,7 +71,7 @@ export const bots = {
       readings_sent: 'Sent readings',
       media_uploaded: 'Uploaded a photo or video',
       commands_declared: 'Listed its commands',
-      command_answered: 'Answered',
+      command_answered: 'Answered {{command}}',
       mention_answered: 'Answered a question',
       action_answered: 'Answered action',
       refused: 'Request refused',

@@ -73,7 +73,7 @@ export const bots: typeof english = {
       readings_sent: 'Envió lecturas',
       media_uploaded: 'Subió una foto o un vídeo',
       commands_declared: 'Declaró sus comandos',
-      command_answered: 'Respondió',
+      command_answered: 'Respondió a {{command}}',
       mention_answered: 'Respondió a una pregunta',
       action_answered: 'Respondió a una acción',
       refused: 'Solicitud rechazada',
