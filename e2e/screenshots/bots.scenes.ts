@@ -96,6 +96,16 @@ test('bots: detail and its sheets', async ({ openDevice }) => {
     await capture(page, `bots/${sheetName}`);
     await closeSheet(page, closeKey);
   }
+
+  await pressButton(page, t('bots:replace.title'));
+  await pressButton(page, t('bots:replace.confirm'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await capture(page, 'bots/secret-replaced');
+
+  await pressButton(page, t('actions.close'));
+  await pressButton(page, t('bots:secret.leave.confirm'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await capture(page, 'bots/detail-grace-period');
 });
 
 test('bots: list and states', async ({ openDevice }) => {
@@ -117,7 +127,7 @@ test('bots: list and states', async ({ openDevice }) => {
 
   await page.getByRole('searchbox').fill('saw');
   await page.getByText('Scrapped in December').last().click();
-  await page.getByText(t('bots:activity.empty')).waitFor();
+  await page.getByText(t('bots:detail.revokedNotice')).waitFor();
   await capture(page, 'bots/detail-revoked');
 
   await pressButton(page, t('actions.back'));

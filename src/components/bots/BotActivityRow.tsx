@@ -9,6 +9,9 @@ import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Chip, Text } from '../ui';
 
+/** With a large font, the row wraps instead of squeezing the description below this width. */
+const MIN_DESCRIPTION_WIDTH = 120;
+
 interface BotActivityRowProps {
   activity: BotActivity;
   /** Adds the number of repetitions and, for a refusal, the error that the bot received. */
@@ -61,6 +64,6 @@ export function BotActivityRow({ activity, showsDetails = false }: BotActivityRo
 
 const styles = StyleSheet.create({
   entry: { gap: spacing.xs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  description: { flex: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  description: { flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH },
 });
