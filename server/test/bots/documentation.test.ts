@@ -11,7 +11,7 @@ const page = await readFile(new URL('../../../docs/bots.md', import.meta.url), '
 const examples = [...page.matchAll(/```sh\n(curl .*?)```/gs)].map(([, script]) => script ?? '');
 
 /** Makes curl exit with an error on a 4xx or 5xx response. */
-const SCRIPT_PREFIX = 'curl() { command curl --silent --show-error --fail-with-body "$@"; }\n';
+const SCRIPT_PREFIX = 'curl() { command curl --silent --show-error --fail "$@"; }\n';
 
 test('the curl examples of docs/bots.md raise and resolve an alarm and answer a command', async () => {
   const { ecosystemId, operator, bot } = await createEcosystemFixture();
