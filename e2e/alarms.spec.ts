@@ -74,6 +74,19 @@ test('acceptance check 5: a repeated alarm stays one alarm and shows the new val
   await expect(cards).toHaveCount(1);
 });
 
+test("the alarm's message in the bot's chat follows its state", async ({ openDevice }) => {
+  const { supervisor, operator, bot } = await createPlant();
+  const alarm = await bot.api.post('/bot/alarms', { severity: 'warning', title: 'Guard open' });
+  const { page } = await openDevice(operator);
+  await page.getByRole('button', { name: /Guard open/ }).click();
+  const message = page.getByTestId('alarm-card');
+  await expect(message.getByRole('button', { name: /^Acknowledge/ })).toBeVisible();
+
+  await supervisor.api.post(`/alarms/${alarm.id}/ack`);
+
+  await expect(message).toContainText('Acknowledged by Lena Brandt');
+});
+
 test('an alarm raised during an outage shows after reconnecting', async ({ openDevice }) => {
   const { operator, bot } = await createPlant();
   const { page, cards, goOffline, goOnline } = await openAlarmsTab(openDevice, operator);

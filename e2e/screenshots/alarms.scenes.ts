@@ -135,6 +135,13 @@ test('alarms: lists and detail', async ({ openDevice }) => {
   await list.getByText('Oil temperature high').click();
   await page.getByText(t('alarms:timeline.resolved')).waitFor();
   await capture(page, 'alarms/detail-resolved');
+
+  await page.getByRole('button', { name: t('alarms:actions.openChat') }).click();
+  await page
+    .getByRole('button', { name: t('alarms:actions.acknowledge') })
+    .last()
+    .waitFor();
+  await capture(page, 'alarms/chat');
 });
 
 test('alarms: empty, offline, loading and error', async ({ openDevice }) => {

@@ -12,6 +12,9 @@ import { Button, Chip, Surface, Text } from '../ui';
 import { AlarmBand } from './AlarmBand';
 import { AlarmStatusLine } from './AlarmStatusLine';
 
+/** A longer value is set smaller, to stay on one line with its unit. */
+const MAX_LARGE_VALUE_LENGTH = 9;
+
 interface AlarmCardProps {
   alarm: Alarm;
   onLongPress?: () => void;
@@ -48,7 +51,11 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
           </View>
           <View style={styles.values}>
             {value && (
-              <Text variant="reading" tone={isOpen ? alarm.severity : 'secondary'} align="right">
+              <Text
+                variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'reading'}
+                tone={isOpen ? alarm.severity : 'secondary'}
+                align="right"
+              >
                 {value}
               </Text>
             )}

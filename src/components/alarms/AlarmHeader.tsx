@@ -13,7 +13,8 @@ import { useFormatter } from '../../utils/formatter';
 import { ScreenHeader, statusIcons, Text } from '../ui';
 import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
 
-/** A longer value is set smaller, to leave room for the asset. */
+/** Longer texts are set smaller, so that the asset and the value fit side by side. */
+const MAX_TITLE_ASSET_LENGTH = 16;
 const MAX_DISPLAY_VALUE_LENGTH = 4;
 
 interface AlarmHeaderProps {
@@ -53,7 +54,11 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
       />
       <View style={styles.summary}>
         <View style={styles.names}>
-          <Text {...nameProps} role="heading" variant="title">
+          <Text
+            {...nameProps}
+            role="heading"
+            variant={alarm.asset.length > MAX_TITLE_ASSET_LENGTH ? 'heading' : 'title'}
+          >
             {alarm.asset}
           </Text>
           {title && <Text {...nameProps}>{title}</Text>}

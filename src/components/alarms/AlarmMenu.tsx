@@ -30,7 +30,7 @@ export function AlarmMenu({ alarm, onClose, onOpenSheet }: AlarmMenuProps) {
   const memberItems: MenuItem[] = [
     { label: t('actions.comment'), icon: 'create-outline', onPress: () => onOpenSheet('comment') },
     {
-      label: t('actions.openChat', { name: alarm.botName }),
+      label: t('actions.openChat'),
       icon: 'chatbubbles-outline',
       onPress: () => navigation.navigate('Chat', { conversationId: alarm.conversationId }),
     },

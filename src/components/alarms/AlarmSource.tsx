@@ -29,8 +29,9 @@ export function AlarmSource({ alarm, cardTitle }: AlarmSourceProps) {
     <Surface isPadded={false}>
       <ListRow
         leading={<Avatar kind="machine" />}
-        title={cardId ? (cardTitle ?? t('source.card')) : t('actions.openChat', { name: botName })}
+        title={cardId ? (cardTitle ?? t('source.card')) : t('actions.openChat')}
         subtitle={describeBot()}
+        subtitleLineCount={4}
         onPress={() =>
           cardId
             ? navigation.navigate('CardDetail', { cardId })

@@ -40,7 +40,7 @@ export const alarms: typeof english = {
     startRun: 'Workflow starten',
     openRun: 'Workflow öffnen',
     comment: 'Kommentar hinzufügen',
-    openChat: 'Chat mit {{name}}',
+    openChat: 'Chat der Maschine öffnen',
     shelve: 'Pausieren',
     unshelve: 'Pause beenden',
     close: 'Alarm schließen',

@@ -38,7 +38,7 @@ export const alarms = {
     startRun: 'Start linked workflow',
     openRun: 'Open workflow',
     comment: 'Add a comment',
-    openChat: 'Chat with {{name}}',
+    openChat: 'Open the machine’s chat',
     shelve: 'Shelve',
     unshelve: 'Return to open alarms',
     close: 'Close alarm',

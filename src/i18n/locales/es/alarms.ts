@@ -40,7 +40,7 @@ export const alarms: typeof english = {
     startRun: 'Iniciar flujo de trabajo',
     openRun: 'Abrir flujo de trabajo',
     comment: 'Añadir un comentario',
-    openChat: 'Chat con {{name}}',
+    openChat: 'Abrir el chat de la máquina',
     shelve: 'Aplazar',
     unshelve: 'Devolver a las alarmas abiertas',
     close: 'Cerrar alarma',
