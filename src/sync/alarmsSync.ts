@@ -11,7 +11,6 @@ import { useAlarmArrivalStore } from '../stores/alarmArrivalStore';
 import { getAlarmListName, isUnacknowledgedCritical } from '../utils/alarmRules';
 import type { AreaSync } from './areaSync';
 import { updateCachedData } from './cacheUpdates';
-import { markCountsOutdated } from './ecosystemsSync';
 import { acceptRevision, removeByRevision, upsertByRevision } from './revisions';
 
 function placeInList(alarms: Alarm[], alarm: Alarm, belongsToList: boolean): Alarm[] {
@@ -53,7 +52,6 @@ export function cacheAlarm(alarm: Alarm): void {
   if (alarm.state === 'resolved') {
     void queryClient.invalidateQueries({ queryKey: getAlarmHistoryKey(alarm.ecosystemId) });
   }
-  if (alarm.peakSeverity === 'critical') markCountsOutdated();
 }
 
 function handleNewAlarm(alarm: Alarm): void {
@@ -65,9 +63,10 @@ function handleAlarmUpdate(alarm: Alarm): void {
   const openAlarms = queryClient.getQueryData(alarmListQuery(alarm.ecosystemId, 'open').queryKey);
   const cached = openAlarms?.find(({ id }) => id === alarm.id);
   cacheAlarm(alarm);
-  if (cached && cached.revision < alarm.revision && cached.peakSeverity !== alarm.peakSeverity) {
-    useAlarmArrivalStore.setState({ alarm });
-  }
+  if (!cached || cached.revision >= alarm.revision) return;
+
+  const isEscalation = alarm.state === 'escalated' && cached.state !== 'escalated';
+  if (isEscalation || alarm.peakSeverity !== cached.peakSeverity) useAlarmArrivalStore.setState({ alarm });
 }
 
 export const alarmsSync: AreaSync = {

@@ -10,7 +10,7 @@ import {
   services,
   type SessionOptions,
 } from '../support';
-import { ACKNOWLEDGED, createAlarm } from './alarmFactories';
+import { ACKNOWLEDGED, createAlarm, serveAlarmLists } from './alarmFactories';
 
 const findStrip = (text: string) =>
   screen.findAllByRole('button', { name: new RegExp(`^Critical alarm:.*${text}`) });
@@ -70,4 +70,13 @@ test('only a severity whose toggle is on gets a banner', async () => {
 
   await findStrip('Press-07');
   expect(screen.getByText('Warning: Oven · Oil temperature high · 92 °C')).toBeOnTheScreen();
+});
+
+test('an escalated warning gets a banner', async () => {
+  serveAlarmLists({ open: [createAlarm({ severity: 'warning' })] });
+  await renderOtherScreen();
+
+  server.emit('alarm:update', createAlarm({ severity: 'warning', state: 'escalated', revision: 2 }));
+
+  expect(await screen.findByText('Escalated: Press-07 · Oil temperature high · 92 °C')).toBeOnTheScreen();
 });

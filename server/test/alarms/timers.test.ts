@@ -73,6 +73,16 @@ test("only an unacknowledged critical alarm escalates after the ecosystem's time
   ]);
 });
 
+test('an escalation that coincides with a reminder replaces it', async () => {
+  const { ecosystemId, admin, postAlarm, getAlarm } = await createAlarmFixture();
+  await getBody(admin.patch(`/ecosystems/${ecosystemId}`, { autoEscalationSeconds: 300 }));
+  const alarm = await postAlarm();
+
+  await advanceMinutes(5);
+
+  expect(await getAlarm(alarm)).toMatchObject({ state: 'escalated', remindedAt: null });
+});
+
 test('a shelved alarm returns by itself', async () => {
   const { supervisor, postAlarm, listAlarms } = await createAlarmFixture();
   const alarm = await postAlarm({ severity: 'info' });

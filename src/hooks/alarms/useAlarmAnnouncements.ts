@@ -58,7 +58,8 @@ export function useAlarmBanners(): void {
     if (severity === 'critical' || !notificationSettings[severity]) return;
     if (alarm.ecosystemId === ecosystem?.id && navigationRef.getCurrentRoute()?.name === ALARMS_TAB) return;
 
-    showToast(`${t(`common:severities.${severity}`)}: ${getSummary(alarm)}`, {
+    const label = alarm.state === 'escalated' ? t('states.escalated') : t(`common:severities.${severity}`);
+    showToast(`${label}: ${getSummary(alarm)}`, {
       tone: severity,
       action: { label: t('actions.open'), onPress: () => openAlarm(alarm) },
     });

@@ -33,7 +33,7 @@ export function getNextTimer(alarm: AlarmRecord): AlarmTimer | null {
   if (alarm.state === 'escalated' || alarm.autoEscalationSeconds === null) return reminder;
 
   const dueAtMs = Date.parse(alarm.acknowledgementRequestedAt) + alarm.autoEscalationSeconds * 1000;
-  return dueAtMs < reminder.dueAtMs ? { kind: 'escalate', dueAtMs } : reminder;
+  return dueAtMs <= reminder.dueAtMs ? { kind: 'escalate', dueAtMs } : reminder;
 }
 
 export function createTimerTransition(timer: AlarmTimer): Transition {
