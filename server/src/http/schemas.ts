@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { redactWholeSecrets } from '../secrets.js';
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
@@ -17,11 +18,12 @@ export const timestampInputSchema = z.iso
 
 export const clientIdSchema = z.string().min(1).max(100);
 
-/** Trimmed text whose length is counted in Unicode code points. */
+/** Trimmed text whose length is counted in Unicode code points. A pasted secret is never stored. */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string()
     .trim()
+    .overwrite(redactWholeSecrets)
     .refine((text) => {
       const length = [...text].length;
       return length >= minLength && length <= maxLength;

@@ -6,7 +6,6 @@ import {
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
-import { redactSecrets } from '../../secrets.js';
 import { roleSchema } from '../ecosystems/roles.js';
 import { messageCommandSchema } from '../messages/command-schema.js';
 
@@ -94,7 +93,7 @@ export const pollRequestSchema = z.object({
 export const replyRequestSchema = z.object({
   status: acceptAnyCase(replyStatusSchema),
   // A bot that reports an exception may quote its own request.
-  body: createTextSchema(0, 4_000).overwrite(redactSecrets).default(''),
+  body: createTextSchema(0, 4_000).default(''),
   cardKey: z.string().trim().optional(),
 });
 export type ReplyRequest = z.output<typeof replyRequestSchema>;
