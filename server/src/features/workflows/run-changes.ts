@@ -1,0 +1,27 @@
+import type { Transaction } from '../../database/transaction.js';
+import { publishEvent } from '../../realtime/event.js';
+import { getConversationRoom, getSupervisorRoom, getUserRoom } from '../../realtime/rooms.js';
+import { runUpdateEvent } from './events.js';
+import { findRunConversation, getRun, listParticipantIds, type RunRecord } from './run-queries.js';
+import { updateRun } from './run-write-queries.js';
+
+/** Sends the stored run to everyone who can read it, and returns it. */
+export async function publishRun(transaction: Transaction, runId: string): Promise<RunRecord> {
+  const run = await getRun(transaction, runId);
+  const participantIds = await listParticipantIds(transaction, run);
+  const conversation = await findRunConversation(transaction, run);
+  const rooms = [getSupervisorRoom(run.ecosystemId), ...participantIds.map(getUserRoom)];
+  if (conversation) rooms.push(getConversationRoom(conversation));
+  publishEvent(transaction, runUpdateEvent, run, rooms);
+  return run;
+}
+
+/** Stores and publishes `changes` to a locked run. */
+export async function saveRun(transaction: Transaction, run: RunRecord, changes: Partial<RunRecord>) {
+  await updateRun(transaction, { ...run, ...changes });
+  return publishRun(transaction, run.id);
+}
+
+export function getStartChanges(run: RunRecord): Partial<RunRecord> {
+  return { state: 'in_progress', startedAt: run.startedAt ?? new Date().toISOString() };
+}
