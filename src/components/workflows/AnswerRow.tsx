@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Step } from '../../api/workflowTemplates';
+import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
+import { createThemedStyles, spacing } from '../../theme';
+import { findAnswerProblem, isOutOfRange, type StepAnswer } from '../../utils/workflows/answers';
+import { Icon, statusIcons, Text } from '../ui';
+
+interface AnswerRowProps {
+  step: Step;
+  answer: StepAnswer;
+  /** Shown under the answer, such as its photos or its author. */
+  children?: ReactNode;
+}
+
+/** One step with its answer. A reading outside its range is red. */
+export function AnswerRow({ step, answer, children }: AnswerRowProps) {
+  const { t } = useTranslation('workflows');
+  const styles = useStyles();
+  const { describeAnswer, getRange } = useWorkflowTexts();
+  const isFlagged = isOutOfRange(step, answer);
+  const validTone = findAnswerProblem(step, answer) ? 'neutral' : 'ok';
+  const tone = isFlagged ? 'critical' : validTone;
+  const comment = answer.comment.trim();
+
+  return (
+    <View
+      testID={isFlagged ? 'flagged-step' : undefined}
+      style={[styles.row, isFlagged && styles.flaggedRow]}
+    >
+      <Icon name={statusIcons[tone]} tone={tone} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <Text variant="small" tone="secondary" style={styles.label}>
+            {step.label}
+          </Text>
+          <Text variant="small" weight="semibold" tone={isFlagged ? 'critical' : 'primary'}>
+            {describeAnswer(step, answer)}
+          </Text>
+        </View>
+        {isFlagged && (
+          <Text variant="small" tone="critical">
+            {t('range.outside', { range: getRange(step) })}
+          </Text>
+        )}
+        {comment !== '' && <Text variant="small">{t('quote', { text: comment })}</Text>}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  flaggedRow: { backgroundColor: colors.tint.critical },
+  content: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  label: { flexShrink: 1 },
+}));

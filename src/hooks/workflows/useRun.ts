@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { runQuery, type Run } from '../../api/runs';
+import { useRunDraftStore } from '../../stores/runDraftStore';
+import { findFirstInvalidStepIndex, mergeAnswers } from '../../utils/workflows/answers';
+import { canAnswerRun } from '../../utils/workflows/runs';
+import { useCurrentUser } from '../session/useSession';
+
+export function useRun(runId: string) {
+  return useQuery(runQuery(runId));
+}
+
+/** The run as it stands on this phone: for its assignee, with the answers that are not delivered yet. */
+export function useRunProgress(run: Run) {
+  const draft = useRunDraftStore((state) => state.drafts[run.id]);
+  const isAssignee = canAnswerRun(run, useCurrentUser().id);
+  const answers = mergeAnswers(run, isAssignee ? draft?.answers : undefined);
+
+  return {
+    draft,
+    answers,
+    validStepCount: findFirstInvalidStepIndex(run.steps, answers),
+    isWaitingToSync: isAssignee && draft?.needsCompletion === true,
+    canAnswer: isAssignee && !draft?.needsCompletion,
+  };
+}

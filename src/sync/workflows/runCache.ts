@@ -1,0 +1,44 @@
+import { queryClient } from '../../api/queryClient';
+import { finishedRunsQuery, openRunsQuery, runQuery, type Run } from '../../api/runs';
+import { runInBackground } from '../../services/reportError';
+import { deleteRunDraft, findRunDraft, hasUnsentWork } from '../../stores/runDraftStore';
+import { getSession } from '../../stores/sessionStore';
+import { deleteLocalMedia } from '../../utils/localMedia';
+import { getLocalMedia } from '../../utils/workflows/answers';
+import { canAnswerRun, isRunOpen } from '../../utils/workflows/runs';
+import { updateCachedData } from '../cacheUpdates';
+import { acceptRevision, pickNewerRevision, removeByRevision, upsertByRevision } from '../revisions';
+
+/** Deletes the draft of a run that the user can no longer answer, unless part of it is still unsent. */
+async function releaseDraft(runId: string): Promise<void> {
+  const draft = findRunDraft(runId);
+  if (!draft || hasUnsentWork(draft) || draft.pickerStepId !== null) return;
+
+  await deleteRunDraft(runId);
+  const photos = Object.values(draft.answers).flatMap((answer) => answer.photos);
+  await Promise.all(photos.flatMap((photo) => getLocalMedia(photo) ?? []).map(deleteLocalMedia));
+}
+
+/** Gives the run a cache entry of its own, so that it opens offline. */
+export function cacheRunDetail(run: Run): void {
+  const { queryKey } = runQuery(run.id);
+  if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, run);
+  updateCachedData(queryKey, (cached) => pickNewerRevision(cached, run));
+}
+
+/** Applies an event or a response to every query that holds the run. */
+export function cacheRun(run: Run): void {
+  const userId = getSession()?.user.id;
+  if (!userId || !acceptRevision(run)) return;
+
+  updateCachedData(openRunsQuery(run.ecosystemId).queryKey, (runs) =>
+    isRunOpen(run) ? upsertByRevision(runs, run) : removeByRevision(runs, run),
+  );
+  if (run.assigneeId === userId) cacheRunDetail(run);
+  else updateCachedData(runQuery(run.id).queryKey, (cached) => pickNewerRevision(cached, run));
+
+  if (!isRunOpen(run)) {
+    void queryClient.invalidateQueries({ queryKey: finishedRunsQuery(run.ecosystemId).queryKey });
+  }
+  if (!canAnswerRun(run, userId)) runInBackground(releaseDraft(run.id), 'Deleting the draft of a run');
+}
