@@ -1,0 +1,64 @@
+import type { Locator, Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { t, type TestBot, type TestUser } from './support';
+
+export function getComposer(page: Page): Locator {
+  return page.getByRole('textbox', { name: t('chat:composer.label') });
+}
+
+export function getStream(page: Page): Locator {
+  return page.getByTestId('message-list');
+}
+
+export async function openChat(page: Page, title: string): Promise<void> {
+  await page
+    .getByRole('button', { name: new RegExp(`^${title}`) })
+    .last()
+    .click();
+  await getComposer(page).waitFor();
+}
+
+export async function sendText(page: Page, text: string): Promise<void> {
+  await getComposer(page).fill(text);
+  await page.getByRole('button', { name: t('chat:composer.send'), exact: true }).click();
+}
+
+export function postMessage(user: TestUser, conversationId: string, body: string, overrides = {}) {
+  return user.api.post('/messages', { conversationId, clientId: crypto.randomUUID(), body, ...overrides });
+}
+
+/** Waits for the bot's next command and answers it. */
+export async function answerCommand(bot: TestBot, reply: object): Promise<void> {
+  const { items } = await bot.api.post('/bot/commands/poll', { timeoutSeconds: 25 });
+  await bot.api.post(`/bot/commands/${items[0].id}/reply`, { status: 'done', ...reply });
+}
+
+export function longPress(locator: Locator): Promise<void> {
+  return locator.click({ delay: 700 });
+}
+
+/** Draws the rings of a bearing, in a tint that depends on `index`. */
+function createPhoto(index: number) {
+  const [width, height] = [800, 600];
+  const image = new PNG({ width, height });
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    const radius = Math.hypot((pixel % width) - width / 2, pixel / width - height / 2);
+    const shade = radius < 260 ? 130 + 70 * Math.sin(radius / 14) : 70 + (pixel / width) * 0.08;
+    image.data.set(
+      [shade * (0.8 + 0.15 * (index % 3)), shade * 0.95, shade * (1.1 - 0.2 * (index % 3)), 255],
+      pixel * 4,
+    );
+  }
+  return { name: `photo-${index}.png`, mimeType: 'image/png', buffer: PNG.sync.write(image) };
+}
+
+export async function attachPhotos(page: Page, count: number): Promise<void> {
+  await page.getByRole('button', { name: t('chat:composer.attach') }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: t('chat:composer.chooseFromGallery') }).click();
+  await (await fileChooser).setFiles(Array.from({ length: count }, (_, index) => createPhoto(index)));
+  await page
+    .getByRole('button', { name: t('chat:composer.removeAttachment', { position: count }) })
+    .waitFor();
+}

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+
+import type { Mention } from '../../src/api/messages';
+import { addressCommandTo, addressesBot, getSuggestions } from '../../src/utils/chat/suggestions';
+import { splitText } from '../../src/utils/chat/textSegments';
+import { createBot } from '../bots/botFactories';
+import { createMember } from '../support/factories';
+
+const mention: Mention = { type: 'user', id: 'l.brandt', name: 'Lena Brandt' };
+const press = createBot({
+  commands: [
+    { name: 'status', description: '', usage: null, minRole: 'operator' },
+    { name: 'stop', description: '', usage: null, minRole: 'supervisor' },
+  ],
+});
+const oven = createBot({ id: 'bot-2', name: 'Oven 2', commands: press.commands });
+
+function complete(text: string, bots = [press], caretIndex = text.length) {
+  const people = [createMember({ displayName: 'José Álvarez' })];
+  return getSuggestions(text, caretIndex, { people, bots, mayHaveBot: true }, 'operator').map(
+    ({ completedText }) => completedText,
+  );
+}
+
+test('links and mentions become segments without the punctuation after them', () => {
+  expect(splitText('@lena brandt, see www.plant.com/a.', [mention])).toEqual([
+    { kind: 'mention', text: '@lena brandt', mention },
+    { kind: 'text', text: ', see ' },
+    { kind: 'link', text: 'www.plant.com/a', url: 'https://www.plant.com/a' },
+    { kind: 'text', text: '.' },
+  ]);
+});
+
+test('a file URL stays text', () => {
+  expect(splitText('file:///data/app.db', [])).toEqual([{ kind: 'text', text: 'file:///data/app.db' }]);
+});
+
+test('the segments of any text join to that text', () => {
+  const part = fc.oneof(
+    fc.constantFrom('@Lena Brandt', 'https://a.com/', '@', ' ', 'İ', '\n'),
+    fc.string({ unit: 'grapheme' }),
+  );
+
+  fc.assert(
+    fc.property(fc.array(part), (parts) => {
+      const text = parts.join('');
+      expect(
+        splitText(text, [mention])
+          .map((segment) => segment.text)
+          .join(''),
+      ).toBe(text);
+    }),
+    { seed: 6 },
+  );
+});
+
+test("a slash suggests the commands that the user's role allows", () => {
+  expect(complete('/ST')).toEqual(['/status ']);
+});
+
+test('with several bots a suggestion names its bot', () => {
+  expect(complete('/', [press, oven])).toEqual(['/status@Press-07 ', '/status@Oven 2 ']);
+});
+
+test('a mention is found by any word of the name, without accents', () => {
+  expect(complete('Ask @alv')).toEqual(['Ask @José Álvarez ']);
+});
+
+test('a mention in the middle keeps the text after the caret', () => {
+  expect(complete('@pre how hot?', [press], 4)).toEqual(['@Press-07 how hot?']);
+});
+
+test.each(['mail@pre', '@Press-07 ', '/status ', '5 @ '])('"%s" has no suggestions', (text) => {
+  expect(complete(text)).toEqual([]);
+});
+
+test.each([
+  ['/status', true],
+  ['Hello @press-07!', true],
+  ['@Press-071', false],
+  ['1/2 done', false],
+])('"%s" addresses a bot: %s', (body, expected) => {
+  expect(addressesBot(body, [press])).toBe(expected);
+});
+
+test.each([
+  ['/speed 30', '/speed@Oven 2 30'],
+  ['/speed@Press-07 30', null],
+  ['@Oven 2 @Press-07 hello', null],
+])('"%s" narrowed to one bot is %j', (body, expected) => {
+  expect(addressCommandTo(body, 'Oven 2')).toBe(expected);
+});
