@@ -6,7 +6,6 @@ import { Stack } from './Stack';
 
 export type ChatRoutes = {
   Chat: { conversationId: string; messageId?: string };
-  ChatInfo: { conversationId: string };
   MediaViewer: { items: readonly ViewableMedia[]; initialIndex: number };
 };
 

@@ -16,14 +16,15 @@ interface ComposerProps extends ComposerOptions {
   placeholder: string;
 }
 
-const MAX_VISIBLE_LINE_COUNT = 5;
+const MAX_VISIBLE_LINE_COUNT = 4;
 
 export function Composer({ placeholder, ...options }: ComposerProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { inputColorProps } = useFieldStyles({});
   const inputRef = useRef<TextInput>(null);
-  const { draft, problem, canSend, suggestions, setCaretIndex, chooseSuggestion, send } = useComposer(options);
+  const { draft, problem, canSend, suggestions, setCaretIndex, chooseSuggestion, send } =
+    useComposer(options);
   const { draftKey } = options;
 
   const restoredQuoteRef = useRef(draft.quote);
@@ -53,7 +54,10 @@ export function Composer({ placeholder, ...options }: ComposerProps) {
           />
         </View>
       )}
-      <DraftAttachments attachments={draft.attachments} onChange={(attachments) => updateDraft(draftKey, { attachments })} />
+      <DraftAttachments
+        attachments={draft.attachments}
+        onChange={(attachments) => updateDraft(draftKey, { attachments })}
+      />
       <View style={styles.pill}>
         <AttachButton draftKey={draftKey} />
         <TextInput
@@ -81,7 +85,13 @@ export function Composer({ placeholder, ...options }: ComposerProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  composer: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  composer: {
+    flexShrink: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   reply: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs },
   quote: { flex: 1 },
   pill: {

@@ -5,6 +5,7 @@ import type { Message } from '../../api/messages';
 import { pinMessage } from '../../hooks/chat/pinMessage';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getMessagePreview } from '../../utils/chat/messagePreview';
 import { copyText, MenuSheet, type MenuItem } from '../ui';
 
 interface MessageMenuProps {
@@ -23,7 +24,11 @@ export function MessageMenu({ message, conversation, onReply, onClose }: Message
 
   const items: (MenuItem | false)[] = [
     isWritable && { label: t('menu.reply'), icon: 'arrow-undo-outline', onPress: () => onReply(message) },
-    message.body !== '' && { label: t('menu.copy'), icon: 'copy-outline', onPress: () => void copyText(message.body) },
+    message.body !== '' && {
+      label: t('menu.copy'),
+      icon: 'copy-outline',
+      onPress: () => void copyText(message.body),
+    },
     isSupervisor &&
       isWritable &&
       isPost && {
@@ -34,9 +39,18 @@ export function MessageMenu({ message, conversation, onReply, onClose }: Message
     isSupervisor && {
       label: t('menu.createTask'),
       icon: 'checkbox-outline',
-      onPress: () => navigation.navigate('NewRun', { sourceMessageId: message.id, conversationId: conversation.id }),
+      onPress: () =>
+        navigation.navigate('NewRun', { sourceMessageId: message.id, conversationId: conversation.id }),
     },
   ];
 
-  return <MenuSheet isVisible onClose={onClose} items={items.filter((item) => item !== false)} />;
+  return (
+    <MenuSheet
+      isVisible
+      onClose={onClose}
+      title={message.senderName}
+      description={getMessagePreview(message, t)}
+      items={items.filter((item) => item !== false)}
+    />
+  );
 }

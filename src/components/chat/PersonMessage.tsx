@@ -24,7 +24,12 @@ function BubbleContent({ message, variant }: { message: Message; variant: 'own' 
     <>
       {message.quote && <QuoteLink quote={message.quote} />}
       <AttachmentGrid attachments={message.attachments} onLongPress={handleLongPress} />
-      <Bubble body={message.body} mentions={message.mentions} variant={variant} onLongPress={handleLongPress} />
+      <Bubble
+        body={message.body}
+        mentions={message.mentions}
+        variant={variant}
+        onLongPress={handleLongPress}
+      />
     </>
   );
 }
@@ -63,7 +68,7 @@ export function OtherMessage({ message, isGroupStart, isGroupEnd }: PersonMessag
           <Text variant="caption" tone="tertiary" numberOfLines={1} style={styles.senderName}>
             {message.senderName}
           </Text>
-          <Text variant="caption" tone="tertiary">
+          <Text variant="caption" tone="tertiary" style={styles.time}>
             {`· ${formatTime(message.createdAt)}`}
           </Text>
         </View>
@@ -82,14 +87,15 @@ const AVATAR_COLUMN_WIDTH = sizes.avatar.sm + spacing.sm;
 const BUBBLE_INSET = spacing.xxl + spacing.sm;
 
 export const bubbleColumnStyles = StyleSheet.create({
-  own: { alignItems: 'flex-end', gap: spacing.xxs, paddingLeft: BUBBLE_INSET },
-  other: { alignItems: 'flex-start', gap: spacing.xxs },
+  own: { alignItems: 'flex-end', gap: spacing.xs, paddingLeft: BUBBLE_INSET },
+  other: { alignItems: 'flex-start', gap: spacing.xs },
 });
 
 const styles = StyleSheet.create({
-  other: { gap: spacing.xxs, paddingLeft: AVATAR_COLUMN_WIDTH, paddingRight: spacing.xxl },
-  sender: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs, paddingBottom: spacing.xxs },
+  other: { gap: spacing.xs, paddingLeft: AVATAR_COLUMN_WIDTH, paddingRight: spacing.xxl },
+  sender: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs },
+  time: { flexShrink: 0 },
   senderName: { flexShrink: 1 },
   avatar: { position: 'absolute', bottom: 0, left: -AVATAR_COLUMN_WIDTH },
-  receipt: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxs },
+  receipt: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

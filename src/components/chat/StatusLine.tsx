@@ -18,7 +18,14 @@ interface StatusLineProps {
 }
 
 /** The quiet line under a message that is not simply sent. */
-export function StatusLine({ text, detail, icon, tone = 'tertiary', align = 'right', onRetry }: StatusLineProps) {
+export function StatusLine({
+  text,
+  detail,
+  icon,
+  tone = 'tertiary',
+  align = 'right',
+  onRetry,
+}: StatusLineProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isPending, handlePress } = usePressGuard(() => onRetry?.());
@@ -36,7 +43,7 @@ export function StatusLine({ text, detail, icon, tone = 'tertiary', align = 'rig
           {text}
         </Text>
         {onRetry && (
-          <Text variant="caption" weight="semibold" tone={tone}>
+          <Text variant="caption" weight="semibold" tone={tone} style={styles.retry}>
             {`· ${t('actions.retry')}`}
           </Text>
         )}
@@ -63,12 +70,19 @@ export function StatusLine({ text, detail, icon, tone = 'tertiary', align = 'rig
 }
 
 const styles = StyleSheet.create({
-  lines: { maxWidth: '100%', paddingTop: spacing.xxs },
+  lines: { maxWidth: '100%' },
   alignedRight: { alignItems: 'flex-end' },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
+  retry: { flexShrink: 0 },
   spinner: { width: sizes.icon.xs, height: sizes.icon.xs, transform: [{ scale: 0.6 }] },
   // The target reaches into the gaps around the line, so that it is large without spreading the messages.
-  button: { justifyContent: 'center', maxWidth: '100%', minHeight: sizes.touchTarget, marginVertical: -spacing.md, paddingVertical: spacing.md },
+  button: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
   pressed: { opacity: opacities.pressed },
 });

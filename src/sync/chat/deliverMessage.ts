@@ -50,6 +50,7 @@ async function uploadAttachment(
   signal: AbortSignal,
 ) {
   const onProgress = (fraction: number) => setUploadProgress(local.fileName, fraction);
+  onProgress(0);
   const uploaded = await uploadMedia(ecosystemId, local, { signal, onProgress }).finally(() =>
     setUploadProgress(local.fileName, null),
   );
