@@ -140,3 +140,37 @@ test('a reply from the long-press menu quotes the message and clears the unread 
     .poll(() => operator.api.get(`/conversations/${bot.conversationId}`))
     .toMatchObject({ unreadCount: 0, lastMessage: { body: 'I do.', quote: { messageId: question.id } } });
 });
+
+test('a cached chat opens at the first of the messages that were missed', async ({ openDevice }) => {
+  const { operator, supervisor, bot } = await createPlant();
+  const device = await openDevice(operator);
+  const { page } = device;
+  await openChat(page, bot.name);
+  await sendText(page, 'Going on break.');
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await device.goOffline();
+  for (let number = 1; number <= 40; number++)
+    await postMessage(supervisor, bot.conversationId, `Batch ${number}`);
+  await device.goOnline();
+  await page.getByText('Batch 40').waitFor({ timeout: 20_000 });
+
+  await openChat(page, bot.name);
+
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  await expect(page.getByText('New messages')).toBeInViewport();
+});
+
+test('a chat at its end follows a burst of messages', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page } = await openDevice(operator);
+  await openChat(page, bot.name);
+
+  for (let number = 1; number <= 60; number++)
+    await bot.api.post('/bot/messages', { body: `Batch ${number}` });
+
+  await expect(getStream(page).getByText('Batch 60')).toBeInViewport();
+  await expect
+    .poll(() => operator.api.get(`/conversations/${bot.conversationId}`))
+    .toMatchObject({ unreadCount: 0 });
+});

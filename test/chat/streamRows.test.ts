@@ -86,3 +86,14 @@ test("someone else's equal clientId does not hide a queued message", () => {
 
   expect(getKinds({ messages, queuedMessages: [createQueuedMessage()] })).toEqual(['day', 'other', 'queued']);
 });
+
+test('a post whose last reply follows the read mark has new replies', () => {
+  const messages = [3, 5].map((replyNumber, index) =>
+    createMessage(index, { lastReplyAt: getMessageTime(replyNumber) }),
+  );
+
+  expect(buildRows({ messages, unreadAfter: getMessageTime(4) }).slice(1)).toMatchObject([
+    { hasNewReplies: false },
+    { hasNewReplies: true },
+  ]);
+});

@@ -36,7 +36,10 @@ export function ConversationView(props: ConversationViewProps) {
   const { id: conversationId, ecosystemId } = conversation;
   const { t } = useTranslation('chat');
   const filter = onOpenThread ? 'posts' : undefined;
-  const scope = useMemo<TimelineScope>(() => ({ conversationId, threadId, filter }), [conversationId, threadId, filter]);
+  const scope = useMemo<TimelineScope>(
+    () => ({ conversationId, threadId, filter }),
+    [conversationId, threadId, filter],
+  );
   const participants = useParticipants(conversation);
   const { focus, showMessage, showLatest } = useStreamFocus(scope, messageId);
   const sendMessage = useSendMessage({ ecosystemId, conversationId, threadId: threadId ?? null }, showLatest);
@@ -44,7 +47,7 @@ export function ConversationView(props: ConversationViewProps) {
 
   function replyTo(message: Message) {
     if (onOpenThread) onOpenThread(message);
-    else if (message.id !== threadId) updateDraft(draftKey, { quote: createQuote(message) });
+    else updateDraft(draftKey, { quote: createQuote(message) });
   }
 
   function getPlaceholder(): string {
@@ -64,6 +67,7 @@ export function ConversationView(props: ConversationViewProps) {
   return (
     <MessageActionsProvider
       conversation={conversation}
+      threadId={threadId}
       participants={participants}
       sendMessage={sendMessage}
       showMessage={showMessage}
@@ -83,7 +87,12 @@ export function ConversationView(props: ConversationViewProps) {
       {conversation.archived ? (
         readOnlyNotice
       ) : (
-        <Composer draftKey={draftKey} participants={participants} sendMessage={sendMessage} placeholder={getPlaceholder()} />
+        <Composer
+          draftKey={draftKey}
+          participants={participants}
+          sendMessage={sendMessage}
+          placeholder={getPlaceholder()}
+        />
       )}
       <KeyboardSpacer />
     </MessageActionsProvider>

@@ -12,6 +12,7 @@ import { QueuedMessageMenu } from './QueuedMessageMenu';
 
 interface MessageActionsProviderProps {
   conversation: Conversation;
+  threadId?: string;
   participants: Participants;
   /** Must be memoized, as must `showMessage`. */
   sendMessage: SendMessage;
@@ -27,7 +28,7 @@ type OpenSheet =
 
 /** Owns the sheets that rows open, so that a row can scroll away or be recycled under an open one. */
 export function MessageActionsProvider(props: MessageActionsProviderProps) {
-  const { conversation, participants, sendMessage, showMessage, onReply, children } = props;
+  const { conversation, threadId, participants, sendMessage, showMessage, onReply, children } = props;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = () => setSheet(null);
 
@@ -48,10 +49,22 @@ export function MessageActionsProvider(props: MessageActionsProviderProps) {
   return (
     <MessageActionsContext value={actions}>
       {children}
-      {sheet?.kind === 'menu' && <MessageMenu message={sheet.message} conversation={conversation} onReply={onReply} onClose={closeSheet} />}
+      {sheet?.kind === 'menu' && (
+        <MessageMenu
+          message={sheet.message}
+          conversation={conversation}
+          onReply={sheet.message.id === threadId ? undefined : onReply}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.kind === 'queuedMenu' && <QueuedMessageMenu clientId={sheet.clientId} onClose={closeSheet} />}
       {sheet?.kind === 'mention' && (
-        <MentionSheet mention={sheet.mention} conversationId={conversation.id} participants={participants} onClose={closeSheet} />
+        <MentionSheet
+          mention={sheet.mention}
+          conversationId={conversation.id}
+          participants={participants}
+          onClose={closeSheet}
+        />
       )}
     </MessageActionsContext>
   );

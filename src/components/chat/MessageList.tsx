@@ -63,6 +63,7 @@ export function MessageList(props: MessageListProps) {
             layout={row.layout}
             isGroupStart={row.isGroupStart}
             isGroupEnd={row.isGroupEnd}
+            hasNewReplies={row.hasNewReplies}
             focus={row.message.id === focus.messageId ? focus : undefined}
             onOpenThread={onOpenThread}
           />
@@ -71,7 +72,9 @@ export function MessageList(props: MessageListProps) {
   }
 
   function handleViewableRows({ viewableItems }: { viewableItems: ViewToken<StreamRow>[] }) {
-    const times = viewableItems.flatMap(({ item }) => (item.kind === 'message' ? item.message.createdAt : []));
+    const times = viewableItems.flatMap(({ item }) =>
+      item.kind === 'message' ? item.message.createdAt : [],
+    );
     const newestTime = times.sort().at(-1);
     if (newestTime) onMessageSeen(newestTime);
   }
@@ -91,7 +94,9 @@ export function MessageList(props: MessageListProps) {
           autoscrollToBottomThreshold: newer.hasMore ? undefined : AUTOSCROLL_THRESHOLD,
         }}
         ListHeaderComponent={older.hasMore ? <PageLoaderRow loader={older} /> : header}
-        ListFooterComponent={newer.hasMore ? <PageLoaderRow loader={newer} /> : <View style={styles.endSpace} />}
+        ListFooterComponent={
+          newer.hasMore ? <PageLoaderRow loader={newer} /> : <View style={styles.endSpace} />
+        }
         onStartReached={older.load}
         onStartReachedThreshold={PAGE_LOAD_THRESHOLD}
         onEndReached={newer.load}

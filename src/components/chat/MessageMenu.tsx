@@ -11,7 +11,8 @@ import { copyText, MenuSheet, type MenuItem } from '../ui';
 interface MessageMenuProps {
   message: Message;
   conversation: Conversation;
-  onReply: (message: Message) => void;
+  /** Absent for the post of an open thread, which every message there replies to. */
+  onReply?: (message: Message) => void;
   onClose: () => void;
 }
 
@@ -23,7 +24,12 @@ export function MessageMenu({ message, conversation, onReply, onClose }: Message
   const isPost = conversation.kind === 'topic' && message.parentId === null;
 
   const items: (MenuItem | false)[] = [
-    isWritable && { label: t('menu.reply'), icon: 'arrow-undo-outline', onPress: () => onReply(message) },
+    isWritable &&
+      onReply !== undefined && {
+        label: t('menu.reply'),
+        icon: 'arrow-undo-outline',
+        onPress: () => onReply(message),
+      },
     message.body !== '' && {
       label: t('menu.copy'),
       icon: 'copy-outline',

@@ -1,6 +1,12 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { Message } from '../../api/messages';
 import type { StreamFocus } from '../../hooks/chat/useStreamFocus';
@@ -28,14 +34,22 @@ function Highlight({ focus }: { focus: StreamFocus }) {
 
   useEffect(() => {
     opacity.set(HIGHLIGHT_OPACITY);
-    opacity.set(withDelay(HIGHLIGHT_DURATION_MS, withTiming(0, { duration: motion.slowMs }), ReduceMotion.Never));
+    opacity.set(
+      withDelay(HIGHLIGHT_DURATION_MS, withTiming(0, { duration: motion.slowMs }), ReduceMotion.Never),
+    );
   }, [focus, opacity]);
 
-  return <Animated.View testID="message-highlight" style={[StyleSheet.absoluteFill, styles.highlight, fadeStyle]} />;
+  return (
+    <Animated.View
+      testID="message-highlight"
+      style={[StyleSheet.absoluteFill, styles.highlight, fadeStyle]}
+    />
+  );
 }
 
-function MessageBody({ layout, onOpenThread, ...props }: MessageRowViewProps) {
-  if (onOpenThread) return <PostMessage message={props.message} onOpenThread={onOpenThread} />;
+function MessageBody({ layout, hasNewReplies, onOpenThread, ...props }: MessageRowViewProps) {
+  if (onOpenThread)
+    return <PostMessage message={props.message} hasNewReplies={hasNewReplies} onOpenThread={onOpenThread} />;
   if (layout === 'own') return <OwnMessage {...props} />;
   if (layout === 'other') return <OtherMessage {...props} />;
   return <WideMessage message={props.message} hasHeader={layout === 'wide' && props.isGroupStart} />;

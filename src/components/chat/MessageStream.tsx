@@ -25,8 +25,13 @@ interface MessageStreamProps {
 export function MessageStream({ conversation, scope, emptyState, ...listProps }: MessageStreamProps) {
   const { anchorId } = listProps.focus;
   const { query, older, newer } = useTimeline({ ...scope, anchorId });
-  const { unreadAfter, reportSeen } = useReadTracking(conversation);
+  const { unreadAfter, reportSeen } = useReadTracking(conversation, query.data);
   const rows = useStreamRows(scope, query.data, unreadAfter);
+  // A cached stream may lack its unread messages. Once they arrive, the list opens again at the first of them.
+  const isAwaitingUnread =
+    unreadAfter !== null &&
+    !query.isFetchedAfterMount &&
+    (query.data?.messages.at(-1)?.createdAt ?? '') <= unreadAfter;
   // Queued messages show even where the history could not be loaded.
   const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
 
@@ -37,7 +42,7 @@ export function MessageStream({ conversation, scope, emptyState, ...listProps }:
           emptyState
         ) : (
           <MessageList
-            key={anchorId}
+            key={`${anchorId} ${isAwaitingUnread}`}
             {...listProps}
             rows={rows}
             older={older}

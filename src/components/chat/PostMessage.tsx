@@ -5,18 +5,19 @@ import type { Message } from '../../api/messages';
 import { useNow } from '../../hooks/useNow';
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
-import { Icon, Text } from '../ui';
+import { Chip, Icon, Text } from '../ui';
 import { WideMessage } from './WideMessage';
 
 const MINUTE_MS = 60_000;
 
 interface PostMessageProps {
   message: Message;
+  hasNewReplies?: boolean;
   /** Adds the line with the reply count, which opens the thread. */
   onOpenThread?: (post: Message) => void;
 }
 
-function ThreadLink({ message, onOpenThread }: Required<PostMessageProps>) {
+function ThreadLink({ message, hasNewReplies, onOpenThread }: Required<PostMessageProps>) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { formatListTime } = useFormatter();
@@ -34,6 +35,7 @@ function ThreadLink({ message, onOpenThread }: Required<PostMessageProps>) {
       <Text variant="small" weight="medium" tone={tone} style={styles.replyCount}>
         {replyCount > 0 ? t('message.replies', { count: replyCount }) : t('menu.reply')}
       </Text>
+      {hasNewReplies && <Chip label={t('message.new')} hasDot />}
       {lastReplyAt && (
         <Text variant="caption" tone="tertiary">
           {formatListTime(lastReplyAt, nowMs)}
@@ -45,20 +47,27 @@ function ThreadLink({ message, onOpenThread }: Required<PostMessageProps>) {
 }
 
 /** A topic post as a card. Render it inside a `ConversationView`. */
-export function PostMessage({ message, onOpenThread }: PostMessageProps) {
+export function PostMessage({ message, hasNewReplies = false, onOpenThread }: PostMessageProps) {
   const styles = useStyles();
   return (
     <View style={styles.post}>
       <View style={styles.content}>
         <WideMessage message={message} hasHeader onPress={() => onOpenThread?.(message)} />
       </View>
-      {onOpenThread && <ThreadLink message={message} onOpenThread={onOpenThread} />}
+      {onOpenThread && (
+        <ThreadLink message={message} hasNewReplies={hasNewReplies} onOpenThread={onOpenThread} />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  post: { borderWidth: sizes.border, borderColor: colors.border, borderRadius: radii.card, backgroundColor: colors.surface },
+  post: {
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   threadLink: {
     flexDirection: 'row',

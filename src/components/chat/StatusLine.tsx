@@ -60,6 +60,7 @@ export function StatusLine({
   return (
     <Pressable
       role="button"
+      aria-label={[text, detail, t('actions.retry')].filter(Boolean).join('. ')}
       disabled={isPending}
       onPress={handlePress}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}

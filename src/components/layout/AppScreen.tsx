@@ -18,6 +18,8 @@ interface StandardHeaderProps {
 type AppScreenProps = Omit<ComponentProps<typeof Screen>, 'header'> & {
   /** For the screens that show the alarms themselves. */
   hidesAlarmStrip?: boolean;
+  /** Replaces the offline strip's text, for a screen that keeps working offline. */
+  offlineMessage?: string;
 } & (StandardHeaderProps | { header: ReactNode });
 
 function StandardHeader({ title, subtitle, actions, dismissIcon = 'back' }: StandardHeaderProps) {
@@ -38,6 +40,7 @@ function StandardHeader({ title, subtitle, actions, dismissIcon = 'back' }: Stan
 /** The frame of every signed-in screen: a header, then the connection and critical-alarm strips. */
 export function AppScreen({
   hidesAlarmStrip,
+  offlineMessage,
   footer,
   edges,
   style,
@@ -50,7 +53,7 @@ export function AppScreen({
   const header = (
     <>
       {'header' in headerProps ? headerProps.header : <StandardHeader {...headerProps} />}
-      <ConnectionStrip />
+      <ConnectionStrip offlineMessage={offlineMessage} />
       {!hidesAlarmStrip && alarmStrip}
     </>
   );

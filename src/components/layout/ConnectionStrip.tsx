@@ -24,7 +24,11 @@ function ReconnectingStrip() {
   ) : null;
 }
 
-function OfflineStrip() {
+interface ConnectionStripProps {
+  offlineMessage?: string;
+}
+
+function OfflineStrip({ offlineMessage }: ConnectionStripProps) {
   const { t } = useTranslation('navigation');
   const { formatDateTime } = useFormatter();
   const nowMs = useNow(MINUTE_MS);
@@ -34,11 +38,11 @@ function OfflineStrip() {
     lastUpdatedAtMs === null
       ? t('connection.offline')
       : t('connection.offlineSince', { time: formatDateTime(lastUpdatedAtMs, nowMs) });
-  return <Banner variant="strip" icon="cloud-offline-outline" message={message} />;
+  return <Banner variant="strip" icon="cloud-offline-outline" message={offlineMessage ?? message} />;
 }
 
-export function ConnectionStrip() {
+export function ConnectionStrip(props: ConnectionStripProps) {
   const status = useConnectionStore((state) => state.status);
   if (status === 'connected') return null;
-  return status === 'offline' ? <OfflineStrip /> : <ReconnectingStrip />;
+  return status === 'offline' ? <OfflineStrip {...props} /> : <ReconnectingStrip />;
 }

@@ -22,8 +22,17 @@ function LoadedChat({ conversation, messageId }: { conversation: Conversation; m
   };
 
   return (
-    <AppScreen title={conversation.title} subtitle={subtitle} actions={[infoAction]}>
-      <ConversationView key={`${conversation.id} ${messageId}`} conversation={conversation} messageId={messageId} />
+    <AppScreen
+      title={conversation.title}
+      subtitle={subtitle}
+      actions={[infoAction]}
+      offlineMessage={t('header.offline')}
+    >
+      <ConversationView
+        key={`${conversation.id} ${messageId}`}
+        conversation={conversation}
+        messageId={messageId}
+      />
     </AppScreen>
   );
 }
@@ -33,7 +42,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { conversationId, messageId } = route.params;
   const query = useConversation(conversationId);
 
-  if (query.data && !hasErrorStatus(query.error, 404)) return <LoadedChat conversation={query.data} messageId={messageId} />;
+  if (query.data && !hasErrorStatus(query.error, 404))
+    return <LoadedChat conversation={query.data} messageId={messageId} />;
   return (
     <AppScreen title={t('header.fallbackTitle')}>
       <QueryBoundary query={query} skeleton={<StreamSkeleton />}>

@@ -15,6 +15,7 @@ export interface MessageRow {
   layout: MessageLayout;
   isGroupStart: boolean;
   isGroupEnd: boolean;
+  hasNewReplies: boolean;
 }
 
 export type StreamRow =
@@ -60,7 +61,7 @@ function findFirstUnreadIndex({ messages, userId, unreadAfter, hasOlder }: Strea
 
 /** Builds the rows of a message stream. A queued message and its sent form have the same key. */
 export function buildStreamRows(input: StreamInput): StreamRow[] {
-  const { messages, queuedMessages, userId, hasOlder } = input;
+  const { messages, queuedMessages, userId, unreadAfter, hasOlder } = input;
   const firstUnreadIndex = findFirstUnreadIndex(input);
   const rows: StreamRow[] = [];
 
@@ -77,7 +78,16 @@ export function buildStreamRows(input: StreamInput): StreamRow[] {
     const isContinuation = previous?.kind === 'message' && continuesGroup(previous, message, layout);
     if (isContinuation) previous.isGroupEnd = false;
     const key = isOwnMessage(message, userId) ? `own:${message.clientId}` : message.id;
-    rows.push({ kind: 'message', key, message, layout, isGroupStart: !isContinuation, isGroupEnd: true });
+    const hasNewReplies = unreadAfter !== null && (message.lastReplyAt ?? '') > unreadAfter;
+    rows.push({
+      kind: 'message',
+      key,
+      message,
+      layout,
+      isGroupStart: !isContinuation,
+      isGroupEnd: true,
+      hasNewReplies,
+    });
   });
 
   const sentKeys = new Set(rows.map((row) => row.key));
