@@ -29,3 +29,12 @@ export const requireUser: AccessRule<UserCaller> = {
   name: 'user',
   resolveCaller: (context, request) => authenticateSession(context, getBearerToken(request)),
 };
+
+export const requireServerAdmin: AccessRule<UserCaller> = {
+  name: 'server admin',
+  async resolveCaller(context, request) {
+    const caller = await requireUser.resolveCaller(context, request);
+    if (!caller.isServerAdmin) throw new ApiError('forbidden', 'This requires a server admin');
+    return caller;
+  },
+};

@@ -3,8 +3,15 @@ import type { ServerContext } from '../../context.js';
 import type { Queryable } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
+import { publishAccountChange } from '../ecosystems/events.js';
 import { hashPassword, verifyPassword } from './passwords.js';
-import { activateUser, deleteUserIfNotActivated, findAccount, insertInvitedUser } from './queries.js';
+import {
+  activateUser,
+  deleteUserIfNotActivated,
+  findAccount,
+  insertInvitedUser,
+  replaceCredentials,
+} from './queries.js';
 import type { AcceptInviteRequest, SignInResponse } from './schemas.js';
 import { createSession } from './service.js';
 import { limitFailedAttempts } from './sign-in-limits.js';
@@ -19,7 +26,7 @@ function normalizeInviteCode(code: string): string {
   return code.toUpperCase().replace(/[\s\p{Pd}]/gu, '');
 }
 
-export async function generateInvite() {
+async function generateInvite() {
   const generateGroup = () =>
     Array.from({ length: CODE_GROUP_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
   const inviteCode = Array.from({ length: CODE_GROUP_COUNT }, generateGroup).join('-');
@@ -39,6 +46,13 @@ export async function createInvitedAccount(
   if (!(await insertInvitedUser(database, { ...account, ...invite }))) {
     throw new ApiError('user_exists', `userId ${JSON.stringify(account.userId)} already has an account`);
   }
+  return inviteCode;
+}
+
+/** Invalidates the account's password and earlier invite code, and returns a new single-use code. */
+export async function replaceInviteCode(database: Queryable, userId: string): Promise<string> {
+  const { inviteCode, ...invite } = await generateInvite();
+  await replaceCredentials(database, userId, invite);
   return inviteCode;
 }
 
@@ -73,6 +87,7 @@ export async function acceptInvite(
       displayName,
     });
     if (!isActivated) throw invalidCodeError;
+    await publishAccountChange(transaction, userId);
     return createSession(transaction, userId, deviceName);
   });
 }

@@ -22,15 +22,15 @@ export function getUser(database: Queryable, userId: string): Promise<User> {
   );
 }
 
+const SELECT_ACCOUNT = `
+  select id, display_name as "displayName", password_hash as "passwordHash",
+         invite_code_hash as "inviteCodeHash", invite_expires_at as "inviteExpiresAt",
+         activated_at as "activatedAt"
+  from users
+  where id = $1`;
+
 export function findAccount(database: Queryable, userId: string): Promise<Account | null> {
-  return database.queryOptionalRow<Account>(
-    `select id, display_name as "displayName", password_hash as "passwordHash",
-            invite_code_hash as "inviteCodeHash", invite_expires_at as "inviteExpiresAt",
-            activated_at as "activatedAt"
-     from users
-     where id = $1`,
-    [userId],
-  );
+  return database.queryOptionalRow<Account>(SELECT_ACCOUNT, [userId]);
 }
 
 export interface InvitedUser {
@@ -92,4 +92,24 @@ export async function updateUser(database: Queryable, userId: string, changes: U
 
 export async function deleteUserIfNotActivated(database: Queryable, userId: string): Promise<void> {
   await database.execute('delete from users where id = $1 and activated_at is null', [userId]);
+}
+
+export function lockAccount(transaction: Queryable, userId: string): Promise<Account | null> {
+  return transaction.queryOptionalRow<Account>(`${SELECT_ACCOUNT} for no key update`, [userId]);
+}
+
+export async function updatePasswordHash(database: Queryable, userId: string, passwordHash: string) {
+  await database.execute('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
+}
+
+/** Leaves the new invite code as the only way into the account. */
+export async function replaceCredentials(
+  database: Queryable,
+  userId: string,
+  invite: Pick<InvitedUser, 'inviteCodeHash' | 'inviteExpiresAt'>,
+): Promise<void> {
+  await database.execute(
+    'update users set password_hash = null, invite_code_hash = $2, invite_expires_at = $3 where id = $1',
+    [userId, invite.inviteCodeHash, invite.inviteExpiresAt],
+  );
 }

@@ -1,16 +1,18 @@
 import { allowAnyone } from '../../http/access.js';
 import { defineRoute } from '../../http/route.js';
+import { SERVER_VERSION } from '../../version.js';
 import { requireUser } from './authentication.js';
 import { acceptInvite } from './invites.js';
 import { getUser } from './queries.js';
 import {
   acceptInviteRequestSchema,
   loginRequestSchema,
+  serverInfoSchema,
   signInResponseSchema,
   updateUserRequestSchema,
   userSchema,
 } from './schemas.js';
-import { signIn, signOut, updateProfile } from './service.js';
+import { endSession, signIn, updateProfile } from './service.js';
 
 export const accountRoutes = [
   defineRoute({
@@ -39,7 +41,7 @@ export const accountRoutes = [
     operationId: 'signOut',
     summary: 'Revoke the token of this request',
     access: requireUser,
-    handle: ({ context, caller }) => signOut(context, caller),
+    handle: ({ context, caller }) => endSession(context, caller.userId, caller.sessionId),
   }),
   defineRoute({
     method: 'get',
@@ -59,5 +61,14 @@ export const accountRoutes = [
     body: updateUserRequestSchema,
     response: userSchema,
     handle: ({ context, caller, body }) => updateProfile(context, caller.userId, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/server',
+    operationId: 'getServerInfo',
+    summary: "Get the server's version",
+    access: requireUser,
+    response: serverInfoSchema,
+    handle: () => Promise.resolve({ version: SERVER_VERSION }),
   }),
 ];

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../http/schemas.js';
+import { createTextSchema, timestampSchema } from '../../http/schemas.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -64,3 +64,27 @@ export const updateUserRequestSchema = z.object({
   notificationSettings: notificationSettingsSchema.partial().optional(),
 });
 export type UpdateUserRequest = z.output<typeof updateUserRequestSchema>;
+
+export const changePasswordRequestSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+export type ChangePasswordRequest = z.output<typeof changePasswordRequestSchema>;
+
+export const passwordResetSchema = z
+  .object({ userId: z.string(), displayName: z.string(), inviteCode: z.string() })
+  .meta({ id: 'PasswordReset' });
+export type PasswordReset = z.output<typeof passwordResetSchema>;
+
+export const deviceSessionSchema = z
+  .object({
+    id: z.string(),
+    deviceName: z.string().nullable(),
+    createdAt: timestampSchema,
+    lastUsedAt: timestampSchema,
+    isCurrent: z.boolean(),
+  })
+  .meta({ id: 'DeviceSession' });
+export type DeviceSession = z.output<typeof deviceSessionSchema>;
+
+export const serverInfoSchema = z.object({ version: z.string() }).meta({ id: 'ServerInfo' });

@@ -1,12 +1,13 @@
 import type { ServerContext } from '../../context.js';
 import type { Queryable } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { publishAccessChange } from '../../realtime/access-change.js';
 import { generateSecret, hashSecret, SESSION_TOKEN_PREFIX } from '../../secrets.js';
-import { getSessionExpiryCutoff, type UserCaller } from './authentication.js';
+import { publishAccountChange } from '../ecosystems/events.js';
+import { getSessionExpiryCutoff } from './authentication.js';
 import { verifyPassword } from './passwords.js';
-import { findAccount, getUser, updateUser } from './queries.js';
+import { findAccount, getUser, lockAccount, updateUser } from './queries.js';
 import type { LoginRequest, SignInResponse, UpdateUserRequest, User } from './schemas.js';
 import { deleteSession, deleteSessionsUnusedSince, insertSession } from './session-queries.js';
 import { limitFailedAttempts } from './sign-in-limits.js';
@@ -30,14 +31,22 @@ export async function signIn(
   const isPasswordValid = await limitFailedAttempts(context.signInLimiters, { userId, ipAddress }, () =>
     verifyPassword(account?.passwordHash, password),
   );
-  if (!isPasswordValid) throw new ApiError('sign_in_failed', 'userId or password is wrong');
-  return createSession(context.database, userId, deviceName);
+  const signInError = new ApiError('sign_in_failed', 'userId or password is wrong');
+  if (!isPasswordValid) throw signInError;
+
+  return runTransaction(context, async (transaction) => {
+    // A password change or reset during the verification must also end this sign-in.
+    const current = await lockAccount(transaction, userId);
+    if (current?.passwordHash !== account?.passwordHash) throw signInError;
+    return createSession(transaction, userId, deviceName);
+  });
 }
 
-export function signOut(context: ServerContext, caller: UserCaller): Promise<void> {
+export function endSession(context: ServerContext, userId: string, sessionId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await deleteSession(transaction, caller.sessionId);
-    publishAccessChange(transaction, [caller.userId]);
+    const isDeleted = await deleteSession(transaction, userId, sessionId);
+    if (!isDeleted) throw createNotFoundError('Session', sessionId);
+    publishAccessChange(transaction, [userId]);
   });
 }
 
@@ -47,11 +56,14 @@ export function deleteExpiredSessions(context: ServerContext): Promise<void> {
   });
 }
 
-export async function updateProfile(
+export function updateProfile(
   context: ServerContext,
   userId: string,
   changes: UpdateUserRequest,
 ): Promise<User> {
-  await updateUser(context.database, userId, changes);
-  return getUser(context.database, userId);
+  return runTransaction(context, async (transaction) => {
+    await updateUser(transaction, userId, changes);
+    if (changes.displayName !== undefined) await publishAccountChange(transaction, userId);
+    return getUser(transaction, userId);
+  });
 }

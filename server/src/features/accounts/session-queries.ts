@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/database.js';
+import type { DeviceSession } from './schemas.js';
 
 export interface Session {
   sessionId: string;
@@ -38,8 +39,31 @@ export async function markSessionUsed(database: Queryable, sessionId: string): P
   await database.execute('update sessions set last_used_at = $2 where id = $1', [sessionId, new Date()]);
 }
 
-export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
-  await database.execute('delete from sessions where id = $1', [sessionId]);
+export function listSessions(database: Queryable, current: Session, usedAfter: Date) {
+  return database.queryRows<DeviceSession>(
+    `select id, device_name as "deviceName", created_at as "createdAt", last_used_at as "lastUsedAt",
+            id = $2 as "isCurrent"
+     from sessions
+     where user_id = $1 and last_used_at > $3
+     order by id = $2 desc, last_used_at desc`,
+    [current.userId, current.sessionId, usedAfter],
+  );
+}
+
+/** Returns false if the user has no such session. */
+export async function deleteSession(database: Queryable, userId: string, sessionId: string) {
+  const rowCount = await database.execute('delete from sessions where user_id = $1 and id = $2', [
+    userId,
+    sessionId,
+  ]);
+  return rowCount === 1;
+}
+
+export async function deleteUserSessions(database: Queryable, userId: string, keptSessionId: string | null) {
+  await database.execute('delete from sessions where user_id = $1 and id is distinct from $2', [
+    userId,
+    keptSessionId,
+  ]);
 }
 
 /** Returns the IDs of the users whose sessions were deleted. */

@@ -55,7 +55,11 @@ export async function limitFailedAttempts(
   const isVerified = await verify();
   if (isVerified) {
     await limiters.address.reward(attempt.ipAddress).catch(translateConnectionError);
-    await limiters.account.delete(accountKey).catch(translateConnectionError);
+    await clearFailedAttempts(limiters, attempt.userId);
   }
   return isVerified;
+}
+
+export async function clearFailedAttempts(limiters: SignInLimiters, userId: string): Promise<void> {
+  await limiters.account.delete(hashSecret(userId)).catch(translateConnectionError);
 }

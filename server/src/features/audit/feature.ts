@@ -1,3 +1,4 @@
 import type { Feature } from '../../feature.js';
+import { auditRoutes } from './routes.js';
 
-export const auditFeature: Feature = {};
+export const auditFeature: Feature = { routes: auditRoutes };

@@ -1,4 +1,9 @@
 import { z } from 'zod';
+import { timestampSchema } from '../../http/schemas.js';
+import { roleSchema } from '../ecosystems/roles.js';
+
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 100;
 
 export const auditActionSchema = z
   .enum([
@@ -26,3 +31,40 @@ export const auditActionSchema = z
   ])
   .meta({ id: 'AuditAction' });
 export type AuditAction = z.output<typeof auditActionSchema>;
+
+export const auditEntrySchema = z
+  .object({
+    id: z.number(),
+    action: auditActionSchema,
+    actorId: z.string().nullable().describe('Null for a command that ran on the server'),
+    actorName: z.string().nullable(),
+    subjectName: z.string(),
+    details: z
+      .object({
+        role: roleSchema,
+        profile: z.string().nullable(),
+        previousName: z.string(),
+        autoEscalationSeconds: z.number().nullable(),
+        gracePeriodHours: z.number(),
+        botName: z.string(),
+        version: z.number(),
+      })
+      .partial(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'AuditEntry' });
+export type AuditEntry = z.output<typeof auditEntrySchema>;
+
+export const auditPageSchema = z
+  .object({ items: z.array(auditEntrySchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'AuditPage' });
+export type AuditPage = z.output<typeof auditPageSchema>;
+
+export const auditQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}$/, 'expected the nextCursor of the previous page')
+    .optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type AuditQuery = z.output<typeof auditQuerySchema>;

@@ -1,5 +1,9 @@
 import type { Feature } from '../../feature.js';
-import { membershipUpdateEvent } from './events.js';
+import { ecosystemUpdateEvent, membershipUpdateEvent } from './events.js';
+import { memberRoutes } from './member-routes.js';
 import { ecosystemRoutes } from './routes.js';
 
-export const ecosystemFeature: Feature = { routes: ecosystemRoutes, socketEvents: [membershipUpdateEvent] };
+export const ecosystemFeature: Feature = {
+  routes: [...ecosystemRoutes, ...memberRoutes],
+  socketEvents: [ecosystemUpdateEvent, membershipUpdateEvent],
+};

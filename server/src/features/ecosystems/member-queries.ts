@@ -1,5 +1,5 @@
 import type { Queryable } from '../../database/database.js';
-import type { Member } from './schemas.js';
+import type { Member, MemberStatus } from './schemas.js';
 
 type Membership = Pick<Member, 'ecosystemId' | 'userId' | 'role' | 'profile'>;
 
@@ -17,6 +17,20 @@ const SELECT_MEMBERS = `
 export function listMembers(database: Queryable, ecosystemId: string): Promise<Member[]> {
   return database.queryRows<Member>(
     `${SELECT_MEMBERS} where m.ecosystem_id = $1 order by lower(u.display_name), u.id`,
+    [ecosystemId],
+  );
+}
+
+export function listUserMemberships(database: Queryable, userId: string): Promise<Member[]> {
+  return database.queryRows<Member>(`${SELECT_MEMBERS} where m.user_id = $1`, [userId]);
+}
+
+export function listInviteExpiries(database: Queryable, ecosystemId: string) {
+  return database.queryRows<Pick<MemberStatus, 'userId' | 'inviteExpiresAt'>>(
+    `select u.id as "userId", u.invite_expires_at as "inviteExpiresAt"
+     from memberships m
+     join users u on u.id = m.user_id
+     where m.ecosystem_id = $1`,
     [ecosystemId],
   );
 }

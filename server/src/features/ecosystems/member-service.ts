@@ -1,40 +1,25 @@
 import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
-import { publishAccessChange } from '../../realtime/access-change.js';
-import { publishEvent } from '../../realtime/event.js';
-import { getEcosystemRoom, getUserRoom } from '../../realtime/rooms.js';
-import { createInvitedAccount, withdrawInvite } from '../accounts/invites.js';
-import { findAccount } from '../accounts/queries.js';
+import { withdrawInvite } from '../accounts/invites.js';
 import { recordAuditEntry } from '../audit/service.js';
+import { listReachableUserIds } from '../push/devices.js';
 import type { MemberCaller } from './access.js';
-import { membershipUpdateEvent } from './events.js';
+import { publishMembershipUpdate } from './events.js';
 import {
   deleteMembership,
   findMember,
   hasOtherActiveAdmin,
-  insertMembership,
+  listInviteExpiries,
   updateMembership,
 } from './member-queries.js';
 import { lockEcosystem } from './queries.js';
-import type { Invitation, InviteMemberRequest, Member, UpdateMemberRequest } from './schemas.js';
+import type { Member, MemberStatus, UpdateMemberRequest } from './schemas.js';
 
 export async function getMember(transaction: Transaction, ecosystemId: string, userId: string) {
   const member = await findMember(transaction, ecosystemId, userId);
   if (!member) throw createNotFoundError('Member', userId);
   return member;
-}
-
-export function publishMembershipUpdate(
-  transaction: Transaction,
-  member: Member,
-  { isRemoved = false } = {},
-) {
-  publishAccessChange(transaction, [member.userId]);
-  publishEvent(transaction, membershipUpdateEvent, { ...member, isRemoved }, [
-    getEcosystemRoom(member.ecosystemId),
-    getUserRoom(member.userId),
-  ]);
 }
 
 async function assertAnotherAdminRemains(transaction: Transaction, member: Member): Promise<void> {
@@ -44,34 +29,6 @@ async function assertAnotherAdminRemains(transaction: Transaction, member: Membe
   ) {
     throw new ApiError('last_admin', 'An ecosystem needs at least one admin');
   }
-}
-
-export function inviteMember(
-  context: ServerContext,
-  caller: MemberCaller,
-  { userId, role, profile, displayName = userId }: InviteMemberRequest,
-): Promise<Invitation> {
-  const { ecosystemId } = caller;
-  return runTransaction(context, async (transaction) => {
-    await lockEcosystem(transaction, ecosystemId);
-    if (await findMember(transaction, ecosystemId, userId)) {
-      throw new ApiError('already_member', `userId ${JSON.stringify(userId)} is already a member`);
-    }
-    const account = await findAccount(transaction, userId);
-    // Whoever can reissue a code can take the account, so a pending account stays in one ecosystem.
-    if (account && !account.activatedAt) {
-      throw new ApiError('invite_pending_elsewhere', `userId ${JSON.stringify(userId)} has a pending invite`);
-    }
-
-    const inviteCode = account
-      ? null
-      : await createInvitedAccount(transaction, { userId, displayName, isServerAdmin: false });
-    await insertMembership(transaction, { ecosystemId, userId, role, profile: profile || null });
-    const member = await getMember(transaction, ecosystemId, userId);
-    await recordAuditEntry(transaction, caller, 'member_invited', member.displayName, { role });
-    publishMembershipUpdate(transaction, member);
-    return { member, inviteCode };
-  });
 }
 
 export function updateMember(
@@ -112,4 +69,15 @@ export function removeMember(context: ServerContext, caller: MemberCaller, userI
     publishMembershipUpdate(transaction, member, { isRemoved: true });
     return member;
   });
+}
+
+export async function listMemberStatuses(
+  context: ServerContext,
+  ecosystemId: string,
+): Promise<MemberStatus[]> {
+  const [members, reachableUserIds] = await Promise.all([
+    listInviteExpiries(context.database, ecosystemId),
+    listReachableUserIds(context, ecosystemId),
+  ]);
+  return members.map((member) => ({ ...member, isReachable: reachableUserIds.has(member.userId) }));
 }

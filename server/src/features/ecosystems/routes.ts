@@ -2,19 +2,9 @@ import { defineRoute } from '../../http/route.js';
 import { createListSchema, idParamsSchema } from '../../http/schemas.js';
 import { requireUser } from '../accounts/authentication.js';
 import { requireRole } from './access.js';
-import { listMembers } from './member-queries.js';
-import { inviteMember, removeMember, updateMember } from './member-service.js';
 import { listEcosystems } from './queries.js';
-import {
-  createEcosystemRequestSchema,
-  ecosystemSchema,
-  invitationSchema,
-  inviteMemberRequestSchema,
-  memberParamsSchema,
-  memberSchema,
-  updateMemberRequestSchema,
-} from './schemas.js';
-import { createEcosystem } from './service.js';
+import { createEcosystemRequestSchema, ecosystemSchema, updateEcosystemRequestSchema } from './schemas.js';
+import { createEcosystem, updateEcosystem } from './service.js';
 
 export const ecosystemRoutes = [
   defineRoute({
@@ -38,47 +28,14 @@ export const ecosystemRoutes = [
     handle: ({ context, caller, body }) => createEcosystem(context, caller.userId, body.name),
   }),
   defineRoute({
-    method: 'get',
-    path: '/ecosystems/:id/members',
-    operationId: 'listMembers',
-    summary: 'List the members',
-    access: requireRole('operator'),
-    params: idParamsSchema,
-    response: createListSchema(memberSchema),
-    outsiderResponse: { items: [] },
-    handle: async ({ context, params }) => ({ items: await listMembers(context.database, params.id) }),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/ecosystems/:id/members',
-    operationId: 'inviteMember',
-    summary: 'Add an existing account, or create one with an invite code',
-    access: requireRole('admin'),
-    params: idParamsSchema,
-    body: inviteMemberRequestSchema,
-    response: invitationSchema,
-    status: 201,
-    handle: ({ context, caller, body }) => inviteMember(context, caller, body),
-  }),
-  defineRoute({
     method: 'patch',
-    path: '/ecosystems/:id/members/:userId',
-    operationId: 'updateMember',
-    summary: "Change a member's role or profile",
+    path: '/ecosystems/:id',
+    operationId: 'updateEcosystem',
+    summary: 'Rename the ecosystem or change its automatic escalation',
     access: requireRole('admin'),
-    params: memberParamsSchema,
-    body: updateMemberRequestSchema,
-    response: memberSchema,
-    handle: ({ context, caller, params, body }) => updateMember(context, caller, params.userId, body),
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/ecosystems/:id/members/:userId',
-    operationId: 'removeMember',
-    summary: 'Remove a member',
-    access: requireRole('admin'),
-    params: memberParamsSchema,
-    response: memberSchema,
-    handle: ({ context, caller, params }) => removeMember(context, caller, params.userId),
+    params: idParamsSchema,
+    body: updateEcosystemRequestSchema,
+    response: ecosystemSchema,
+    handle: ({ context, caller, body }) => updateEcosystem(context, caller, body),
   }),
 ];

@@ -3,6 +3,9 @@ import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas.
 import { displayNameSchema, newUserIdSchema, userIdSchema } from '../accounts/schemas.js';
 import { roleSchema } from './roles.js';
 
+const MIN_AUTO_ESCALATION_SECONDS = 60;
+const MAX_AUTO_ESCALATION_SECONDS = 24 * 3_600;
+
 export const ecosystemSchema = z
   .object({
     id: z.string(),
@@ -19,7 +22,26 @@ export const ecosystemSchema = z
   .meta({ id: 'Ecosystem' });
 export type Ecosystem = z.output<typeof ecosystemSchema>;
 
-export const createEcosystemRequestSchema = z.object({ name: createTextSchema(3, 60) });
+export const ecosystemUpdateSchema = ecosystemSchema
+  .pick({ id: true, name: true, autoEscalationSeconds: true })
+  .meta({ id: 'EcosystemUpdate' });
+export type EcosystemUpdate = z.output<typeof ecosystemUpdateSchema>;
+
+const ecosystemNameSchema = createTextSchema(3, 60);
+
+export const createEcosystemRequestSchema = z.object({ name: ecosystemNameSchema });
+
+export const updateEcosystemRequestSchema = z.object({
+  name: ecosystemNameSchema.optional(),
+  autoEscalationSeconds: z
+    .int()
+    .min(MIN_AUTO_ESCALATION_SECONDS)
+    .max(MAX_AUTO_ESCALATION_SECONDS)
+    .nullable()
+    .optional()
+    .describe('Escalates a critical alarm that is unacknowledged for this long. Null turns it off'),
+});
+export type UpdateEcosystemRequest = z.output<typeof updateEcosystemRequestSchema>;
 
 export const memberSchema = z
   .object({
@@ -37,6 +59,22 @@ export type Member = z.output<typeof memberSchema>;
 export const membershipUpdateSchema = memberSchema
   .extend({ isRemoved: z.boolean() })
   .meta({ id: 'MembershipUpdate' });
+
+export const memberStatusSchema = z
+  .object({
+    userId: z.string(),
+    isReachable: z.boolean().describe('A critical alarm reaches at least one phone while the app is closed'),
+    inviteExpiresAt: timestampSchema.nullable().describe('Set while an invite or reset code is unused'),
+  })
+  .meta({ id: 'MemberStatus' });
+export type MemberStatus = z.output<typeof memberStatusSchema>;
+
+export const inviteeQuerySchema = z.object({ userId: newUserIdSchema });
+
+export const inviteeSchema = z
+  .object({ userId: z.string(), displayName: z.string().nullable().describe('Null if there is no account') })
+  .meta({ id: 'Invitee' });
+export type Invitee = z.output<typeof inviteeSchema>;
 
 export const memberParamsSchema = z.object({ id: idSchema, userId: userIdSchema });
 
@@ -63,6 +101,8 @@ export const invitationSchema = z
   .object({ member: memberSchema, inviteCode: z.string().nullable() })
   .meta({ id: 'Invitation' });
 export type Invitation = z.output<typeof invitationSchema>;
+
+export const inviteCodeSchema = z.object({ inviteCode: z.string() }).meta({ id: 'InviteCode' });
 
 export const updateMemberRequestSchema = z.object({ role: roleSchema.optional(), profile: profileSchema });
 export type UpdateMemberRequest = z.output<typeof updateMemberRequestSchema>;

@@ -1,0 +1,96 @@
+import { defineRoute } from '../../http/route.js';
+import { createListSchema, idParamsSchema } from '../../http/schemas.js';
+import { requireRole } from './access.js';
+import { inviteMember, lookUpInvitee, reissueInvite } from './invite-service.js';
+import { listMembers } from './member-queries.js';
+import { listMemberStatuses, removeMember, updateMember } from './member-service.js';
+import {
+  invitationSchema,
+  inviteCodeSchema,
+  inviteeQuerySchema,
+  inviteeSchema,
+  inviteMemberRequestSchema,
+  memberParamsSchema,
+  memberSchema,
+  memberStatusSchema,
+  updateMemberRequestSchema,
+} from './schemas.js';
+
+export const memberRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/ecosystems/:id/members',
+    operationId: 'listMembers',
+    summary: 'List the members',
+    access: requireRole('operator'),
+    params: idParamsSchema,
+    response: createListSchema(memberSchema),
+    outsiderResponse: { items: [] },
+    handle: async ({ context, params }) => ({ items: await listMembers(context.database, params.id) }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/ecosystems/:id/members',
+    operationId: 'inviteMember',
+    summary: 'Add an existing account, or create one with an invite code',
+    access: requireRole('admin'),
+    params: idParamsSchema,
+    body: inviteMemberRequestSchema,
+    response: invitationSchema,
+    status: 201,
+    handle: ({ context, caller, body }) => inviteMember(context, caller, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/ecosystems/:id/members/:userId',
+    operationId: 'updateMember',
+    summary: "Change a member's role or profile",
+    access: requireRole('admin'),
+    params: memberParamsSchema,
+    body: updateMemberRequestSchema,
+    response: memberSchema,
+    handle: ({ context, caller, params, body }) => updateMember(context, caller, params.userId, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/ecosystems/:id/members/:userId',
+    operationId: 'removeMember',
+    summary: 'Remove a member',
+    access: requireRole('admin'),
+    params: memberParamsSchema,
+    response: memberSchema,
+    handle: ({ context, caller, params }) => removeMember(context, caller, params.userId),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/ecosystems/:id/members/:userId/reissue-invite',
+    operationId: 'reissueInvite',
+    summary: 'Replace the invite code of a member who has not activated the account',
+    access: requireRole('admin'),
+    params: memberParamsSchema,
+    response: inviteCodeSchema,
+    handle: ({ context, caller, params }) => reissueInvite(context, caller, params.userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/ecosystems/:id/invitee',
+    operationId: 'lookUpInvitee',
+    summary: 'Look up the name of an account before inviting it',
+    access: requireRole('admin'),
+    params: idParamsSchema,
+    query: inviteeQuerySchema,
+    response: inviteeSchema,
+    handle: ({ context, caller, query }) => lookUpInvitee(context.database, caller.ecosystemId, query.userId),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/ecosystems/:id/member-statuses',
+    operationId: 'listMemberStatuses',
+    summary: 'List which members alarms can reach, and their unused invite codes',
+    access: requireRole('admin'),
+    params: idParamsSchema,
+    response: createListSchema(memberStatusSchema),
+    outsiderResponse: { items: [] },
+    handle: async ({ context, params }) => ({ items: await listMemberStatuses(context, params.id) }),
+  }),
+];
