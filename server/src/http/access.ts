@@ -5,7 +5,7 @@ import type { ApiError } from './errors.js';
 /** Decides who may call a route. */
 export interface AccessRule<Caller> {
   /** Published as the operation's `x-access` in `openapi.json`. */
-  name: 'public' | 'user' | 'operator' | 'supervisor' | 'admin' | 'bot';
+  name: 'public' | 'user' | 'operator' | 'supervisor' | 'admin' | 'server_admin' | 'bot';
   /** Returns the caller, or throws a 401, 403 or 404. */
   resolveCaller(context: ServerContext, request: Request): Promise<Caller>;
   /** Reports an error that followed a successful `resolveCaller`. */

@@ -31,7 +31,7 @@ export const requireUser: AccessRule<UserCaller> = {
 };
 
 export const requireServerAdmin: AccessRule<UserCaller> = {
-  name: 'server admin',
+  name: 'server_admin',
   async resolveCaller(context, request) {
     const caller = await requireUser.resolveCaller(context, request);
     if (!caller.isServerAdmin) throw new ApiError('forbidden', 'This requires a server admin');

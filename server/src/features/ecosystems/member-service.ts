@@ -4,6 +4,7 @@ import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { withdrawInvite } from '../accounts/invites.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { listReachableUserIds } from '../push/devices.js';
+import { releaseMemberRuns } from '../workflows/assignment.js';
 import type { MemberCaller } from './access.js';
 import { publishMembershipUpdate } from './events.js';
 import {
@@ -64,6 +65,7 @@ export function removeMember(context: ServerContext, caller: MemberCaller, userI
     await assertAnotherAdminRemains(transaction, member);
 
     await deleteMembership(transaction, caller.ecosystemId, userId);
+    await releaseMemberRuns(transaction, caller.ecosystemId, userId);
     await withdrawInvite(transaction, userId);
     await recordAuditEntry(transaction, caller, 'member_removed', member.displayName);
     publishMembershipUpdate(transaction, member, { isRemoved: true });
