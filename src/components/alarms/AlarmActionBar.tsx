@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
 import { performAlarmAction } from '../../hooks/alarms/alarmActions';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme';
 import { needsAcknowledgement } from '../../utils/alarmRules';
-import { BottomBar, Button, ButtonRow, type ButtonProps } from '../ui';
+import { BottomBar, Button, type ButtonProps } from '../ui';
 import type { AlarmSheetKind } from './AlarmActionSheet';
+
+/** Fits the workflow button's label on two lines, which takes less height than another row of buttons. */
+const MIN_WORKFLOW_BUTTON_WIDTH = 128;
 
 interface AlarmActionBarProps {
   alarm: Alarm;
@@ -45,16 +50,27 @@ function useAlarmButtons({ alarm, onOpenSheet }: AlarmActionBarProps): ButtonPro
 
 export function AlarmActionBar(props: AlarmActionBarProps) {
   const [mainButton, ...otherButtons] = useAlarmButtons(props);
+  const { fontScale } = useWindowDimensions();
+  const firstButtonStyle = { flexGrow: 1, flexBasis: MIN_WORKFLOW_BUTTON_WIDTH * fontScale };
+
   return (
     <BottomBar>
       {mainButton && <Button key={mainButton.label} {...mainButton} variant="inverse" />}
       {otherButtons.length > 0 && (
-        <ButtonRow>
-          {otherButtons.map((button) => (
-            <Button key={button.label} {...button} variant="secondary" size="regular" />
+        <View style={styles.row}>
+          {otherButtons.map((button, index) => (
+            <Button
+              key={button.label}
+              {...button}
+              variant="secondary"
+              size="regular"
+              style={index === 0 && firstButtonStyle}
+            />
           ))}
-        </ButtonRow>
+        </View>
       )}
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

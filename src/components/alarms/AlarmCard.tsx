@@ -53,6 +53,8 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
             {value && (
               <Text
                 variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'reading'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 tone={isOpen ? alarm.severity : 'secondary'}
                 align="right"
               >
@@ -97,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   names: { flex: 1 },
-  values: { maxWidth: '50%' },
+  values: { maxWidth: '60%' },
   recurrence: { alignSelf: 'flex-start', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   // As high as the button that it replaces, so that an acknowledgement moves no other row.

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Alarm } from '../../api/alarms';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { useNow } from '../../hooks/useNow';
-import { maxFontScales, sizes, spacing } from '../../theme';
+import { maxFontScales, sizes, spacing, type TextVariant } from '../../theme';
 import { getDisplayedSeverity } from '../../utils/alarmRules';
 import { useFormatter } from '../../utils/formatter';
 import { ScreenHeader, statusIcons, Text } from '../ui';
@@ -16,6 +16,12 @@ import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
 /** Longer texts are set smaller, so that the asset and the value fit side by side. */
 const MAX_TITLE_ASSET_LENGTH = 16;
 const MAX_DISPLAY_VALUE_LENGTH = 4;
+const MAX_TITLE_VALUE_LENGTH = 7;
+
+function getValueVariant(value: string): TextVariant {
+  if (value.length <= MAX_DISPLAY_VALUE_LENGTH) return 'display';
+  return value.length <= MAX_TITLE_VALUE_LENGTH ? 'title' : 'heading';
+}
 
 interface AlarmHeaderProps {
   alarm: Alarm;
@@ -53,35 +59,39 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
         actions={[{ icon: 'ellipsis-horizontal', label: t('actions.more'), onPress: onOpenMenu }]}
       />
       <View style={styles.summary}>
-        <View style={styles.names}>
-          <Text
-            {...nameProps}
-            role="heading"
-            variant={alarm.asset.length > MAX_TITLE_ASSET_LENGTH ? 'heading' : 'title'}
-          >
-            {alarm.asset}
-          </Text>
-          {title && <Text {...nameProps}>{title}</Text>}
+        <View style={styles.mainRow}>
+          <View style={styles.names}>
+            <Text
+              {...nameProps}
+              role="heading"
+              variant={alarm.asset.length > MAX_TITLE_ASSET_LENGTH ? 'heading' : 'title'}
+            >
+              {alarm.asset}
+            </Text>
+            {title && <Text {...nameProps}>{title}</Text>}
+          </View>
+          {alarm.value !== null && (
+            <Text
+              {...textProps}
+              variant={getValueVariant(value)}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.value}
+            >
+              {value}
+              {alarm.unit && <Text {...textProps} variant="heading">{` ${alarm.unit}`}</Text>}
+            </Text>
+          )}
+        </View>
+        <View style={styles.captionRow}>
           <Text {...textProps} variant="small">
             {t('detail.raised', {
               time: formatDateTime(alarm.raisedAt, nowMs),
               ago: formatAgo(alarm.raisedAt, nowMs),
             })}
           </Text>
-        </View>
-        <View style={styles.values}>
-          {alarm.value !== null && (
-            <Text
-              {...textProps}
-              variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? 'title' : 'display'}
-              align="right"
-            >
-              {value}
-              {alarm.unit && <Text {...textProps} variant="heading">{` ${alarm.unit}`}</Text>}
-            </Text>
-          )}
           {limit && (
-            <Text {...textProps} variant="small" align="right">
+            <Text {...textProps} variant="small">
               {limit}
             </Text>
           )}
@@ -93,15 +103,19 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
 
 const styles = StyleSheet.create({
   summary: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     alignSelf: 'center',
-    gap: spacing.md,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
+  mainRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   names: { flex: 1 },
-  values: { maxWidth: '50%' },
+  value: { maxWidth: '60%' },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

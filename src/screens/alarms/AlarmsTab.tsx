@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { AlarmListName } from '../../api/alarms';
 import { AlarmHistory } from '../../components/alarms/AlarmHistory';
@@ -37,8 +37,10 @@ export function AlarmsTab() {
 
   return (
     <View style={styles.tab}>
-      <PageTitle title={t('title')} />
-      <PushBanner style={styles.control} />
+      <ScrollView alwaysBounceVertical={false} style={styles.heading}>
+        <PageTitle title={t('title')} />
+        <PushBanner style={styles.control} />
+      </ScrollView>
       <SegmentedControl
         label={t('title')}
         options={options}
@@ -67,5 +69,7 @@ export function AlarmsTab() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tab: { flex: 1, backgroundColor: colors.background },
+  // With large text on a small phone, the banner would otherwise leave no room for the alarms.
+  heading: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   control: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 }));
