@@ -1,12 +1,19 @@
 import { expect, test } from 'vitest';
-import { getBody } from '../support/clients.js';
 import { registerDevice } from '../support/push.js';
+import { testServer } from '../support/test-server.js';
 import { advanceTime, HOUR_MS, MINUTE_MS, waitForDueJobs } from '../support/time.js';
 import { createAlarmFixture, performAction } from './alarm-fixture.js';
 
 async function advanceMinutes(minuteCount: number) {
   advanceTime(minuteCount * MINUTE_MS);
   await waitForDueJobs();
+}
+
+function setAutoEscalation(ecosystemId: string, seconds: number) {
+  return testServer.context.database.execute(
+    'update ecosystems set auto_escalation_seconds = $2 where id = $1',
+    [ecosystemId, seconds],
+  );
 }
 
 test('a critical alarm is pushed every 5 minutes for half an hour, then every 30 minutes', async () => {
@@ -59,7 +66,7 @@ test('automatic escalation is off by default', async () => {
 
 test("only an unacknowledged critical alarm escalates after the ecosystem's time", async () => {
   const { ecosystemId, admin, postAlarm, listAlarms } = await createAlarmFixture();
-  await getBody(admin.patch(`/ecosystems/${ecosystemId}`, { autoEscalationSeconds: 120 }));
+  await setAutoEscalation(ecosystemId, 120);
   await postAlarm({ asset: 'Warning', severity: 'warning' });
   await performAction(admin, await postAlarm({ asset: 'Acknowledged' }), 'ack');
   await postAlarm({ asset: 'Ignored' });
@@ -74,8 +81,8 @@ test("only an unacknowledged critical alarm escalates after the ecosystem's time
 });
 
 test('an escalation that coincides with a reminder replaces it', async () => {
-  const { ecosystemId, admin, postAlarm, getAlarm } = await createAlarmFixture();
-  await getBody(admin.patch(`/ecosystems/${ecosystemId}`, { autoEscalationSeconds: 300 }));
+  const { ecosystemId, postAlarm, getAlarm } = await createAlarmFixture();
+  await setAutoEscalation(ecosystemId, 300);
   const alarm = await postAlarm();
 
   await advanceMinutes(5);

@@ -4,6 +4,7 @@ import { runTransaction, type Transaction } from '../../database/transaction.js'
 import { createInputError } from '../../http/validation.js';
 import { recordBotActivity } from '../bots/activity.js';
 import { findCardByKey } from '../cards/queries.js';
+import { assertTemplateIsLinkable } from '../workflows/template-links.js';
 import { findAlarm } from './queries.js';
 import { claimClientId, getRequestAlarmId, setRequestAlarmId } from './request-queries.js';
 import type { BotAlarmRequest } from './request-schemas.js';
@@ -27,6 +28,7 @@ async function applyRequest(transaction: Transaction, bot: AlarmBot, request: Bo
   if (request.state === 'resolved') return resolveAlarmByKey(transaction, bot, request);
 
   await assertCardLinkExists(transaction, bot, request);
+  await assertTemplateIsLinkable(transaction, bot.ecosystemId, request.workflowTemplateId);
   return raiseAlarm(transaction, bot, request);
 }
 
