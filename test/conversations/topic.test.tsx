@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMessage } from '../chat/messageFactories';
+import { renderScreen, server } from '../support';
+import { createConversation } from './conversationFactories';
+
+const post = createMessage(1, { body: 'Near miss at bay 2', replyCount: 1 });
+const reply = createMessage(2, { body: 'A mirror is ordered', parentId: post.id });
+
+function serveTopic(overrides = {}) {
+  const topic = createConversation({ kind: 'topic', title: 'Safety', ...overrides });
+  server.handle('GET /ecosystems/:id/conversations', { items: [topic] });
+  server.handle('POST /conversations/:id/read', topic);
+  server.handle('GET /messages/:id', ({ params }) => (params.id === post.id ? post : reply));
+  server.handle('GET /conversations/:id/messages', ({ query }) => ({
+    items: query.filter === 'pinned' ? [] : [query.parentId ? reply : post],
+    olderCursor: null,
+    newerCursor: null,
+  }));
+}
+
+test('a post that is pinned appears above the discussion', async () => {
+  serveTopic();
+  await renderScreen('Topic', { conversationId: 'conversation-1' });
+  await screen.findByText('Near miss at bay 2');
+
+  server.emit('message:update', { ...post, pinned: true, revision: 2 });
+
+  expect(await screen.findByText('Pinned post')).toBeOnTheScreen();
+});
+
+test('a link to a reply opens its thread', async () => {
+  serveTopic();
+
+  await renderScreen('Topic', { conversationId: 'conversation-1', messageId: reply.id });
+
+  expect(await screen.findByRole('heading', { name: 'Thread' })).toBeOnTheScreen();
+  expect(await screen.findByText('A mirror is ordered')).toBeOnTheScreen();
+});
+
+test('an operator can only read an archived topic', async () => {
+  serveTopic({ archived: true });
+
+  await renderScreen('Topic', { conversationId: 'conversation-1' });
+
+  expect(await screen.findByText('This topic is archived and read-only.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Restore topic' })).not.toBeOnTheScreen();
+});
