@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import type { Conversation } from '../../api/conversations';
 import { sortByActivity } from '../../hooks/conversations/useConversations';
@@ -30,13 +30,11 @@ export function ConversationList({ conversations }: ConversationListProps) {
     return { rows, archivedCount: archived.length };
   }, [conversations, showsArchived]);
 
+  // FlashList throws on a late layout event of a removed row, and rows leave this list while it is covered.
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={(row) => (row === ARCHIVE_TOGGLE ? row : row.id)}
-      getItemType={(row) => typeof row}
-      // Otherwise a conversation that moves to the top would end up above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: row }) =>
         row === ARCHIVE_TOGGLE ? (
           <ListRow
