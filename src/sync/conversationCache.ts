@@ -4,12 +4,17 @@ import {
   fetchConversation,
   type Conversation,
 } from '../api/conversations';
+import type { Message } from '../api/messages';
 import { queryClient } from '../api/queryClient';
 import { runInBackground } from '../services/reportError';
+import { getSession } from '../stores/sessionStore';
 import { updateCachedData } from './cacheUpdates';
 import { pickNewerRevision } from './revisions';
 
 type ConversationAddress = Pick<Conversation, 'id' | 'ecosystemId'>;
+
+/** Per conversation that is being fetched, the messages that its response may not include yet. */
+const messagesDuringRefresh = new Map<string, Message[]>();
 
 /** The ecosystems whose conversation list is cached or loading. */
 export function listCachedEcosystemIds(): string[] {
@@ -66,11 +71,41 @@ export function cacheConversation(incoming: Conversation): void {
   );
 }
 
+function applyMessage(conversation: Conversation, message: Message): Conversation {
+  if (message.createdAt <= getLastMessageTime(conversation)) return conversation;
+  const isOwn = message.senderType === 'user' && message.senderId === getSession()?.user.id;
+  const isUnread = !isOwn && message.createdAt > conversation.lastReadAt;
+  return { ...conversation, lastMessage: message, unreadCount: conversation.unreadCount + Number(isUnread) };
+}
+
+export function cacheLastMessage(message: Message): void {
+  const id = message.conversationId;
+  messagesDuringRefresh.get(id)?.push(message);
+  // A message does not name its ecosystem.
+  for (const ecosystemId of listCachedEcosystemIds()) {
+    updateCachedConversation({ id, ecosystemId }, (conversation) => applyMessage(conversation, message));
+  }
+}
+
+async function fetchIntoCache(conversationId: string): Promise<void> {
+  const messages: Message[] = [];
+  messagesDuringRefresh.set(conversationId, messages);
+  // False after a later refresh has started, or after the user has left the conversation.
+  const isCurrent = () => messagesDuringRefresh.get(conversationId) === messages;
+  try {
+    const conversation = await fetchConversation(conversationId);
+    if (isCurrent()) cacheConversation(messages.reduce(applyMessage, conversation));
+  } finally {
+    if (isCurrent()) messagesDuringRefresh.delete(conversationId);
+  }
+}
+
 export function refreshConversation(conversationId: string): void {
-  runInBackground(fetchConversation(conversationId).then(cacheConversation), 'Refreshing a conversation');
+  runInBackground(fetchIntoCache(conversationId), 'Refreshing a conversation');
 }
 
 export function removeCachedConversation({ id, ecosystemId }: ConversationAddress): void {
+  messagesDuringRefresh.delete(id);
   updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
     conversations.filter((conversation) => conversation.id !== id),
   );

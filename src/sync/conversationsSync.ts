@@ -2,17 +2,15 @@ import {
   CONVERSATION_MEMBERS_KEY,
   conversationMembersQuery,
   conversationsQuery,
-  type Conversation,
   type ConversationUpdate,
 } from '../api/conversations';
 import { queryClient } from '../api/queryClient';
 import type { SocketEvents } from '../api/socket';
-import { getSession } from '../stores/sessionStore';
 import type { AreaSync } from './areaSync';
 import {
   cacheConversation,
+  cacheLastMessage,
   findCachedConversation,
-  getLastMessageTime,
   listCachedEcosystemIds,
   refreshConversation,
   removeCachedConversation,
@@ -20,24 +18,6 @@ import {
 } from './conversationCache';
 import { markCountsOutdated } from './ecosystemsSync';
 import { clearUnsentReadMarks, sendUnsentReadMarks } from './readMarks';
-
-type Message = SocketEvents['message:new'];
-
-function applyMessage(conversation: Conversation, message: Message): Conversation {
-  if (message.createdAt <= getLastMessageTime(conversation)) return conversation;
-  const isOwn = message.senderType === 'user' && message.senderId === getSession()?.user.id;
-  const isUnread = !isOwn && message.createdAt > conversation.lastReadAt;
-  return { ...conversation, lastMessage: message, unreadCount: conversation.unreadCount + Number(isUnread) };
-}
-
-function handleNewMessage(message: Message): void {
-  // A message does not name its ecosystem.
-  for (const ecosystemId of listCachedEcosystemIds()) {
-    updateCachedConversation({ id: message.conversationId, ecosystemId }, (conversation) =>
-      applyMessage(conversation, message),
-    );
-  }
-}
 
 function handleUpdate(update: ConversationUpdate): void {
   const cached = findCachedConversation(update);
@@ -52,17 +32,20 @@ function handleUpdate(update: ConversationUpdate): void {
   if (listCachedEcosystemIds().includes(update.ecosystemId)) refreshConversation(update.id);
 }
 
-/** A person's name is the title of a direct chat, and their membership counts in its people. */
-function handleMembershipUpdate({ ecosystemId, userId }: SocketEvents['membership:update']): void {
+/** A person's name is the title of a direct chat, and their removal changes the size of their groups. */
+function handleMembershipUpdate({ ecosystemId, userId, isRemoved }: SocketEvents['membership:update']): void {
   void queryClient.invalidateQueries({ queryKey: CONVERSATION_MEMBERS_KEY });
-  const conversations = queryClient.getQueryData(conversationsQuery(ecosystemId).queryKey);
+  const { queryKey } = conversationsQuery(ecosystemId);
+  if (isRemoved) return void queryClient.invalidateQueries({ queryKey });
+
+  const conversations = queryClient.getQueryData(queryKey);
   const directChat = conversations?.find(({ directUserId }) => directUserId === userId);
   if (directChat) refreshConversation(directChat.id);
 }
 
 export const conversationsSync: AreaSync = {
   events: {
-    'message:new': handleNewMessage,
+    'message:new': cacheLastMessage,
     'membership:update': handleMembershipUpdate,
     'conversation:update': handleUpdate,
     'conversation:read': (conversation) => {

@@ -1,7 +1,12 @@
 import { isRetryableError } from '../api/apiError';
 import { markConversationRead, type Conversation } from '../api/conversations';
 import { runInBackground } from '../services/reportError';
-import { cacheConversation, getLastMessageTime, updateCachedConversation } from './conversationCache';
+import {
+  cacheConversation,
+  findCachedConversation,
+  getLastMessageTime,
+  updateCachedConversation,
+} from './conversationCache';
 import { markCountsOutdated } from './ecosystemsSync';
 
 /** The newest mark per conversation ID that the server has not confirmed. */
@@ -14,7 +19,8 @@ async function sendReadMarks(conversationId: string): Promise<void> {
   sendingConversationIds.add(conversationId);
   try {
     for (let mark = unsentMarks.get(conversationId); mark; mark = unsentMarks.get(conversationId)) {
-      cacheConversation(await markConversationRead(conversationId, mark));
+      const conversation = await markConversationRead(conversationId, mark);
+      if (findCachedConversation(conversation)) cacheConversation(conversation);
       if (unsentMarks.get(conversationId) === mark) unsentMarks.delete(conversationId);
       markCountsOutdated();
     }
