@@ -6,6 +6,7 @@ import {
 } from '../api/conversations';
 import type { Message } from '../api/messages';
 import { queryClient } from '../api/queryClient';
+import { getTimelinesKey } from '../api/timelines';
 import { runInBackground } from '../services/reportError';
 import { getSession } from '../stores/sessionStore';
 import { updateCachedData } from './cacheUpdates';
@@ -104,8 +105,10 @@ export function refreshConversation(conversationId: string): void {
   runInBackground(fetchIntoCache(conversationId), 'Refreshing a conversation');
 }
 
+/** Also drops the conversation's messages, which the user may no longer read. */
 export function removeCachedConversation({ id, ecosystemId }: ConversationAddress): void {
   messagesDuringRefresh.delete(id);
+  queryClient.removeQueries({ queryKey: getTimelinesKey(id) });
   updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
     conversations.filter((conversation) => conversation.id !== id),
   );
