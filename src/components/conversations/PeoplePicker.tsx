@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { usePeopleFilter, type Person } from '../../hooks/conversations/usePeopleFilter';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useMembers } from '../../hooks/session/useMembers';
 import { spacing } from '../../theme';
 import { Avatar, EmptyState, FilterChip, ListRow, OptionRow, QueryBoundary, SearchField } from '../ui';
+import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
 
 interface PeoplePickerProps {
   /** Called with the person who was tapped, whether selected or not. */
@@ -78,7 +78,7 @@ function PeopleList({
         extraData={selectedIds}
         keyExtractor={({ userId }) => userId}
         renderItem={renderPerson}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderKeyboardAwareScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

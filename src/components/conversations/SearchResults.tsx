@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { isNetworkError } from '../../api/apiError';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
@@ -12,6 +11,7 @@ import { Banner, EmptyState, ListSkeleton, QueryBoundary } from '../ui';
 import { ConversationRow } from './ConversationRow';
 import { ListSectionLabel } from './ListSectionLabel';
 import { MessageResultRow } from './MessageResultRow';
+import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
 
 export function SearchResults({ typedText }: { typedText: string }) {
   const { t } = useTranslation(['conversations', 'common']);
@@ -85,7 +85,7 @@ export function SearchResults({ typedText }: { typedText: string }) {
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      renderScrollComponent={KeyboardAwareScrollView}
+      renderScrollComponent={renderKeyboardAwareScrollView}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={() => results.hasNextPage && !results.isFetching && void results.fetchNextPage()}
