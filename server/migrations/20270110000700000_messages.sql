@@ -24,7 +24,8 @@ create table messages (
   revision integer not null default 1,
   -- Unique within the conversation and increasing in commit order.
   created_at timestamptz not null,
-  constraint messages_created_at_key unique (conversation_id, created_at),
+  -- The included columns let unread messages be counted from the index alone.
+  constraint messages_created_at_key unique (conversation_id, created_at) include (sender_type, sender_id),
   constraint messages_client_id_key unique (sender_id, client_id, sender_type),
   check (body <> '' or attachments <> '[]' or card_id is not null or alarm_id is not null)
 );

@@ -59,8 +59,12 @@ export function ConversationView(props: ConversationViewProps) {
   const emptyState = (
     <EmptyState
       icon="chatbubbles-outline"
-      title={t('stream.emptyTitle')}
-      message={t(participants.mayHaveBot ? 'stream.emptyMessageWithBot' : 'stream.emptyMessage')}
+      title={t(onOpenThread ? 'stream.emptyTopicTitle' : 'stream.emptyTitle')}
+      message={
+        conversation.archived
+          ? undefined
+          : t(participants.mayHaveBot ? 'stream.emptyMessageWithBot' : 'stream.emptyMessage')
+      }
     />
   );
 

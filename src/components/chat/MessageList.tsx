@@ -19,6 +19,7 @@ interface MessageListProps {
   older: PageLoader;
   newer: PageLoader;
   unreadCount: number;
+  isReadOnly: boolean;
   /** Precedes the first message. With one, a short list starts at the top. */
   header?: ReactElement;
   onOpenThread?: (post: Message) => void;
@@ -31,7 +32,6 @@ interface MessageListProps {
 
 const MAX_ROW_COUNT_AT_END = 1_000;
 /** In screen heights. */
-const AUTOSCROLL_THRESHOLD = 0.2;
 const PAGE_LOAD_THRESHOLD = 1;
 
 function getRowType(row: StreamRow): string {
@@ -40,8 +40,12 @@ function getRowType(row: StreamRow): string {
 
 export function MessageList(props: MessageListProps) {
   const { rows, focus, older, newer, header, onOpenThread, onMessageSeen, onTrim } = props;
-  const { listRef, initialScrollIndex, isAtEnd, handleScroll, handleLoad } = useStreamScroll(rows, focus);
-  const showsLatest = isAtEnd && !newer.hasMore;
+  const { listRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView } = useStreamScroll(
+    rows,
+    focus,
+    newer.hasMore,
+  );
+  const showsLatest = isNearEnd && !newer.hasMore;
 
   const needsTrimming = showsLatest && rows.length > MAX_ROW_COUNT_AT_END;
   useEffect(() => {
@@ -65,6 +69,7 @@ export function MessageList(props: MessageListProps) {
             isGroupEnd={row.isGroupEnd}
             hasNewReplies={row.hasNewReplies}
             focus={row.message.id === focus.messageId ? focus : undefined}
+            isReadOnly={props.isReadOnly}
             onOpenThread={onOpenThread}
           />
         );
@@ -80,7 +85,7 @@ export function MessageList(props: MessageListProps) {
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={keepEndInView}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -89,10 +94,7 @@ export function MessageList(props: MessageListProps) {
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
         initialScrollIndex={initialScrollIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: !header,
-          autoscrollToBottomThreshold: newer.hasMore ? undefined : AUTOSCROLL_THRESHOLD,
-        }}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: !header }}
         ListHeaderComponent={older.hasMore ? <PageLoaderRow loader={older} /> : header}
         ListFooterComponent={
           newer.hasMore ? <PageLoaderRow loader={newer} /> : <View style={styles.endSpace} />
@@ -104,6 +106,7 @@ export function MessageList(props: MessageListProps) {
         onViewableItemsChanged={handleViewableRows}
         onScroll={handleScroll}
         onLoad={handleLoad}
+        onContentSizeChange={keepEndInView}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />

@@ -24,6 +24,7 @@ const HIGHLIGHT_OPACITY = 0.2;
 interface MessageRowViewProps extends Omit<MessageRow, 'kind' | 'key'> {
   /** Set on the row that the stream was sent to. */
   focus?: StreamFocus;
+  isReadOnly: boolean;
   onOpenThread?: (post: Message) => void;
 }
 
@@ -47,9 +48,17 @@ function Highlight({ focus }: { focus: StreamFocus }) {
   );
 }
 
-function MessageBody({ layout, hasNewReplies, onOpenThread, ...props }: MessageRowViewProps) {
-  if (onOpenThread)
-    return <PostMessage message={props.message} hasNewReplies={hasNewReplies} onOpenThread={onOpenThread} />;
+function MessageBody({ layout, hasNewReplies, isReadOnly, onOpenThread, ...props }: MessageRowViewProps) {
+  if (onOpenThread) {
+    const hasThread = props.message.replyCount > 0 || !isReadOnly;
+    return (
+      <PostMessage
+        message={props.message}
+        hasNewReplies={hasNewReplies}
+        onOpenThread={hasThread ? onOpenThread : undefined}
+      />
+    );
+  }
   if (layout === 'own') return <OwnMessage {...props} />;
   if (layout === 'other') return <OtherMessage {...props} />;
   return <WideMessage message={props.message} hasHeader={layout === 'wide' && props.isGroupStart} />;

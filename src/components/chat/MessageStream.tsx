@@ -31,7 +31,7 @@ export function MessageStream({ conversation, scope, emptyState, ...listProps }:
   const isAwaitingUnread =
     unreadAfter !== null &&
     !query.isFetchedAfterMount &&
-    (query.data?.messages.at(-1)?.createdAt ?? '') <= unreadAfter;
+    (query.data?.messages.at(-1)?.createdAt ?? '') < (conversation.lastMessage?.createdAt ?? '');
   // Queued messages show even where the history could not be loaded.
   const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
 
@@ -45,6 +45,7 @@ export function MessageStream({ conversation, scope, emptyState, ...listProps }:
             key={`${anchorId} ${isAwaitingUnread}`}
             {...listProps}
             rows={rows}
+            isReadOnly={conversation.archived}
             older={older}
             newer={newer}
             unreadCount={conversation.unreadCount}

@@ -3,8 +3,10 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { Conversation } from '../../api/conversations';
+import { getReadMark } from '../../utils/chat/readMark';
 import type { Timeline } from '../../utils/chat/timeline';
 import { useMarkRead } from '../conversations/useMarkRead';
+import { useCurrentUser } from '../session/useSession';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -18,14 +20,8 @@ export function useReadTracking(conversation: Conversation, timeline: Timeline |
   const markRead = useMarkRead(conversation.id);
   const isFocused = useIsFocused();
   const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
-
-  // A topic has one read mark, so its newest post also stands for the replies, which are not listed.
-  const hasSeenAllPosts =
-    timeline?.scope.filter === 'posts' &&
-    !timeline.hasNewer &&
-    seenUntil === timeline.messages.at(-1)?.createdAt;
-  const readUntil =
-    hasSeenAllPosts && conversation.lastMessage?.parentId ? conversation.lastMessage.createdAt : seenUntil;
+  const userId = useCurrentUser().id;
+  const readUntil = timeline && seenUntil && getReadMark(conversation, timeline, seenUntil, userId);
 
   useEffect(() => {
     if (readUntil && isFocused && isInForeground) markRead(readUntil);

@@ -6,8 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { StreamRow } from '../../utils/chat/streamRows';
 import type { StreamFocus } from './useStreamFocus';
 
-/** Closer to the end than this, the stream counts as showing the latest message. */
-const END_DISTANCE = 240;
+/** Within this distance of the end, the stream starts to follow new content. */
+const FOLLOW_DISTANCE = 24;
+/** Beyond this distance from the end, the stream offers the jump to the latest message. */
+const JUMP_DISTANCE = 240;
 
 function findMessageIndex(rows: readonly StreamRow[], messageId: string | undefined): number {
   return rows.findIndex((row) => row.kind === 'message' && row.message.id === messageId);
@@ -15,22 +17,39 @@ function findMessageIndex(rows: readonly StreamRow[], messageId: string | undefi
 
 /** One row earlier than the focused or first unread message, for context. Undefined opens at the end. */
 function getInitialIndex(rows: readonly StreamRow[], { messageId }: StreamFocus): number | undefined {
-  const index = messageId ? findMessageIndex(rows, messageId) : rows.findIndex((row) => row.kind === 'unread');
+  const index = messageId
+    ? findMessageIndex(rows, messageId)
+    : rows.findIndex((row) => row.kind === 'unread');
   return index < 0 ? undefined : Math.max(index - 1, 0);
 }
 
-/** Scrolls a stream to each new `focus`, and tracks whether it shows its end. */
-export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus) {
+function getDistanceToEnd(list: FlashListRef<StreamRow>): number {
+  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  return contentHeight - list.getAbsoluteLastScrollOffset() - list.getWindowSize().height;
+}
+
+/**
+ * Scrolls a stream to each new `focus`, and keeps its end in view until the user scrolls up. FlashList's own
+ * autoscroll goes by distance alone, so a burst of messages or a tall card makes it lose the end.
+ */
+export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, hasNewer: boolean) {
   const listRef = useRef<FlashListRef<StreamRow>>(null);
   const [initialFocus] = useState(focus);
   const [initialScrollIndex] = useState(() => getInitialIndex(rows, focus));
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const isFollowingRef = useRef(initialScrollIndex === undefined);
+  const lastScrollRef = useRef({ offset: 0, maxOffset: 0 });
   const animated = !useReducedMotion();
+
+  function keepEndInView() {
+    if (isFollowingRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   const scrollToFocus = useEffectEvent(({ messageId }: StreamFocus) => {
     const index = findMessageIndex(rows, messageId);
-    if (index < 0) listRef.current?.scrollToEnd({ animated });
-    else void listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.3 });
+    if (index >= 0) return void listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.3 });
+    isFollowingRef.current = true;
+    keepEndInView();
   });
 
   useEffect(() => {
@@ -38,13 +57,24 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus) 
   }, [focus, initialFocus]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    setIsAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < END_DISTANCE);
+    const offset = nativeEvent.contentOffset.y;
+    const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+    const previous = lastScrollRef.current;
+    lastScrollRef.current = { offset, maxOffset };
+    // Shrinking content also lowers the offset, and is no wish to leave the end.
+    const hasScrolledUp = previous.offset - offset > Math.max(previous.maxOffset - maxOffset, 0);
+
+    if (maxOffset - offset <= FOLLOW_DISTANCE) isFollowingRef.current = !hasNewer;
+    else if (hasScrolledUp) isFollowingRef.current = false;
+    setIsNearEnd(isFollowingRef.current || maxOffset - offset < JUMP_DISTANCE);
   }
 
+  // A stream that fits on the screen never scrolls.
   function handleLoad() {
-    if (initialScrollIndex === undefined) listRef.current?.scrollToEnd({ animated: false });
+    const list = listRef.current;
+    if (list && !hasNewer && getDistanceToEnd(list) <= FOLLOW_DISTANCE) isFollowingRef.current = true;
+    keepEndInView();
   }
 
-  return { listRef, initialScrollIndex, isAtEnd, handleScroll, handleLoad };
+  return { listRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView };
 }

@@ -17,13 +17,14 @@ export const chat: typeof english = {
   },
   stream: {
     emptyTitle: 'Noch keine Nachrichten',
-    emptyMessage: 'Schreiben Sie unten die erste.',
+    emptyMessage: 'Machen Sie unten den Anfang.',
     emptyMessageWithBot:
       'Schreiben Sie eine Nachricht oder tippen Sie /, um die Befehle der Maschine zu sehen.',
     newMessages: 'Neue Nachrichten',
     jumpToLatest: 'Zur neuesten Nachricht',
     loadFailed: 'Weitere Nachrichten nicht geladen',
     loading: 'Nachrichten werden geladen',
+    emptyTopicTitle: 'Noch keine Beiträge',
   },
   message: {
     bot: 'Bot',

@@ -21,6 +21,7 @@ export const chat = {
     jumpToLatest: 'Jump to latest',
     loadFailed: 'Could not load more messages',
     loading: 'Loading messages',
+    emptyTopicTitle: 'No posts yet',
   },
   message: {
     bot: 'Bot',

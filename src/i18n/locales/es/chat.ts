@@ -17,12 +17,13 @@ export const chat: typeof english = {
   },
   stream: {
     emptyTitle: 'Aún no hay mensajes',
-    emptyMessage: 'Escriba el primero abajo.',
+    emptyMessage: 'Empiece a escribir abajo.',
     emptyMessageWithBot: 'Escriba un mensaje o teclee / para ver lo que puede hacer la máquina.',
     newMessages: 'Mensajes nuevos',
     jumpToLatest: 'Ir al más reciente',
     loadFailed: 'No se pudieron cargar más mensajes',
     loading: 'Cargando mensajes',
+    emptyTopicTitle: 'Aún no hay publicaciones',
   },
   message: {
     bot: 'Bot',
