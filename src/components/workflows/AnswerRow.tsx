@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Step } from '../../api/workflowTemplates';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
@@ -13,10 +13,11 @@ interface AnswerRowProps {
   answer: StepAnswer;
   /** Shown under the answer, such as its photos or its author. */
   children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One step with its answer. A reading outside its range is red. */
-export function AnswerRow({ step, answer, children }: AnswerRowProps) {
+export function AnswerRow({ step, answer, children, style }: AnswerRowProps) {
   const { t } = useTranslation('workflows');
   const styles = useStyles();
   const { describeAnswer, getRange } = useWorkflowTexts();
@@ -28,7 +29,7 @@ export function AnswerRow({ step, answer, children }: AnswerRowProps) {
   return (
     <View
       testID={isFlagged ? 'flagged-step' : undefined}
-      style={[styles.row, isFlagged && styles.flaggedRow]}
+      style={[styles.row, isFlagged && styles.flaggedRow, style]}
     >
       <Icon name={statusIcons[tone]} tone={tone} />
       <View style={styles.content}>

@@ -1,7 +1,10 @@
-import type { Run } from '../../api/runs';
+import { queryClient } from '../../api/queryClient';
+import { runQuery, type Run } from '../../api/runs';
 import { getServerNow } from '../../api/serverClock';
+import { workflowLimits } from '../../api/workflowTemplates';
 import { ensureRunDraft, findRunDraft, updateRunDraft, type RunDraft } from '../../stores/runDraftStore';
 import { deleteLocalMedia, storeMedia, type PickedMedia } from '../../utils/localMedia';
+import { takeInterruptedPick } from '../../utils/mediaPicker';
 import {
   EMPTY_ANSWER,
   getLocalMedia,
@@ -42,6 +45,15 @@ export async function addPhotos(run: Run, stepId: string, pickedMedia: PickedMed
     const photo = { media: await storeMedia(picked), mediaId: null, isRefused: false };
     await editAnswer(run, stepId, { value: null, photos: [...getCurrentAnswer(run, stepId).photos, photo] });
   }
+}
+
+/** Adds what the camera took while the app was being killed. */
+export async function recoverInterruptedPick({ runId, pickerStepId }: RunDraft): Promise<void> {
+  if (pickerStepId === null) return;
+  await updateRunDraft(runId, () => ({ pickerStepId: null }));
+  const run = await queryClient.ensureQueryData(runQuery(runId));
+  const maxCount = workflowLimits.photoCount - getCurrentAnswer(run, pickerStepId).photos.length;
+  await addPhotos(run, pickerStepId, await takeInterruptedPick(maxCount));
 }
 
 export async function removePhoto(run: Run, stepId: string, photo: StepPhoto): Promise<void> {

@@ -57,8 +57,7 @@ export const workflows: typeof english = {
     progress: '{{done}} von {{total}} Schritten',
     flagged: '{{count}} außerhalb des Bereichs',
     pageFailed: 'Ältere Aufgaben konnten nicht geladen werden.',
-    assignedToYou: 'Neue Aufgabe: {{title}}',
-    open: 'Öffnen',
+    start: 'Workflow starten',
     empty: {
       mine: { title: 'Keine offenen Aufgaben', message: 'Ihnen zugewiesene Aufgaben erscheinen hier.' },
       team: {
@@ -81,7 +80,6 @@ export const workflows: typeof english = {
     message: 'Nachricht von {{name}}',
     creator: 'Erstellt von {{name}}',
     openAlarm: 'Alarm öffnen',
-    openChat: 'Unterhaltung öffnen',
   },
   newRun: {
     title: 'Workflow starten',
@@ -92,7 +90,6 @@ export const workflows: typeof english = {
       title: 'Keine veröffentlichten Workflows',
       message: 'Ein Admin kann unter Workflow-Vorlagen einen veröffentlichen.',
     },
-    manageTemplates: 'Workflow-Vorlagen',
     task: 'Was ist zu tun?',
     taskRequired: 'Beschreiben Sie, was zu tun ist.',
     note: 'Hinweis (optional)',
@@ -184,11 +181,10 @@ export const workflows: typeof english = {
       title: 'Noch keine Workflow-Vorlagen',
       message: 'Eine Vorlage führt Schritt für Schritt durch eine Arbeit.',
     },
-    published: 'Version {{version}}',
+    published: 'Veröffentlicht',
     draft: 'Entwurf',
     draftOf: 'Entwurf von Version {{version}}',
     inUse: 'Version {{version}} ist im Einsatz',
-    publishedState: 'Veröffentlicht',
     unpublished: 'Noch nicht veröffentlicht',
   },
   editor: {
@@ -223,6 +219,7 @@ export const workflows: typeof english = {
     stepDeleted: 'Schritt gelöscht',
     undo: 'Rückgängig',
     preview: 'Vorschau',
+    skip: 'Überspringen',
     previewNotice: 'In der Vorschau wird nichts gespeichert',
     saveDraft: 'Entwurf speichern',
     saved: 'Entwurf gespeichert',

@@ -57,8 +57,7 @@ export const workflows: typeof english = {
     progress: '{{done}} de {{total}} pasos',
     flagged: '{{count}} fuera de rango',
     pageFailed: 'No se pudieron cargar las tareas anteriores.',
-    assignedToYou: 'Nueva tarea: {{title}}',
-    open: 'Abrir',
+    start: 'Iniciar un flujo',
     empty: {
       mine: { title: 'No hay tareas abiertas', message: 'Las tareas que se le asignen aparecerán aquí.' },
       team: {
@@ -81,7 +80,6 @@ export const workflows: typeof english = {
     message: 'Mensaje de {{name}}',
     creator: 'Creada por {{name}}',
     openAlarm: 'Abrir alarma',
-    openChat: 'Abrir conversación',
   },
   newRun: {
     title: 'Iniciar flujo',
@@ -92,7 +90,6 @@ export const workflows: typeof english = {
       title: 'No hay flujos publicados',
       message: 'Un administrador puede publicar uno en Plantillas de flujo.',
     },
-    manageTemplates: 'Plantillas de flujo',
     task: '¿Qué hay que hacer?',
     taskRequired: 'Indique qué hay que hacer.',
     note: 'Nota (opcional)',
@@ -180,11 +177,10 @@ export const workflows: typeof english = {
     title: 'Plantillas de flujo',
     new: 'Nueva plantilla',
     empty: { title: 'Aún no hay plantillas de flujo', message: 'Una plantilla guía un trabajo paso a paso.' },
-    published: 'Versión {{version}}',
+    published: 'Publicada',
     draft: 'Borrador',
     draftOf: 'Borrador de la versión {{version}}',
     inUse: 'La versión {{version}} está en uso',
-    publishedState: 'Publicada',
     unpublished: 'Aún sin publicar',
   },
   editor: {
@@ -219,6 +215,7 @@ export const workflows: typeof english = {
     stepDeleted: 'Paso eliminado',
     undo: 'Deshacer',
     preview: 'Vista previa',
+    skip: 'Omitir',
     previewNotice: 'En la vista previa no se guarda nada',
     saveDraft: 'Guardar borrador',
     saved: 'Borrador guardado',

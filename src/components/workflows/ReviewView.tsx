@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { Step } from '../../api/workflowTemplates';
+import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import { opacities, sizes, spacing } from '../../theme';
+import { EMPTY_ANSWER } from '../../utils/workflows/answers';
+import { SectionLabel, Surface, Text } from '../ui';
+import { AnswerRow } from './AnswerRow';
+
+interface ReviewViewProps {
+  steps: Step[];
+  editor: StepEditor;
+  resolvesAlarm: boolean;
+}
+
+export function ReviewView({ steps, editor, resolvesAlarm }: ReviewViewProps) {
+  const { t } = useTranslation('workflows');
+  return (
+    <>
+      <View style={styles.heading}>
+        <SectionLabel>{t('run.review')}</SectionLabel>
+        <Text role="heading" variant="title">
+          {t('run.reviewTitle')}
+        </Text>
+        <Text tone="secondary">{t(resolvesAlarm ? 'run.reviewAlarmHint' : 'run.reviewHint')}</Text>
+      </View>
+      <Surface isPadded={false}>
+        {steps.map((step, index) => (
+          <Pressable
+            key={step.id}
+            role="button"
+            onPress={() => editor.showStep(index)}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <AnswerRow step={step} answer={editor.answers[step.id] ?? EMPTY_ANSWER} style={styles.row} />
+          </Pressable>
+        ))}
+      </Surface>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm },
+  row: { minHeight: sizes.row, paddingVertical: spacing.lg },
+  pressed: { opacity: opacities.pressed },
+});

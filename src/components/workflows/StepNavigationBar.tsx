@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { Step } from '../../api/workflowTemplates';
+import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import { spacing } from '../../theme';
+import { playHaptic } from '../../utils/haptics';
+import { findAnswerProblem } from '../../utils/workflows/answers';
+import { BottomBar, Button, Text } from '../ui';
+
+interface StepNavigationBarProps {
+  /** Undefined on the review. */
+  step: Step | undefined;
+  editor: StepEditor;
+  allowsSkipping: boolean;
+}
+
+export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigationBarProps) {
+  const { t } = useTranslation(['workflows', 'common']);
+  const { stepIndex } = editor;
+  const problem = step && findAnswerProblem(step, editor.answers[step.id]);
+
+  function moveBy(offset: number) {
+    Keyboard.dismiss();
+    editor.showStep(stepIndex + offset);
+  }
+
+  function goForward() {
+    playHaptic('success');
+    if (step) moveBy(1);
+    else editor.finish();
+  }
+
+  return (
+    <BottomBar>
+      {problem && (
+        <Text variant="small" tone="secondary" align="center" aria-live="polite">
+          {t(`run.problems.${problem}`)}
+        </Text>
+      )}
+      <View style={styles.buttons}>
+        {stepIndex > 0 && (
+          <Button
+            label={t('common:actions.back')}
+            icon="chevron-back"
+            variant="secondary"
+            onPress={() => moveBy(-1)}
+          />
+        )}
+        {problem && allowsSkipping ? (
+          <Button
+            label={t('editor.skip')}
+            variant="secondary"
+            onPress={() => moveBy(1)}
+            style={styles.mainButton}
+          />
+        ) : (
+          <Button
+            label={t(step ? 'run.next' : 'run.finish')}
+            isDisabled={Boolean(problem)}
+            onPress={goForward}
+            style={styles.mainButton}
+          />
+        )}
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  mainButton: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import type { Step } from '../../api/workflowTemplates';
+import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import { AppScreen } from '../layout/AppScreen';
+import { ScreenScrollView, type HeaderAction } from '../ui';
+import { ReviewView } from './ReviewView';
+import { StepNavigationBar } from './StepNavigationBar';
+import { StepProgress } from './StepProgress';
+import { StepView } from './StepView';
+
+interface StepperScreenProps {
+  title: string;
+  subtitle?: string;
+  actions?: HeaderAction[];
+  steps: Step[];
+  editor: StepEditor;
+  resolvesAlarm?: boolean;
+  /** For a preview, which should not demand a photo to show the next step. */
+  allowsSkipping?: boolean;
+  /** Shown above the first step. */
+  introduction?: ReactNode;
+  /** Shown under every step and the review. */
+  status: ReactNode;
+}
+
+const CURRENT_STEP_FRACTION = 0.5;
+
+/** One step a screen, then the review. It serves both a run and a template's preview. */
+export function StepperScreen({
+  steps,
+  editor,
+  resolvesAlarm = false,
+  allowsSkipping = false,
+  introduction,
+  status,
+  ...headerProps
+}: StepperScreenProps) {
+  const { stepIndex } = editor;
+  const step = steps[stepIndex];
+
+  return (
+    <AppScreen
+      {...headerProps}
+      dismissIcon="close"
+      footer={<StepNavigationBar step={step} editor={editor} allowsSkipping={allowsSkipping} />}
+    >
+      {/* The key returns the scroll position to the top for each step. */}
+      <ScreenScrollView key={stepIndex}>
+        <StepProgress
+          stepCount={steps.length}
+          doneCount={step ? stepIndex + CURRENT_STEP_FRACTION : stepIndex}
+        />
+        {stepIndex === 0 && introduction}
+        {step ? (
+          <StepView step={step} stepCount={steps.length} editor={editor} />
+        ) : (
+          <ReviewView steps={steps} editor={editor} resolvesAlarm={resolvesAlarm} />
+        )}
+        {status}
+      </ScreenScrollView>
+    </AppScreen>
+  );
+}

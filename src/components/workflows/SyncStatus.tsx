@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '../../api/apiError';
+import type { Run } from '../../api/runs';
+import { useRunProgress } from '../../hooks/workflows/useRun';
+import { showSaveFailure } from '../../hooks/workflows/useRunEditor';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { retryDelivery } from '../../sync/workflows/draftWorker';
+import { needsUpload } from '../../utils/workflows/answers';
+import { Banner } from '../ui';
+import { IconCaption } from './IconCaption';
+
+/** Says where the user's answers are: on the server, or so far only on this phone. */
+export function SyncStatus({ run }: { run: Run }) {
+  const { t } = useTranslation(['workflows', 'common']);
+  const { draft, canAnswer, isWaitingToSync } = useRunProgress(run);
+  if (!draft) return null;
+
+  const answers = Object.values(draft.answers);
+  const isSynced = answers.every((answer) => answer.isSynced);
+  const uploadCount = answers.flatMap(({ photos }) => photos).filter(needsUpload).length;
+
+  if (draft.error) {
+    const reason = getErrorMessage(new ApiError({ ...draft.error, message: 'The draft was refused' }));
+    const retry = () => void retryDelivery(run.id).catch(showSaveFailure);
+    return (
+      <Banner
+        tone="critical"
+        message={t('sync.refused', { reason })}
+        action={{ label: t('common:actions.retry'), onPress: retry }}
+      />
+    );
+  }
+  if (isWaitingToSync) {
+    const uploads = uploadCount > 0 ? ` ${t('sync.uploading', { count: uploadCount })}` : '';
+    return <Banner tone="info" icon="cloud-upload-outline" message={t('sync.waiting') + uploads} />;
+  }
+  if (!canAnswer) return isSynced ? null : <Banner tone="warning" message={t('sync.late')} />;
+  if (answers.length === 0) return null;
+  return isSynced ? (
+    <IconCaption icon="cloud-done-outline" text={t('sync.saved')} />
+  ) : (
+    <IconCaption icon="phone-portrait-outline" text={t('sync.savedLocally')} />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { WorkflowTemplate } from '../../api/workflowTemplates';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useTemplateEditor } from '../../hooks/workflows/useTemplateEditor';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { AppScreen } from '../layout/AppScreen';
+import { DiscardSheet } from '../layout/DiscardSheet';
+import { Banner, BottomBar, Button, ConfirmSheet, type HeaderAction } from '../ui';
+import { TemplateHeading } from './TemplateHeading';
+import { TemplateSteps } from './TemplateSteps';
+
+interface TemplateEditorProps {
+  /** Undefined until a new template is first saved. */
+  template: WorkflowTemplate | undefined;
+  onCreated: (templateId: string) => void;
+}
+
+export function TemplateEditor({ template, onCreated }: TemplateEditorProps) {
+  const { t } = useTranslation(['workflows', 'common']);
+  const navigation = useAppNavigation();
+  const editor = useTemplateEditor(template, onCreated);
+  const { name, steps, isDirty, pendingKind, problem, deletion } = editor;
+  const guard = useDiscardGuard(isDirty);
+  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+
+  function leaveScreen() {
+    setIsDeleteSheetVisible(false);
+    guard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const previewAction: HeaderAction = {
+    icon: 'eye-outline',
+    label: t('editor.preview'),
+    isDisabled: steps.length === 0,
+    onPress: () => navigation.navigate('WorkflowPreview', { name, steps }),
+  };
+
+  const footer = (isDirty || template?.status !== 'published') && (
+    <BottomBar>
+      {problem && <Banner tone="critical" message={problem} />}
+      <Button
+        label={t('editor.publish', { version: (template?.publishedVersion ?? 0) + 1 })}
+        isBusy={pendingKind === 'publication'}
+        isDisabled={pendingKind === 'draft'}
+        onPress={() => editor.save('publication')}
+      />
+      {isDirty && (
+        <Button
+          label={t('editor.saveDraft')}
+          variant="secondary"
+          size="regular"
+          isBusy={pendingKind === 'draft'}
+          isDisabled={pendingKind === 'publication'}
+          onPress={() => editor.save('draft')}
+        />
+      )}
+    </BottomBar>
+  );
+
+  const deleteButton = template && (
+    <Button
+      label={t('editor.delete')}
+      variant="destructive"
+      size="regular"
+      onPress={() => setIsDeleteSheetVisible(true)}
+    />
+  );
+
+  return (
+    <AppScreen title={t('editor.title')} actions={[previewAction]} footer={footer}>
+      <TemplateSteps
+        editor={editor}
+        header={<TemplateHeading template={template} editor={editor} />}
+        footer={deleteButton}
+      />
+      {template && (
+        <ConfirmSheet
+          isVisible={isDeleteSheetVisible}
+          title={t('editor.deleteTitle', { name: template.name })}
+          description={t('editor.deleteMessage')}
+          confirmLabel={t('common:actions.delete')}
+          confirmVariant="destructive"
+          isBusy={deletion.isPending}
+          error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+          onConfirm={() => deletion.mutate(template, { onSuccess: leaveScreen })}
+          onClose={() => setIsDeleteSheetVisible(false)}
+        />
+      )}
+      <DiscardSheet {...guard.sheetProps} />
+    </AppScreen>
+  );
+}

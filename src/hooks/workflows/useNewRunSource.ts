@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { alarmQuery } from '../../api/alarms';
+import { messageQuery } from '../../api/messages';
+import { assetsQuery } from '../../api/runs';
+import { matchesSearch } from '../../utils/textSearch';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+import { usePublishedTemplates } from './useTemplates';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Loads the templates and what the run starts from, as one query for a `QueryBoundary`. */
+export function useNewRunSource(alarmId: string | undefined, messageId: string | undefined) {
+  const templates = usePublishedTemplates(useCurrentEcosystem().id);
+  const alarm = useQuery({ ...alarmQuery(alarmId ?? ''), enabled: alarmId !== undefined });
+  const message = useQuery({ ...messageQuery(messageId ?? ''), enabled: messageId !== undefined });
+
+  const { error, fetchStatus, refetch } =
+    [alarm, message].find((query) => query.isEnabled && !query.data) ?? templates;
+  const hasOrigin = (!alarmId || alarm.data) && (!messageId || message.data);
+  // A cached list may lack the alarm's template, which the form reads only once.
+  const hasTemplates =
+    !templates.isFetching || templates.isFetchedAfterMount || !alarm.data?.workflowTemplateId;
+  const startableTemplates = templates.data?.filter(({ isQuickTask }) => !(alarmId && isQuickTask));
+  const data =
+    hasOrigin && hasTemplates && startableTemplates
+      ? { templates: startableTemplates, alarm: alarm.data, message: message.data }
+      : undefined;
+  return { data, error, fetchStatus, refetch };
+}
+
+export function useAssetSuggestions(typedText: string): string[] {
+  const { data: assets = [] } = useQuery(assetsQuery(useCurrentEcosystem().id));
+  if (assets.includes(typedText.trim())) return [];
+  return assets.filter((asset) => matchesSearch(asset, typedText)).slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,127 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../api/apiError';
+import { queryClient } from '../../api/queryClient';
+import {
+  createTemplate,
+  deleteTemplate,
+  getTemplatesKey,
+  publishTemplate,
+  templatesQuery,
+  updateTemplate,
+  type Step,
+  type TemplateContent,
+  type WorkflowTemplate,
+} from '../../api/workflowTemplates';
+import { showToast } from '../../components/ui';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { updateCachedData } from '../../sync/cacheUpdates';
+import { removeByRevision, upsertByRevision } from '../../sync/revisions';
+import { findMissingProperty } from '../../utils/workflows/steps';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
+
+type SaveKind = 'draft' | 'publication';
+
+interface Edit extends TemplateContent {
+  /** The revision on which the edit is based. */
+  revision: number | undefined;
+}
+
+/** `template` is the stored one, and undefined until a new template is first saved. */
+export function useTemplateEditor(
+  template: WorkflowTemplate | undefined,
+  onCreated: (templateId: string) => void,
+) {
+  const { t } = useTranslation('workflows');
+  const ecosystemId = useCurrentEcosystem().id;
+  const [edit, setEdit] = useState<Edit | null>(null);
+  const [attemptedKind, setAttemptedKind] = useState<SaveKind | null>(null);
+  const stored: Edit = {
+    name: template?.name ?? '',
+    steps: template?.steps ?? [],
+    revision: template?.revision,
+  };
+  const { name, steps, revision } = edit ?? stored;
+
+  function updateLists(update: (templates: WorkflowTemplate[]) => WorkflowTemplate[]) {
+    updateCachedData(templatesQuery(ecosystemId, 'latest').queryKey, update);
+    void queryClient.invalidateQueries({ queryKey: getTemplatesKey(ecosystemId) });
+  }
+
+  async function saveContent(kind: SaveKind): Promise<WorkflowTemplate> {
+    const content = { name, steps };
+    if (template) {
+      const base = { ...template, revision: revision ?? template.revision };
+      return kind === 'draft' ? updateTemplate(base, content) : publishTemplate(base, content);
+    }
+    const created = await createTemplate(ecosystemId, content);
+    updateLists((templates) => upsertByRevision(templates, created));
+    onCreated(created.id);
+    return kind === 'draft' ? created : publishTemplate(created, content);
+  }
+
+  const saving = useMutation({
+    mutationFn: async (kind: SaveKind) => ({ saved: await saveContent(kind), sentEdit: edit }),
+    onSuccess({ saved, sentEdit }, kind) {
+      updateLists((templates) => upsertByRevision(templates, saved));
+      // What was typed during the request stays unsaved.
+      setEdit((current) =>
+        !current || current === sentEdit ? null : { ...current, revision: saved.revision },
+      );
+      setAttemptedKind(null);
+      showToast(kind === 'draft' ? t('editor.saved') : t('editor.published', { version: saved.version }), {
+        tone: 'ok',
+      });
+    },
+    async onError(error) {
+      if (!hasErrorCode(error, 'workflow_template_changed')) return;
+      // The user has been told, so the next save may replace the other admin's changes.
+      await queryClient.invalidateQueries({ queryKey: getTemplatesKey(ecosystemId) });
+      setEdit((current) => current && { ...current, revision: undefined });
+    },
+  });
+
+  const deletion = useMutation({
+    mutationFn: deleteTemplate,
+    onSuccess(_result, deleted) {
+      // The content stays on screen while the screen slides out.
+      setEdit(edit ?? stored);
+      updateLists((templates) => removeByRevision(templates, deleted));
+    },
+  });
+
+  function findPublicationProblem(): string | undefined {
+    if (steps.length === 0) return t('editor.stepsRequired');
+    return steps.flatMap((step, index) => {
+      const property = findMissingProperty(step);
+      return property
+        ? t('editor.incomplete', { number: index + 1, problem: t(`editor.missing.${property}`) })
+        : [];
+    })[0];
+  }
+
+  function save(kind: SaveKind) {
+    setAttemptedKind(kind);
+    if (name.trim() !== '' && (kind === 'draft' || !findPublicationProblem())) saving.mutate(kind);
+  }
+
+  const publicationProblem = attemptedKind === 'publication' ? findPublicationProblem() : undefined;
+  return {
+    name,
+    steps,
+    isDirty:
+      edit !== null && (name !== stored.name || JSON.stringify(steps) !== JSON.stringify(stored.steps)),
+    nameError: attemptedKind && name.trim() === '' ? t('editor.nameRequired') : undefined,
+    problem: publicationProblem ?? (saving.error ? getErrorMessage(saving.error) : undefined),
+    pendingKind: saving.isPending ? saving.variables : null,
+    setName: (text: string) => setEdit((current) => ({ ...(current ?? stored), name: text })),
+    updateSteps: (update: (current: Step[]) => Step[]) =>
+      setEdit((current) => ({ ...(current ?? stored), steps: update((current ?? stored).steps) })),
+    save,
+    deletion,
+  };
+}
+
+export type TemplateEditorState = ReturnType<typeof useTemplateEditor>;

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppScreen } from '../../components/layout/AppScreen';
+import { CardSkeleton, QueryBoundary } from '../../components/ui';
+import { TemplateEditor } from '../../components/workflows/TemplateEditor';
+import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { useLatestTemplates } from '../../hooks/workflows/useTemplates';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function WorkflowTemplateScreen({ route, navigation }: ScreenProps<'WorkflowTemplate'>) {
+  const { t } = useTranslation('workflows');
+  const { templateId } = route.params;
+  const query = useLatestTemplates(useCurrentEcosystem().id);
+
+  // Without a stored template the editor holds a new one, so edits outlive another admin's deletion.
+  if (!templateId || query.data) {
+    return (
+      <TemplateEditor
+        template={query.data?.find(({ id }) => id === templateId)}
+        onCreated={(id) => navigation.setParams({ templateId: id })}
+      />
+    );
+  }
+  return (
+    <AppScreen title={t('editor.title')}>
+      <QueryBoundary query={query} skeleton={<CardSkeleton />}>
+        {() => null}
+      </QueryBoundary>
+    </AppScreen>
+  );
+}
