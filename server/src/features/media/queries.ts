@@ -78,6 +78,8 @@ export function findReadableMedia(database: Queryable, userId: string, mediaId: 
                              select from conversation_readers where conversation_id = link.owner_id and user_id = $1)
                            when 'card' then exists (
                              select from card_readers where card_id = link.owner_id and user_id = $1)
+                           when 'run' then exists (
+                             select from run_readers where run_id = link.owner_id and user_id = $1)
                          end))`,
     [userId, mediaId],
   );
