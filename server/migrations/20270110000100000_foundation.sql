@@ -21,7 +21,7 @@ create table outbox_events (
 );
 create index outbox_events_transaction_id_index on outbox_events (transaction_id);
 
-create table job_workers (
-  id text primary key,
-  last_seen_at timestamptz not null
+create table job_leases (
+  job_id bigint primary key,
+  renewed_at timestamptz not null
 );

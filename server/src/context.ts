@@ -4,7 +4,7 @@ import { createSignInLimiters, type SignInLimiters } from './features/accounts/s
 import { type BotGatewayState, createBotGatewayState } from './features/bots/gateway-state.js';
 import { createPollRegistry, type PollRegistry } from './features/commands/poll-registry.js';
 import { type CardUpdateThrottle, createCardUpdateThrottle } from './features/cards/update-throttle.js';
-import { createDiskStore } from './features/media/disk-store.js';
+import { createConfiguredStore } from './features/media/configured-store.js';
 import type { MediaStore } from './features/media/store.js';
 import { createConfiguredSenders } from './features/push/configured-senders.js';
 import type { PushSenders } from './features/push/sender.js';
@@ -37,12 +37,12 @@ export interface ContextOptions {
   pushSenders?: PushSenders;
 }
 
-export function createContext({
+export async function createContext({
   settings,
   logger,
   shutdownSignal,
   pushSenders,
-}: ContextOptions): ServerContext {
+}: ContextOptions): Promise<ServerContext> {
   const database = createDatabase(settings.DATABASE_URL, logger);
   return {
     settings,
@@ -55,7 +55,7 @@ export function createContext({
     botGateway: createBotGatewayState(settings.BOT_RATE_LIMIT_PER_SECOND),
     pollRegistry: createPollRegistry(),
     cardUpdateThrottle: createCardUpdateThrottle(),
-    mediaStore: createDiskStore(settings.MEDIA_DIRECTORY),
+    mediaStore: await createConfiguredStore(settings),
     pushSenders: pushSenders ?? createConfiguredSenders(settings),
   };
 }

@@ -1,15 +1,49 @@
 import { z } from 'zod';
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+/** Trusting every address would let a client choose its own, and so evade the sign-in limit. */
+function isProxyAddress(text: string): boolean {
+  return proxyAddressSchema.safeParse(text).success && !text.endsWith('/0');
+}
+
+/** Express takes a hop count only as a number: it would read the string "1" as an address. */
+const trustProxySchema = z
+  .string()
+  .trim()
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text.split(/\s*,\s*/)))
+  .refine(
+    (proxies) => typeof proxies === 'number' || proxies.every(isProxyAddress),
+    'expected the number of proxies, or their addresses or subnets separated by commas',
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error: 'expected postgres://user:password@host/database',
   }),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   DEPLOYMENT: z.enum(['cloud', 'onprem']).default('onprem'),
   MEDIA_DIRECTORY: z.string().default('media'),
-  TRUST_PROXY: z.string().optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TRUST_PROXY: trustProxySchema.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   FCM_CREDENTIALS_FILE: z.string().optional(),
   FCM_BASE_URL: z.url().default('https://fcm.googleapis.com'),
   APNS_KEY_FILE: z.string().optional(),
@@ -24,10 +58,28 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
+/** Half a configuration would silently serve plain HTTP, or store media on the local disk. */
+const REQUIRED_COMPANIONS: [keyof Settings, keyof Settings][] = [
+  ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
+  ['TLS_KEY_FILE', 'TLS_CERT_FILE'],
+  ['S3_ENDPOINT', 'S3_BUCKET'],
+  ['S3_ACCESS_KEY_ID', 'S3_BUCKET'],
+  ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['S3_SECRET_ACCESS_KEY', 'S3_ACCESS_KEY_ID'],
+];
+
+function checkCompanions(settings: Settings, context: z.RefinementCtx): void {
+  for (const [name, companionName] of REQUIRED_COMPANIONS) {
+    if (settings[name] !== undefined && settings[companionName] === undefined) {
+      context.addIssue({ code: 'custom', path: [companionName], message: `required when ${name} is set` });
+    }
+  }
+}
+
 /** Validates the environment. An empty variable counts as unset. Error messages hold no values. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = settingsSchema.safeParse(Object.fromEntries(definedEntries));
+  const result = settingsSchema.superRefine(checkCompanions).safeParse(Object.fromEntries(definedEntries));
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid settings. ${problems.join('; ')}`);

@@ -21,7 +21,7 @@ export function runCommand(command: (context: ServerContext) => Promise<void>): 
   runProgram(async () => {
     const settings = parseSettings(process.env);
     const logger = createLogger(settings.LOG_LEVEL);
-    const context = createContext({ settings, logger, shutdownSignal: new AbortController().signal });
+    const context = await createContext({ settings, logger, shutdownSignal: new AbortController().signal });
     await assertDatabaseIsMigrated(context.database);
     await command(context);
     await context.database.pool.end();

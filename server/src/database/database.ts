@@ -3,7 +3,21 @@ import type { Logger } from 'pino';
 import { translateConnectionError } from './errors.js';
 
 const POOL_SIZE = 20;
-const CONNECTION_TIMEOUT_MS = 5_000;
+/** Below the app's request timeout of 15 s, so that the app receives the 503. */
+const QUERY_TIMEOUT_MS = 10_000;
+/** Releases the locks of a process that froze or lost its network in the middle of a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
+
+/** Without these timeouts, a database that stops answering would block a connection indefinitely. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 5_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  query_timeout: QUERY_TIMEOUT_MS,
+  // `query_timeout` only stops the client from waiting; this one stops the work in PostgreSQL.
+  statement_timeout: QUERY_TIMEOUT_MS,
+  idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+} satisfies pg.ClientConfig;
 
 /** Runs parameterized SQL. `timestamptz` columns arrive as ISO strings and `bigint` columns as numbers. */
 export interface Queryable {
@@ -60,7 +74,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
 
 /** Creates a pool whose connection errors are logged instead of terminating the process. */
 export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, keepAlive: true, ...config });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, ...config });
   pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.debug({ err: error }, 'Database connection failed'));

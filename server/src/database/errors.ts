@@ -1,7 +1,10 @@
 import pg from 'pg';
 
-/** SQLSTATE classes: connection exception, insufficient resources, server shutdown or startup. */
-const UNAVAILABLE_STATE_PATTERN = /^(08|53|57P)/;
+/**
+ * The SQLSTATEs of a connection exception, insufficient resources, a shutdown, startup or statement timeout,
+ * an idle transaction timeout, and a read-only server during a failover.
+ */
+const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25P03|25006)/;
 const UNIQUE_VIOLATION_STATE = '23505';
 const DEADLOCK_STATE = '40P01';
 

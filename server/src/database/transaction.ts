@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context.js';
 import { insertOutboxEvents, type OutboxEvent } from '../realtime/outbox-queries.js';
 import { createQueryable, type Queryable } from './database.js';
-import { isDeadlock, translateConnectionError } from './errors.js';
+import { DatabaseUnavailableError, isDeadlock, translateConnectionError } from './errors.js';
 
 const MAX_DEADLOCK_ATTEMPTS = 3;
 
@@ -25,7 +25,9 @@ async function attemptTransaction<Result>(context: ServerContext, work: Transact
     if (transaction.pendingEvents.length > 0) context.outboxNotifier.notifyCommit();
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (isConnectionBroken = true));
+    // Closing a broken connection also rolls back, without waiting for a second timeout.
+    isConnectionBroken = error instanceof DatabaseUnavailableError;
+    if (!isConnectionBroken) await client.query('rollback').catch(() => (isConnectionBroken = true));
     throw error;
   } finally {
     client.release(isConnectionBroken);

@@ -1,35 +1,44 @@
-import { EventEmitter } from 'node:events';
-import { parseCronItems, run, type Task, type WorkerEvents } from 'graphile-worker';
+import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import type { ServerContext } from '../context.js';
 import { createPool } from '../database/database.js';
+import { maintainJobLeases } from './job-leases.js';
 import type { JobHandler } from './job.js';
-import { startWorkerHeartbeat } from './worker-heartbeat.js';
 import { createWorkerLogger } from './worker-logger.js';
 
 const WORKERS_PER_POOL = 6;
 const CONNECTION_COUNT = 8;
+/** graphile-worker returns a connection whose query timed out to the pool, so only its age removes it. */
+const CONNECTION_LIFETIME_SECONDS = 30;
 const POLL_INTERVAL_MS = 500;
 
-async function startWorkerPool(context: ServerContext, pgPool: pg.Pool, handlers: JobHandler[]) {
+function createTask(context: ServerContext, handler: JobHandler, runningJobIds: Set<string>): Task {
+  return async (payload, { job }) => {
+    runningJobIds.add(job.id);
+    try {
+      await handler.run(context, payload);
+    } finally {
+      runningJobIds.delete(job.id);
+    }
+  };
+}
+
+function startWorkerPool(
+  context: ServerContext,
+  pgPool: pg.Pool,
+  handlers: JobHandler[],
+  runningJobIds: Set<string>,
+): Promise<Runner> {
   const tasks = handlers.map((handler): [string, Task] => [
     handler.name,
-    (payload) => handler.run(context, payload),
+    createTask(context, handler, runningJobIds),
   ]);
   const cronItems = handlers.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name, maxAttempts: 3 } }] : [],
   );
 
-  let stopHeartbeat: (() => void) | undefined;
-  const events: WorkerEvents = new EventEmitter();
-  events.on(
-    'pool:create',
-    ({ workerPool }) => (stopHeartbeat = startWorkerHeartbeat(context, workerPool.id)),
-  );
-
-  const runner = await run({
+  return run({
     pgPool,
-    events,
     taskList: Object.fromEntries(tasks),
     parsedCronItems: parseCronItems(cronItems),
     concurrency: WORKERS_PER_POOL,
@@ -39,27 +48,31 @@ async function startWorkerPool(context: ServerContext, pgPool: pg.Pool, handlers
     useNodeTime: true,
     logger: createWorkerLogger(context.logger),
   });
-
-  return async () => {
-    await runner.stop();
-    stopHeartbeat?.();
-  };
 }
 
 /** Runs due jobs until the returned function is called. */
 export async function startJobRunner(context: ServerContext, handlers: JobHandler[]) {
   const pgPool = createPool(
-    { connectionString: context.settings.DATABASE_URL, max: CONNECTION_COUNT },
+    {
+      connectionString: context.settings.DATABASE_URL,
+      max: CONNECTION_COUNT,
+      maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+    },
     context.logger,
   );
-  const stopFunctions: (() => Promise<void>)[] = [];
+  const runningJobIds = new Set<string>();
+  const runners: Runner[] = [];
   for (const poolName of new Set(handlers.map((handler) => handler.workerPool))) {
     const poolHandlers = handlers.filter((handler) => handler.workerPool === poolName);
-    stopFunctions.push(await startWorkerPool(context, pgPool, poolHandlers));
+    runners.push(await startWorkerPool(context, pgPool, poolHandlers, runningJobIds));
   }
+  const leaseController = new AbortController();
+  const leaseMaintenance = maintainJobLeases(context, runningJobIds, leaseController.signal);
 
   return async () => {
-    await Promise.all(stopFunctions.map((stopWorkerPool) => stopWorkerPool()));
+    await Promise.all(runners.map((runner) => runner.stop()));
+    leaseController.abort();
+    await leaseMaintenance;
     await pgPool.end();
   };
 }

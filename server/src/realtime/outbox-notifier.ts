@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Queryable } from '../database/database.js';
+import { CONNECTION_OPTIONS, type Queryable } from '../database/database.js';
 
 const CHANNEL = 'outbox';
 const NOTIFY_DELAY_MS = 5;
@@ -34,7 +34,7 @@ export function createOutboxNotifier(database: Queryable, logger: Logger): Outbo
 
     function connectListener() {
       const logFailure = (error: unknown) => logger.warn({ err: error }, 'Outbox listener connection failed');
-      client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+      client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
       client.on('error', logFailure);
       client.on('notification', ({ payload }) => payload !== processId && onCommit());
       client.once('end', () => (reconnectTimer = setTimeout(connectListener, RECONNECT_DELAY_MS)));

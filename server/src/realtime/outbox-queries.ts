@@ -6,8 +6,16 @@ export interface OutboxEvent {
   payload: unknown;
 }
 
-export interface OutboxBatch {
+export interface OutboxCursor {
   snapshot: string;
+  /**
+   * The highest ID among the events read so far. The snapshot's `xmax` cannot take its place: after a crash,
+   * PostgreSQL reuses the IDs of transactions that never reached the disk, and those may lie below `xmax`.
+   */
+  maxTransactionId: string;
+}
+
+export interface OutboxBatch extends OutboxCursor {
   events: OutboxEvent[];
 }
 
@@ -19,30 +27,32 @@ export async function insertOutboxEvents(database: Queryable, events: OutboxEven
   );
 }
 
-/** Deletes the rows of a restored dump, whose transaction IDs lie in the future, and returns a snapshot. */
-export async function initializeOutboxSnapshot(database: Queryable): Promise<string> {
-  const { snapshot } = await database.queryRow<{ snapshot: string }>(
+/** Deletes the rows of a restored dump, whose transaction IDs lie in the future, and returns the present cursor. */
+export function initializeOutboxCursor(database: Queryable): Promise<OutboxCursor> {
+  return database.queryRow<OutboxCursor>(
     `with deleted as (
        delete from outbox_events where transaction_id >= pg_snapshot_xmax(pg_current_snapshot())
      )
-     select pg_current_snapshot()::text as snapshot`,
+     select pg_current_snapshot()::text as snapshot, coalesce(max(transaction_id), '0')::text as "maxTransactionId"
+     from outbox_events
+     where transaction_id < pg_snapshot_xmax(pg_current_snapshot())`,
   );
-  return snapshot;
 }
 
 /**
- * Takes a new snapshot and, in the same statement, selects the events that `previousSnapshot` could not see.
+ * Takes a new snapshot and, in the same statement, selects the events that the cursor's snapshot could not see.
  * An ID cursor would skip a transaction that took its ID early and committed late.
  */
-export function readOutboxBatch(database: Queryable, previousSnapshot: string): Promise<OutboxBatch> {
+export function readOutboxBatch(database: Queryable, cursor: OutboxCursor): Promise<OutboxBatch> {
   return database.queryRow<OutboxBatch>(
     `select pg_current_snapshot()::text as snapshot,
+            greatest(max(transaction_id), $2::xid8)::text as "maxTransactionId",
             coalesce(json_agg(json_build_object('name', name, 'rooms', rooms, 'payload', payload) order by id),
                      '[]') as events
      from outbox_events
-     where transaction_id between pg_snapshot_xmax($1::pg_snapshot) and pg_snapshot_xmax(pg_current_snapshot())
+     where (transaction_id > $2::xid8 and transaction_id < pg_snapshot_xmax(pg_current_snapshot()))
         or transaction_id = any (array(select pg_snapshot_xip($1::pg_snapshot)))`,
-    [previousSnapshot],
+    [cursor.snapshot, cursor.maxTransactionId],
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../context.js';
-import { initializeOutboxSnapshot, type OutboxEvent, readOutboxBatch } from './outbox-queries.js';
+import { initializeOutboxCursor, type OutboxEvent, readOutboxBatch } from './outbox-queries.js';
 
 const POLL_INTERVAL_MS = 1_000;
 export const OUTBOX_RETENTION_MS = 5 * 60_000;
@@ -14,7 +14,7 @@ export interface OutboxConsumer {
 
 /** Delivers every committed event to `consumer` and the event bus, in order. Returns a stop function. */
 export async function startOutboxReader(context: ServerContext, consumer: OutboxConsumer) {
-  let snapshot = await initializeOutboxSnapshot(context.database);
+  let cursor = await initializeOutboxCursor(context.database);
   let lastReadTime = performance.now();
   let undeliveredEvents: OutboxEvent[] = [];
   let isReadRequested = false;
@@ -32,7 +32,7 @@ export async function startOutboxReader(context: ServerContext, consumer: Outbox
     await deliverEvents();
     while (isReadRequested) {
       isReadRequested = false;
-      ({ snapshot, events: undeliveredEvents } = await readOutboxBatch(context.database, snapshot));
+      ({ events: undeliveredEvents, ...cursor } = await readOutboxBatch(context.database, cursor));
       if (performance.now() - lastReadTime > MAX_READER_LAG_MS) consumer.closeConnections();
       lastReadTime = performance.now();
       await deliverEvents();

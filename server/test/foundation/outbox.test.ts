@@ -2,7 +2,11 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { runTransaction } from '../../src/database/transaction.js';
 import { defineEvent, publishEvent } from '../../src/realtime/event.js';
-import { insertOutboxEvents } from '../../src/realtime/outbox-queries.js';
+import {
+  initializeOutboxCursor,
+  insertOutboxEvents,
+  readOutboxBatch,
+} from '../../src/realtime/outbox-queries.js';
 import { getEcosystemRoom, getUserRoom } from '../../src/realtime/rooms.js';
 import { connectSocket } from '../support/clients.js';
 import { createAdmin, createEcosystemFixture } from '../support/fixtures.js';
@@ -81,4 +85,15 @@ test('a removed member receives no later event of the ecosystem', async () => {
   await publishProbe('personal', getUserRoom(operator.id));
 
   await expect.poll(() => connection.getPayloads('probe')).toEqual(['personal']);
+});
+
+test('an event is read although a database crash has made its transaction ID precede the snapshot', async () => {
+  const { database } = testServer.context;
+  const { maxTransactionId } = await initializeOutboxCursor(database);
+  const snapshotBeforeCrash = '9000000000:9000000000:';
+
+  await publishProbe('after the crash', 'room');
+
+  const batch = await readOutboxBatch(database, { snapshot: snapshotBeforeCrash, maxTransactionId });
+  expect(batch.events).toContainEqual({ name: 'probe', rooms: ['room'], payload: 'after the crash' });
 });

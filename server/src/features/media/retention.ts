@@ -12,10 +12,8 @@ function deleteUnattachedBatch(context: ServerContext): Promise<number> {
     const mediaIds = await lockUnattachedMedia(transaction, createdBefore, BATCH_SIZE);
     // The rows go first: the foreign key of a link that committed meanwhile then keeps the files.
     await deleteMediaRows(transaction, mediaIds);
-    for (const mediaId of mediaIds) {
-      await context.mediaStore.deleteFile(getMediaKey(mediaId, 'original'));
-      await context.mediaStore.deleteFile(getMediaKey(mediaId, 'thumbnail'));
-    }
+    const keys = mediaIds.flatMap((id) => [getMediaKey(id, 'original'), getMediaKey(id, 'thumbnail')]);
+    await Promise.all(keys.map((key) => context.mediaStore.deleteFile(key)));
     return mediaIds.length;
   });
 }

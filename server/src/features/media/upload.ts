@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Request, Response } from 'express';
 import type { ServerContext } from '../../context.js';
 import { receiveFile } from './multipart.js';
@@ -10,6 +7,7 @@ import { insertMedia, type MediaUploader } from './queries.js';
 import type { Media, VideoDimensions } from './schemas.js';
 import { translateStoreFailure } from './store-errors.js';
 import { getMediaKey } from './store.js';
+import { createUploadDirectory, deleteUploadDirectory } from './upload-directories.js';
 
 interface UploadRequest {
   request: Request;
@@ -52,11 +50,11 @@ export async function uploadMedia(
   uploader: MediaUploader,
   { request, response, query }: UploadRequest,
 ): Promise<Media> {
-  const temporaryDirectory = await mkdtemp(join(tmpdir(), 'shiftwire-upload-'));
+  const temporaryDirectory = await translateStoreFailure(context, createUploadDirectory());
   try {
     const file = await processFile(await receiveFile(request, response, temporaryDirectory));
     return await storeMedia(context, uploader, file, query);
   } finally {
-    await rm(temporaryDirectory, { recursive: true, force: true });
+    await deleteUploadDirectory(temporaryDirectory);
   }
 }
