@@ -1,3 +1,30 @@
+import { ecosystemsQuery } from '../api/ecosystems';
+import { auditLogQuery } from '../api/ecosystemSettings';
+import { memberStatusesQuery } from '../api/members';
+import { queryClient } from '../api/queryClient';
+import type { SocketEvents } from '../api/socket';
 import type { AreaSync } from './areaSync';
+import { updateCachedData } from './cacheUpdates';
 
-export const membersSync: AreaSync = {};
+export function refreshAdminData(ecosystemId: string): void {
+  void queryClient.invalidateQueries({ queryKey: auditLogQuery(ecosystemId).queryKey });
+  void queryClient.invalidateQueries({ queryKey: memberStatusesQuery(ecosystemId).queryKey });
+}
+
+export function cacheEcosystemSettings({
+  id,
+  name,
+  autoEscalationSeconds,
+}: SocketEvents['ecosystem:update']): void {
+  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) =>
+    ecosystems.map((cached) => (cached.id === id ? { ...cached, name, autoEscalationSeconds } : cached)),
+  );
+  refreshAdminData(id);
+}
+
+export const membersSync: AreaSync = {
+  events: {
+    'ecosystem:update': cacheEcosystemSettings,
+    'membership:update': ({ ecosystemId }) => refreshAdminData(ecosystemId),
+  },
+};

@@ -1,1 +1,166 @@
-export const members = { errors: {} };
+export const members = {
+  list: {
+    title: 'Members',
+    search: 'Search name, user ID or profile',
+    you: '{{name}} (you)',
+    filters: {
+      unreachable: 'Not reachable {{total}}',
+      invited: 'Invited {{total}}',
+      admin: 'Admins {{total}}',
+      supervisor: 'Supervisors {{total}}',
+      operator: 'Operators {{total}}',
+    },
+    noMatch: 'Nobody matches',
+    noMatchHint: 'Check the spelling or the filter.',
+    showAll: 'Show everyone',
+    alone: 'Only you so far',
+    aloneHint: 'Invite the people who work here.',
+    serverWithoutPush:
+      'This server sends no notifications. Alarms reach members only while their app is open.',
+  },
+  states: {
+    invited: { label: 'Invited', message: 'The invite code has not been used yet.' },
+    passwordReset: {
+      label: 'Password reset',
+      message: 'The password was reset, and the new code has not been used yet.',
+    },
+    codeExpired: {
+      label: 'Code expired',
+      message: 'The code has expired. This person needs a new one to sign in.',
+    },
+    unreachable: {
+      label: 'Not reachable',
+      message:
+        'Alarms do not reach this person while the app is closed. They need to sign in on a phone and allow notifications.',
+    },
+    reachable: { message: 'Alarms reach this person’s phone.' },
+  },
+  detail: {
+    title: 'Member',
+    addedOn: 'Added on',
+    codeValidUntil: 'It works until {{time}}.',
+    notFound: 'This person is no longer a member',
+  },
+  userId: {
+    label: 'User ID or e-mail',
+    required: 'Enter a user ID or e-mail address.',
+    malformed: 'Use letters and digits without spaces, like j.weber or j.weber@example.com.',
+  },
+  role: {
+    title: 'Role',
+    descriptions: {
+      operator: 'Gets alarms, chats and works through tasks',
+      supervisor: 'Also assigns tasks, escalates and creates topics',
+      admin: 'Also manages members, bots and templates',
+    },
+    stepDown: {
+      title: 'Give up your admin role?',
+      message:
+        'You will no longer manage members, bots or templates here. Only another admin can give the role back.',
+      confirm: 'Give up the role',
+    },
+  },
+  profile: {
+    title: 'Profile',
+    label: 'Job profile (optional)',
+    hint: 'Such as Electrician. It is shown beside the name and grants no rights.',
+    none: 'None',
+  },
+  invite: {
+    title: 'Invite member',
+    userIdHint: 'Someone new gets an account and a code from you. No e-mail is sent.',
+    name: 'Name (optional)',
+    submit: 'Invite',
+    added: '{{name}} is now a member.',
+    existing: {
+      title: 'Add this person?',
+      message: 'This account already exists. It joins {{ecosystem}} at once as {{role}}.',
+    },
+  },
+  code: {
+    instruction: 'Pass these on. In the app, they tap “{{button}}” and choose a password.',
+    notice: 'The code is shown only now. It works once, for 72 hours. Whoever has it can take the account.',
+    share: 'Share',
+    shareFailed: 'Could not share. Copy the code instead.',
+    shareText:
+      'Open the Shiftwire app and tap “{{button}}”.\nServer: {{serverAddress}}\nUser ID: {{userId}}\nInvite code: {{inviteCode}}\nThe code works once, for 72 hours.',
+  },
+  reissue: {
+    title: 'New invite code',
+    question: 'Issue a new code?',
+    message: 'The earlier code for {{name}} stops working.',
+    confirm: 'Issue code',
+  },
+  reset: {
+    title: 'Reset password',
+    question: 'Reset the password?',
+    message:
+      '{{name}} is signed out on every phone and gets no alarms until they choose a new password with the code you receive next.',
+    confirm: 'Reset and sign out',
+  },
+  remove: {
+    title: 'Remove member',
+    question: 'Remove {{name}}?',
+    message:
+      'Their access and alarms end at once. Their messages stay, and their open tasks wait for reassignment.',
+    pendingMessage: 'The unused account is deleted, and its invite code stops working.',
+    done: '{{name}} was removed.',
+  },
+  leave: {
+    title: 'Leave ecosystem',
+    question: 'Leave this ecosystem?',
+    message: 'You lose its chats, tasks and alarms. Only another admin can add you again.',
+    confirm: 'Leave',
+  },
+  ecosystem: { rename: 'Rename ecosystem' },
+  escalation: {
+    title: 'Automatic escalation',
+    hint: 'A critical alarm that nobody acknowledges in this time goes to the supervisors and admins. This also applies to alarms that are open now.',
+    off: 'Off',
+    after: 'After {{duration}}',
+  },
+  log: {
+    title: 'Admin log',
+    hint: 'Entries cannot be changed or deleted.',
+    empty: 'No admin actions yet',
+    pageFailed: 'Could not load older entries.',
+    author: '{{name}} · {{time}}',
+    serverCommand: 'Command on the server',
+    unknownAction: '{{name}} was changed',
+    profileCleared: 'Cleared the profile of {{name}}',
+    escalationOff: 'Turned automatic escalation off',
+    actions: {
+      ecosystem_created: 'Created the ecosystem {{name}}',
+      ecosystem_renamed: 'Renamed {{previousName}} to {{name}}',
+      auto_escalation_changed: 'Set automatic escalation to {{duration}}',
+      member_invited: 'Invited {{name}} as {{role}}',
+      member_role_changed: 'Changed the role of {{name}} to {{role}}',
+      member_profile_changed: 'Changed the profile of {{name}} to {{profile}}',
+      member_removed: 'Removed {{name}}',
+      invite_reissued: 'Issued a new invite code for {{name}}',
+      password_reset: 'Reset the password of {{name}}',
+      bot_registered: 'Registered the bot {{name}}',
+      bot_updated: 'Changed the bot {{name}}',
+      bot_secret_replaced: 'Replaced the secret of {{name}}',
+      bot_revoked: 'Revoked the bot {{name}}',
+      workflow_template_created: 'Created the workflow template {{name}}',
+      workflow_template_published: 'Published version {{version}} of {{name}}',
+      workflow_template_deleted: 'Deleted the workflow template {{name}}',
+      card_template_created: 'Created the card template {{name}}',
+      card_template_updated: 'Changed the card template {{name}}',
+      card_template_deleted: 'Deleted the card template {{name}}',
+      card_template_attached: 'Attached the card template {{name}} to {{botName}}',
+      card_template_detached: 'Detached the card template {{name}} from {{botName}}',
+    },
+  },
+  errors: {
+    last_admin: 'An ecosystem needs at least one admin',
+    already_member: 'This person is already a member.',
+    invite_pending_elsewhere:
+      'This person has an unused invite from elsewhere. You can add them once they have activated their account.',
+    user_exists: 'This user ID was just taken. Try again.',
+    account_activated: 'This account is already in use. Only a server admin can reset its password.',
+    account_not_found: 'No account has this user ID.',
+    own_account: 'This is your own account. Use “Change password” instead.',
+  },
+};

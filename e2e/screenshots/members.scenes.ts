@@ -1,0 +1,144 @@
+import { goBack, pressButton } from '../conversation-steps';
+import { cancelSheet, chooseOption, openSettings, submitInvite } from '../member-steps';
+import {
+  capture,
+  createApiClient,
+  createEmptyPlant,
+  createPlant,
+  createServerAdmin,
+  openDrawerEntry,
+  runSql,
+  t,
+  test,
+} from '../support';
+
+const LONG_NAME = 'Maximiliane Bartholomäus von Hohenzollern-Sigmaringen-Weiden';
+
+async function createStaffedPlant() {
+  const plant = await createPlant();
+  const { ecosystem, admin, supervisor, operator } = plant;
+  const membersPath = `/ecosystems/${ecosystem.id}/members`;
+  await plant.addMember({
+    role: 'operator',
+    displayName: LONG_NAME,
+    profile: 'Quality assurance technician',
+  });
+  await admin.api.post(membersPath, {
+    userId: `ana.${admin.id}`,
+    displayName: 'Ana Ruiz',
+    role: 'operator',
+    profile: 'Electrician',
+  });
+  await admin.api.post(membersPath, {
+    userId: `tomas.${admin.id}`,
+    displayName: 'Tomás Silva',
+    role: 'supervisor',
+  });
+  await runSql(`update users set invite_expires_at = now() - interval '1 day' where id = $1`, [
+    `tomas.${admin.id}`,
+  ]);
+  for (const { id, api } of [supervisor, operator])
+    await api.put('/me/device', { pushToken: id, platform: 'android' });
+  return plant;
+}
+
+test('members', async ({ openDevice }) => {
+  const { page } = await openDevice((await createStaffedPlant()).admin);
+  await openDrawerEntry(page, 'members');
+  await page.getByText(t('members:states.codeExpired.label')).waitFor();
+  await capture(page, 'members/list');
+  await page.getByRole('searchbox').fill('nobody');
+  await page.getByText(t('members:list.noMatch')).waitFor();
+  await capture(page, 'members/no-match');
+  await pressButton(page, t('members:list.showAll'));
+
+  await pressButton(page, 'Ana Ruiz');
+  await capture(page, 'members/detail-invited');
+  await goBack(page);
+  await pressButton(page, LONG_NAME);
+  await capture(page, 'members/detail-unreachable');
+  await pressButton(page, t('members:remove.title'));
+  await capture(page, 'members/remove');
+  await cancelSheet(page);
+  await goBack(page);
+  await pressButton(page, t('members:list.you', { name: 'Maya Okafor' }));
+  await pressButton(page, new RegExp(`^${t('members:role.title')}`));
+  await capture(page, 'members/role');
+  await chooseOption(page, t('common:roles.operator'));
+  await page.getByText(t('members:errors.last_admin')).waitFor();
+  await capture(page, 'members/last-admin');
+});
+
+test('inviting', async ({ openDevice }) => {
+  const { admin } = await createPlant();
+  const colleague = await createServerAdmin('Henrik Larsen');
+  const { page } = await openDevice(admin);
+  await openDrawerEntry(page, 'members');
+  await pressButton(page, t('members:invite.title'));
+  await submitInvite(page, 'Ana Ruiz');
+  await capture(page, 'members/invite');
+  await submitInvite(page, colleague.id);
+  await page.getByText('Henrik Larsen').waitFor();
+  await capture(page, 'members/invite-existing');
+  await cancelSheet(page);
+  await page.getByLabel(t('members:invite.name')).fill('Ana Ruiz');
+  await submitInvite(page, `ana.${admin.id}`);
+  await page.getByTestId('invite-code').waitFor();
+  await capture(page, 'members/invite-code');
+});
+
+test('a new ecosystem', async ({ openDevice }) => {
+  const device = await openDevice((await createEmptyPlant()).admin);
+  const { page } = device;
+  await openDrawerEntry(page, 'members');
+  await page.getByText(t('members:list.alone')).waitFor();
+  await capture(page, 'members/alone');
+  await goBack(page);
+  await device.goOffline();
+  await openDrawerEntry(page, 'ecosystemSettings');
+  await page
+    .getByRole('button', { name: t('common:actions.retry') })
+    .last()
+    .waitFor();
+  await capture(page, 'members/ecosystem-settings-offline');
+});
+
+test('ecosystem settings', async ({ openDevice }) => {
+  const { ecosystem, admin, operator, bot } = await createPlant();
+  await admin.api.patch(`/ecosystems/${ecosystem.id}/members/${operator.id}`, { role: 'supervisor' });
+  await admin.api.post(`/bots/${bot.id}/rotate-secret`, {});
+  const { page } = await openDevice(admin);
+  await openDrawerEntry(page, 'ecosystemSettings');
+  await pressButton(page, t('members:escalation.title'));
+  await capture(page, 'members/escalation');
+  await chooseOption(page, t('members:escalation.after', { duration: '10' }));
+  await page.getByText(t('members:log.actions.auto_escalation_changed', { duration: '10 min' })).waitFor();
+  await capture(page, 'members/ecosystem-settings');
+});
+
+test('settings', async ({ openDevice }) => {
+  const { admin } = await createPlant();
+  await createApiClient().post('/auth/login', {
+    userId: admin.id,
+    password: admin.password,
+    deviceName: 'Zebra TC58',
+  });
+  const { page } = await openDevice(admin);
+  await openSettings(page);
+  await capture(page, 'settings/top');
+  await page.getByText(t('settings:about.appVersion')).scrollIntoViewIfNeeded();
+  await capture(page, 'settings/bottom');
+  await pressButton(page, t('settings:devices.title'));
+  await page.getByText('Zebra TC58').waitFor();
+  await capture(page, 'settings/devices');
+  await goBack(page);
+  await pressButton(page, t('entry:signOut.confirm'));
+  await capture(page, 'settings/sign-out');
+  await cancelSheet(page);
+  await pressButton(page, t('settings:password.title'));
+  await page.getByLabel(t('settings:password.current')).fill('not the password');
+  await page.getByLabel(t('settings:password.new')).fill('a new password');
+  await pressButton(page, t('settings:password.submit'));
+  await page.getByText(t('settings:errors.password_incorrect')).waitFor();
+  await capture(page, 'settings/change-password');
+});

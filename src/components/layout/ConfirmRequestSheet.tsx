@@ -1,0 +1,27 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ComponentProps } from 'react';
+
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { ConfirmSheet } from '../ui';
+
+interface ConfirmRequestSheetProps extends Pick<
+  ComponentProps<typeof ConfirmSheet>,
+  'title' | 'description' | 'confirmLabel' | 'confirmVariant' | 'onClose' | 'children'
+> {
+  request: () => Promise<void>;
+}
+
+/** Asks before `request` runs. Closes when it succeeds, and shows why it failed. */
+export function ConfirmRequestSheet({ request, ...sheetProps }: ConfirmRequestSheetProps) {
+  const mutation = useMutation({ mutationFn: request });
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isVisible
+      isBusy={mutation.isPending}
+      error={mutation.isError ? getErrorMessage(mutation.error) : undefined}
+      onConfirm={() => mutation.mutate(undefined, { onSuccess: sheetProps.onClose })}
+    />
+  );
+}

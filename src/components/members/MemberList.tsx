@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { Member } from '../../api/ecosystems';
+import { useMemberFilter } from '../../hooks/members/useMemberFilter';
+import { useMemberStates } from '../../hooks/members/useMemberStates';
+import { useCurrentUser } from '../../hooks/session/useSession';
+import { spacing } from '../../theme';
+import { useFormatter } from '../../utils/formatter';
+import { Banner, EmptyState, FilterChip, SearchField } from '../ui';
+import { MemberRow } from './MemberRow';
+
+interface MemberListProps {
+  ecosystemId: string;
+  members: readonly Member[];
+  onOpen: (userId: string) => void;
+}
+
+export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
+  const { t } = useTranslation('members');
+  const { formatNumber } = useFormatter();
+  const currentUserId = useCurrentUser().id;
+  const { getState, hasPushProvider } = useMemberStates(ecosystemId);
+  const { matches, resultKey, searchText, setSearchText, filter, setFilter, filterOptions, clearFilters } =
+    useMemberFilter(members, getState);
+  const listRef = useRef<FlashListRef<Member>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [resultKey]);
+
+  return (
+    <>
+      <SearchField
+        label={t('list.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.filters}
+        >
+          {filterOptions.map(({ value, memberCount }) => (
+            <FilterChip
+              key={value}
+              label={t(`list.filters.${value}`, { total: formatNumber(memberCount) })}
+              isSelected={value === filter}
+              onPress={() => setFilter(value === filter ? null : value)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => (
+          <MemberRow
+            member={item}
+            state={getState(item)}
+            isCurrentUser={item.userId === currentUserId}
+            onOpen={onOpen}
+          />
+        )}
+        renderScrollComponent={KeyboardAwareScrollView}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          hasPushProvider ? null : (
+            <Banner
+              tone="warning"
+              icon="notifications-off-outline"
+              message={t('list.serverWithoutPush')}
+              style={styles.banner}
+            />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title={t('list.noMatch')}
+            message={t('list.noMatchHint')}
+            action={{ label: t('list.showAll'), onPress: clearFilters }}
+          />
+        }
+        ListFooterComponent={
+          members.length === 1 && matches.length === 1 ? (
+            <EmptyState icon="people-outline" title={t('list.alone')} message={t('list.aloneHint')} />
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.gutter, marginTop: spacing.md, marginBottom: spacing.xs },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
+});

@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { serverInfoQuery } from '../../api/profile';
+import { useSession } from '../../hooks/session/useSession';
+import { ListRow, SectionLabel, Surface } from '../ui';
+
+const MISSING_VALUE = '–';
+
+export function AboutSection() {
+  const { t } = useTranslation('settings');
+  const { serverAddress } = useSession();
+  const { data: serverInfo } = useQuery(serverInfoQuery);
+
+  return (
+    <>
+      <SectionLabel>{t('sections.about')}</SectionLabel>
+      <Surface isPadded={false}>
+        <ListRow icon="globe-outline" title={t('about.server')} subtitle={serverAddress} hasDivider />
+        <ListRow
+          icon="server-outline"
+          title={t('about.serverVersion')}
+          value={serverInfo?.version ?? MISSING_VALUE}
+          hasDivider
+        />
+        <ListRow
+          icon="phone-portrait-outline"
+          title={t('about.appVersion')}
+          value={Constants.expoConfig?.version ?? MISSING_VALUE}
+        />
+      </Surface>
+    </>
+  );
+}

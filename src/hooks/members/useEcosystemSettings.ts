@@ -1,0 +1,21 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { ecosystemsQuery } from '../../api/ecosystems';
+import { auditLogQuery, updateEcosystem, type EcosystemChanges } from '../../api/ecosystemSettings';
+import { cacheEcosystemSettings } from '../../sync/membersSync';
+
+export async function saveEcosystemSettings(ecosystemId: string, changes: EcosystemChanges): Promise<void> {
+  cacheEcosystemSettings(await updateEcosystem(ecosystemId, changes));
+}
+
+export function useAutoEscalationSeconds(ecosystemId: string): number | null {
+  const { data: ecosystems } = useQuery(ecosystemsQuery());
+  return ecosystems?.find(({ id }) => id === ecosystemId)?.autoEscalationSeconds ?? null;
+}
+
+export function useAuditLog(ecosystemId: string) {
+  return useInfiniteQuery({
+    ...auditLogQuery(ecosystemId),
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useCallback, useMemo } from 'react';
+
+import type { Member } from '../../api/ecosystems';
+import { memberStatusesQuery } from '../../api/members';
+import { pushStatusQuery } from '../../api/push';
+import { getMemberState } from '../../utils/members/memberState';
+import { useNow } from '../useNow';
+
+/** What only admins know about the members: unused codes, and whether alarms reach their phones. */
+export function useMemberStates(ecosystemId: string) {
+  const { data, isError } = useQuery(memberStatusesQuery(ecosystemId));
+  const { data: pushStatus } = useQuery(pushStatusQuery);
+  const nowMs = useNow(millisecondsInMinute);
+  const hasPushProvider = pushStatus?.platforms.length !== 0;
+
+  // After a failed refetch the statuses may be outdated, so none is shown.
+  const statusesByUserId = useMemo(
+    () => new Map(isError ? [] : data?.map((status) => [status.userId, status])),
+    [data, isError],
+  );
+  const getState = useCallback(
+    (member: Member) =>
+      getMemberState(member, statusesByUserId.get(member.userId), { nowMs, hasPushProvider }),
+    [statusesByUserId, nowMs, hasPushProvider],
+  );
+
+  return { getState, statusesByUserId, hasPushProvider };
+}

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppScreen } from '../../components/layout/AppScreen';
+import { AuditEntryRow } from '../../components/members/AuditEntryRow';
+import { AutoEscalationRow } from '../../components/members/AutoEscalationRow';
+import { EcosystemNameRow } from '../../components/members/EcosystemNameRow';
+import {
+  Banner,
+  EmptyState,
+  ListSkeleton,
+  QueryBoundary,
+  SectionLabel,
+  Surface,
+  Text,
+} from '../../components/ui';
+import { useAuditLog } from '../../hooks/members/useEcosystemSettings';
+import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { spacing } from '../../theme';
+
+export function EcosystemSettingsScreen() {
+  const { t } = useTranslation(['members', 'common', 'navigation']);
+  const log = useAuditLog(useCurrentEcosystem().id);
+
+  function loadNextPage() {
+    if (log.hasNextPage && !log.isFetchingNextPage) void log.fetchNextPage();
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <Surface isPadded={false}>
+        <EcosystemNameRow />
+        <AutoEscalationRow />
+      </Surface>
+      <View style={styles.logHeading}>
+        <SectionLabel>{t('log.title')}</SectionLabel>
+        <Text variant="small" tone="secondary">
+          {t('log.hint')}
+        </Text>
+      </View>
+    </View>
+  );
+
+  const nextPageFooter =
+    log.isFetchNextPageError && !log.isFetching ? (
+      <Banner
+        message={t('log.pageFailed')}
+        action={{ label: t('common:actions.retry'), onPress: loadNextPage }}
+        style={styles.pageError}
+      />
+    ) : (
+      <ListSkeleton rowCount={1} avatarShape="none" />
+    );
+
+  return (
+    <AppScreen title={t('navigation:drawer.ecosystemSettings')}>
+      <FlashList
+        data={log.data}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => <AuditEntryRow entry={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryBoundary query={log} skeleton={<ListSkeleton avatarShape="none" />}>
+            {() => <EmptyState icon="document-text-outline" title={t('log.empty')} />}
+          </QueryBoundary>
+        }
+        ListFooterComponent={log.hasNextPage ? nextPageFooter : null}
+      />
+    </AppScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  logHeading: { gap: spacing.xs, paddingBottom: spacing.xs },
+  pageError: { margin: spacing.gutter },
+});

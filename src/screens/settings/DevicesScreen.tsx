@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { deviceSessionsQuery, type DeviceSession } from '../../api/profile';
+import { AppScreen } from '../../components/layout/AppScreen';
+import { DeviceRow } from '../../components/settings/DeviceRow';
+import {
+  CardSkeleton,
+  ListRow,
+  QueryBoundary,
+  ScreenScrollView,
+  SectionLabel,
+  Surface,
+  Text,
+} from '../../components/ui';
+
+function DeviceList({ sessions }: { sessions: readonly DeviceSession[] }) {
+  const { t } = useTranslation('settings');
+  const currentSession = sessions.find(({ isCurrent }) => isCurrent);
+  const otherSessions = sessions.filter(({ isCurrent }) => !isCurrent);
+
+  return (
+    <ScreenScrollView>
+      <SectionLabel>{t('sections.phone')}</SectionLabel>
+      <Surface isPadded={false}>{currentSession && <DeviceRow session={currentSession} />}</Surface>
+      <SectionLabel>{t('devices.others')}</SectionLabel>
+      <Surface isPadded={false}>
+        {otherSessions.length === 0 && (
+          <ListRow icon="checkmark-circle-outline" tone="secondary" title={t('devices.noOthers')} />
+        )}
+        {otherSessions.map((session, index) => (
+          <DeviceRow key={session.id} session={session} hasDivider={index < otherSessions.length - 1} />
+        ))}
+      </Surface>
+      <Text variant="small" tone="secondary">
+        {t('devices.hint')}
+      </Text>
+    </ScreenScrollView>
+  );
+}
+
+export function DevicesScreen() {
+  const { t } = useTranslation('settings');
+  const query = useQuery(deviceSessionsQuery);
+
+  return (
+    <AppScreen title={t('devices.title')}>
+      <QueryBoundary query={query} skeleton={<CardSkeleton cardCount={2} />}>
+        {(sessions) => <DeviceList sessions={sessions} />}
+      </QueryBoundary>
+    </AppScreen>
+  );
+}
