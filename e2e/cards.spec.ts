@@ -62,6 +62,7 @@ test('a tap on the chart reads out the nearest reading', async ({ openDevice }) 
     .tap({ position: { x: 60, y: 60 } });
 
   await expect(page.getByTestId('chart-readout')).toContainText('61 °C');
+  await expect(page.getByTestId('chart-readout')).toBeHidden({ timeout: 10_000 });
 });
 
 test("an admin's template and one curl command move a gauge, raise an alarm and resolve it", async ({

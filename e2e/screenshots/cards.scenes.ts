@@ -9,6 +9,13 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** The click waits until a sheet has come to rest; focusing earlier would scroll the page. */
+async function fillInput(page: Page, name: string, text: string) {
+  const input = page.getByRole('textbox', { name, exact: true });
+  await input.click();
+  await input.fill(text);
+}
+
 function openCardDetail(page: Page, title: string) {
   return page.getByTestId('card').getByText(title).click();
 }
@@ -49,8 +56,10 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
   await page.getByText(t('cards:chart.now'), { exact: true }).waitFor();
   await capture(page, 'cards/detail');
 
-  await page.getByRole('tab', { name: t('cards:chart.ranges.7d') }).click();
-  await page.waitForResponse(/range=7d/);
+  await Promise.all([
+    page.waitForResponse(/range=7d/),
+    page.getByRole('tab', { name: t('cards:chart.ranges.7d') }).click(),
+  ]);
   await page
     .getByRole('img')
     .last()
@@ -58,7 +67,7 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
   await capture(page, 'cards/detail-week');
 
   await pressButton(page, 'Set speed');
-  await page.getByRole('textbox', { name: 'Set speed' }).fill('32');
+  await fillInput(page, 'Set speed', '32');
   await capture(page, 'cards/action-input');
 
   await pressButton(page, t('cards:action.send', { botName: bot.name }));
@@ -145,8 +154,7 @@ test('cards: templates', async ({ openDevice }) => {
   const { admin } = await createPlant();
   const { page } = await openDevice(admin);
   const press = (key: string) => pressButton(page, t(key));
-  const fill = (key: string, text: string) =>
-    page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
+  const fill = (key: string, text: string) => fillInput(page, t(key), text);
   const selectTab = (key: string) => page.getByRole('tab', { name: t(key) }).click();
 
   await openDrawerEntry(page, 'cardTemplates');

@@ -51,7 +51,7 @@ function FieldReadoutContent({
     displayType === 'progress' && field.max !== null ? formatValue(max, { unit: field.unit }) : null;
   const severity = field.status === 'critical' || field.status === 'warning' ? field.status : null;
   const severityName = severity && t(`common:severities.${severity}`);
-  const notice = [isUnanswered(field) && t('field.noAnswer'), staleAge].filter(Boolean).join(' · ');
+  const notice = staleAge ?? (isUnanswered(field) ? t('field.noAnswer') : null);
   const description = [field.label, formatValue(field.value, field), severityName, notice];
 
   return (

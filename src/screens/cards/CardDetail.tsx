@@ -9,7 +9,7 @@ import { RecentActions } from '../../components/cards/RecentActions';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { getTileAspectRatio } from '../../components/media/getAspectRatio';
 import { MediaTile } from '../../components/media/MediaTile';
-import { Banner, BottomBar, EmptyState, ScreenScrollView, SegmentedControl } from '../../components/ui';
+import { Banner, BottomBar, EmptyState, ScreenScrollView, SegmentedControl, Text } from '../../components/ui';
 import { useCardActions } from '../../hooks/cards/useCardActions';
 import { useLiveness } from '../../hooks/cards/useLiveness';
 import { useNow } from '../../hooks/useNow';
@@ -22,6 +22,8 @@ interface CardDetailProps {
 }
 
 const RANGES = ['1h', '8h', '24h', '7d'] as const;
+/** The header may cut off a longer title, so the page repeats it. */
+const MAX_HEADER_TITLE_LENGTH = 24;
 /** Six long actions with their results must leave room for the values. */
 const MAX_FOOTER_HEIGHT_FRACTION = 0.35;
 
@@ -69,6 +71,7 @@ export function CardDetail({ card }: CardDetailProps) {
         />
       )}
       <ScreenScrollView contentContainerStyle={styles.content}>
+        {card.title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="heading">{card.title}</Text>}
         {isExplained && (
           <Banner
             tone={isInterrupted ? 'warning' : 'neutral'}

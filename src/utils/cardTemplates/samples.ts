@@ -50,6 +50,6 @@ export function buildReadingsRequest(url: string, cardKey: string, fields: CardF
   return [
     `curl "${url}"`,
     '-H "Authorization: Bearer $SHIFTWIRE_BOT_SECRET"',
-    `-d "${parameters.join('&')}"`,
+    ...parameters.map((parameter) => `-d "${parameter}"`),
   ].join(' \\\n  ');
 }

@@ -8,6 +8,7 @@ export const CHART_LABEL_HEIGHT = 16;
 const PLOT_INSETS = { top: 10, right: 5, bottom: 26 };
 const VALUE_LABEL_CHARACTER_WIDTH = 8;
 const VALUE_LABEL_GAP = 6;
+const VALUE_MARGIN_FRACTION = 0.05;
 const MIN_TICK_SPACING = 72;
 /** Keeps the first and last tick clear of the edges and of the label "now". */
 const TICK_MARGINS = { left: 16, right: 52 };
@@ -22,11 +23,11 @@ export interface PlotBox {
 /** The rounded value range that holds every point and threshold. */
 function getValueDomain(points: SeriesPoint[], thresholds: number[]): [number, number] {
   const extent = getValueExtent([...points.flatMap(({ min, max }) => [min, max]), ...thresholds]);
-  // A limit on the edge would merge with the axis line.
-  const margin = (extent[1] - extent[0]) / 10;
-  const paddedMin = thresholds.includes(extent[0]) ? extent[0] - margin : extent[0];
-  const paddedMax = thresholds.includes(extent[1]) ? extent[1] + margin : extent[1];
-  const [min = paddedMin, max = paddedMax] = scaleLinear().domain([paddedMin, paddedMax]).nice(5).domain();
+  // The margin keeps lines off the axes, but does not take a quantity below zero.
+  const margin = (extent[1] - extent[0]) * VALUE_MARGIN_FRACTION;
+  const paddedMin = extent[0] >= 0 ? Math.max(0, extent[0] - margin) : extent[0] - margin;
+  const paddedMax = extent[1] + margin;
+  const [min = paddedMin, max = paddedMax] = scaleLinear().domain([paddedMin, paddedMax]).nice(8).domain();
   return [min, max];
 }
 
