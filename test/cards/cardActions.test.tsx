@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { recordServerTime } from '../../src/api/serverClock';
+import { recordServerTime, resetServerClock } from '../../src/api/serverClock';
+import { clearActionAttempts } from '../../src/stores/actionAttemptsStore';
 import { settleActionAttempts } from '../../src/sync/cardActions';
 import { DROP_RESPONSE, ErrorResponse, goOffline, goOnline, server } from '../support';
 import { createActionDefinition, createCardAction } from './cardFactories';
@@ -12,6 +13,11 @@ const SET_SPEED = createActionDefinition({
   id: 'speed',
   label: 'Set speed',
   input: { type: 'number', min: 10, max: 60, unit: 'strokes/min' },
+});
+
+beforeEach(() => {
+  clearActionAttempts();
+  resetServerClock();
 });
 
 function acceptActions(overrides = {}) {

@@ -69,7 +69,7 @@ export function TemplateEditor({ editor }: TemplateEditorProps) {
         placeholder={t('editor.nameExample')}
         maxLength={cardLimits.nameLength}
       />
-      <TemplatePreview {...draft} />
+      <TemplatePreview content={draft} />
       <SegmentedControl
         options={SECTIONS.map((value) => ({
           value,

@@ -9,8 +9,12 @@ import { CardTitleRow } from '../cards/CardTitleRow';
 import { FieldGrid } from '../cards/FieldGrid';
 import { Button, ButtonRow, SectionLabel, Surface, Text } from '../ui';
 
+interface TemplatePreviewProps {
+  content: CardTemplateContent;
+}
+
 /** The card as it shows in a chat, with example values. */
-export function TemplatePreview({ name, fields, actions }: Omit<CardTemplateContent, 'staleAfterSeconds'>) {
+export function TemplatePreview({ content: { name, fields, actions } }: TemplatePreviewProps) {
   const { t } = useTranslation(['cardTemplates', 'cards']);
   const shownFields = selectCompactFields(fields.map(createSampleField));
   const hiddenFieldCount = fields.length - shownFields.length;

@@ -48,7 +48,7 @@ export function CardTemplateScreen({ navigation, route }: ScreenProps<'CardTempl
         {() =>
           template ? (
             <ScreenScrollView>
-              <TemplatePreview {...template} />
+              <TemplatePreview content={template} />
               <TemplateBots template={template} />
             </ScreenScrollView>
           ) : (

@@ -44,7 +44,7 @@ export function getFieldScale(field: CardField): FieldScale {
       Math.min(...values) * SCALE_HEADROOM,
       highest <= DEFAULT_SCALE_MAX ? DEFAULT_SCALE_MAX : highest * SCALE_HEADROOM,
     ])
-    .nice(2)
+    .nice(5)
     .domain();
   const min = field.min ?? openMin;
   const max = field.max ?? openMax;
