@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startTestServer } from '../support/test-server.js';
+import { startTestServer, testServer } from '../support/test-server.js';
 import { createClient } from '../support/clients.js';
 import { advanceTime, DAY_MS, MINUTE_MS } from '../support/time.js';
 import { createCardFixture, createOilField, CRITICAL_ABOVE_80 } from './card-fixture.js';
@@ -73,6 +73,30 @@ test('a reading that is older than the retention is left out', async () => {
   ]);
 
   expect(result).toEqual({ acceptedCount: 1 });
+});
+
+test('concurrent requests for one card lose no value and store no reading twice', async () => {
+  const keys = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h'];
+  const { card, postReadings, getFields } = await createCardFixture([
+    createOilField(),
+    ...keys.map((label) => ({ label })),
+  ]);
+
+  await Promise.all(
+    keys.map((key, index) =>
+      postReadings([
+        { key, value: index },
+        { key: 'oil', value: 2 ** index },
+      ]),
+    ),
+  );
+
+  const { valueSum } = await testServer.context.database.queryRow<{ valueSum: number }>(
+    'select sum(value_sum) as "valueSum" from reading_rollups where card_id = $1 and field_key = $2 and resolution_seconds = 15',
+    [card.id, 'oil'],
+  );
+  expect((await getFields()).slice(1).map(({ value }) => value)).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
+  expect(valueSum).toBe(255);
 });
 
 test('card:update is sent at most once a second, across processes, and ends with the last value', async () => {

@@ -14,17 +14,25 @@ export interface NumericReading {
   time: number;
 }
 
-/** Stores the field states, the readings and both rollups of the readings in one round trip. */
+/**
+ * Stores the field states, the readings and both rollups of the readings in one statement. Stores nothing and
+ * returns false if the card is no longer at `card.revision`, which cannot happen while it is locked.
+ */
 export async function storeFieldStates(
   database: Queryable,
-  cardId: string,
+  card: { id: string; revision: number },
   states: FieldState[],
   readings: NumericReading[],
-): Promise<void> {
-  await database.execute(
-    `with reading as (
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    `with card as (
+       update cards set field_states = $2, revision = revision + 1, updated_at = $3
+       where id = $1 and revision = $7
+       returning id
+     ), reading as (
        select field_key, to_timestamp(time_ms / 1000) as recorded_at, value
        from unnest($4::text[], $5::double precision[], $6::double precision[]) as r (field_key, time_ms, value)
+       where exists (select from card)
      ), batch as (
        insert into reading_batches (card_id, bucket_start, field_keys, recorded_times, reading_values)
        select $1, date_bin('${COARSE_ROLLUP_SECONDS} seconds', recorded_at, 'epoch'),
@@ -45,16 +53,18 @@ export async function storeFieldStates(
            value_sum = stored.value_sum + excluded.value_sum,
            reading_count = stored.reading_count + excluded.reading_count
      )
-     update cards set field_states = $2, revision = revision + 1, updated_at = $3 where id = $1`,
+     select from card`,
     [
-      cardId,
+      card.id,
       JSON.stringify(states),
       new Date(),
       readings.map(({ key }) => key),
       readings.map(({ time }) => time),
       readings.map(({ value }) => value),
+      card.revision,
     ],
   );
+  return rowCount > 0;
 }
 
 export function listOpenRuleAlarms(database: Queryable, botId: string, cardKey: string) {

@@ -1,11 +1,18 @@
 import type { ServerContext } from '../../context.js';
+import type { Queryable } from '../../database/database.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { createInputError } from '../../http/validation.js';
 import { recordBotActivity } from '../bots/activity.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { getBot } from '../bots/queries.js';
-import { applyFieldReadings, getRuleAlarmCode, listActivations } from './alarm-plan.js';
+import {
+  applyFieldReadings,
+  type FieldOutcome,
+  getRuleAlarmCode,
+  listActivations,
+  type OpenRuleAlarm,
+} from './alarm-plan.js';
 import { evaluateRules } from './alarm-rules.js';
 import { getFieldState, getTrustedNumber, type Reading } from './field-states.js';
 import { parseFieldValue } from './field-values.js';
@@ -14,20 +21,14 @@ import { READING_RETENTION_MS, storeFieldStates } from './reading-queries.js';
 import { applyAlarmChanges, loadOpenRuleAlarms, scheduleRuleDelays } from './rule-effects.js';
 import { type FieldDefinition, ruleDirectionSchema } from './schemas.js';
 import { scheduleCardUpdate } from './updates.js';
-import { lockCard, lockCardByKey, type LockedCard } from './write-queries.js';
+import { findStoredCard, lockCard, type StoredCard } from './write-queries.js';
 
-/**
- * Stores `readings`, evaluates them against the rules of `card.fields`, and raises or resolves alarms. With
- * no readings it still drops the states, and resolves the alarms, of fields and rules that were deleted.
- */
-export async function recordReadings(
-  transaction: Transaction,
-  bot: BotCaller,
-  card: LockedCard,
+function evaluateReadings(
+  card: StoredCard,
   readings: Reading[],
-): Promise<void> {
-  const openAlarms = await loadOpenRuleAlarms(transaction, card);
-  const outcomes = card.fields.map((field) => {
+  openAlarms: OpenRuleAlarm[],
+): FieldOutcome[] {
+  return card.fields.map((field) => {
     const closedDirections = ruleDirectionSchema.options.filter(
       (direction) =>
         !openAlarms.some(({ code }) => code === getRuleAlarmCode(card.key, field.key, direction)),
@@ -35,15 +36,44 @@ export async function recordReadings(
     const fieldReadings = readings.filter(({ key }) => key === field.key);
     return applyFieldReadings(field, getFieldState(field, card.fieldStates), fieldReadings, closedDirections);
   });
+}
+
+function storeOutcomes(database: Queryable, card: StoredCard, outcomes: FieldOutcome[], readings: Reading[]) {
   const numericReadings = readings.flatMap(({ key, value, status, time }) => {
     const number = getTrustedNumber(value, status);
     return number === null ? [] : { key, value: number, time };
   });
-
   const states = outcomes.map(({ state }) => state);
-  await storeFieldStates(transaction, card.id, states, numericReadings);
+  return storeFieldStates(database, card, states, numericReadings);
+}
+
+/**
+ * Stores `readings` for a locked card, evaluates them against the rules of `card.fields`, and raises or
+ * resolves alarms. With no readings it still resolves the alarms of fields and rules that were deleted.
+ */
+export async function recordReadings(
+  transaction: Transaction,
+  bot: BotCaller,
+  card: StoredCard,
+  readings: Reading[],
+): Promise<void> {
+  const openAlarms = await loadOpenRuleAlarms(transaction, card);
+  const outcomes = evaluateReadings(card, readings, openAlarms);
+  await storeOutcomes(transaction, card, outcomes, readings);
   await scheduleRuleDelays(transaction, card, outcomes);
   await applyAlarmChanges(transaction, bot, card, outcomes, openAlarms);
+}
+
+/**
+ * Readings within their limits need no lock and no transaction, which halves the round trips. Returns false,
+ * having stored nothing, if a rule is involved or another request has changed the card.
+ */
+async function tryRecordOrdinaryReadings(database: Queryable, card: StoredCard, readings: Reading[]) {
+  if (card.fieldStates.some(({ ruleStates }) => ruleStates.length > 0)) return false;
+  const outcomes = evaluateReadings(card, readings, []);
+  if (outcomes.some(({ state, activations }) => state.ruleStates.length > 0 || activations.length > 0))
+    return false;
+  return storeOutcomes(database, card, outcomes, readings);
 }
 
 function parseReadings(fields: FieldDefinition[], inputs: PostReadingsRequest['readings']): Reading[] {
@@ -68,17 +98,20 @@ function parseReadings(fields: FieldDefinition[], inputs: PostReadingsRequest['r
 }
 
 export async function postReadings(context: ServerContext, bot: BotCaller, request: PostReadingsRequest) {
-  const { cardId, acceptedCount } = await runTransaction(context, async (transaction) => {
-    const card = await lockCardByKey(transaction, bot.id, request.cardKey);
-    if (!card) throw createNotFoundError('cardKey', request.cardKey);
-    // Dated after the lock, so that time order is commit order.
-    const readings = parseReadings(card.fields, request.readings);
-    await recordReadings(transaction, bot, card, readings);
-    return { cardId: card.id, acceptedCount: readings.length };
-  });
-  scheduleCardUpdate(context, cardId);
+  const card = await findStoredCard(context.database, bot.id, request.cardKey);
+  if (!card) throw createNotFoundError('cardKey', request.cardKey);
+  const readings = parseReadings(card.fields, request.readings);
+
+  if (!(await tryRecordOrdinaryReadings(context.database, card, readings))) {
+    await runTransaction(context, async (transaction) => {
+      const lockedCard = await lockCard(transaction, card.id);
+      // Parsed again: the fields may have changed, and dating after the lock keeps time in commit order.
+      await recordReadings(transaction, bot, lockedCard, parseReadings(lockedCard.fields, request.readings));
+    });
+  }
+  scheduleCardUpdate(context, card.id);
   recordBotActivity(context, bot.id, { kind: 'readings_sent', subject: request.cardKey });
-  return { acceptedCount };
+  return { acceptedCount: readings.length };
 }
 
 /** Activates the field's rules whose delay has passed, unless the value has come back in the meantime. */
@@ -97,8 +130,7 @@ export async function finishRuleDelay(context: ServerContext, job: { cardId: str
     if (bot.status === 'revoked' || outcomes.every(({ activations }) => activations.length === 0)) return;
 
     const openAlarms = await loadOpenRuleAlarms(transaction, card);
-    const states = outcomes.map(({ state }) => state);
-    await storeFieldStates(transaction, card.id, states, []);
+    await storeOutcomes(transaction, card, outcomes, []);
     await scheduleRuleDelays(transaction, card, outcomes);
     await applyAlarmChanges(transaction, bot, card, outcomes, openAlarms);
   });

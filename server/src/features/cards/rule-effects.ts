@@ -7,7 +7,7 @@ import { type FieldOutcome, type OpenRuleAlarm, planAlarmChanges } from './alarm
 import { getDelayDeadline, isSameRule } from './alarm-rules.js';
 import { getFieldState } from './field-states.js';
 import { listOpenRuleAlarms } from './reading-queries.js';
-import type { LockedCard } from './write-queries.js';
+import type { StoredCard } from './write-queries.js';
 
 export const ruleDelayJob = defineJob(
   'finish_rule_delay',
@@ -15,7 +15,7 @@ export const ruleDelayJob = defineJob(
 );
 
 /** A rule's alarm can be open only while a rule is active, which saves the query for ordinary readings. */
-export async function loadOpenRuleAlarms(transaction: Transaction, card: LockedCard) {
+export async function loadOpenRuleAlarms(transaction: Transaction, card: StoredCard) {
   const hasActiveRule = card.fieldStates.some(({ ruleStates }) => ruleStates.some((rule) => rule.isActive));
   return hasActiveRule ? listOpenRuleAlarms(transaction, card.botId, card.key) : [];
 }
@@ -23,7 +23,7 @@ export async function loadOpenRuleAlarms(transaction: Transaction, card: LockedC
 /** Enqueues one job for each rule whose delay started in this request. */
 export async function scheduleRuleDelays(
   transaction: Transaction,
-  card: LockedCard,
+  card: StoredCard,
   outcomes: FieldOutcome[],
 ) {
   for (const { field, state } of outcomes) {
@@ -51,7 +51,7 @@ export async function scheduleRuleDelays(
 export async function applyAlarmChanges(
   transaction: Transaction,
   bot: BotCaller,
-  card: LockedCard,
+  card: StoredCard,
   outcomes: FieldOutcome[],
   openAlarms: OpenRuleAlarm[],
 ): Promise<void> {

@@ -18,7 +18,7 @@ import { type Card, fieldDefinitionSchema } from './schemas.js';
 import { scheduleCardUpdate } from './updates.js';
 import {
   type CardDefinition,
-  type LockedCard,
+  type StoredCard,
   lockOrInsertCard,
   updateCardAsset,
   updateCardDefinition,
@@ -34,7 +34,7 @@ export function getTemplateDefinition(template: CardTemplateRow): CardDefinition
 export async function redefineCard(
   transaction: Transaction,
   bot: BotCaller,
-  card: LockedCard,
+  card: StoredCard,
   definition: CardDefinition,
   readings: Reading[] = [],
 ): Promise<void> {
@@ -61,7 +61,7 @@ export async function announceCard(
 async function chooseDefinition(
   transaction: Transaction,
   bot: BotCaller,
-  card: LockedCard,
+  card: StoredCard,
   template: CardTemplateRow | null,
   request: PostCardRequest,
 ): Promise<CardDefinition> {
@@ -78,7 +78,7 @@ async function chooseDefinition(
 }
 
 /** A field without a value leaves a reading alone, so that a bot can declare its card at every start. */
-function listPostedValues(card: LockedCard, definition: CardDefinition, request: PostCardRequest): Reading[] {
+function listPostedValues(card: StoredCard, definition: CardDefinition, request: PostCardRequest): Reading[] {
   const time = Date.now();
   return definition.fields.flatMap((field) => {
     const { value, status } = request.fields?.find(({ key }) => key === field.key) ?? {};

@@ -4,7 +4,7 @@ import type { BotCaller } from '../bots/authentication.js';
 import { getBot } from '../bots/queries.js';
 import type { CardTemplateRow } from '../card-templates/queries.js';
 import { announceCard, getTemplateDefinition, redefineCard } from './service.js';
-import { type LockedCard, lockOrInsertCard, lockTemplateCards } from './write-queries.js';
+import { type StoredCard, lockOrInsertCard, lockTemplateCards } from './write-queries.js';
 
 /** Makes the bot's card with `cardKey` follow the template, creating the card if needed. Returns its ID. */
 export async function attachTemplateCard(
@@ -33,7 +33,7 @@ export async function updateTemplateCards(transaction: Transaction, template: Ca
 }
 
 /** The card keeps its fields and values, and loses the rules and actions that nobody could edit any more. */
-export async function detachTemplateCard(transaction: Transaction, card: LockedCard): Promise<BotCaller> {
+export async function detachTemplateCard(transaction: Transaction, card: StoredCard): Promise<BotCaller> {
   const bot = await getBot(transaction, card.botId);
   const fields = card.fields.map((field) => ({ ...field, alarmRules: [] }));
   await redefineCard(transaction, bot, card, { templateId: null, fields, actions: [] });

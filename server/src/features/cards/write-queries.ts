@@ -5,8 +5,8 @@ import { DEFAULT_STALE_AFTER_SECONDS } from './definition-schemas.js';
 import type { FieldState } from './field-states.js';
 import type { ActionDefinition, FieldDefinition } from './schemas.js';
 
-/** A bot's card whose row the transaction has locked. */
-export interface LockedCard {
+/** What writers need of a bot's card. */
+export interface StoredCard {
   id: string;
   botId: string;
   key: string;
@@ -14,6 +14,7 @@ export interface LockedCard {
   asset: string | null;
   fields: FieldDefinition[];
   fieldStates: FieldState[];
+  revision: number;
 }
 
 /** An omitted property keeps its stored value. */
@@ -25,27 +26,28 @@ export interface CardDefinition {
   staleAfterSeconds?: number;
 }
 
-const LOCKED_CARD_COLUMNS = `
-  id, bot_id as "botId", key, template_id as "templateId", asset, fields, field_states as "fieldStates"`;
+const STORED_CARD_COLUMNS = `
+  id, bot_id as "botId", key, template_id as "templateId", asset, fields, field_states as "fieldStates",
+  revision`;
 
-export function lockCard(transaction: Queryable, cardId: string) {
-  return transaction.queryRow<LockedCard>(
-    `select ${LOCKED_CARD_COLUMNS} from cards where id = $1 for no key update`,
-    [cardId],
+export function findStoredCard(database: Queryable, botId: string, key: string) {
+  return database.queryOptionalRow<StoredCard>(
+    `select ${STORED_CARD_COLUMNS} from cards where bot_id = $1 and key = $2`,
+    [botId, key],
   );
 }
 
-export function lockCardByKey(transaction: Queryable, botId: string, key: string) {
-  return transaction.queryOptionalRow<LockedCard>(
-    `select ${LOCKED_CARD_COLUMNS} from cards where bot_id = $1 and key = $2 for no key update`,
-    [botId, key],
+export function lockCard(transaction: Queryable, cardId: string) {
+  return transaction.queryRow<StoredCard>(
+    `select ${STORED_CARD_COLUMNS} from cards where id = $1 for no key update`,
+    [cardId],
   );
 }
 
 /** Leaves out the cards of revoked bots, which are read-only. */
 export function lockTemplateCards(transaction: Queryable, templateId: string) {
-  return transaction.queryRows<LockedCard>(
-    `select ${LOCKED_CARD_COLUMNS}
+  return transaction.queryRows<StoredCard>(
+    `select ${STORED_CARD_COLUMNS}
      from cards
      where template_id = $1 and exists (select from bots where id = bot_id and status = 'active')
      order by id
@@ -56,11 +58,11 @@ export function lockTemplateCards(transaction: Queryable, templateId: string) {
 
 /** Locks the bot's card with `key`, after inserting an empty one if there is none. */
 export function lockOrInsertCard(transaction: Queryable, bot: BotCaller, key: string) {
-  return transaction.queryRow<LockedCard & { isNew: boolean }>(
+  return transaction.queryRow<StoredCard & { isNew: boolean }>(
     `insert into cards (ecosystem_id, bot_id, key, title, stale_after_seconds, updated_at)
      values ($1, $2, $3, $3, $4, $5)
      on conflict (bot_id, key) do update set revision = cards.revision
-     returning ${LOCKED_CARD_COLUMNS}, revision = 0 as "isNew"`,
+     returning ${STORED_CARD_COLUMNS}, revision = 0 as "isNew"`,
     [bot.ecosystemId, bot.id, key, DEFAULT_STALE_AFTER_SECONDS, new Date()],
   );
 }
