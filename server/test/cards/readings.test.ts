@@ -43,6 +43,14 @@ test.each([
   expect((await getFields())[0].value).toBe(expectedValue);
 });
 
+test("a bot's secret in a text value is not stored", async () => {
+  const { bot, postReadings, getFields } = await createCardFixture([{ label: 'Log' }]);
+
+  await postReadings([{ key: 'Log', value: `Signed in with ${bot.secret}` }]);
+
+  expect(await getFields()).toMatchObject([{ value: 'Signed in with [secret]' }]);
+});
+
 test('more than 1,000 readings are refused', async () => {
   const { bot } = await createCardFixture();
   const readings = Array.from({ length: 1_001 }, () => ({ key: 'oil', value: 1 }));

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { runTransaction } from '../../src/database/transaction.js';
 import { resolveAlarmByKey } from '../../src/features/alarms/service.js';
@@ -152,4 +153,32 @@ test("a bot's first alarm rule turns on its heartbeat", async () => {
   const { admin, bot } = await createRuleFixture(CRITICAL_ABOVE_80);
 
   expect(await getBody(admin.get(`/bots/${bot.id}`))).toMatchObject({ heartbeatTimeoutSeconds: 600 });
+});
+
+test('a rule that links an unknown workflow template is refused', async () => {
+  const { bot } = await createCardFixture();
+  const fields = [
+    createOilField({ alarmRules: [{ ...CRITICAL_ABOVE_80, workflowTemplateId: randomUUID() }] }),
+  ];
+
+  const response = await bot.post('/bot/cards', { key: 'press', title: 'Press', fields });
+
+  expect(response.body.error.details.issues).toMatchObject([{ path: 'workflowTemplateId' }]);
+});
+
+test("a rule's alarm links the rule's workflow template", async () => {
+  const { admin, ecosystemId, postCard, postOil, listAlarms } = await createCardFixture();
+  const template = {
+    name: 'Oil check',
+    steps: [{ id: 'stop', type: 'instruction', label: 'Stop the feed' }],
+  };
+  const { id } = await getBody(admin.post(`/ecosystems/${ecosystemId}/workflow-templates`, template));
+  await getBody(admin.post(`/workflow-templates/${id}/publish`, template));
+  await postCard({
+    fields: [createOilField({ alarmRules: [{ ...CRITICAL_ABOVE_80, workflowTemplateId: id }] })],
+  });
+
+  await postOil(92);
+
+  expect(await listAlarms()).toMatchObject([{ workflowTemplateId: id }]);
 });

@@ -1,13 +1,15 @@
-import { useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AlarmRule } from '../../api/cards';
 import { cardLimits } from '../../api/cardTemplates';
 import { RULE_DIRECTIONS, RULE_SEVERITIES, useRuleForm } from '../../hooks/cardTemplates/useRuleForm';
 import { ConfirmSheet, ControlledNumberField, ControlledTextField } from '../ui';
+import { PublishedTemplateField } from '../workflows/PublishedTemplateField';
 import { ControlledSegments } from './ControlledSegments';
 
 interface RuleSheetProps {
+  ecosystemId: string;
   rule: AlarmRule | undefined;
   otherRules: AlarmRule[];
   fieldLabel: string;
@@ -16,7 +18,15 @@ interface RuleSheetProps {
   onClose: () => void;
 }
 
-export function RuleSheet({ rule, otherRules, fieldLabel, unit, onSave, onClose }: RuleSheetProps) {
+export function RuleSheet({
+  ecosystemId,
+  rule,
+  otherRules,
+  fieldLabel,
+  unit,
+  onSave,
+  onClose,
+}: RuleSheetProps) {
   const { t } = useTranslation(['cardTemplates', 'common']);
   const { control, handleSubmit, formState } = useRuleForm(rule, otherRules);
   const direction = useWatch({ control, name: 'direction' });
@@ -73,6 +83,13 @@ export function RuleSheet({ rule, otherRules, fieldLabel, unit, onSave, onClose 
         label={t('rule.title')}
         placeholder={fieldLabel}
         maxLength={cardLimits.ruleTitleLength}
+      />
+      <Controller
+        control={control}
+        name="workflowTemplateId"
+        render={({ field: { value, onChange } }) => (
+          <PublishedTemplateField ecosystemId={ecosystemId} value={value} onChange={onChange} />
+        )}
       />
     </ConfirmSheet>
   );

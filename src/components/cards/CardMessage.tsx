@@ -6,6 +6,7 @@ import { useCard } from '../../hooks/cards/useCard';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
 import { Banner, Skeleton, SkeletonGroup, Surface } from '../ui';
+import { RunSummaryCard } from '../workflows/RunSummaryCard';
 import { CompactCard } from './CompactCard';
 
 interface CardMessageProps {
@@ -21,6 +22,7 @@ export function CardMessage({ cardId, onLongPress }: CardMessageProps) {
   const { data: card, error, refetch } = useCard(cardId);
 
   if (hasErrorStatus(error, 404)) return <Banner icon="eye-off-outline" message={t('unavailable')} />;
+  if (card?.runId) return <RunSummaryCard runId={card.runId} onLongPress={onLongPress} />;
   // The key keeps an open action sheet from following a recycled list row to another machine.
   if (card) return <CompactCard key={card.id} card={card} onLongPress={onLongPress} />;
   if (error) {

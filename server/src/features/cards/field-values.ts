@@ -1,5 +1,6 @@
 import { convertNumericString } from '../../http/lenient-schemas.js';
 import { createInputError } from '../../http/validation.js';
+import { redactWholeSecrets } from '../../secrets.js';
 import { MAX_VALUE_MAGNITUDE } from './definition-schemas.js';
 import type { FieldDefinition, FieldValue } from './schemas.js';
 
@@ -32,7 +33,7 @@ function parseText(field: FieldDefinition, text: string): FieldValue {
 
 /** Interprets the value that a bot sent for `field`, or throws a 400 that names the field. */
 export function parseFieldValue(field: FieldDefinition, input: FieldValue): FieldValue {
-  const value = typeof input === 'string' ? parseText(field, input.trim()) : input;
+  const value = typeof input === 'string' ? parseText(field, redactWholeSecrets(input.trim())) : input;
   if (typeof value === 'number' && Math.abs(value) > MAX_VALUE_MAGNITUDE) {
     const message = `expected a magnitude of at most ${MAX_VALUE_MAGNITUDE.toExponential()} (value: ${value})`;
     throw createInputError(field.key, message);

@@ -9,6 +9,7 @@ import { type CardTemplateRow, lockCardTemplateByKey } from '../card-templates/q
 import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { appendMessage } from '../messages/append.js';
+import { assertRuleTemplatesAreLinkable } from '../workflows/template-links.js';
 import { getFieldState, type Reading } from './field-states.js';
 import { parseFieldValue } from './field-values.js';
 import type { PostCardRequest } from './gateway-schemas.js';
@@ -73,6 +74,7 @@ async function chooseDefinition(
   if (card.templateId !== null) return { templateId: card.templateId, fields: card.fields };
 
   const fields = (request.fields ?? []).map((field) => fieldDefinitionSchema.parse(field));
+  await assertRuleTemplatesAreLinkable(transaction, bot.ecosystemId, fields);
   const { title, actions, staleAfterSeconds } = request;
   return { templateId: null, title, fields, actions, staleAfterSeconds };
 }
