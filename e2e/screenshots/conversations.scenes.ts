@@ -1,3 +1,4 @@
+import { drawGaugePhoto } from '../../server/dev/demo/gauge-photo';
 import { createConversation, goBack, postMessage, pressButton, searchFor } from '../conversation-steps';
 import { capture, createEmptyPlant, createPlant, openTab, t, test } from '../support';
 
@@ -82,6 +83,30 @@ test('conversations: chats', async ({ openDevice }) => {
   await pressButton(page, t('common:actions.cancel'));
   await pressButton(page, t('conversations:info.edit.chat'));
   await capture(page, 'conversations/edit');
+});
+
+test('conversations: shared media and added people', async ({ openDevice }) => {
+  const { ecosystem, operator } = await createPlant();
+  const chat = await createConversation(operator, ecosystem.id, { kind: 'chat', title: LONG_TITLE });
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(await drawGaugePhoto())]), 'gauge.jpg');
+  const photos = await Promise.all(
+    Array.from({ length: 5 }, () => operator.api.post(`/media?ecosystemId=${ecosystem.id}`, form)),
+  );
+  const attachmentIds = photos.map(({ id }) => id);
+  await operator.api.post('/messages', { conversationId: chat.id, clientId: 'photos', attachmentIds });
+  const { page } = await openDevice(operator);
+
+  await pressButton(page, LONG_TITLE);
+  await pressButton(page, t('chat:header.info'));
+  await pressButton(page, t('conversations:info.addPeople'));
+  await page.getByRole('checkbox', { name: 'Lena Brandt' }).click();
+  await capture(page, 'conversations/add-people');
+  await pressButton(page, t('conversations:info.addCount', { count: 1 }));
+  await page.getByRole('button', { name: 'Lena Brandt' }).waitFor();
+  await capture(page, 'conversations/info-long');
+  await pressButton(page, t('conversations:info.media'));
+  await capture(page, 'conversations/shared-media');
 });
 
 test('conversations: new group', async ({ openDevice }) => {

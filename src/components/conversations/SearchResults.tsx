@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isNetworkError } from '../../api/apiError';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
 import { useSearch, type SearchRow } from '../../hooks/conversations/useSearch';
+import { useIsOffline } from '../../hooks/useConnection';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
 import { Banner, EmptyState, ListSkeleton, QueryBoundary } from '../ui';
@@ -16,6 +16,7 @@ import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
 export function SearchResults({ typedText }: { typedText: string }) {
   const { t } = useTranslation(['conversations', 'common']);
   const openConversation = useOpenConversation();
+  const isOffline = useIsOffline();
   const { searchText, hasSearchWords, conversations, results, rows } = useSearch(typedText);
 
   if (!hasSearchWords) {
@@ -68,10 +69,13 @@ export function SearchResults({ typedText }: { typedText: string }) {
   function renderFooter() {
     if (results.isFetching) return <ListSkeleton rowCount={3} />;
     if (!results.isError) return null;
+    // The search runs again by itself after reconnecting.
+    if (isOffline) return <Banner message={t('search.offline')} style={styles.banner} />;
+
     const retry = results.isFetchNextPageError ? results.fetchNextPage : results.refetch;
     return (
       <Banner
-        message={isNetworkError(results.error) ? t('search.offline') : getErrorMessage(results.error)}
+        message={getErrorMessage(results.error)}
         action={{ label: t('common:actions.retry'), onPress: () => void retry() }}
         style={styles.banner}
       />
