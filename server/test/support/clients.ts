@@ -3,8 +3,13 @@ import supertest from 'supertest';
 import { expect, onTestFinished } from 'vitest';
 
 /** Connects a socket that records its events and closes when the test ends. */
-export async function connectSocket(serverUrl: string, token: string) {
-  const socket = io(serverUrl, { auth: { token }, transports: ['websocket'], reconnection: false });
+export async function connectSocket(serverUrl: string, token: string, options = {}) {
+  const socket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnection: false,
+    ...options,
+  });
   const events: { name: string; payload }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
   onTestFinished(() => void socket.close());
