@@ -93,4 +93,3 @@ export const previousOccurrenceSchema = z
     commentAuthorName: z.string().nullable(),
   })
   .meta({ id: 'PreviousOccurrence' });
-export type PreviousOccurrence = z.output<typeof previousOccurrenceSchema>;
