@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { findAnswerProblem } from '../../utils/workflows/answers';
 import { BottomBar, Button, Text } from '../ui';
+import { FinishButton } from './FinishButton';
 
 interface StepNavigationBarProps {
   /** Undefined on the review. */
@@ -31,6 +32,28 @@ export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigati
     else editor.finish();
   }
 
+  function renderMainButton() {
+    if (!step) return <FinishButton onPress={goForward} style={styles.mainButton} />;
+    if (problem && allowsSkipping) {
+      return (
+        <Button
+          label={t('editor.skip')}
+          variant="secondary"
+          onPress={() => moveBy(1)}
+          style={styles.mainButton}
+        />
+      );
+    }
+    return (
+      <Button
+        label={t('run.next')}
+        isDisabled={Boolean(problem)}
+        onPress={goForward}
+        style={styles.mainButton}
+      />
+    );
+  }
+
   return (
     <BottomBar>
       {problem && (
@@ -47,21 +70,7 @@ export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigati
             onPress={() => moveBy(-1)}
           />
         )}
-        {problem && allowsSkipping ? (
-          <Button
-            label={t('editor.skip')}
-            variant="secondary"
-            onPress={() => moveBy(1)}
-            style={styles.mainButton}
-          />
-        ) : (
-          <Button
-            label={t(step ? 'run.next' : 'run.finish')}
-            isDisabled={Boolean(problem)}
-            onPress={goForward}
-            style={styles.mainButton}
-          />
-        )}
+        {renderMainButton()}
       </View>
     </BottomBar>
   );
