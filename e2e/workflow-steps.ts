@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createPhoto } from './chat-steps';
+import { drawGaugePhoto } from '../server/dev/demo/gauge-photo';
 import { createPlant, openTab, t } from './support';
 
 export const STEPS = {
@@ -92,8 +92,9 @@ export async function tickAll(page: Page, labels: string[]): Promise<void> {
 }
 
 export async function addStepPhotos(page: Page, count: number): Promise<void> {
+  const photo = { name: 'gauge.jpg', mimeType: 'image/jpeg', buffer: await drawGaugePhoto() };
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, t('workflows:run.choosePhotos')).click();
-  await (await fileChooser).setFiles(Array.from({ length: count }, (_, index) => createPhoto(index)));
+  await (await fileChooser).setFiles(Array.from({ length: count }, () => photo));
   await getButton(page, t('workflows:run.removePhoto', { number: count })).waitFor();
 }
