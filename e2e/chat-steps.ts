@@ -53,12 +53,44 @@ function createPhoto(index: number) {
   return { name: `photo-${index}.png`, mimeType: 'image/png', buffer: PNG.sync.write(image) };
 }
 
-export async function attachPhotos(page: Page, count: number): Promise<void> {
+/** Records half a second of a canvas in the browser. */
+async function recordVideo(page: Page) {
+  const bytes = await page.evaluate(async () => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
+    const context = canvas.getContext('2d')!;
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/mp4' });
+    const recording = new Promise<Blob>(
+      (resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)),
+    );
+    recorder.start();
+    for (let frame = 0; frame < 30; frame++) {
+      context.fillStyle = `hsl(${frame * 6} 30% 50%)`;
+      context.fillRect(0, 0, 320, 240);
+      await new Promise(requestAnimationFrame);
+    }
+    recorder.stop();
+    return [...new Uint8Array(await (await recording).arrayBuffer())];
+  });
+  return { name: 'clip.mp4', mimeType: 'video/mp4', buffer: Buffer.from(bytes) };
+}
+
+async function attachFiles(page: Page, files: { name: string; mimeType: string; buffer: Buffer }[]) {
   await page.getByRole('button', { name: t('chat:composer.attach') }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: t('chat:composer.chooseFromGallery') }).click();
-  await (await fileChooser).setFiles(Array.from({ length: count }, (_, index) => createPhoto(index)));
+  await (await fileChooser).setFiles(files);
   await page
-    .getByRole('button', { name: t('chat:composer.removeAttachment', { position: count }) })
+    .getByRole('button', { name: t('chat:composer.removeAttachment', { position: files.length }) })
     .waitFor();
+}
+
+export function attachPhotos(page: Page, count: number): Promise<void> {
+  return attachFiles(
+    page,
+    Array.from({ length: count }, (_, index) => createPhoto(index)),
+  );
+}
+
+export async function attachVideo(page: Page): Promise<void> {
+  await attachFiles(page, [await recordVideo(page)]);
 }

@@ -1,6 +1,7 @@
 import {
   answerCommand,
   attachPhotos,
+  attachVideo,
   getComposer,
   getStream,
   longPress,
@@ -141,6 +142,20 @@ test('chat: photos', async ({ openDevice }) => {
   await capture(page, 'chat/viewer');
   await page.getByRole('img', { name: t('chat:media.photo'), exact: true }).dblclick();
   await capture(page, 'chat/viewer-zoomed');
+});
+
+test('chat: a video', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page } = await openDevice(operator);
+  await openChat(page, bot.name);
+  await attachVideo(page);
+  await sendText(page, 'Listen to the ram.');
+  await page.getByRole('img', { name: t('chat:message.sent') }).waitFor();
+  await capture(page, 'chat/video');
+
+  await page.getByRole('button', { name: t('chat:media.playVideo') }).click();
+  await page.waitForFunction(() => document.querySelector('video')?.ended);
+  await capture(page, 'chat/video-player');
 });
 
 test('chat: loading, error and unread history', async ({ openDevice }) => {

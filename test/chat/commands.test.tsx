@@ -105,6 +105,19 @@ test('a command that stayed offline past its deadline is "Not sent" and never le
   expect(getPostedRequests()).toEqual([]);
 });
 
+test('a command behind a pending message becomes "Not sent" at its deadline, while still offline', async () => {
+  await renderChat({ bots });
+  await goOffline();
+  await sendText('Feed stopped');
+  await sendText('/status');
+  await waitFor(() => expect(screen.getAllByText('pending')).toHaveLength(2));
+
+  advanceClock(15_000);
+  await sendText('Anyone there?');
+
+  expect(await screen.findByRole('button', { name: 'Not sent. Try again' })).toBeOnTheScreen();
+});
+
 test('a command whose response was lost may have run, until its clientId settles the question', async () => {
   await renderChat({ bots });
   server.handle('POST /messages', DROP_RESPONSE);

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Conversation } from '../../api/conversations';
 import type { Message } from '../../api/messages';
@@ -30,11 +30,15 @@ interface ConversationViewProps {
   readOnlyNotice?: ReactNode;
 }
 
+/** In a narrower window the hint about commands would wrap. */
+const MIN_COMMAND_HINT_WIDTH = 360;
+
 /** The inside of a chat, topic or thread: stream, queue, composer and menus. It must reach the screen's bottom. */
 export function ConversationView(props: ConversationViewProps) {
   const { conversation, messageId, threadId, header, onOpenThread, readOnlyNotice } = props;
   const { id: conversationId, ecosystemId } = conversation;
   const { t } = useTranslation('chat');
+  const { width, fontScale } = useWindowDimensions();
   const filter = onOpenThread ? 'posts' : undefined;
   const scope = useMemo<TimelineScope>(
     () => ({ conversationId, threadId, filter }),
@@ -53,7 +57,8 @@ export function ConversationView(props: ConversationViewProps) {
   function getPlaceholder(): string {
     if (threadId) return t('composer.placeholderReply');
     if (onOpenThread) return t('composer.placeholderPost');
-    return t(participants.mayHaveBot ? 'composer.placeholderWithCommands' : 'composer.label');
+    const hasCommandHint = participants.mayHaveBot && width >= MIN_COMMAND_HINT_WIDTH * fontScale;
+    return t(hasCommandHint ? 'composer.placeholderWithCommands' : 'composer.label');
   }
 
   const emptyState = (

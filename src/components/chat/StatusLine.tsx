@@ -33,17 +33,19 @@ export function StatusLine({
 
   const content = (
     <View aria-live="polite" style={[styles.lines, alignment]}>
-      <View style={styles.line}>
-        {icon ? (
-          <Icon name={icon} size="xs" tone={tone} />
-        ) : (
-          <ActivityIndicator aria-hidden color={colors.text[tone]} style={styles.spinner} />
-        )}
-        <Text variant="caption" tone={tone} align={align} style={styles.text}>
-          {text}
-        </Text>
+      <View style={[styles.line, styles.wrapping, align === 'right' && styles.justifiedRight]}>
+        <View style={styles.line}>
+          {icon ? (
+            <Icon name={icon} size="xs" tone={tone} />
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.text[tone]} style={styles.spinner} />
+          )}
+          <Text variant="caption" tone={tone} align={align} style={styles.text}>
+            {text}
+          </Text>
+        </View>
         {onRetry && (
-          <Text variant="caption" weight="semibold" tone={tone} style={styles.retry}>
+          <Text variant="caption" weight="semibold" tone={tone}>
             {`· ${t('actions.retry')}`}
           </Text>
         )}
@@ -73,9 +75,10 @@ export function StatusLine({
 const styles = StyleSheet.create({
   lines: { maxWidth: '100%' },
   alignedRight: { alignItems: 'flex-end' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
-  retry: { flexShrink: 0 },
+  wrapping: { flexWrap: 'wrap' },
+  justifiedRight: { justifyContent: 'flex-end' },
   spinner: { width: sizes.icon.xs, height: sizes.icon.xs, transform: [{ scale: 0.6 }] },
   // The target reaches into the gaps around the line, so that it is large without spreading the messages.
   button: {

@@ -14,6 +14,7 @@ import {
 import { getSession } from '../../stores/sessionStore';
 import { EPOCH } from '../../utils/chat/timeline';
 import { deleteLocalMedia, type LocalMedia } from '../../utils/localMedia';
+import { expireCommand, isUnsentCommand } from './commandExpiry';
 import { cacheMessage } from './messageCache';
 
 /** `continue`: the queue can go on at once. `retry`: the same message must be tried again after a delay. */
@@ -102,9 +103,9 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
 /** Takes one step for a queued message: uploads its next attachment, or submits it. */
 export async function deliverMessage(queued: QueuedMessage, signal: AbortSignal): Promise<DeliveryOutcome> {
   // Holding a command back while offline is what lets the app say for certain that it was not sent.
-  if (queued.isCommand && queued.state === 'waiting') {
+  if (isUnsentCommand(queued)) {
     if (Date.now() >= queued.deadlineMs) {
-      await updateQueuedMessage(queued.clientId, () => ({ state: 'failed' }));
+      await expireCommand(queued);
       return 'continue';
     }
     if (isOffline()) return 'retry';

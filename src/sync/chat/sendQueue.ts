@@ -12,6 +12,7 @@ import {
 } from '../../stores/sendQueueStore';
 import { useSessionStore, type Session } from '../../stores/sessionStore';
 import { deleteLocalMedia, storeMedia, type LocalMedia, type PickedMedia } from '../../utils/localMedia';
+import { startCommandExpiry } from './commandExpiry';
 import { removeFromQueue } from './deliverMessage';
 import { abortAttempt, stopAllWorkers, wakeAllWorkers, wakeWorker } from './queueWorkers';
 
@@ -25,9 +26,11 @@ export interface OutgoingMessage extends Pick<
 /** Loads the user's queue and sends it for as long as that session is open. */
 export async function startSendQueue(session: Session): Promise<void> {
   await loadSendQueue(session);
+  const stopCommandExpiry = startCommandExpiry();
   const unsubscribe = useSessionStore.subscribe((state) => {
     if (state.session) return wakeAllWorkers();
     unsubscribe();
+    stopCommandExpiry();
     stopAllWorkers();
     unloadSendQueue();
   });

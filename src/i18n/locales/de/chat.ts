@@ -13,7 +13,7 @@ export const chat: typeof english = {
     someBotsOnline: '{{online}} von {{total}} Bots online',
     info: 'Chat-Info',
     fallbackTitle: 'Chat',
-    offline: 'Offline · Nachrichten werden später gesendet',
+    offline: 'Offline · Versand erfolgt später',
   },
   stream: {
     emptyTitle: 'Noch keine Nachrichten',

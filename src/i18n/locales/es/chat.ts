@@ -13,7 +13,7 @@ export const chat: typeof english = {
     someBotsOnline: '{{online}} de {{total}} bots en línea',
     info: 'Información del chat',
     fallbackTitle: 'Chat',
-    offline: 'Sin conexión · los mensajes se enviarán después',
+    offline: 'Sin conexión · se enviará después',
   },
   stream: {
     emptyTitle: 'Aún no hay mensajes',
