@@ -1,9 +1,7 @@
 import { reportError } from '../../services/reportError';
 import { useSendQueueStore, type QueuedMessage } from '../../stores/sendQueueStore';
+import { getRetryDelayMs } from '../../utils/retryDelay';
 import { deliverMessage, type DeliveryOutcome } from './deliverMessage';
-
-const INITIAL_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Sends one conversation's messages, one at a time. */
 interface Worker {
@@ -19,11 +17,9 @@ function findNextMessage(conversationId: string): QueuedMessage | undefined {
   return messages.find((message) => message.conversationId === conversationId && message.state !== 'failed');
 }
 
-/** The jitter keeps all phones of a plant from retrying at the same moment after an outage. */
 function waitBeforeRetry(worker: Worker, failureCount: number): Promise<void> {
-  const maxDelayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, maxDelayMs * (0.5 + Math.random() / 2));
+    const timer = setTimeout(resolve, getRetryDelayMs(failureCount));
     worker.resume = () => {
       clearTimeout(timer);
       resolve();
