@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { goBack, pressButton } from '../conversation-steps';
 import { cancelSheet, chooseOption, openSettings, submitInvite } from '../member-steps';
 import {
@@ -37,8 +39,8 @@ async function createStaffedPlant() {
   await runSql(`update users set invite_expires_at = now() - interval '1 day' where id = $1`, [
     `tomas.${admin.id}`,
   ]);
-  for (const { id, api } of [supervisor, operator])
-    await api.put('/me/device', { pushToken: id, platform: 'android' });
+  for (const { api } of [supervisor, operator])
+    await api.put('/me/device', { pushToken: randomUUID(), platform: 'android' });
   return plant;
 }
 
