@@ -20,6 +20,11 @@ async function activateAccount(page, userId: string, inviteCode: string) {
   await pressButton(page, 'Activate account');
 }
 
+async function askToSignOut(page) {
+  await openSettings(page);
+  await pressButton(page, 'Sign out');
+}
+
 test('acceptance check 12: the sole admin cannot demote themselves and is told why', async ({
   openDevice,
 }) => {
@@ -114,7 +119,7 @@ test('a list of 2,000 members mounts only the visible rows and finds the last on
   );
   const { page } = await openDevice(admin);
   await openDrawerEntry(page, 'members');
-  await expect(page.getByRole('button', { name: 'Operators 2,000' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Operators · 2,000' })).toBeVisible();
   expect(await page.getByRole('button', { name: /^Worker/ }).count()).toBeLessThan(40);
 
   await page.getByRole('searchbox').fill('worker 3000');
@@ -161,22 +166,20 @@ test("a message left unsent at sign-out waits for its author's next sign-in", as
     (await supervisor.api.get(`/conversations/${bot.conversationId}/messages`)).items;
   const device = await openDevice(operator);
   const { page } = device;
-  async function signOut() {
-    await openSettings(page);
-    await pressButton(page, 'Sign out');
-    await pressSheetButton(page, 'Sign out');
-  }
   await pressButton(page, 'Press-07');
   await page.getByRole('textbox').fill('Die change is done');
   await device.goOffline();
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await pressButton(page, 'Back');
-  await signOut();
+  await askToSignOut(page);
+  await expect(page.getByText('1 message has not been sent yet.')).toBeVisible();
+  await pressSheetButton(page, 'Sign out');
   await device.goOnline();
 
   await signIn(page, supervisor);
   await enterEcosystem(page, 'Line 3');
-  await signOut();
+  await askToSignOut(page);
+  await pressSheetButton(page, 'Sign out');
   expect(await listMessages()).toEqual([]);
   await signIn(page, operator);
 

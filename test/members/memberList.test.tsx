@@ -35,7 +35,7 @@ test('the search ignores case and accents', async () => {
 test('a filter narrows the list to the members whom alarms cannot reach', async () => {
   await renderMembers();
 
-  await pressText('Not reachable 1');
+  await pressText('Not reachable · 1');
 
   await waitFor(() => expect(screen.queryByText('Ana Ruíz')).toBeNull());
   expect(screen.getByText('Jonas Weber')).toBeOnTheScreen();

@@ -21,7 +21,7 @@ export function AuthenticationFailure({ error, refusal }: AuthenticationFailureP
     if (hasErrorCode(error, UNEXPECTED_RESPONSE_CODE) || hasErrorStatus(error, 404)) {
       return { title: unreachableTitle, hint: t('signIn.wrongServerHint') };
     }
-    return { title: t('signIn.failed'), hint: getErrorMessage(error) };
+    return { title: t('errors.sign_in_failed'), hint: getErrorMessage(error) };
   }
 
   return <EntryNotice tone="critical" {...describeFailure()} />;

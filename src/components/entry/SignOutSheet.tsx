@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasUnsentWork, useRunDraftStore } from '../../stores/runDraftStore';
+import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { signOut } from '../../sync/sessionLifecycle';
-import { ConfirmSheet } from '../ui';
+import { Banner, ConfirmSheet } from '../ui';
 
 interface SignOutSheetProps {
   isVisible: boolean;
@@ -10,6 +12,8 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps) {
   const { t } = useTranslation('entry');
+  const messageCount = useSendQueueStore(({ messages }) => messages.length);
+  const runCount = useRunDraftStore(({ drafts }) => Object.values(drafts).filter(hasUnsentWork).length);
 
   return (
     <ConfirmSheet
@@ -20,6 +24,11 @@ export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps) {
       confirmLabel={t('signOut.confirm')}
       confirmVariant="destructive"
       onConfirm={signOut}
-    />
+    >
+      {messageCount > 0 && (
+        <Banner tone="warning" message={t('signOut.unsentMessages', { count: messageCount })} />
+      )}
+      {runCount > 0 && <Banner tone="warning" message={t('signOut.unsentRuns', { count: runCount })} />}
+    </ConfirmSheet>
   );
 }

@@ -51,7 +51,7 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
       {activation.isError && (
         <AuthenticationFailure
           error={activation.error}
-          refusal={{ title: t('invite.failed'), hint: t('invite.failedHint') }}
+          refusal={{ title: t('errors.invite_code_invalid'), hint: t('invite.failedHint') }}
         />
       )}
       <Button label={t('invite.submit')} isBusy={activation.isPending} onPress={submit} />

@@ -82,7 +82,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
         {signIn.isError && (
           <AuthenticationFailure
             error={signIn.error}
-            refusal={{ title: t('signIn.failed'), hint: t('signIn.failedHint') }}
+            refusal={{ title: t('errors.sign_in_failed'), hint: t('signIn.failedHint') }}
           />
         )}
         <View style={styles.actions}>

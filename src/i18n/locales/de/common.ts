@@ -27,6 +27,7 @@ export const common: typeof english = {
     payload_too_large: 'Das ist zu groß zum Senden.',
     unsupported_media_type: 'Diese Dateiart wird nicht unterstützt.',
     rate_limited: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',
+    internal_error: 'Auf dem Server ist ein Fehler aufgetreten. Versuchen Sie es erneut.',
     database_unavailable: 'Der Server ist vorübergehend nicht verfügbar. Versuchen Sie es gleich erneut.',
     unknown: 'Etwas ist schiefgelaufen. Versuchen Sie es erneut.',
   },

@@ -25,7 +25,6 @@ export const entry: typeof english = {
     tagline: 'Ihre Leute und Ihre Maschinen,\nin einem Gespräch.',
     submit: 'Anmelden',
     useInviteCode: 'Ich habe einen Einladungscode',
-    failed: 'Anmeldung fehlgeschlagen',
     failedHint: 'Prüfen Sie Benutzer-ID und Passwort.',
     unreachableHint:
       'Prüfen Sie die Adresse und Ihr Netzwerk. Nutzt der Server ein Firmenzertifikat, muss es auf diesem Telefon installiert sein.',
@@ -38,7 +37,6 @@ export const entry: typeof english = {
     introduction:
       'Geben Sie die Benutzer-ID und den Code von Ihrem Admin ein und wählen Sie Ihr eigenes Passwort.',
     submit: 'Konto aktivieren',
-    failed: 'Dieser Code funktioniert nicht',
     failedHint:
       'Prüfen Sie Benutzer-ID und Code. Ein Code gilt einmal und 72 Stunden lang; Ihr Admin kann einen neuen ausstellen.',
   },
@@ -61,5 +59,13 @@ export const entry: typeof english = {
     message:
       'Dieses Telefon erhält keine Alarme mehr, und Ihre Chats und Entwürfe werden davon entfernt. Nicht gesendete Nachrichten und Antworten bleiben erhalten und werden bei Ihrer nächsten Anmeldung hier gesendet.',
     confirm: 'Abmelden',
+    unsentMessages_one: '{{count}} Nachricht ist noch nicht gesendet.',
+    unsentMessages_other: '{{count}} Nachrichten sind noch nicht gesendet.',
+    unsentRuns_one: 'Die Antworten zu {{count}} Aufgabe sind noch nicht gesendet.',
+    unsentRuns_other: 'Die Antworten zu {{count}} Aufgaben sind noch nicht gesendet.',
+  },
+  errors: {
+    sign_in_failed: 'Anmeldung fehlgeschlagen',
+    invite_code_invalid: 'Dieser Code funktioniert nicht',
   },
 };

@@ -25,6 +25,7 @@ export const common = {
     payload_too_large: 'This is too large to send.',
     unsupported_media_type: 'This kind of file is not supported.',
     rate_limited: 'Too many attempts. Wait a moment and try again.',
+    internal_error: 'The server had a problem. Try again.',
     database_unavailable: 'The server is temporarily unavailable. Try again in a moment.',
     unknown: 'Something went wrong. Try again.',
   },

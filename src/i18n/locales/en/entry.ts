@@ -23,7 +23,6 @@ export const entry = {
     tagline: 'Your people and your machines,\nin one conversation.',
     submit: 'Sign in',
     useInviteCode: 'I have an invite code',
-    failed: 'Sign-in failed',
     failedHint: 'Check your user ID and password.',
     unreachableHint:
       'Check the address and your network. If the server uses a company certificate, it must be installed on this phone.',
@@ -35,7 +34,6 @@ export const entry = {
     title: 'Use your invite code',
     introduction: 'Enter the user ID and the code from your admin, then choose your own password.',
     submit: 'Activate account',
-    failed: 'This code does not work',
     failedHint:
       'Check the user ID and the code. A code works once, for 72 hours; your admin can issue a new one.',
   },
@@ -58,5 +56,13 @@ export const entry = {
     message:
       'Alarms stop on this phone, and your chats and drafts are removed from it. Unsent messages and answers are kept and go out at your next sign-in here.',
     confirm: 'Sign out',
+    unsentMessages_one: '{{count}} message has not been sent yet.',
+    unsentMessages_other: '{{count}} messages have not been sent yet.',
+    unsentRuns_one: 'The answers of {{count}} task have not been sent yet.',
+    unsentRuns_other: 'The answers of {{count}} tasks have not been sent yet.',
+  },
+  errors: {
+    sign_in_failed: 'Sign-in failed',
+    invite_code_invalid: 'This code does not work',
   },
 };

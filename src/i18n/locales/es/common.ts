@@ -27,6 +27,7 @@ export const common: typeof english = {
     payload_too_large: 'Es demasiado grande para enviarlo.',
     unsupported_media_type: 'Este tipo de archivo no es compatible.',
     rate_limited: 'Demasiados intentos. Espere un momento e inténtelo de nuevo.',
+    internal_error: 'El servidor ha tenido un problema. Inténtelo de nuevo.',
     database_unavailable: 'El servidor no está disponible por ahora. Inténtelo de nuevo en un momento.',
     unknown: 'Algo ha fallado. Inténtelo de nuevo.',
   },

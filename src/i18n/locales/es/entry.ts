@@ -25,7 +25,6 @@ export const entry: typeof english = {
     tagline: 'Su gente y sus máquinas,\nen una sola conversación.',
     submit: 'Iniciar sesión',
     useInviteCode: 'Tengo un código de invitación',
-    failed: 'No se pudo iniciar sesión',
     failedHint: 'Compruebe su ID de usuario y su contraseña.',
     unreachableHint:
       'Compruebe la dirección y su red. Si el servidor usa un certificado de la empresa, debe estar instalado en este teléfono.',
@@ -38,7 +37,6 @@ export const entry: typeof english = {
     title: 'Usar el código',
     introduction: 'Introduzca el ID de usuario y el código de su administrador y elija su propia contraseña.',
     submit: 'Activar cuenta',
-    failed: 'Este código no funciona',
     failedHint:
       'Compruebe el ID de usuario y el código. Un código vale una sola vez, durante 72 horas; su administrador puede emitir otro.',
   },
@@ -61,5 +59,13 @@ export const entry: typeof english = {
     message:
       'Este teléfono dejará de recibir alarmas y se borrarán de él sus chats y borradores. Los mensajes y respuestas sin enviar se conservan y se enviarán cuando vuelva a iniciar sesión aquí.',
     confirm: 'Cerrar sesión',
+    unsentMessages_one: '{{count}} mensaje aún no se ha enviado.',
+    unsentMessages_other: '{{count}} mensajes aún no se han enviado.',
+    unsentRuns_one: 'Las respuestas de {{count}} tarea aún no se han enviado.',
+    unsentRuns_other: 'Las respuestas de {{count}} tareas aún no se han enviado.',
+  },
+  errors: {
+    sign_in_failed: 'No se pudo iniciar sesión',
+    invite_code_invalid: 'Este código no funciona',
   },
 };
