@@ -17,8 +17,8 @@ interface FieldValueProps {
 
 /** A long value shrinks instead of breaking in the middle of a number. */
 function getVariant(characterCount: number): TextVariant {
-  if (characterCount <= 9) return 'reading';
-  return characterCount <= 13 ? 'heading' : 'body';
+  if (characterCount <= 8) return 'reading';
+  return characterCount <= 20 ? 'heading' : 'body';
 }
 
 export function FieldValue({ field, tone, suffix, lineCount }: FieldValueProps) {

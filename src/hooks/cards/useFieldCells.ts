@@ -4,8 +4,8 @@ import type { CardField } from '../../api/cards';
 import { useFormatter } from '../../utils/formatter';
 
 const MIN_CELL_WIDTH = 112;
-/** Fits half a phone's width at its smallest font. */
-const MAX_NARROW_TEXT_LENGTH = 13;
+/** Fits half the width of a small phone. */
+const MAX_NARROW_TEXT_LENGTH = 11;
 
 /** Returns the style of a field's cell in a wrapping row: two columns, or one for long values and large text. */
 export function useFieldCells(): (field: CardField, isWide?: boolean) => ViewStyle {

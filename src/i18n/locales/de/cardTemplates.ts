@@ -71,10 +71,10 @@ export const cardTemplates: typeof english = {
     edit: 'Grenzwert bearbeiten',
     add: 'Grenzwert hinzufügen',
     delete: 'Grenzwert entfernen: {{name}}',
-    direction: 'Alarm auslösen, wenn der Wert liegt',
+    direction: 'Alarm auslösen bei',
     directions: {
-      above: 'Über',
-      below: 'Unter',
+      above: 'Überschreitung',
+      below: 'Unterschreitung',
     },
     summary: {
       above: 'Über {{value}}',
