@@ -125,6 +125,23 @@ test('cards: unusual content', async ({ openDevice }) => {
   await capture(page, 'cards/action-choice');
 });
 
+test('cards: one field and an image', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page } = await openDevice(operator);
+  const upload = new FormData();
+  const image = await page.screenshot({ clip: { x: 0, y: 0, width: 320, height: 180 } });
+  upload.append('file', new Blob([new Uint8Array(image)]), 'camera.png');
+  const { id: mediaId } = await bot.api.post('/bot/media', upload);
+  const fields = [{ label: 'Rejected parts', value: 3, displayType: 'gauge', max: 20 }];
+  await bot.api.post('/bot/cards', { title: 'Camera check', fields, mediaId });
+  await openBotChat(page, bot);
+  await capture(page, 'cards/image-chat');
+
+  await openCardDetail(page, 'Camera check');
+  await page.getByText(t('cards:chart.now'), { exact: true }).waitFor();
+  await capture(page, 'cards/image-detail');
+});
+
 test('cards: waiting, machine not answering and errors', async ({ openDevice }) => {
   const { operator, bot } = await createPlant();
   const values = { oil: 71, pressure: 180, parts: 940, state: 'Running' };
