@@ -24,6 +24,8 @@ export const common: typeof english = {
     forbidden: 'Ihre Rolle erlaubt das nicht.',
     not_found: 'Das ist nicht mehr verfügbar.',
     conflict: 'Das wurde inzwischen geändert. Prüfen Sie es und versuchen Sie es erneut.',
+    client_id_reused: 'Das passt nicht zu etwas früher Gesendetem. Senden Sie es erneut.',
+    range_not_satisfiable: 'Diese Datei konnte nicht geladen werden. Versuchen Sie es erneut.',
     payload_too_large: 'Das ist zu groß zum Senden.',
     unsupported_media_type: 'Diese Dateiart wird nicht unterstützt.',
     rate_limited: 'Zu viele Versuche. Warten Sie kurz und versuchen Sie es erneut.',

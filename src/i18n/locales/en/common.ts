@@ -22,6 +22,8 @@ export const common = {
     forbidden: 'Your role does not allow this.',
     not_found: 'This is no longer available.',
     conflict: 'Someone changed this in the meantime. Check it and try again.',
+    client_id_reused: 'This clashed with something sent earlier. Send it again.',
+    range_not_satisfiable: 'This file could not be loaded. Try again.',
     payload_too_large: 'This is too large to send.',
     unsupported_media_type: 'This kind of file is not supported.',
     rate_limited: 'Too many attempts. Wait a moment and try again.',

@@ -24,6 +24,8 @@ export const common: typeof english = {
     forbidden: 'Su rol no permite esta acción.',
     not_found: 'Esto ya no está disponible.',
     conflict: 'Alguien lo ha cambiado mientras tanto. Revíselo e inténtelo de nuevo.',
+    client_id_reused: 'Esto choca con un envío anterior. Envíelo de nuevo.',
+    range_not_satisfiable: 'No se pudo cargar este archivo. Inténtelo de nuevo.',
     payload_too_large: 'Es demasiado grande para enviarlo.',
     unsupported_media_type: 'Este tipo de archivo no es compatible.',
     rate_limited: 'Demasiados intentos. Espere un momento e inténtelo de nuevo.',
