@@ -6,6 +6,7 @@ import { App } from '../src/App';
 import type * as nativeServicesModule from '../src/services/nativeServices';
 import type { Services } from '../src/services/services';
 import { injectBrowserStyles } from './browserStyles';
+import { ignoreLateLayoutErrors } from './lateLayoutErrors';
 import { createBrowserServices } from './services/browserServices';
 import { DEV_SERVER_ADDRESS, resolveDevServerOrigin } from './services/devServer';
 
@@ -23,6 +24,9 @@ const services: Services = {
   resolveServerOrigin: resolveDevServerOrigin,
 };
 
-if (Platform.OS === 'web') injectBrowserStyles();
+if (Platform.OS === 'web') {
+  injectBrowserStyles();
+  ignoreLateLayoutErrors();
+}
 
 registerRootComponent(() => createElement(App, { services }));

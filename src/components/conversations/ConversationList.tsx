@@ -30,7 +30,6 @@ export function ConversationList({ conversations }: ConversationListProps) {
     return { rows, archivedCount: archived.length };
   }, [conversations, showsArchived]);
 
-  // FlashList throws on a late layout event of a removed row, and rows leave this list while it is covered.
   return (
     <FlatList
       data={rows}
