@@ -99,3 +99,22 @@ test('only a member with a registered phone is reachable', async () => {
 
   expect(items.filter((status) => status.isReachable)).toMatchObject([{ userId: operator.id }]);
 });
+
+test('a pending member who already has a direct chat and a task can be removed', async () => {
+  const { admin, ecosystemId, userId } = await createPendingInvite();
+  const ecosystemPath = `/ecosystems/${ecosystemId}`;
+  const [quickTask] = (await getBody(admin.get(`${ecosystemPath}/workflow-templates?status=published`)))
+    .items;
+  await getBody(admin.post(`${ecosystemPath}/conversations`, { kind: 'chat', memberIds: [userId] }));
+  const run = await getBody(
+    admin.post(`${ecosystemPath}/runs`, {
+      templateId: quickTask.id,
+      note: 'Read the rules',
+      assigneeId: userId,
+    }),
+  );
+
+  await getBody(admin.delete(`${ecosystemPath}/members/${userId}`));
+
+  expect((await admin.get(`/runs/${run.id}`)).body.assigneeId).toBeNull();
+});

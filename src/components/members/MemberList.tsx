@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Member } from '../../api/ecosystems';
 import { useMemberFilter } from '../../hooks/members/useMemberFilter';
@@ -10,6 +9,7 @@ import { useMemberStates } from '../../hooks/members/useMemberStates';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
+import { renderKeyboardAwareScrollView } from '../conversations/renderKeyboardAwareScrollView';
 import { Banner, EmptyState, FilterChip, SearchField } from '../ui';
 import { MemberRow } from './MemberRow';
 
@@ -67,7 +67,7 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
             onOpen={onOpen}
           />
         )}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderKeyboardAwareScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
