@@ -111,6 +111,7 @@ create table alarm_timeline_entries (
   -- Null for an entry that the bot or a timer caused.
   user_id text references users,
   comment text,
+  run_id uuid,
   severity alarm_severity not null,
   value double precision,
   created_at timestamptz not null,

@@ -71,6 +71,7 @@ export function createAlarmDetail(overrides: Partial<AlarmDetail> = {}): AlarmDe
         userId: null,
         userName: null,
         comment: null,
+        run: null,
         severity,
         value,
         createdAt: CREATED_AT,

@@ -11,7 +11,7 @@ import {
   goOffline,
   goOnline,
   openScreen,
-  renderApp,
+  renderInboxTab,
   restartApp,
   server,
   services,
@@ -43,7 +43,8 @@ async function takePhotos(photoCount: number) {
 
 test('an assigned run opens offline for the first time, after a restart', async () => {
   serveRun({ state: 'assigned' });
-  await renderApp();
+  await renderInboxTab('Tasks');
+  await screen.findByText('Oil check');
   await goOffline();
 
   await restartApp();
@@ -58,17 +59,18 @@ test('a run with three photos finished offline completes only after all three ha
   await goOffline();
   await takePhotos(3);
   await finishRun();
-  const thirdUpload = Promise.withResolvers();
+  let finishThirdUpload = (_media: object) => {};
+  const thirdUpload = new Promise((resolve) => (finishThirdUpload = resolve));
   server.handle('POST /media', () => {
     const uploadCount = server.getRequests('POST /media').length;
-    return uploadCount < 3 ? { id: `media-${uploadCount}` } : thirdUpload.promise;
+    return uploadCount < 3 ? { id: `media-${uploadCount}` } : thirdUpload;
   });
 
   await goOnline();
 
   await screen.findByText(/1 photo still to upload/);
   expect(server.getRequests('POST /runs/:id/complete')).toEqual([]);
-  thirdUpload.resolve({ id: 'media-3' });
+  finishThirdUpload({ id: 'media-3' });
   await waitFor(() => expect(services.fileStorage.sourceUrisByName.size).toBe(0));
   expect(getSentAnswers().filter.value).toEqual(['media-1', 'media-2', 'media-3']);
   expect(server.getRequests('POST /runs/:id/complete')).toHaveLength(1);

@@ -87,6 +87,17 @@ test('completion resolves the alarm and posts a summary with the flagged step', 
   expect(await getAlarm()).toMatchObject({ state: 'resolved', resolution: 'run' });
 });
 
+test("the alarm's timeline names the run", async () => {
+  const { operator, run, getAlarm } = await createAlarmRun();
+
+  await finishRun(operator, run);
+
+  expect((await getAlarm()).timeline.slice(-2)).toMatchObject([
+    { kind: 'run_started', run: { id: run.id, name: 'Oil check' } },
+    { kind: 'run_completed', run: { id: run.id, name: 'Oil check' } },
+  ]);
+});
+
 test('concurrent completions post one summary', async () => {
   const { operator, run, listSummaries } = await createAlarmRun();
   await getBody(patchAnswers(operator, run, { drop: { value: 5 } }));
@@ -126,7 +137,11 @@ test('a fault that returns after the repair shows what the run found', async () 
 
   expect(await getAlarm(recurrence.id)).toMatchObject({
     isRecurrence: true,
-    previousOccurrence: { handledByName: 'Jonas Weber', comment: 'Replaced the filter · Clogged filter' },
+    previousOccurrence: {
+      run: { id: run.id, name: 'Oil check' },
+      handledByName: 'Jonas Weber',
+      comment: 'Replaced the filter · Clogged filter',
+    },
   });
 });
 

@@ -51,7 +51,11 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
       {previousOccurrence && (
         <PreviousOccurrenceCard
           occurrence={previousOccurrence}
-          onPress={() => navigation.push('AlarmDetail', { alarmId: previousOccurrence.alarmId })}
+          onPress={() =>
+            previousOccurrence.run
+              ? navigation.push('Run', { runId: previousOccurrence.run.id })
+              : navigation.push('AlarmDetail', { alarmId: previousOccurrence.alarmId })
+          }
         />
       )}
       {detail && <AlarmTimeline alarm={detail} />}

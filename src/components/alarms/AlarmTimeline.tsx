@@ -8,6 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Icon, SectionLabel, Text } from '../ui';
+import { RunLink } from '../workflows/RunLink';
 
 interface AlarmTimelineProps {
   alarm: AlarmDetail;
@@ -23,7 +24,7 @@ export function AlarmTimeline({ alarm }: AlarmTimelineProps) {
     <View style={styles.timeline}>
       <SectionLabel>{t('timeline.title')}</SectionLabel>
       {rows.map((row) => (
-        <View key={row.key} accessible style={styles.row}>
+        <View key={row.key} accessible={!row.run} style={styles.row}>
           <Icon name={row.icon} tone={row.tone} />
           <View style={styles.texts}>
             <Text variant="small">{row.text}</Text>
@@ -32,6 +33,7 @@ export function AlarmTimeline({ alarm }: AlarmTimelineProps) {
                 {t('quote', { comment: row.comment })}
               </Text>
             )}
+            {row.run && <RunLink run={row.run} />}
           </View>
           <Text variant="caption" tone="tertiary" align="right" style={styles.time}>
             {formatDateTime(row.time, nowMs)}

@@ -7,6 +7,7 @@ import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { SectionLabel, Surface, Text } from '../ui';
+import { IconCaption } from '../workflows/IconCaption';
 
 interface PreviousOccurrenceCardProps {
   occurrence: PreviousOccurrence;
@@ -29,6 +30,7 @@ export function PreviousOccurrenceCard({ occurrence, onPress }: PreviousOccurren
     <Surface onPress={onPress} style={styles.card}>
       <SectionLabel>{t('detail.lastTime', { ago: formatAgo(occurrence.raisedAt, nowMs) })}</SectionLabel>
       <Text variant="small">{describeOutcome()}</Text>
+      {occurrence.run && <IconCaption icon="clipboard-outline" text={occurrence.run.name} />}
       {comment && (
         <Text variant="small" numberOfLines={6}>
           {commentAuthorName === name

@@ -47,7 +47,7 @@ export function PhotoInput({ stepId, photos, editor }: PhotoInputProps) {
           />
         </>
       ) : (
-        <Banner message={t('run.photoLimit', { count: workflowLimits.photoCount })} />
+        <Banner message={t('run.photoLimit', { limit: workflowLimits.photoCount })} />
       )}
       <PermissionSheet {...permissionSheetProps} />
       <ConfirmSheet

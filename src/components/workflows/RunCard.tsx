@@ -61,7 +61,7 @@ export function RunCard({ run }: { run: Run }) {
         <RunStateChip run={run} />
         {flaggedCount > 0 && (
           <Chip
-            label={t('tasks.flagged', { count: flaggedCount })}
+            label={t('tasks.flagged', { total: flaggedCount })}
             tone="critical"
             icon={statusIcons.critical}
           />

@@ -69,7 +69,7 @@ export function TemplateSteps({ editor: { steps, updateSteps }, header, footer }
           onPress={() => setIsTypeMenuVisible(true)}
         />
       ) : (
-        <Banner message={t('editor.stepLimit', { count: workflowLimits.stepCount })} />
+        <Banner message={t('editor.stepLimit', { limit: workflowLimits.stepCount })} />
       )}
       {footer}
     </View>

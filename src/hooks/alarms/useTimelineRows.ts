@@ -11,6 +11,8 @@ interface TimelineRow {
   tone: TextTone;
   text: string;
   comment?: string | null;
+  /** Set on the latest entry of each run. */
+  run?: AlarmTimelineEntry['run'];
   time: string;
 }
 
@@ -58,6 +60,7 @@ export function useTimelineRows(alarm: AlarmDetail): TimelineRow[] {
     ...describeEntry(entry),
     key: String(entry.id),
     comment: entry.comment,
+    run: alarm.timeline.some(({ id, run }) => id > entry.id && run?.id === entry.run?.id) ? null : entry.run,
     time: entry.createdAt,
   }));
 

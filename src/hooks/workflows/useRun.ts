@@ -1,13 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { runQuery, type Run } from '../../api/runs';
+import { queryClient } from '../../api/queryClient';
+import { openRunsQuery, runQuery, type Run } from '../../api/runs';
 import { useRunDraftStore } from '../../stores/runDraftStore';
 import { findFirstInvalidStepIndex, mergeAnswers } from '../../utils/workflows/answers';
 import { canAnswerRun } from '../../utils/workflows/runs';
+import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useCurrentUser } from '../session/useSession';
 
+/** Until the run has loaded, and offline, an open one comes from the cached list. */
 export function useRun(runId: string) {
-  return useQuery(runQuery(runId));
+  const listKey = openRunsQuery(useCurrentEcosystem().id).queryKey;
+  return useQuery({
+    ...runQuery(runId),
+    initialData: () => queryClient.getQueryData(listKey)?.find(({ id }) => id === runId),
+    initialDataUpdatedAt: 0,
+  });
 }
 
 /** The run as it stands on this phone: for its assignee, with the answers that are not delivered yet. */

@@ -19,10 +19,10 @@ export function useStepForm(step: Step) {
     .string()
     .transform((text) => text.split('\n').flatMap((line) => line.trim() || []))
     .refine((entries) => new Set(entries).size === entries.length, t('stepForm.duplicate'))
-    .refine((entries) => entries.length <= entryCount, t('stepForm.tooManyLines', { count: entryCount }))
+    .refine((entries) => entries.length <= entryCount, t('stepForm.tooManyLines', { limit: entryCount }))
     .refine(
       (entries) => entries.every((entry) => entry.length <= labelLength),
-      t('stepForm.lineTooLong', { count: labelLength }),
+      t('stepForm.lineTooLong', { limit: labelLength }),
     );
 
   const schema = z

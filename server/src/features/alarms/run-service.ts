@@ -20,7 +20,7 @@ export async function linkRunToAlarm(transaction: Transaction, action: AlarmRunA
   const acknowledgement = alarm.acknowledgedBy ? null : createAcknowledgeTransition(alarm, userId);
   return saveTransition(transaction, alarm, {
     changes: { ...acknowledgement?.changes, runId },
-    entries: [...(acknowledgement?.entries ?? []), { kind: 'run_started', userId }],
+    entries: [...(acknowledgement?.entries ?? []), { kind: 'run_started', userId, runId }],
   });
 }
 
@@ -29,17 +29,17 @@ export async function unlinkRunFromAlarm(transaction: Transaction, action: Alarm
   const alarm = await lockAlarm(transaction, action.alarmId);
   return saveTransition(transaction, alarm, {
     changes: { runId: alarm.runId === action.runId ? null : alarm.runId },
-    entries: [{ kind: 'run_cancelled', userId: action.userId }],
+    entries: [{ kind: 'run_cancelled', userId: action.userId, runId: action.runId }],
   });
 }
 
 /** An alarm that its bot resolved meanwhile only gets the timeline entry. `comment` shows in "Last time". */
 export async function resolveAlarmByRun(
   transaction: Transaction,
-  { alarmId, userId, comment }: AlarmRunAction & { comment?: string | null },
+  { alarmId, runId, userId, comment }: AlarmRunAction & { comment?: string | null },
 ): Promise<Alarm> {
   const alarm = await lockAlarm(transaction, alarmId);
-  const entry: NewTimelineEntry = { kind: 'run_completed', userId, comment };
+  const entry: NewTimelineEntry = { kind: 'run_completed', runId, userId, comment };
   const transition =
     alarm.state === 'resolved' ? { changes: {}, entries: [entry] } : createResolveTransition('run', entry);
   return saveTransition(transaction, alarm, transition);

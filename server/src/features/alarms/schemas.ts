@@ -54,6 +54,8 @@ export const alarmPageSchema = z
   .meta({ id: 'AlarmPage' });
 export type AlarmPage = z.output<typeof alarmPageSchema>;
 
+const runReferenceSchema = z.object({ id: z.string(), name: z.string() }).nullable();
+
 export const timelineEntrySchema = z
   .object({
     id: z.number(),
@@ -74,6 +76,7 @@ export const timelineEntrySchema = z
     userId: z.string().nullable().describe('Null if the bot or a timer caused the entry'),
     userName: z.string().nullable(),
     comment: z.string().nullable(),
+    run: runReferenceSchema,
     severity: severitySchema,
     value: z.number().nullable(),
     createdAt: timestampSchema,
@@ -91,5 +94,6 @@ export const previousOccurrenceSchema = z
     handledByName: z.string().nullable(),
     comment: z.string().nullable().describe('The last comment on that alarm'),
     commentAuthorName: z.string().nullable(),
+    run: runReferenceSchema,
   })
   .meta({ id: 'PreviousOccurrence' });
