@@ -43,7 +43,7 @@ export async function startServer({ middleware = [], ...options }: ServerOptions
 
   const httpServer = createHttpServer(context, createApp(context, features, middleware));
   const socketServer = attachSocketServer(context, httpServer);
-  destroyStalledSockets(httpServer);
+  destroyStalledSockets(httpServer, context.logger);
   const stopMetrics = await startConfiguredMetrics(context, httpServer, socketServer);
   for (const feature of features) feature.start?.(context);
   const stopOutboxReader = await startOutboxReader(context, socketServer);

@@ -1,0 +1,73 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, inject, onTestFinished } from 'vitest';
+import { acceptInvite, createStaffedEcosystem } from '../../support/accounts.js';
+import { startFakeFcm } from '../../support/fake-fcm.js';
+import { startPostgres } from './postgres.js';
+import { createTemporaryDirectory, findFreePort, runProgram, startProcess } from './processes.js';
+
+export const releaseDirectory = inject('releaseDirectory');
+
+/** An empty database, a media directory and a push provider, on which any number of servers can start. */
+export async function createInfrastructure() {
+  const [postgres, fcm, directory] = await Promise.all([
+    startPostgres(),
+    startFakeFcm(),
+    createTemporaryDirectory(),
+  ]);
+  onTestFinished(() => fcm.stop());
+  const environment = {
+    PATH: postgres.searchPath,
+    TMPDIR: join(directory, 'temporary'),
+    DATABASE_URL: postgres.url,
+    MEDIA_DIRECTORY: join(directory, 'media'),
+    FCM_BASE_URL: fcm.url,
+    FCM_CREDENTIALS_FILE: join(directory, 'fcm.json'),
+    BOT_RATE_LIMIT_PER_SECOND: '10000',
+    AWS_EC2_METADATA_DISABLED: 'true',
+  };
+  await mkdir(environment.TMPDIR);
+  await writeFile(environment.FCM_CREDENTIALS_FILE, JSON.stringify(fcm.serviceAccount));
+
+  async function runCommand(name: string, ...commandArguments: string[]) {
+    const options = { cwd: releaseDirectory, env: environment };
+    return (await runProgram('node', [`dist/cli/${name}.js`, ...commandArguments], options)).stdout;
+  }
+
+  async function startServer(settings = {}) {
+    const port = await findFreePort();
+    const spawnServer = () =>
+      startProcess('node', ['dist/main.js'], {
+        cwd: releaseDirectory,
+        env: { ...environment, PORT: `${port}`, ...settings },
+        assertReady: (output) => expect(output).toContain('Server listening'),
+      });
+    const server = {
+      port,
+      url: `http://127.0.0.1:${port}`,
+      process: await spawnServer(),
+      kill: () => server.process.stop('SIGKILL'),
+      /** Starts a new process on the same port. */
+      restart: async () => void (server.process = await spawnServer()),
+    };
+    return server;
+  }
+
+  return { postgres, fcm, environment, runCommand, startServer };
+}
+
+/** Migrates the database, creates the first admin and starts servers. Its users call the first server. */
+export async function deployServers(infrastructure, { serverCount = 2, settings = {} } = {}) {
+  await infrastructure.runCommand('migrate');
+  const [output, ...servers] = await Promise.all([
+    infrastructure.runCommand('create-admin', '--user-id', 'm.okafor', '--name', 'Maya Okafor'),
+    ...Array.from({ length: serverCount }, () => infrastructure.startServer(settings)),
+  ]);
+  const inviteCode = /Invite code: (.+)/.exec(output)[1];
+  const admin = await acceptInvite('m.okafor', inviteCode, servers[0].url);
+  return { ...infrastructure, servers, ...(await createStaffedEcosystem(admin)) };
+}
+
+export async function createDeployment(options?: Parameters<typeof deployServers>[1]) {
+  return deployServers(await createInfrastructure(), options);
+}
