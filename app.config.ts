@@ -2,15 +2,17 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { androidFirebaseFile, hasFirebaseFiles, iosFirebaseFile } from './plugins/firebaseFiles';
+import { permissionTexts } from './plugins/permissionTexts';
+import { unusedAndroidPermissions } from './plugins/unusedAndroidPermissions';
 
 const applicationId = process.env.APPLICATION_ID ?? 'com.shiftwire.app';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
 // Apple grants the critical alerts entitlement on request; without it, signing fails.
 const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 const ACCENT_COLOR = '#EFA04E';
 const DARK_BACKGROUND_COLOR = '#242424';
 const LIGHT_BACKGROUND_COLOR = '#FFFFFF';
-const MICROPHONE_PERMISSION = 'Shiftwire uses the microphone to record the sound of videos that you send.';
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
@@ -26,8 +28,10 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { de: { ios: permissionTexts.de }, es: { ios: permissionTexts.es } },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber,
     supportsTablet: true,
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
@@ -35,12 +39,11 @@ const config: ExpoConfig = {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
     },
-    infoPlist: {
-      NSLocalNetworkUsageDescription: 'Shiftwire connects to your company’s server on the plant network.',
-    },
+    infoPlist: { ...permissionTexts.en },
   },
   android: {
     package: applicationId,
+    versionCode: Number(buildNumber),
     googleServicesFile: androidFirebaseFile,
     // Cached conversations and unsent work must not leave the phone in a backup.
     allowBackup: false,
@@ -49,7 +52,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: DARK_BACKGROUND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: unusedAndroidPermissions,
   },
   plugins: [
     './plugins/withUserCertificates',
@@ -63,20 +66,12 @@ const config: ExpoConfig = {
         dark: { backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission:
-          'Shiftwire uses your photos and videos when you attach them to a message or a task.',
-        cameraPermission: 'Shiftwire uses the camera to take photos and videos for messages and tasks.',
-        microphonePermission: MICROPHONE_PERMISSION,
-      },
-    ],
+    'expo-image-picker',
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: ACCENT_COLOR, sounds: ['./assets/alarm.wav'] },
     ],
-    ['expo-audio', { enableBackgroundPlayback: false, microphonePermission: MICROPHONE_PERMISSION }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],

@@ -28,7 +28,8 @@ export const createMember = () => addMember(admin, ecosystemId, 'operator');
 export const createBot = () => addBot(admin, ecosystemId, randomUUID());
 export const createImage = () => uploadImage(admin, ecosystemId);
 export const createInvitation = () => createEntity('members', { userId: generateUserId(), role: 'operator' });
-export const createWorkflowTemplate = () => createEntity('workflow-templates', { name: 'Round', steps: STEPS });
+export const createWorkflowTemplate = () =>
+  createEntity('workflow-templates', { name: 'Round', steps: STEPS });
 
 export function createAlarm(owner = bot) {
   return getBody(owner.post('/bot/alarms', { severity: 'warning', code: randomUUID() }));

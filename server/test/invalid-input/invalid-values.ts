@@ -7,7 +7,10 @@ const NESTING_DEPTH = 5_000;
 
 /** Random four-byte characters, which PostgreSQL cannot compress to fit an index entry. */
 function generateText(length: number): string {
-  const codePoints = fc.sample(fc.noBias(fc.integer({ min: 0x20000, max: 0x2a6df })), { seed: SEED, numRuns: length });
+  const codePoints = fc.sample(fc.noBias(fc.integer({ min: 0x20000, max: 0x2a6df })), {
+    seed: SEED,
+    numRuns: length,
+  });
   return String.fromCodePoint(...codePoints);
 }
 
@@ -32,7 +35,9 @@ const JSON_TEXTS = [
 ];
 
 function listBoundaryValues({ maxLength, minimum, maximum, enum: members = [] }: Target['schemas'][number]) {
-  return [maxLength && generateText(maxLength), minimum, maximum, ...members].filter((value) => value !== undefined);
+  return [maxLength && generateText(maxLength), minimum, maximum, ...members].filter(
+    (value) => value !== undefined,
+  );
 }
 
 /** Returns JSON texts: the fixed values, the limits of the target's schema, and values generated from `index`. */

@@ -15,7 +15,10 @@ botGateway.rateLimiter.points = Number.MAX_SAFE_INTEGER;
 async function createValidForm(operation: Operation): Promise<ApiRequest> {
   const { body, ...request } = await createValidRequest(operation);
   const { readings = [], ...fields } = body as { readings?: { key: string; value: number }[] };
-  return { ...request, form: { ...fields, ...Object.fromEntries(readings.map(({ key, value }) => [key, value])) } };
+  return {
+    ...request,
+    form: { ...fields, ...Object.fromEntries(readings.map(({ key, value }) => [key, value])) },
+  };
 }
 
 function listRequestTargets(operation: Operation, { params, query, body, form }: ApiRequest): Target[] {
@@ -47,7 +50,9 @@ async function findServerErrors(operation: Operation, createRequest: typeof crea
 }
 
 // Reads come last, so that they return the unusual values that the writes have stored.
-const orderedOperations = operations.toSorted((a, b) => Number(a.method === 'GET') - Number(b.method === 'GET'));
+const orderedOperations = operations.toSorted(
+  (a, b) => Number(a.method === 'GET') - Number(b.method === 'GET'),
+);
 
 test.each(orderedOperations)(
   'no input gives $id a server error',

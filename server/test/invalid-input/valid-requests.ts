@@ -53,7 +53,9 @@ const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Pro
   searchEcosystem: withQuery({ q: 'oil' }),
   async sendMessage() {
     const attachmentIds = [(await entities.createImage()).id];
-    return { body: { conversationId: bot.conversationId, clientId: randomUUID(), body: '/status', attachmentIds } };
+    return {
+      body: { conversationId: bot.conversationId, clientId: randomUUID(), body: '/status', attachmentIds },
+    };
   },
   updateMessage: withBody({ pinned: true }),
   postBotMessage: withBody({ body: 'Running' }),

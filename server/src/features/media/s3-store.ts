@@ -6,10 +6,13 @@ import type { Settings } from '../../settings.js';
 import type { MediaStore } from './store.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
-/** Below the 60 s after which the app abandons an upload that makes no progress. */
-const INACTIVITY_TIMEOUT_MS = 30_000;
+/** An upload takes as long as its size demands, so only inactivity ends it: before the app's limit of 60 s. */
+const UPLOAD_TIMEOUTS = { socketTimeout: 30_000 };
+/** Limits each of the SDK's three attempts until the headers arrive, so that a video player can pause a download. */
+const RESPONSE_TIMEOUTS = { requestTimeout: 5_000, throwOnRequestTimeout: true };
 
-function createS3Client({ S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY }: Settings) {
+function createS3Client(settings: Settings, timeouts: typeof UPLOAD_TIMEOUTS | typeof RESPONSE_TIMEOUTS) {
+  const { S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = settings;
   // With the SDK's default of 50 sockets, paused video downloads would block every other request.
   const agentOptions = { keepAlive: true, maxSockets: Infinity };
   return new S3Client({
@@ -27,7 +30,7 @@ function createS3Client({ S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_AC
     responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: {
       connectionTimeout: CONNECTION_TIMEOUT_MS,
-      socketTimeout: INACTIVITY_TIMEOUT_MS,
+      ...timeouts,
       httpAgent: agentOptions,
       httpsAgent: agentOptions,
     },
@@ -35,7 +38,8 @@ function createS3Client({ S3_ENDPOINT, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_AC
 }
 
 export function createS3Store(bucket: string, settings: Settings): MediaStore {
-  const client = createS3Client(settings);
+  const uploadClient = createS3Client(settings, UPLOAD_TIMEOUTS);
+  const client = createS3Client(settings, RESPONSE_TIMEOUTS);
 
   return {
     async saveFile(key, path) {
@@ -43,7 +47,7 @@ export function createS3Store(bucket: string, settings: Settings): MediaStore {
       const body = createReadStream(path);
       const command = new PutObjectCommand({ Bucket: bucket, Key: key, Body: body, ContentLength: size });
       // After a failure the SDK leaves the stream, and so the file descriptor, open.
-      await client.send(command).finally(() => body.destroy());
+      await uploadClient.send(command).finally(() => body.destroy());
     },
     async openStream(key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
