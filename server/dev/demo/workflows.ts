@@ -26,18 +26,18 @@ interface DemoRun {
   answers?: DemoAnswer[];
 }
 
-async function seedTemplates({ ecosystems, people: { maya } }: DemoPlant, database: Queryable) {
-  const createDraft = async (content: object, ecosystem = ecosystems.line3) =>
-    (await maya.api.post<Template>(`/ecosystems/${ecosystem.id}/workflow-templates`, content)).id;
-  const publish = async (id: string) =>
-    (await maya.api.post<Template>(`/workflow-templates/${id}/publish`)).id;
+async function seedTemplates({ ecosystems, people: { maya, henrik } }: DemoPlant, database: Queryable) {
+  const createDraft = async (content: object, admin = maya, ecosystem = ecosystems.line3) =>
+    (await admin.api.post<Template>(`/ecosystems/${ecosystem.id}/workflow-templates`, content)).id;
+  const publish = async (id: string, admin = maya) =>
+    (await admin.api.post<Template>(`/workflow-templates/${id}/publish`)).id;
 
   await database.execute('update workflow_templates set id = $2 where id = $1', [
     await createDraft(oilCheck),
     OIL_CHECK_TEMPLATE_ID,
   ]);
   await createDraft(beltTracking);
-  await publish(await createDraft(boothFilterChange, ecosystems.paintShop));
+  await publish(await createDraft(boothFilterChange, henrik, ecosystems.paintShop), henrik);
   return {
     oilCheck: await publish(OIL_CHECK_TEMPLATE_ID),
     shiftStart: await publish(await createDraft(shiftStart)),

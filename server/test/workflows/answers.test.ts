@@ -65,6 +65,18 @@ test('an answer given offline records its author and its own time', async () => 
   expect(answers.drop).toMatchObject({ answeredByName: 'Jonas Weber', answeredAt });
 });
 
+test('a run that was opened offline starts no later than its first answer', async () => {
+  const { operator, createRun } = await createWorkflowFixture();
+  const run = await createRun();
+  const answeredAt = new Date(Date.now() + MINUTE_MS).toISOString();
+  advanceTime(HOUR_MS);
+  await getBody(operator.post(`/runs/${run.id}/start`));
+
+  const { startedAt } = await getBody(patchAnswers(operator, run, { drop: { value: 5, answeredAt } }));
+
+  expect(startedAt).toBe(answeredAt);
+});
+
 test('an answer cannot predate its run', async () => {
   const { operator, createRun } = await createWorkflowFixture();
   const run = await createRun();

@@ -11,16 +11,21 @@ import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Divider, ListRow, Surface, Text } from '../ui';
 
-function useFacts({ assigneeName, startedAt, completedAt, cancelledAt, cancelledByName }: Run) {
+function useFacts({ answers, assigneeName, startedAt, completedAt, cancelledAt, cancelledByName }: Run) {
   const { t } = useTranslation('workflows');
   const { formatDateTime, formatAge } = useFormatter();
   const nowMs = useNow(millisecondsInMinute);
+  // A run that was finished offline is completed only when it syncs, so the work ends at its last answer.
+  const lastAnsweredAt = Object.values(answers)
+    .map(({ answeredAt }) => answeredAt)
+    .sort()
+    .at(-1);
 
   const facts: [label: string, value: string | null][] = [
     [t('record.assignee'), assigneeName ?? t('record.nobody')],
     [t('record.started'), startedAt && formatDateTime(startedAt, nowMs)],
     [t('record.completed'), completedAt && formatDateTime(completedAt, nowMs)],
-    [t('record.duration'), startedAt && completedAt && formatAge(startedAt, completedAt)],
+    [t('record.duration'), startedAt && completedAt && formatAge(startedAt, lastAnsweredAt ?? completedAt)],
     [t('record.cancelled'), cancelledAt && `${cancelledByName} · ${formatDateTime(cancelledAt, nowMs)}`],
   ];
   return facts.filter(([, value]) => value !== null);

@@ -71,7 +71,7 @@ export function TemplateSteps({ editor: { steps, updateSteps }, header, footer }
       ) : (
         <Banner message={t('editor.stepLimit', { limit: workflowLimits.stepCount })} />
       )}
-      {footer}
+      <View style={styles.secondaryFooter}>{footer}</View>
     </View>
   );
 
@@ -110,4 +110,4 @@ export function TemplateSteps({ editor: { steps, updateSteps }, header, footer }
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: spacing.md } });
+const styles = StyleSheet.create({ footer: { gap: spacing.md }, secondaryFooter: { marginTop: spacing.xl } });

@@ -31,7 +31,7 @@ export function useWorkflowTexts() {
       case 'numeric':
         return typeof value === 'number' ? formatReading(value, step.unit) : MISSING_VALUE;
       case 'photo':
-        return t('answer.photos', { count: photos.length });
+        return photos.length > 0 ? t('answer.photos', { count: photos.length }) : MISSING_VALUE;
       case 'choice':
         return typeof value === 'string' ? value : MISSING_VALUE;
     }

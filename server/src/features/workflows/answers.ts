@@ -8,7 +8,7 @@ import type { MemberCaller } from '../ecosystems/access.js';
 import { attachMedia } from '../media/attachment.js';
 import type { Media } from '../media/schemas.js';
 import { assertIsAssignee, isRunOpen } from './run-access.js';
-import { getStartChanges, saveRun } from './run-changes.js';
+import { saveRun } from './run-changes.js';
 import { lockRun, type RunRecord } from './run-queries.js';
 import type { Answer, AnswerInput, Run } from './run-schemas.js';
 import { findFirstInvalidStepIndex, findValueMismatch } from './step-rules.js';
@@ -83,7 +83,14 @@ function mergeAnswers(run: RunRecord, newAnswers: Answer[]): Partial<RunRecord> 
     ...run.answers,
     ...Object.fromEntries(newAnswers.map((answer) => [answer.stepId, answer])),
   };
-  return { ...getStartChanges(run), answers, currentStep: findFirstInvalidStepIndex(run.steps, answers) };
+  // A run that was opened offline starts on the server only after its first answers were given.
+  const [startedAt] = [...newAnswers.map(({ answeredAt }) => answeredAt), run.startedAt ?? []].flat().sort();
+  return {
+    state: 'in_progress',
+    startedAt,
+    answers,
+    currentStep: findFirstInvalidStepIndex(run.steps, answers),
+  };
 }
 
 /** Keeps one late answer per step and person. */

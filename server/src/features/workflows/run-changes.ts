@@ -21,7 +21,3 @@ export async function saveRun(transaction: Transaction, run: RunRecord, changes:
   await updateRun(transaction, { ...run, ...changes });
   return publishRun(transaction, run.id);
 }
-
-export function getStartChanges(run: RunRecord): Partial<RunRecord> {
-  return { state: 'in_progress', startedAt: run.startedAt ?? new Date().toISOString() };
-}

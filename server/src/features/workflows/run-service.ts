@@ -4,7 +4,7 @@ import { ApiError } from '../../http/errors.js';
 import { resolveAlarmByRun, unlinkRunFromAlarm } from '../alarms/run-service.js';
 import type { MemberCaller } from '../ecosystems/access.js';
 import { assertIsAssignee, assertRunIsOpen } from './run-access.js';
-import { getStartChanges, saveRun } from './run-changes.js';
+import { saveRun } from './run-changes.js';
 import { listFinishedRuns, listOpenRuns, lockRun } from './run-queries.js';
 import type { Run, RunListQuery } from './run-schemas.js';
 import { describeFindings, postSummary } from './summary.js';
@@ -25,7 +25,8 @@ export function startRun(context: ServerContext, caller: MemberCaller, runId: st
     const run = await lockRun(transaction, runId);
     assertIsAssignee(run, caller);
     assertRunIsOpen(run);
-    return run.state === 'assigned' ? saveRun(transaction, run, getStartChanges(run)) : run;
+    if (run.state === 'in_progress') return run;
+    return saveRun(transaction, run, { state: 'in_progress', startedAt: new Date().toISOString() });
   });
 }
 
