@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { serverInfoQuery } from '../../api/profile';
 import { useSession } from '../../hooks/session/useSession';
+import { MISSING_VALUE } from '../../utils/numberFormatter';
 import { ListRow, SectionLabel, Surface } from '../ui';
-
-const MISSING_VALUE = '–';
 
 export function AboutSection() {
   const { t } = useTranslation('settings');
