@@ -10,6 +10,8 @@ export const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Ends an upload or a download that makes no progress. WebSockets have their own heartbeat. */
 const INACTIVITY_TIMEOUT_MS = 5 * 60_000;
+/** Node's default of 511 drops connection attempts when every phone reconnects after a restart. */
+const LISTEN_BACKLOG = 4_096;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_SWEEP_INTERVAL_MS = 50;
 
@@ -56,7 +58,7 @@ export function createHttpServer(context: ServerContext, app: RequestListener): 
 
 /** Returns the bound port, which the system chooses if `port` is 0. */
 export async function listenOnPort(httpServer: HttpServer, port: number, host: string): Promise<number> {
-  await once(httpServer.listen(port, host), 'listening');
+  await once(httpServer.listen(port, host, LISTEN_BACKLOG), 'listening');
   const address = httpServer.address();
   return typeof address === 'object' && address ? address.port : port;
 }

@@ -14,9 +14,20 @@ function generateText(length: number): string {
   return String.fromCodePoint(...codePoints);
 }
 
+/** Values are JSON text, because JavaScript has no value that serializes to some of them. */
+const VALUES_FOR_ANY_TYPE = [
+  'null',
+  '[null]',
+  '1e999',
+  '"a\\u0000b"',
+  '{"__proto__":{"value":1},"constructor":{"value":1}}',
+  '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
+];
+
+const NUMBERS = ['-1', '0.5', '5e-324', '2147483648', '9007199254740991', '1.7e308', '""'];
+
 const STRINGS = [
   '',
-  'a\0b',
   'a\ud800',
   '__proto__',
   `'"\\%_:*&|!(){},$1`,
@@ -24,15 +35,16 @@ const STRINGS = [
   '00000000-0000-0000-0000-000000000000',
   '9999-12-31T23:59:59.999Z',
   '0000-01-01T00:00:00Z',
-];
+].map((text) => JSON.stringify(text));
 
-/** As JSON text, because JavaScript has no value that serializes to some of them. */
-const JSON_TEXTS = [
-  ...STRINGS.map((text) => JSON.stringify(text)),
-  ...['-1', '0.5', '5e-324', '2147483648', '9007199254740991', '1.7e308', '1e999'],
-  ...['null', 'true', '[]', '[null]', '{}', '{"__proto__":{"value":1},"constructor":{"value":1}}'],
-  '['.repeat(NESTING_DEPTH) + ']'.repeat(NESTING_DEPTH),
-];
+const VALUES_BY_TYPE = {
+  string: STRINGS,
+  number: NUMBERS,
+  integer: NUMBERS,
+  boolean: ['true', 'false'],
+  array: ['[]'],
+  object: ['{}'],
+};
 
 function listBoundaryValues({ maxLength, minimum, maximum, enum: members = [] }: Target['schemas'][number]) {
   return [maxLength && generateText(maxLength), minimum, maximum, ...members].filter(
@@ -45,5 +57,8 @@ export function listInvalidValues(target: Target, index: number): string[] {
   const arbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.jsonValue({ stringUnit: 'binary' }));
   const generatedValues = fc.sample(arbitrary, { seed: SEED + index, numRuns: GENERATED_VALUE_COUNT });
   const values = [...target.schemas.flatMap(listBoundaryValues), ...generatedValues];
-  return [...JSON_TEXTS, ...values.map((value) => JSON.stringify(value))];
+  const valuesForType = target.schemas
+    .flatMap(({ type }) => [type].flat())
+    .flatMap((type) => VALUES_BY_TYPE[type] ?? []);
+  return [...VALUES_FOR_ANY_TYPE, ...valuesForType, ...values.map((value) => JSON.stringify(value))];
 }

@@ -12,7 +12,13 @@ function listAlternatives(schema) {
 export interface Target {
   path: (string | number)[];
   /** The alternatives of the value's JSON schema. */
-  schemas: { maxLength?: number; minimum?: number; maximum?: number; enum?: unknown[] }[];
+  schemas: {
+    type?: string | string[];
+    maxLength?: number;
+    minimum?: number;
+    maximum?: number;
+    enum?: unknown[];
+  }[];
 }
 
 /** Lists `value`, everything in it, and each property that its schema allows but it omits. */

@@ -36,14 +36,14 @@ function encodeBody(operation: Operation, { body, form }: ApiRequest, jsonText: 
   if (operation.isUpload) {
     const formData = new FormData();
     formData.set('file', image, 'photo.jpg');
-    return formData;
+    return { content: formData, headers: {} };
   }
   if (form) {
     const text = `${new URLSearchParams({ ...form })}`.replace(PLACEHOLDER, () => encodeForUrl(jsonText));
-    return new Blob([text], { type: 'application/x-www-form-urlencoded' });
+    return { content: text, headers: { 'Content-Type': 'application/x-www-form-urlencoded' } };
   }
   const text = JSON.stringify(body)?.replace(`"${PLACEHOLDER}"`, () => jsonText);
-  return text && new Blob([text], { type: 'application/json' });
+  return { content: text, headers: { 'Content-Type': 'application/json' } };
 }
 
 export async function sendRequest(operation: Operation, validRequest: ApiRequest, mutation?: Mutation) {
@@ -51,11 +51,12 @@ export async function sendRequest(operation: Operation, validRequest: ApiRequest
   const jsonText = mutation?.jsonText ?? 'null';
   const path = operation.path.replace(/{(\w+)}/g, (_, name) => request.params[name]);
   const target = `${path}?${new URLSearchParams({ ...request.query })}`;
+  const { content, headers } = encodeBody(operation, request, jsonText);
 
   const response = await fetch(testServer.url + target.replace(PLACEHOLDER, () => encodeForUrl(jsonText)), {
     method: operation.method,
-    headers: { Authorization: `Bearer ${request.token}` },
-    body: encodeBody(operation, request, jsonText),
+    headers: { ...headers, Authorization: `Bearer ${request.token}` },
+    body: content,
   });
   return { status: response.status, text: await response.text() };
 }
