@@ -1,4 +1,4 @@
-import { openChat, postMessage } from '../chat-steps';
+import { postMessage } from '../chat-steps';
 import { capture, createPlant, openDrawerEntry, openTab, t, test } from '../support';
 import {
   addStepPhotos,
@@ -122,4 +122,24 @@ test('workflows: no templates', async ({ openDevice }) => {
   await getButton(page, t('workflows:templates.new')).click();
   await page.getByText(t('workflows:editor.noSteps')).waitFor();
   await capture(page, 'workflows/editor-new');
+});
+
+test('workflows: an alarm that returns after its repair', async ({ openDevice }) => {
+  test.slow();
+  const { operator, assignRun, raiseAlarm } = await createWorkflowPlant([STEPS.reading, STEPS.choice]);
+  const run = await assignRun({ alarmId: (await raiseAlarm()).id });
+  await operator.api.patch(`/runs/${run.id}`, { answers: FLAGGED_ANSWERS });
+  await operator.api.post(`/runs/${run.id}/complete`);
+  await raiseAlarm();
+  const { page } = await openDevice(operator);
+  await openTab(page, 'Alarms');
+  await page.getByTestId('alarm-list').getByText('Oil temperature high').click();
+  await getButton(page, t('alarms:actions.startRun')).click();
+  await page.getByText(t('workflows:newRun.linkedHint')).waitFor();
+  await capture(page, 'workflows/new-run-from-alarm');
+  await getButton(page, t('workflows:newRun.start')).click();
+  await getReadingField(page).waitFor();
+  await getButton(page, t('actions.close')).click();
+  await page.getByRole('link', { name: 'Oil overheating check' }).scrollIntoViewIfNeeded();
+  await capture(page, 'workflows/alarm-with-run');
 });
