@@ -39,7 +39,7 @@ export function longPress(locator: Locator): Promise<void> {
 }
 
 /** Draws the rings of a bearing, in a tint that depends on `index`. */
-function createPhoto(index: number) {
+export function createPhoto(index: number) {
   const [width, height] = [800, 600];
   const image = new PNG({ width, height });
   for (let pixel = 0; pixel < width * height; pixel++) {
