@@ -77,6 +77,6 @@ export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigati
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
 });

@@ -25,6 +25,8 @@ interface StepperScreenProps {
 }
 
 const CURRENT_STEP_FRACTION = 0.5;
+/** Room above the keyboard for the bar with its hint line, and for the focused field's error. */
+const FOCUSED_FIELD_OFFSET = 160;
 
 /** One step a screen, then the review. It serves both a run and a template's preview. */
 export function StepperScreen({
@@ -46,7 +48,7 @@ export function StepperScreen({
       footer={<StepNavigationBar step={step} editor={editor} allowsSkipping={allowsSkipping} />}
     >
       {/* The key returns the scroll position to the top for each step. */}
-      <ScreenScrollView key={stepIndex}>
+      <ScreenScrollView key={stepIndex} bottomOffset={FOCUSED_FIELD_OFFSET}>
         <StepProgress
           stepCount={steps.length}
           doneCount={step ? stepIndex + CURRENT_STEP_FRACTION : stepIndex}
