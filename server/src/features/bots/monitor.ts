@@ -12,11 +12,10 @@ export async function flushBotBuffers(context: ServerContext): Promise<void> {
   await flushBotActivities(context);
 }
 
-/** Writes the buffers and detects silent bots until shutdown. Any number of processes can run it at once. */
-export async function monitorBots(context: ServerContext): Promise<void> {
-  const signal = context.shutdownSignal;
+/** Returns a function that writes the buffers and detects silent bots. Processes can run it concurrently. */
+export function createPresenceUpdater(context: ServerContext): () => Promise<void> {
   let availableSince = Date.now();
-  while (await sleep(MONITOR_INTERVAL_MS, true, { signal }).catch(() => false)) {
+  return async function updatePresence() {
     try {
       await flushBotBuffers(context);
       await detectOfflineBots(context);
@@ -27,5 +26,12 @@ export async function monitorBots(context: ServerContext): Promise<void> {
       if (error instanceof DatabaseUnavailableError) availableSince = Date.now();
       context.logger.warn({ err: error }, 'Updating bot presence failed');
     }
-  }
+  };
+}
+
+/** Runs until shutdown. */
+export async function monitorBots(context: ServerContext): Promise<void> {
+  const signal = context.shutdownSignal;
+  const updatePresence = createPresenceUpdater(context);
+  while (await sleep(MONITOR_INTERVAL_MS, true, { signal }).catch(() => false)) await updatePresence();
 }
