@@ -46,7 +46,7 @@ actions:
     label: Reset counter
     requiresConfirmation: true
     value: 0
-    write: { register: 40003, dataType: uint32 }
+    write: { register: 40003, dataType: uint32, wordOrder: low-first }
   - id: set_speed
     label: Set speed
     minRole: supervisor

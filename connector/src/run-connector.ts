@@ -4,8 +4,9 @@ import type { Logger } from 'pino';
 import { createCardPublisher } from './card/card-publisher.js';
 import { createCommandHandler } from './chat/command-handler.js';
 import { createTrendHistory } from './chat/trend-history.js';
+import { ConfigError } from './config/config-error.js';
 import type { Config } from './config/config-schema.js';
-import { readSecret } from './config/read-secret.js';
+import { readBotSecret } from './config/read-secret.js';
 import { createGatewayClient, runCommandLoop } from './gateway/index.js';
 import { openDiskBuffer } from './readings/disk-buffer.js';
 import { createReadingUploader } from './readings/reading-uploader.js';
@@ -29,7 +30,7 @@ export async function runConnector(
 ): Promise<void> {
   // Each running request and each waiting loop listens to the signal.
   setMaxListeners(0, signal);
-  const secret = readSecret(config.server.secretVariable, environment);
+  const secret = readBotSecret(config.server.secretVariable, environment);
   const gatewayOptions = { serverUrl: config.server.url, secret, signal };
   const client = createGatewayClient(gatewayOptions);
   const source = await createSource(config, environment);
@@ -47,6 +48,10 @@ export async function runConnector(
       directory: path.join(config.dataDirectory, `readings-${config.card.key}`),
       maxReadingCount: config.maxBufferedReadings,
       onOverflow: () => logger.error('The buffer holds maxBufferedReadings; its oldest readings are dropped'),
+    }).catch((cause: unknown) => {
+      throw new ConfigError(`dataDirectory: expected a writable directory: ${getErrorMessage(cause)}`, {
+        cause,
+      });
     }),
   });
   const tracker = createTagTracker({

@@ -50,6 +50,16 @@ test.each(['what about the oil?', 'when is lunch', 'is this it?', ''])(
   },
 );
 
+test.each([
+  ['what is your status?', 'status', ''],
+  ['Help', 'help', ''],
+  ['oil temperature trend', 'trend', 'oil temperature'],
+])('"%s" is answered like /%s', (question, commandName, argument) => {
+  const responder = createResponder({ earlierOilValues: [82] });
+
+  expect(responder.answerQuestion(question)).toEqual(responder.answerCommand(commandName, argument));
+});
+
 test('an unknown value is called unknown, whatever came before', () => {
   const answer = createResponder({ values: {}, earlierOilValues: [82] }).answerQuestion('how hot?');
 

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { startCli, writeConfigFile } from './support/connector-process.js';
 
-async function runCli(...cliArguments) {
-  const cli = startCli(cliArguments);
+async function runCli(cliArguments, env = {}) {
+  const cli = startCli(cliArguments, env);
   return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
 }
 
@@ -15,7 +15,7 @@ async function checkCsvFile(content) {
     tags: [{ key: 'oil', label: 'Oil temperature', column: 'Oil', scale: 0.1, unit: '°C' }],
   });
   await writeFile(path.join(path.dirname(configPath), 'log.csv'), content);
-  return runCli('check-config', configPath);
+  return runCli(['check-config', configPath]);
 }
 
 test('check-config prints the scaled value of each tag, without needing the secret', async () => {
@@ -33,8 +33,25 @@ test('check-config fails and says why a tag has no value', async () => {
 });
 
 test('run without the secret names its variable', async () => {
-  expect(await runCli('run', writeConfigFile())).toEqual({
+  expect(await runCli(['run', writeConfigFile()])).toEqual({
     exitCode: 78,
     output: 'The environment variable SHIFTWIRE_BOT_SECRET is not set',
+  });
+});
+
+test('run with a malformed secret names its variable and not its value', async () => {
+  expect(await runCli(['run', writeConfigFile()], { SHIFTWIRE_BOT_SECRET: 'Bearer swb_abc' })).toEqual({
+    exitCode: 78,
+    output:
+      'The environment variable SHIFTWIRE_BOT_SECRET holds no bot secret: expected only letters, digits, "_" and "-"',
+  });
+});
+
+test('run with a dataDirectory that cannot be created names the setting', async () => {
+  const configPath = writeConfigFile({ dataDirectory: 'machine.yaml/data' });
+
+  expect(await runCli(['run', configPath], { SHIFTWIRE_BOT_SECRET: 'swb_abc' })).toEqual({
+    exitCode: 78,
+    output: expect.stringMatching(/^dataDirectory: expected a writable directory: .*machine\.yaml.data.*$/),
   });
 });

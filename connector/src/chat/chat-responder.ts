@@ -7,6 +7,8 @@ import type { TrendHistory } from './trend-history.js';
 
 /** Keeps a reply below the server's limit of 4,000 characters. */
 const MAX_DESCRIBED_TAG_COUNT = 10;
+/** People write "@Press-07 status?" as readily as "/status". */
+const COMMAND_WORD_PATTERN = /\b(status|trend|help)\b/i;
 
 export interface ChatAnswer {
   body: string;
@@ -82,7 +84,9 @@ export function createChatResponder({ tags, language, history, getValue }: Respo
 
   function answerQuestion(question: string): ChatAnswer {
     const tag = matchTag(question);
-    return tag ? { body: describeTag(tag), showsCard: true } : unsureAnswer;
+    const commandName = COMMAND_WORD_PATTERN.exec(question)?.[1]?.toLowerCase();
+    if (tag) return { body: describeTag(tag, { includesRange: commandName === 'trend' }), showsCard: true };
+    return commandName ? answerCommand(commandName, '') : unsureAnswer;
   }
 
   return { answerCommand, answerQuestion };

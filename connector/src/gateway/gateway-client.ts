@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import createClient from 'openapi-fetch';
 import type { paths } from '../generated/schema.js';
+import { hasBotSecretFormat } from './bot-secret.js';
 import { GatewayError } from './gateway-error.js';
 import { createRequestSender } from './request-sender.js';
 import { isAllowedServerUrl } from './server-url.js';
@@ -34,8 +35,7 @@ export function createGatewayClient({
   retryCount = DEFAULT_RETRY_COUNT,
 }: GatewayOptions) {
   if (!isAllowedServerUrl(serverUrl)) throw new Error('serverUrl must be https, or http on loopback');
-  // The error that fetch throws for an invalid header value would repeat the secret.
-  if (!/^[\w-]+$/.test(secret.trim())) throw new Error('secret has characters that no bot secret has');
+  if (!hasBotSecretFormat(secret)) throw new Error('secret has characters that no bot secret has');
   const api = createClient<paths>({
     baseUrl: new URL(serverUrl).href,
     headers: { Authorization: `Bearer ${secret.trim()}` },
