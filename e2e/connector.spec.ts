@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 
 import { spawnScript, stopProcess } from '../dev/scripts/processes';
+import { openChat, sendText } from './chat-steps';
 import { createPlant, expect, openTab, test } from './support';
 import { getServerUrl } from './support/environment';
 
@@ -29,6 +30,15 @@ async function startSimulatedPlant() {
   return plant;
 }
 
+/** Resolves once the press's card shows its first readings. */
+async function openPressChat(openDevice) {
+  const { operator } = await startSimulatedPlant();
+  const { page } = await openDevice(operator);
+  await openChat(page, 'Press-07');
+  await expect(page.getByText('Running')).toBeVisible({ timeout: PRESS_TIMEOUT_MS });
+  return page;
+}
+
 test("the simulated press's register becomes an alarm in the app", async ({ openDevice }) => {
   const { operator } = await startSimulatedPlant();
   const { page } = await openDevice(operator);
@@ -40,17 +50,22 @@ test("the simulated press's register becomes an alarm in the app", async ({ open
   });
 });
 
-test('the simulated press answers a question in the chat', async ({ openDevice }) => {
-  const { operator } = await startSimulatedPlant();
-  const { page } = await openDevice(operator);
-  await page
-    .getByRole('button', { name: /Press-07/ })
-    .first()
-    .click();
-  await expect(page.getByText('Running')).toBeVisible({ timeout: PRESS_TIMEOUT_MS });
+test('the simulated press answers /status', async ({ openDevice }) => {
+  const page = await openPressChat(openDevice);
 
-  await page.getByPlaceholder('Message, / for commands').fill('@Press-07 how hot is the oil?');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await sendText(page, '/status');
+
+  await expect(
+    page
+      .getByText(/^(Here are the live readings|Oil temperature is .* over its limit)/)
+      .filter({ visible: true }),
+  ).toBeVisible();
+});
+
+test('the simulated press answers a question in the chat', async ({ openDevice }) => {
+  const page = await openPressChat(openDevice);
+
+  await sendText(page, '@Press-07 how hot is the oil?');
 
   await expect(page.getByText(/^Oil temperature is \d+ °C/).filter({ visible: true })).toBeVisible();
 });

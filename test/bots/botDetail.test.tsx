@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { createConversation } from '../conversations/conversationFactories';
 import { ErrorResponse, renderScreen, server } from '../support';
 import { createBot, createBotActivity, createBotDiagnostics, SECRET } from './botFactories';
 
@@ -50,6 +52,24 @@ test('activity that failed to load can be loaded again', async () => {
   await pressText('Try again');
 
   expect(await screen.findByText('Came online')).toBeOnTheScreen();
+});
+
+test.each([
+  ['chat', 'Chat'],
+  ['topic', 'Topic'],
+])('a %s of the bot opens from its list of chats', async (kind, routeName) => {
+  const conversation = createConversation({ id: 'conversation-2', kind, title: 'Night shift' });
+  server.handle('GET /ecosystems/:id/conversations', { items: [conversation] });
+  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  await renderBotDetail(createBotDiagnostics({ conversations: [conversation] }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Chats/, disabled: false }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Night shift' }));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: routeName,
+    params: { conversationId: 'conversation-2' },
+  });
 });
 
 test('an edited name shows after saving', async () => {
