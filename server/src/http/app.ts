@@ -32,8 +32,10 @@ export function createApp(
     response.json((openApiDocument ??= createOpenApiDocument(features)));
   });
 
-  app.use((request) => {
-    throw new ApiError('not_found', `There is no route ${request.method} ${request.path}`);
+  app.use(async (request) => {
+    const error = new ApiError('not_found', `There is no route ${request.method} ${request.path}`);
+    for (const feature of features) await feature.onUnknownRoute?.(context, request, error);
+    throw error;
   });
   app.use(createErrorHandler(context.logger));
   return app;

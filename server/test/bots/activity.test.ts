@@ -49,6 +49,27 @@ test('a request with a replaced secret is logged and does not count as contact',
   expect(await getBody(admin.get(`/bots/${bot.id}`))).toMatchObject({ isOnline: false, lastSeenAt: null });
 });
 
+test.each([
+  ['get', '/bot/alarms', 'There is no route GET /bot/alarms'],
+  ['post', '/bot/alarm', 'There is no route POST /bot/alarm'],
+])('%s %s is logged as an unknown route', async (method, path, message) => {
+  const { admin, bot } = await createEcosystemFixture();
+
+  const response = await bot[method](path);
+
+  expect(response.status).toBe(404);
+  await expect.poll(() => listRefusals(admin, bot)).toMatchObject([{ reason: 'unknown_route', message }]);
+});
+
+test('a secret in an unknown path is not logged', async () => {
+  const { admin, bot } = await createEcosystemFixture();
+
+  await bot.get(`/bot/${bot.secret}`);
+
+  await expect.poll(() => listRefusals(admin, bot)).toHaveLength(1);
+  expect(JSON.stringify(await listRefusals(admin, bot))).not.toContain(bot.secret.slice(-8));
+});
+
 test('repetitions become one counted entry', async () => {
   const { admin, bot } = await createEcosystemFixture();
   const recordReadings = () => recordBotActivity(testServer.context, bot.id, { kind: 'readings_sent' });

@@ -14,6 +14,7 @@ export const botRefusalSchema = z
       'unsupported_type',
       'rate_limited',
       'not_found',
+      'unknown_route',
       'secret_replaced',
       'bot_revoked',
       'other',

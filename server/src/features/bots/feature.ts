@@ -3,10 +3,12 @@ import { botStatusEvent } from './events.js';
 import { botGatewayRoutes } from './gateway-routes.js';
 import { flushBotBuffers, monitorBots } from './monitor.js';
 import { botRoutes } from './routes.js';
+import { recordUnknownRoute } from './unknown-route.js';
 
 export const botFeature: Feature = {
   routes: [...botRoutes, ...botGatewayRoutes],
   socketEvents: [botStatusEvent],
+  onUnknownRoute: recordUnknownRoute,
   start: (context) => void monitorBots(context),
   stop: (context) =>
     flushBotBuffers(context).catch((error: unknown) =>

@@ -91,6 +91,7 @@ export const bots: typeof english = {
     unsupported_type: 'Das Format wird nicht unterstützt',
     rate_limited: 'Zu viele Anfragen',
     not_found: 'Chat, Karte oder Befehl unbekannt',
+    unknown_route: 'Falsche Adresse oder Methode',
     secret_replaced: 'Nutzt noch den alten Schlüssel',
     bot_revoked: 'Anfrage nach der Sperrung',
     other: 'Die Anfrage wurde nicht angenommen',

@@ -87,6 +87,7 @@ export const bots = {
     unsupported_type: 'The format is not supported',
     rate_limited: 'Too many requests',
     not_found: 'Unknown chat, card or command',
+    unknown_route: 'Wrong address or method',
     secret_replaced: 'Still uses the old secret',
     bot_revoked: 'Called after it was revoked',
     other: 'The request was not accepted',

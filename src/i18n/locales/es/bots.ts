@@ -89,6 +89,7 @@ export const bots: typeof english = {
     unsupported_type: 'El formato no es compatible',
     rate_limited: 'Demasiadas solicitudes',
     not_found: 'Chat, tarjeta o comando desconocido',
+    unknown_route: 'Dirección o método incorrectos',
     secret_replaced: 'Sigue usando la clave anterior',
     bot_revoked: 'Llamó después de ser revocado',
     other: 'No se aceptó la solicitud',
