@@ -65,7 +65,7 @@ test('a tap on the chart reads out the nearest reading', async ({ openDevice }) 
   await expect(page.getByTestId('chart-readout')).toBeHidden({ timeout: 10_000 });
 });
 
-test("an admin's template and one curl command move a gauge, raise an alarm and resolve it", async ({
+test("an admin's template and one curl command move a gauge, raise an alarm and resolve it @curl", async ({
   openDevice,
 }) => {
   const { ecosystem, admin, bot } = await createPlant();

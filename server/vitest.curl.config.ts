@@ -1,0 +1,4 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from './vitest.config.js';
+
+export default defineConfig({ test: { ...baseConfig.test, include: ['test/curl/*.test.ts'], exclude: [] } });
