@@ -33,4 +33,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 30_000 };
+// With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
