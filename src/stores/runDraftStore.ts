@@ -29,11 +29,16 @@ interface RunDraftState {
 
 export const useRunDraftStore = create<RunDraftState>(() => ({ storagePrefix: null, drafts: {} }));
 
+function parseDraft(json: string): RunDraft {
+  const draft: RunDraft = JSON.parse(json);
+  return draft;
+}
+
 export async function loadRunDrafts(session: Session): Promise<void> {
   const storagePrefix = `${getUserStorageKey(session, 'runDrafts')}/`;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(storagePrefix));
   const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  const drafts = entries.flatMap(([, json]): RunDraft[] => (json ? [JSON.parse(json)] : []));
+  const drafts = entries.flatMap(([, json]) => (json ? [parseDraft(json)] : []));
   useRunDraftStore.setState({
     storagePrefix,
     drafts: Object.fromEntries(drafts.map((draft) => [draft.runId, draft])),

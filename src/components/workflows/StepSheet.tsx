@@ -12,6 +12,8 @@ interface StepSheetProps {
   onClose: () => void;
 }
 
+const BOUND_NAMES = ['min', 'max'] as const;
+
 export function StepSheet({ step, onSave, onClose }: StepSheetProps) {
   const { t } = useTranslation(['workflows', 'common']);
   const { control, handleSubmit, formState } = useStepForm(step);
@@ -46,7 +48,7 @@ export function StepSheet({ step, onSave, onClose }: StepSheetProps) {
       {type === 'numeric' && (
         <>
           <View style={styles.range}>
-            {(['min', 'max'] as const).map((name) => (
+            {BOUND_NAMES.map((name) => (
               <ControlledNumberField
                 key={name}
                 control={control}
