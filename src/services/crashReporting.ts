@@ -15,11 +15,21 @@ function redactError(error: unknown, context: string): Error {
   return redactedError;
 }
 
+/** Wraps the SDK's handler and React Native's behind it, whose native crash also carries the message. */
+function redactUncaughtErrors(): void {
+  const handleError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
+    handleError(redactError(error, 'Uncaught error'), isFatal),
+  );
+}
+
 function loadCrashlytics() {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the import throws when the SDK is not linked
   const { getCrashlytics, recordError }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   // Creating the instance installs the SDK's handler for fatal errors.
   const crashlytics = getCrashlytics();
+  // A debug build sends no reports, and its error overlay needs the message.
+  if (crashlytics.isCrashlyticsCollectionEnabled) redactUncaughtErrors();
   return (error: Error) => recordError(crashlytics, error);
 }
 

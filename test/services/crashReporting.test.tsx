@@ -8,7 +8,7 @@ import { installServices } from '../../src/services/services';
 import { createFakeServices } from '../support/fakeServices';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  getCrashlytics: jest.fn(),
+  getCrashlytics: () => ({ isCrashlyticsCollectionEnabled: true }),
   recordError: jest.fn(),
 }));
 
@@ -24,6 +24,22 @@ test('a report holds the error type and context but not the error message', asyn
   const reportedError = jest.mocked(recordError).mock.calls[0]![1];
   expect(reportedError).toMatchObject({ name: 'SyntaxError', message: 'Loading the queue' });
   expect(reportedError.stack).not.toContain('Die change');
+});
+
+test.each([
+  ['an error', new TypeError('Cannot read "Die change is done"')],
+  ['a thrown text', 'Die change is done'],
+])('%s that is fatal reaches the crash handler without its message', async (_kind, thrownValue) => {
+  const handleCrash = jest.fn();
+  jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(handleCrash);
+  const setGlobalHandler = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation(() => {});
+  createNativeCrashReporting(true);
+  await waitFor(() => expect(setGlobalHandler).toHaveBeenCalled());
+
+  setGlobalHandler.mock.calls[0]![0](thrownValue, true);
+
+  expect(handleCrash).toHaveBeenCalledWith(expect.objectContaining({ message: 'Uncaught error' }), true);
+  expect(handleCrash.mock.calls[0][0].stack).not.toContain('Die change');
 });
 
 test('a screen that throws is reported and can be tried again', () => {
