@@ -1,20 +1,37 @@
+import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
+
 /** Samples from slower round trips say too little about when the server read its clock. */
 const MAX_ROUND_TRIP_MS = 2_000;
+/** Samples vary with network latency, which must not cause a storage write for every response. */
+const STORED_OFFSET_TOLERANCE_MS = 2_000;
 
-let offsetMs: number | null = null;
+let measuredOffsetMs: number | null = null;
+
+function getStoredOffsetMs(): number {
+  return usePreferencesStore.getState().serverClockOffsetMs;
+}
+
+/** Until the first response of a launch, this uses the offset that an earlier launch measured. */
+export function convertToServerTime(deviceTimeMs: number): number {
+  return deviceTimeMs + (measuredOffsetMs ?? getStoredOffsetMs());
+}
 
 /** Returns the server's current time in epoch milliseconds. The phone's own clock may be minutes off. */
 export function getServerNow(): number {
-  return Date.now() + (offsetMs ?? 0);
+  return convertToServerTime(Date.now());
 }
 
 /** Calibrates the clock from the `X-Server-Time` header of a response that has just arrived. */
 export function recordServerTime(serverTimeMs: number, roundTripMs: number): void {
   const isPrecise = roundTripMs >= 0 && roundTripMs <= MAX_ROUND_TRIP_MS;
-  if (!isPrecise && offsetMs !== null) return;
-  offsetMs = Math.round(serverTimeMs + (isPrecise ? roundTripMs / 2 : 0) - Date.now());
+  if (!isPrecise && measuredOffsetMs !== null) return;
+
+  measuredOffsetMs = Math.round(serverTimeMs + (isPrecise ? roundTripMs / 2 : 0) - Date.now());
+  if (Math.abs(measuredOffsetMs - getStoredOffsetMs()) > STORED_OFFSET_TOLERANCE_MS) {
+    updatePreferences({ serverClockOffsetMs: measuredOffsetMs });
+  }
 }
 
 export function resetServerClock(): void {
-  offsetMs = null;
+  measuredOffsetMs = null;
 }

@@ -10,6 +10,15 @@ import { startTokenRevocation } from '../sync/tokenRevocation';
 // By default NetInfo probes a public host, which says nothing about a server on the plant network.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+// Preferences load first, because any response can write the clock offset to them.
+async function restoreState(signal: AbortSignal): Promise<void> {
+  await usePreferencesStore.persist.rehydrate();
+  if (signal.aborted) return;
+  const stopTokenRevocation = startTokenRevocation();
+  signal.addEventListener('abort', stopTokenRevocation);
+  await restoreSession(signal);
+}
+
 /** Installs the services and restores preferences, session and cache. Returns true once that is done. */
 export function useAppStartup(services: Services): boolean {
   const [isRestored, setIsRestored] = useState(false);
@@ -17,15 +26,13 @@ export function useAppStartup(services: Services): boolean {
   useEffect(() => {
     const controller = new AbortController();
     installServices(services);
-    const stopTokenRevocation = startTokenRevocation();
 
-    Promise.all([usePreferencesStore.persist.rehydrate(), restoreSession(controller.signal)])
+    restoreState(controller.signal)
       .catch((error: unknown) => reportError(error, 'Restoring the session'))
       .finally(() => setIsRestored(true));
 
     return () => {
       controller.abort();
-      stopTokenRevocation();
       suspendSession();
     };
   }, [services]);

@@ -9,10 +9,19 @@ interface Preferences {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';
   lastServerAddress: string | null;
+  /** Server time minus the phone's time, as last measured. */
+  serverClockOffsetMs: number;
 }
 
+const DEFAULT_PREFERENCES: Preferences = {
+  language: 'system',
+  theme: 'system',
+  lastServerAddress: null,
+  serverClockOffsetMs: 0,
+};
+
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ language: 'system', theme: 'system', lastServerAddress: null }), {
+  persist(() => DEFAULT_PREFERENCES, {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

@@ -1,4 +1,5 @@
 import { queryClient } from '../api/queryClient';
+import { convertToServerTime } from '../api/serverClock';
 import { reportError, runInBackground } from '../services/reportError';
 import { resetConnectionState, useConnectionStore } from '../stores/connectionStore';
 import { updatePreferences } from '../stores/preferencesStore';
@@ -24,7 +25,8 @@ function getCacheUpdateTime(): number | null {
     .getQueryCache()
     .getAll()
     .map((query) => query.state.dataUpdatedAt);
-  return Math.max(0, ...updateTimes) || null;
+  const latestUpdateTime = Math.max(0, ...updateTimes);
+  return latestUpdateTime > 0 ? convertToServerTime(latestUpdateTime) : null;
 }
 
 async function openSession({ session, selectedEcosystemId }: StoredSession): Promise<void> {

@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getServerNow } from '../../src/api/serverClock';
+import { getServerNow, resetServerClock } from '../../src/api/serverClock';
 import { navigateInEcosystem, navigationRef } from '../../src/navigation/navigationRef';
+import { useConnectionStore } from '../../src/stores/connectionStore';
 import {
   changeAppState,
   createEcosystem,
   goOffline,
   goOnline,
   renderApp,
+  restartApp,
   server,
   waitUntilLive,
   waitUntilOffline,
@@ -15,6 +17,10 @@ import {
 
 function getSocketIds() {
   return [...server.socketServer.sockets.sockets.keys()];
+}
+
+function getMinutesAheadOfPhone(timeMs: number) {
+  return Math.round((timeMs - Date.now()) / 60_000);
 }
 
 function renameEcosystemOnServer(name: string) {
@@ -78,7 +84,19 @@ test('the clock follows the server when the phone is 10 minutes slow', async () 
 
   await renderApp();
 
-  expect(Math.round((getServerNow() - Date.now()) / 60_000)).toBe(10);
+  expect(getMinutesAheadOfPhone(getServerNow())).toBe(10);
+});
+
+test('after a restart without a connection, times still follow the server', async () => {
+  server.state.clockOffsetMs = 3_600_000;
+  await renderApp();
+  await goOffline();
+  resetServerClock();
+
+  await restartApp();
+
+  expect(getMinutesAheadOfPhone(getServerNow())).toBe(60);
+  expect(getMinutesAheadOfPhone(useConnectionStore.getState().lastUpdatedAtMs!)).toBe(60);
 });
 
 test('navigating into another ecosystem waits for its screens and happens once', async () => {
