@@ -6,6 +6,7 @@ import type { NotificationTap } from '../services/push';
 import { getServices } from '../services/services';
 import { useConnectionStore } from '../stores/connectionStore';
 import { getSession } from '../stores/sessionStore';
+import { hasAcceptedRevision } from '../sync/revisions';
 import { navigateInEcosystem, navigationRef, openInboxTab } from './navigationRef';
 
 let lastTapId: string | undefined;
@@ -44,6 +45,8 @@ function isConversationOpen(conversationId: string): boolean {
 function shouldAlertInForeground(data: unknown): boolean {
   const target = pushTargetSchema.safeParse(data).data;
   if (!target || !useConnectionStore.getState().isLive) return true;
+  // A socket that died silently looks live until its heartbeat times out.
+  if (target.kind === 'alarm') return !hasAcceptedRevision(target.alarmId);
   if (target.kind === 'message') return !isConversationOpen(target.conversationId);
   return target.kind === 'run';
 }

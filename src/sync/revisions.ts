@@ -15,6 +15,10 @@ export function acceptRevision({ id, revision }: Revisioned): boolean {
   return true;
 }
 
+export function hasAcceptedRevision(entityId: string): boolean {
+  return highestRevisionsById.has(entityId);
+}
+
 export function clearAcceptedRevisions(): void {
   highestRevisionsById.clear();
 }

@@ -1,8 +1,9 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSessionStore } from '../../src/stores/sessionStore';
-import { createEcosystem, ECOSYSTEM_ID, renderApp, services, USER_ID } from '../support';
+import { createAlarm } from '../alarms/alarmFactories';
+import { createEcosystem, ECOSYSTEM_ID, renderApp, server, services, USER_ID } from '../support';
 
 const ALARM_TARGET = { kind: 'alarm', alarmId: 'alarm-1', ecosystemId: ECOSYSTEM_ID, userId: USER_ID };
 
@@ -30,8 +31,18 @@ test("a tap on the previous user's notification opens nothing", async () => {
   expect(getRouteNames()).toEqual(['Inbox']);
 });
 
-test('while the app is live, an alarm push shows no second banner', async () => {
+test('the push of an alarm that the socket has not delivered shows while the app is open', async () => {
   await renderApp();
+
+  const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
+
+  expect(shouldAlert(ALARM_TARGET)).toBe(true);
+});
+
+test('the push of an alarm that the socket has delivered shows no second banner', async () => {
+  await renderApp();
+  server.emit('alarm:new', createAlarm({ id: ALARM_TARGET.alarmId }));
+  await screen.findByRole('button', { name: /^Critical alarm:/ });
 
   const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
 
