@@ -1,10 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Role } from '../../src/api/ecosystems';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import {
   CREATED_AT,
   ErrorResponse,
   goOffline,
+  goOnline,
   openScreen,
   renderApp,
   renderScreen,
@@ -91,6 +93,19 @@ test('offline, an alarm that was only listed still opens', async () => {
   await openScreen('AlarmDetail', { alarmId: 'alarm-1' });
 
   expect(await screen.findByText('Critical · Active')).toBeOnTheScreen();
+});
+
+test('offline, an outdated detail gives way to the newer alarm in the list', async () => {
+  await renderDetail();
+  await act(async () => navigationRef.goBack());
+  serveAlarmLists({ open: [createAlarm(ACKNOWLEDGED)] });
+  await goOffline();
+  await goOnline();
+  await goOffline();
+
+  await openScreen('AlarmDetail', { alarmId: 'alarm-1' });
+
+  expect(await screen.findByText('Critical · Acknowledged')).toBeOnTheScreen();
 });
 
 test('shelving sends the duration and the reason', async () => {

@@ -1,17 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { alarmListQuery, alarmQuery, type Alarm } from '../../api/alarms';
+import { alarmListQuery, alarmQuery, type Alarm, type AlarmListName } from '../../api/alarms';
+import { pickNewerRevision } from '../../sync/revisions';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
-/** Until the detail has loaded, and offline, an open alarm comes from the cached list. */
-export function useAlarm(alarmId: string) {
-  const detailQuery = useQuery(alarmQuery(alarmId));
-  const { data: listedAlarm } = useQuery({
-    ...alarmListQuery(useCurrentEcosystem().id, 'open'),
+function useListedAlarm(listName: AlarmListName, alarmId: string): Alarm | undefined {
+  return useQuery({
+    ...alarmListQuery(useCurrentEcosystem().id, listName),
     select: (alarms) => alarms.find(({ id }) => id === alarmId),
     enabled: false,
-  });
+  }).data;
+}
 
-  const alarm: Alarm | undefined = detailQuery.data ?? listedAlarm;
+/** The cached lists supply the alarm while its detail is missing or outdated, as it can be offline. */
+export function useAlarm(alarmId: string) {
+  const detailQuery = useQuery(alarmQuery(alarmId));
+  const copies = [
+    useListedAlarm('shelved', alarmId),
+    useListedAlarm('open', alarmId),
+    detailQuery.data,
+  ].filter((copy) => copy !== undefined);
+
+  const alarm = copies.length > 0 ? copies.reduce(pickNewerRevision) : undefined;
   return { alarm, detailQuery };
 }
