@@ -1,4 +1,4 @@
-import type { DataTag, QueryKey } from '@tanstack/react-query';
+import { hashKey, type DataTag, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 
@@ -24,7 +24,8 @@ export function updateCachedData<Data>(
   queryKey: DataTag<QueryKey, Data, Error>,
   update: (data: Data) => Data,
 ): void {
-  const query = queryClient.getQueryCache().find({ queryKey });
+  // `find` would hash the key once for every cached query.
+  const query = queryClient.getQueryCache().get(hashKey(queryKey));
   if (!query) return;
 
   const applyUpdate = () => {

@@ -23,9 +23,8 @@ export function getDisplayedSeverity(alarm: Alarm): AlarmSeverity {
 
 /** Critical, warning, info, and newest first within each. */
 export function sortAlarms(alarms: readonly Alarm[]): Alarm[] {
-  return [...alarms].sort(
-    (first, second) =>
-      severityRanks[first.severity] - severityRanks[second.severity] ||
-      Date.parse(second.raisedAt) - Date.parse(first.raisedAt),
-  );
+  return alarms
+    .map((alarm) => ({ alarm, rank: severityRanks[alarm.severity], raisedAtMs: Date.parse(alarm.raisedAt) }))
+    .sort((first, second) => first.rank - second.rank || second.raisedAtMs - first.raisedAtMs)
+    .map(({ alarm }) => alarm);
 }
