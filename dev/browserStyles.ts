@@ -1,6 +1,14 @@
-/** Makes a multiline field grow with its text, as it does on a phone. */
+const BROWSER_STYLES = `
+  /* A multiline field grows with its text. */
+  textarea { field-sizing: content; }
+
+  /* Focusing a field in a sheet that is still sliding in must not scroll the sheet's container. */
+  [style*='overflow: hidden'] { overflow: clip !important; }
+`;
+
+/** Makes the browser lay out views as a phone does. */
 export function injectBrowserStyles(): void {
   const style = document.createElement('style');
-  style.textContent = 'textarea { field-sizing: content; }';
+  style.textContent = BROWSER_STYLES;
   document.head.append(style);
 }
