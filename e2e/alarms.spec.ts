@@ -74,6 +74,25 @@ test('acceptance check 5: a repeated alarm stays one alarm and shows the new val
   await expect(cards).toHaveCount(1);
 });
 
+test('an escalation asks a second device for a new acknowledgement', async ({ openDevice }) => {
+  const { admin, supervisor, operator, bot } = await createPlant();
+  const alarm = await bot.api.post('/bot/alarms', { severity: 'warning', title: 'Guard open' });
+  await operator.api.post(`/alarms/${alarm.id}/ack`);
+  const { page: adminPage } = await openDevice(admin);
+  const { page, cards } = await openAlarmsTab(openDevice, supervisor);
+  await cards.getByText('Guard open').click();
+
+  await page.getByRole('button', { name: 'Escalate' }).click();
+  await page.getByRole('textbox', { name: 'Comment (optional)' }).fill('Needs an electrician');
+  await page.getByRole('dialog').getByRole('button', { name: 'Escalate' }).click();
+
+  await adminPage.getByRole('button', { name: 'View', exact: true }).click();
+  const detail = adminPage.getByTestId('alarm-detail');
+  await expect(detail.getByText('Warning · Escalated')).toBeVisible();
+  await expect(detail.getByText('Needs an electrician')).toBeVisible();
+  await expect(detail.getByRole('button', { name: 'Acknowledge', exact: true })).toBeVisible();
+});
+
 test("the alarm's message in the bot's chat follows its state", async ({ openDevice }) => {
   const { supervisor, operator, bot } = await createPlant();
   const alarm = await bot.api.post('/bot/alarms', { severity: 'warning', title: 'Guard open' });

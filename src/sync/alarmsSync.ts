@@ -6,6 +6,7 @@ import {
   type Alarm,
 } from '../api/alarms';
 import { queryClient } from '../api/queryClient';
+import type { SocketEvents } from '../api/socket';
 import { getServices } from '../services/services';
 import { useAlarmArrivalStore } from '../stores/alarmArrivalStore';
 import { getAlarmListName, isUnacknowledgedCritical } from '../utils/alarmRules';
@@ -13,7 +14,7 @@ import type { AreaSync } from './areaSync';
 import { updateCachedData } from './cacheUpdates';
 import { acceptRevision, removeByRevision, upsertByRevision } from './revisions';
 
-function placeInList(alarms: Alarm[], alarm: Alarm, belongsToList: boolean): Alarm[] {
+function updateListEntry(alarms: Alarm[], alarm: Alarm, belongsToList: boolean): Alarm[] {
   return belongsToList ? upsertByRevision(alarms, alarm) : removeByRevision(alarms, alarm);
 }
 
@@ -42,11 +43,11 @@ export function cacheAlarm(alarm: Alarm): void {
 
   for (const listName of ['open', 'shelved'] as const) {
     updateCachedData(alarmListQuery(alarm.ecosystemId, listName).queryKey, (alarms) =>
-      placeInList(alarms, alarm, getAlarmListName(alarm) === listName),
+      updateListEntry(alarms, alarm, getAlarmListName(alarm) === listName),
     );
   }
   updateCachedData(criticalAlarmsQuery().queryKey, (alarms) =>
-    placeInList(alarms, alarm, isUnacknowledgedCritical(alarm)),
+    updateListEntry(alarms, alarm, isUnacknowledgedCritical(alarm)),
   );
   updateDetail(alarm);
   if (alarm.state === 'resolved') {
@@ -59,14 +60,9 @@ function handleNewAlarm(alarm: Alarm): void {
   useAlarmArrivalStore.setState({ alarm });
 }
 
-function handleAlarmUpdate(alarm: Alarm): void {
-  const openAlarms = queryClient.getQueryData(alarmListQuery(alarm.ecosystemId, 'open').queryKey);
-  const cached = openAlarms?.find(({ id }) => id === alarm.id);
+function handleAlarmUpdate({ notificationReason, ...alarm }: SocketEvents['alarm:update']): void {
   cacheAlarm(alarm);
-  if (!cached || cached.revision >= alarm.revision) return;
-
-  const isEscalation = alarm.state === 'escalated' && cached.state !== 'escalated';
-  if (isEscalation || alarm.peakSeverity !== cached.peakSeverity) useAlarmArrivalStore.setState({ alarm });
+  if (notificationReason) useAlarmArrivalStore.setState({ alarm });
 }
 
 export const alarmsSync: AreaSync = {

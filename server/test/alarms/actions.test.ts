@@ -71,6 +71,16 @@ test('an acknowledged warning posted as critical is active again, with one push'
   expect(device.pushes).toHaveLength(1);
 });
 
+test('the event of an escalation says why it notifies', async () => {
+  const { admin, supervisor, postAlarm } = await createAlarmFixture();
+  const alarm = await postAlarm({ severity: 'warning' });
+  const connection = await admin.connect();
+
+  await performAction(supervisor, alarm, 'escalate');
+
+  expect(await connection.waitForEvent('alarm:update')).toMatchObject({ notificationReason: 'escalated' });
+});
+
 test('an escalation asks for a new acknowledgement, which leaves the state escalated', async () => {
   const { admin, supervisor, operator, postAlarm } = await createAlarmFixture();
   const alarm = await postAlarm();

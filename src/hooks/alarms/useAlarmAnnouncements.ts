@@ -46,6 +46,12 @@ export function useCriticalAlarmSound(): void {
   }, [alarms]);
 }
 
+function isAlarmOnScreen(alarm: Alarm, selectedEcosystemId: string | undefined): boolean {
+  const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
+  if (name === ALARMS_TAB) return alarm.ecosystemId === selectedEcosystemId;
+  return name === 'AlarmDetail' && 'alarmId' in params && params.alarmId === alarm.id;
+}
+
 /** Shows a banner for a warning or info alarm if the user's toggle for that severity is on. */
 export function useAlarmBanners(): void {
   const { t } = useTranslation(['alarms', 'common']);
@@ -56,7 +62,7 @@ export function useAlarmBanners(): void {
   const showBanner = useEffectEvent((alarm: Alarm) => {
     const { severity } = alarm;
     if (severity === 'critical' || !notificationSettings[severity]) return;
-    if (alarm.ecosystemId === ecosystem?.id && navigationRef.getCurrentRoute()?.name === ALARMS_TAB) return;
+    if (isAlarmOnScreen(alarm, ecosystem?.id)) return;
 
     const label = alarm.state === 'escalated' ? t('states.escalated') : t(`common:severities.${severity}`);
     showToast(`${label}: ${getSummary(alarm)}`, {

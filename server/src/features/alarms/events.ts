@@ -1,5 +1,5 @@
 import { defineEvent } from '../../realtime/event.js';
-import { alarmSchema } from './schemas.js';
+import { alarmSchema, alarmUpdateSchema } from './schemas.js';
 
 export const alarmNewEvent = defineEvent('alarm:new', alarmSchema);
-export const alarmUpdateEvent = defineEvent('alarm:update', alarmSchema);
+export const alarmUpdateEvent = defineEvent('alarm:update', alarmUpdateSchema);

@@ -22,6 +22,7 @@ export async function saveTransition(
     await scheduleTimer(transaction, alarm.id, timer);
   }
   if (pushReason) await enqueueAlarmPush(transaction, alarm, pushReason);
-  publishEvent(transaction, alarmUpdateEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
+  const update = { ...alarm, notificationReason: pushReason };
+  publishEvent(transaction, alarmUpdateEvent, update, [getEcosystemRoom(alarm.ecosystemId)]);
   return alarm;
 }

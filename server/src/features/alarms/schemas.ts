@@ -49,6 +49,15 @@ export const alarmSchema = z
   .meta({ id: 'Alarm' });
 export type Alarm = z.output<typeof alarmSchema>;
 
+export const notificationReasonSchema = z.enum(['severity_increased', 'reminder', 'escalated']);
+export type NotificationReason = z.output<typeof notificationReasonSchema>;
+
+export const alarmUpdateSchema = alarmSchema
+  .extend({
+    notificationReason: notificationReasonSchema.optional().describe('Set if this change notifies people'),
+  })
+  .meta({ id: 'AlarmUpdate' });
+
 export const alarmPageSchema = z
   .object({ items: z.array(alarmSchema), nextCursor: z.string().nullable() })
   .meta({ id: 'AlarmPage' });

@@ -1,12 +1,12 @@
 import type { AlarmObservation, AlarmRecord } from './queries.js';
-import { type Alarm, type Severity, severitySchema } from './schemas.js';
+import { type Alarm, type NotificationReason, type Severity, severitySchema } from './schemas.js';
 import type { NewTimelineEntry } from './timeline-queries.js';
 
 /** The result of one step of the state machine. `saveTransition` stores and announces it. */
 export interface Transition {
   changes: Partial<AlarmRecord>;
   entries: NewTimelineEntry[];
-  pushReason?: 'severity_increased' | 'reminder' | 'escalated';
+  pushReason?: NotificationReason;
 }
 
 export const UNSHELVED = { shelvedUntil: null, shelveReason: null };
