@@ -47,7 +47,10 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
       header={<ScreenHeader title={t('entry:fields.inviteCode')} onClose={onDone} />}
       footer={
         <BottomBar>
-          <Button label={t('common:actions.done')} onPress={onDone} />
+          <ButtonRow>
+            <Button label={t('common:actions.done')} variant="secondary" onPress={onDone} />
+            <Button label={t('code.share')} icon="share-outline" onPress={shareInstructions} />
+          </ButtonRow>
         </BottomBar>
       }
     >
@@ -77,22 +80,13 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
               {code.inviteCode}
             </Text>
           </View>
-          <ButtonRow>
-            <Button
-              label={t('code.share')}
-              icon="share-outline"
-              variant="inverse"
-              size="regular"
-              onPress={shareInstructions}
-            />
-            <Button
-              label={t('ui:clipboard.copy')}
-              icon="copy-outline"
-              variant="secondary"
-              size="regular"
-              onPress={() => copyText(instructions)}
-            />
-          </ButtonRow>
+          <Button
+            label={t('ui:clipboard.copy')}
+            icon="copy-outline"
+            variant="inverse"
+            size="regular"
+            onPress={() => copyText(instructions)}
+          />
         </Surface>
         <Text variant="small" tone="secondary" align="center">
           {t('code.notice')}

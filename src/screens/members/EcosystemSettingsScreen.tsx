@@ -20,7 +20,7 @@ import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { spacing } from '../../theme';
 
 export function EcosystemSettingsScreen() {
-  const { t } = useTranslation(['members', 'common', 'navigation']);
+  const { t } = useTranslation(['members', 'common']);
   const log = useAuditLog(useCurrentEcosystem().id);
 
   function loadNextPage() {
@@ -54,7 +54,7 @@ export function EcosystemSettingsScreen() {
     );
 
   return (
-    <AppScreen title={t('navigation:drawer.ecosystemSettings')}>
+    <AppScreen title={t('ecosystem.title')}>
       <FlashList
         data={log.data}
         keyExtractor={({ id }) => String(id)}

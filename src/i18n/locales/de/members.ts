@@ -118,7 +118,7 @@ export const members: typeof english = {
       'Sie verlieren seine Chats, Aufgaben und Alarme. Nur ein anderer Admin kann Sie wieder hinzufügen.',
     confirm: 'Verlassen',
   },
-  ecosystem: { rename: 'Ökosystem umbenennen' },
+  ecosystem: { title: 'Ökosystem', rename: 'Ökosystem umbenennen' },
   escalation: {
     title: 'Automatische Eskalation',
     hint: 'Ein kritischer Alarm, den in dieser Zeit niemand quittiert, geht an Schichtleiter und Admins. Das gilt auch für bereits offene Alarme.',

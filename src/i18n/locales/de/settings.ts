@@ -24,7 +24,7 @@ export const settings: typeof english = {
     noOthers: 'Sie sind sonst nirgends angemeldet',
     unnamed: 'Unbekanntes Gerät',
     signedIn: 'Angemeldet: {{time}}',
-    lastUsed: 'Zuletzt genutzt {{time}}',
+    lastUsed: 'Zuletzt genutzt: {{time}}',
     signOut: '{{name}} abmelden',
     question: '{{name}} abmelden?',
     message:

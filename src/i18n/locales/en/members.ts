@@ -112,7 +112,7 @@ export const members = {
     message: 'You lose its chats, tasks and alarms. Only another admin can add you again.',
     confirm: 'Leave',
   },
-  ecosystem: { rename: 'Rename ecosystem' },
+  ecosystem: { title: 'Ecosystem settings', rename: 'Rename ecosystem' },
   escalation: {
     title: 'Automatic escalation',
     hint: 'A critical alarm that nobody acknowledges in this time goes to the supervisors and admins. This also applies to alarms that are open now.',

@@ -115,7 +115,7 @@ export const members: typeof english = {
     message: 'Perderá sus chats, tareas y alarmas. Solo otro administrador podrá añadirle de nuevo.',
     confirm: 'Salir',
   },
-  ecosystem: { rename: 'Renombrar ecosistema' },
+  ecosystem: { title: 'Ecosistema', rename: 'Renombrar ecosistema' },
   escalation: {
     title: 'Escalado automático',
     hint: 'Una alarma crítica que nadie confirme en este tiempo pasa a supervisores y administradores. También se aplica a las alarmas ya abiertas.',
