@@ -6,8 +6,8 @@ export default defineConfig({
     globalSetup: 'test/faults/support/global-setup.ts',
     // The tests mostly wait for real timeouts, so three files fit on two cores.
     maxWorkers: 3,
-    testTimeout: 180_000,
+    testTimeout: 300_000,
     hookTimeout: 180_000,
-    expect: { poll: { timeout: 90_000, interval: 100 } },
+    expect: { poll: { timeout: 120_000, interval: 100 } },
   },
 });

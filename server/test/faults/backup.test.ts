@@ -1,19 +1,20 @@
 import { expect, test } from 'vitest';
 import { connectSocket, createClient, getBody } from '../support/clients.js';
 import { uploadBotImage } from '../support/media.js';
-import { createDeployment, createInfrastructure } from './support/deployment.js';
+import { createDeployment, createInfrastructure, releaseDirectory } from './support/deployment.js';
 import { getExample } from './support/documentation.js';
-import { createTemporaryDirectory, runProgram } from './support/processes.js';
+import { createTemporaryDirectory } from './support/processes.js';
 import { sendCommand } from './support/requests.js';
+import { runProgram } from './support/run-program.js';
 
 /** Backs up a running deployment and restores it on a new cluster, by the documented commands. */
 async function restoreElsewhere(deployment) {
   const cwd = await createTemporaryDirectory();
   await runProgram('sh', ['-ec', getExample('Back up')], { cwd, env: deployment.environment });
   await deployment.servers[0].kill();
-  const target = await createInfrastructure();
+  const target = await createInfrastructure({ isDatabaseEmpty: true });
   await runProgram('sh', ['-ec', getExample('Restore')], { cwd, env: target.environment });
-  await target.runCommand('migrate');
+  await runProgram('node', ['dist/cli/migrate.js'], { cwd: releaseDirectory, env: target.environment });
   return target.startServer();
 }
 

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { acceptInvite } from '../support/accounts.js';
 import { createInfrastructure, releaseDirectory } from './support/deployment.js';
 import { getExample } from './support/documentation.js';
-import { runProgram } from './support/processes.js';
+import { runProgram } from './support/run-program.js';
 
 test('the release has no development dependency', async () => {
   const packageNames = await readdir(join(releaseDirectory, 'node_modules'));
@@ -24,7 +24,7 @@ test('the release holds no development route and no test login', async () => {
 });
 
 test('the documented commands set up an empty database whose only account is the first admin', async () => {
-  const { postgres, environment, startServer } = await createInfrastructure();
+  const { postgres, environment, startServer } = await createInfrastructure({ isDatabaseEmpty: true });
   const options = { cwd: releaseDirectory, env: { ...environment, npm_config_update_notifier: 'false' } };
 
   const { stdout } = await runProgram('sh', ['-ec', getExample('First start')], options);
@@ -35,7 +35,7 @@ test('the documented commands set up an empty database whose only account is the
 });
 
 test('the server refuses to start on a database that has not been migrated', async () => {
-  const { environment } = await createInfrastructure();
+  const { environment } = await createInfrastructure({ isDatabaseEmpty: true });
 
   const start = runProgram('node', ['dist/main.js'], { cwd: releaseDirectory, env: environment });
 

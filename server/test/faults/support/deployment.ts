@@ -4,14 +4,14 @@ import { expect, inject, onTestFinished } from 'vitest';
 import { acceptInvite, createStaffedEcosystem } from '../../support/accounts.js';
 import { startFakeFcm } from '../../support/fake-fcm.js';
 import { startPostgres } from './postgres.js';
-import { createTemporaryDirectory, findFreePort, runProgram, startProcess } from './processes.js';
+import { createTemporaryDirectory, findFreePort, startProcess } from './processes.js';
 
 export const releaseDirectory = inject('releaseDirectory');
 
-/** An empty database, a media directory and a push provider, on which any number of servers can start. */
-export async function createInfrastructure() {
+/** A database, a media directory and a push provider, on which any number of servers can start. */
+export async function createInfrastructure({ isDatabaseEmpty = false } = {}) {
   const [postgres, fcm, directory] = await Promise.all([
-    startPostgres(),
+    startPostgres(isDatabaseEmpty ? 'empty' : 'shiftwire'),
     startFakeFcm(),
     createTemporaryDirectory(),
   ]);
@@ -28,11 +28,6 @@ export async function createInfrastructure() {
   };
   await mkdir(environment.TMPDIR);
   await writeFile(environment.FCM_CREDENTIALS_FILE, JSON.stringify(fcm.serviceAccount));
-
-  async function runCommand(name: string, ...commandArguments: string[]) {
-    const options = { cwd: releaseDirectory, env: environment };
-    return (await runProgram('node', [`dist/cli/${name}.js`, ...commandArguments], options)).stdout;
-  }
 
   async function startServer(settings = {}) {
     const port = await findFreePort();
@@ -53,18 +48,15 @@ export async function createInfrastructure() {
     return server;
   }
 
-  return { postgres, fcm, environment, runCommand, startServer };
+  return { postgres, fcm, environment, startServer };
 }
 
-/** Migrates the database, creates the first admin and starts servers. Its users call the first server. */
+/** Starts servers and creates an ecosystem, whose users and bot call the first server. */
 export async function deployServers(infrastructure, { serverCount = 2, settings = {} } = {}) {
-  await infrastructure.runCommand('migrate');
-  const [output, ...servers] = await Promise.all([
-    infrastructure.runCommand('create-admin', '--user-id', 'm.okafor', '--name', 'Maya Okafor'),
-    ...Array.from({ length: serverCount }, () => infrastructure.startServer(settings)),
-  ]);
-  const inviteCode = /Invite code: (.+)/.exec(output)[1];
-  const admin = await acceptInvite('m.okafor', inviteCode, servers[0].url);
+  const servers = await Promise.all(
+    Array.from({ length: serverCount }, () => infrastructure.startServer(settings)),
+  );
+  const admin = await acceptInvite('m.okafor', inject('adminInviteCode'), servers[0].url);
   return { ...infrastructure, servers, ...(await createStaffedEcosystem(admin)) };
 }
 

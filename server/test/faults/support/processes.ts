@@ -1,10 +1,9 @@
-import { execFile, spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { onTestFailed, onTestFinished, vi } from 'vitest';
 
 const START_TIMEOUT_MS = 90_000;
@@ -14,8 +13,6 @@ const FIRST_PORT = 20_000;
 const PORTS_PER_WORKER = 2_000;
 
 let nextPort = FIRST_PORT + Number(process.env.VITEST_POOL_ID) * PORTS_PER_WORKER;
-
-export const runProgram = promisify(execFile);
 
 export async function findFreePort(): Promise<number> {
   for (;;) {

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 import { createClient, getBody } from '../../support/clients.js';
 
-const RETRY_INTERVAL_MS = 100;
+const RETRY_INTERVAL_MS = 250;
 const SENDERS_PER_SERVER = 4;
 
 /** Repeats a request after a network error or a 503. Any other failure, such as a 401 or a 500, throws. */
