@@ -82,6 +82,17 @@ test('while the media directory cannot be written, uploads answer 503; afterward
   expect((await uploadVideo()).status).toBe(201);
 });
 
+test('an upload that does not fit into the temporary directory answers 503, so that the app retries it', async () => {
+  const deployment = await createDeployment({ serverCount: 1 });
+  const limitedServer = await deployment.startServer({}, 'ulimit -f 100;');
+  const operator = createClient(limitedServer.url, deployment.operator.token);
+
+  const response = await postMedia(operator, deployment.ecosystemId, createVideo(MEGABYTE));
+
+  expect(response.body.error.code).toBe('media_store_unavailable');
+  expect(await listUploadedFiles(deployment)).toEqual([]);
+});
+
 test('an aborted upload leaves no file and no row', async () => {
   const deployment = await createDeployment({ serverCount: 1 });
   const upload = await startPartialUpload(deployment);

@@ -43,7 +43,7 @@ const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Pro
   updateMember: () => ({ params: { userId: operator.id }, body: { role: 'operator' } }),
   removeMember: withNewMember,
   reissueInvite: async () => ({ params: { userId: (await entities.createInvitation()).member.userId } }),
-  lookUpInvitee: withQuery({ userId: operator.id }),
+  lookUpInvitee: withQuery({ userId: generateUserId() }),
 
   createConversation: withBody({ kind: 'chat', title: 'Shift', memberIds: [operator.id], botIds: [bot.id] }),
   markConversationRead: withBody({ lastReadAt: new Date().toISOString() }),

@@ -16,7 +16,7 @@ export interface ReceivedFile {
 function translateMultipartError(error: unknown): never {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw createSizeError('video');
   // Writing the temporary file failed, which is not the client's fault.
-  if (error instanceof Error && 'path' in error) throw error;
+  if (error instanceof Error && 'syscall' in error) throw error;
   throw createInputError('file', 'expected a complete multipart body with exactly one part, named "file"');
 }
 

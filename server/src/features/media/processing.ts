@@ -11,6 +11,8 @@ const IMAGE_FORMATS_BY_MIME = new Map<string, 'jpeg' | 'png' | 'webp' | 'gif'>([
   ['image/gif', 'gif'],
 ]);
 const VIDEO_MIMES = ['video/mp4', 'video/x-m4v', 'video/quicktime', 'video/webm', 'video/3gpp'];
+/** How libvips reports that it cannot write its output, as on a full disk. */
+const WRITE_ERROR_PATTERN = /write error|unable to (open for )?write/i;
 const IMAGE_QUALITY = 88;
 const THUMBNAIL_SIZE_PIXELS = 720;
 export const THUMBNAIL_MIME = 'image/webp';
@@ -29,6 +31,7 @@ function translateImageError(error: unknown): never {
   if (reason.includes('pixel limit')) {
     throw new ApiError('media_too_large', `file: exceeds the limit of ${MAX_IMAGE_MEGAPIXELS} megapixels`);
   }
+  if (WRITE_ERROR_PATTERN.test(reason)) throw error;
   throw new ApiError('media_unsupported', 'file: the image is damaged or incomplete');
 }
 

@@ -52,7 +52,10 @@ export async function uploadMedia(
 ): Promise<Media> {
   const temporaryDirectory = await translateStoreFailure(context, createUploadDirectory());
   try {
-    const file = await processFile(await receiveFile(request, response, temporaryDirectory));
+    const file = await translateStoreFailure(
+      context,
+      receiveFile(request, response, temporaryDirectory).then(processFile),
+    );
     return await storeMedia(context, uploader, file, query);
   } finally {
     await deleteUploadDirectory(temporaryDirectory);

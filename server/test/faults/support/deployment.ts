@@ -29,10 +29,11 @@ export async function createInfrastructure({ isDatabaseEmpty = false } = {}) {
   await mkdir(environment.TMPDIR);
   await writeFile(environment.FCM_CREDENTIALS_FILE, JSON.stringify(fcm.serviceAccount));
 
-  async function startServer(settings = {}) {
+  /** `shellPrefix` runs before the server, in the shell that becomes its process. */
+  async function startServer(settings = {}, shellPrefix = '') {
     const port = await findFreePort();
     const spawnServer = () =>
-      startProcess('node', ['dist/main.js'], {
+      startProcess('sh', ['-c', `${shellPrefix} exec node dist/main.js`], {
         cwd: releaseDirectory,
         env: { ...environment, PORT: `${port}`, ...settings },
         assertReady: (output) => expect(output).toContain('Server listening'),
