@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Image, Linking } from 'react-native';
+import { Image, Linking, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import * as textSegments from '../../src/utils/chat/textSegments';
@@ -12,6 +12,13 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const getReadMarks = () =>
   server.getRequests('POST /conversations/:id/read').map(({ body }) => body.lastReadAt);
+
+// Jest has no layout, and the list needs sizes to know which rows are on screen. A row has an `index` prop.
+beforeAll(() => {
+  View.prototype.measureLayout = function (_container, onMeasured) {
+    onMeasured(0, 0, 390, this.props.index === undefined ? 700 : 60);
+  };
+});
 
 async function openMenu(text: string) {
   fireEvent(await screen.findByText(text), 'longPress');
@@ -88,13 +95,14 @@ test('a chat opens at a message that is far from the newest', async () => {
   expect(screen.getByRole('button', { name: 'Jump to latest' })).toBeOnTheScreen();
 });
 
-test('unread messages get the new-messages line', async () => {
+test('unread messages get the new-messages line and are marked as read', async () => {
   await renderChat({
     messages: createMessages(3),
     conversation: { lastReadAt: getMessageTime(1), unreadCount: 2 },
   });
 
-  expect(await screen.findByText('New messages')).toBeOnTheScreen();
+  await waitFor(() => expect(getReadMarks().at(-1)).toBe(getMessageTime(3)));
+  expect(screen.getByText('New messages')).toBeOnTheScreen();
 });
 
 test('a message that arrives in the background is marked as read only on return', async () => {

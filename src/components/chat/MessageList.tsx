@@ -52,6 +52,9 @@ export function MessageList(props: MessageListProps) {
     if (needsTrimming) onTrim();
   }, [needsTrimming, onTrim]);
 
+  // The list reports changed indexes only, and a sent message takes the index of its queued form.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
+
   function renderRow({ item: row }: { item: StreamRow }) {
     switch (row.kind) {
       case 'day':
