@@ -38,13 +38,17 @@ function getRowType(row: StreamRow): string {
   return row.kind === 'message' ? `${row.layout} ${row.message.cardId !== null}` : row.kind;
 }
 
+function getNewestTime(rows: readonly StreamRow[]): string | undefined {
+  return rows
+    .flatMap((row) => (row.kind === 'message' ? row.message.createdAt : []))
+    .sort()
+    .at(-1);
+}
+
 export function MessageList(props: MessageListProps) {
   const { rows, focus, older, newer, header, onOpenThread, onMessageSeen, onTrim } = props;
-  const { listRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView } = useStreamScroll(
-    rows,
-    focus,
-    newer.hasMore,
-  );
+  const { listRef, isFollowingRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView } =
+    useStreamScroll(rows, focus, newer.hasMore);
   const showsLatest = isNearEnd && !newer.hasMore;
 
   const needsTrimming = showsLatest && rows.length > MAX_ROW_COUNT_AT_END;
@@ -52,8 +56,11 @@ export function MessageList(props: MessageListProps) {
     if (needsTrimming) onTrim();
   }, [needsTrimming, onTrim]);
 
-  // The list reports changed indexes only, and a sent message takes the index of its queued form.
-  useEffect(() => listRef.current?.recomputeViewableItems(), [listRef, rows]);
+  // A followed end is on screen, whether or not the list reports a change of its viewable rows.
+  useEffect(() => {
+    const newestTime = isFollowingRef.current ? getNewestTime(rows) : undefined;
+    if (newestTime) onMessageSeen(newestTime);
+  }, [isFollowingRef, rows, onMessageSeen]);
 
   function renderRow({ item: row }: { item: StreamRow }) {
     switch (row.kind) {
@@ -80,10 +87,7 @@ export function MessageList(props: MessageListProps) {
   }
 
   function handleViewableRows({ viewableItems }: { viewableItems: ViewToken<StreamRow>[] }) {
-    const times = viewableItems.flatMap(({ item }) =>
-      item.kind === 'message' ? item.message.createdAt : [],
-    );
-    const newestTime = times.sort().at(-1);
+    const newestTime = getNewestTime(viewableItems.map(({ item }) => item));
     if (newestTime) onMessageSeen(newestTime);
   }
 

@@ -76,5 +76,5 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     keepEndInView();
   }
 
-  return { listRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView };
+  return { listRef, isFollowingRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView };
 }
