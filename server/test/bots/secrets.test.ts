@@ -48,6 +48,15 @@ test('a secret in the query string is not accepted', async () => {
   expect(response.status).toBe(401);
 });
 
+test('a secret without "Bearer" gets a 401 that shows the expected header', async () => {
+  const { bot } = await createEcosystemFixture();
+
+  const response = await createClient(testServer.url).get('/bot/me').set('Authorization', bot.secret);
+
+  expect(response.status).toBe(401);
+  expect(response.body.error.message).toBe('Expected the header "Authorization: Bearer <secret>"');
+});
+
 test('replacing the secret invalidates the old one at once by default', async () => {
   const { admin, bot } = await createEcosystemFixture();
 

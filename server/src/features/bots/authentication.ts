@@ -25,7 +25,8 @@ function recordRefusal(
 /** Returns the owner of the request's secret with one indexed query, or throws a 401. */
 export async function authenticateBot(context: ServerContext, request: Request): Promise<SecretOwner> {
   const secret = getBearerToken(request);
-  const bot = secret && (await findSecretOwner(context.database, hashSecret(secret)));
+  if (!secret) throw new ApiError('unauthorized', 'Expected the header "Authorization: Bearer <secret>"');
+  const bot = await findSecretOwner(context.database, hashSecret(secret));
   if (!bot) throw new ApiError('unauthorized', 'The Authorization header holds no valid bot secret');
   if (bot.status === 'active' && !bot.isSecretExpired) return bot;
 
