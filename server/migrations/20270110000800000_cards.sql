@@ -47,7 +47,9 @@ create table reading_batches (
   reading_values double precision[] not null
 ) with (toast_tuple_target = 8160);
 create index reading_batches_card_id_index on reading_batches (card_id, bucket_start);
-create index reading_batches_bucket_start_index on reading_batches (bucket_start);
+-- An expression that only retention uses. On the plain column, a generic plan for a chart can pick this index
+-- and read the rows of every card.
+create index reading_batches_retention_index on reading_batches ((bucket_start at time zone 'UTC'));
 
 -- A chart reads a number of these rows that depends on its time range, not on the rate of readings.
 create table reading_rollups (
@@ -61,4 +63,4 @@ create table reading_rollups (
   reading_count integer not null,
   primary key (card_id, field_key, resolution_seconds, bucket_start)
 ) with (fillfactor = 85);
-create index reading_rollups_bucket_start_index on reading_rollups (bucket_start);
+create index reading_rollups_retention_index on reading_rollups ((bucket_start at time zone 'UTC'));

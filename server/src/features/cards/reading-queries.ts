@@ -84,8 +84,11 @@ export async function deleteExpiredReadings(database: Queryable): Promise<void> 
     do {
       deletedCount = await database.execute(
         `delete from ${table}
-         where ctid = any (array(select ctid from ${table} where bucket_start < $1 limit $2))`,
-        [cutoff, DELETE_CHUNK_ROW_COUNT],
+         where ctid = any (array(select ctid from ${table}
+                                 where bucket_start at time zone 'UTC' < $1::timestamp
+                                 order by bucket_start at time zone 'UTC'
+                                 limit $2))`,
+        [cutoff.toISOString(), DELETE_CHUNK_ROW_COUNT],
       );
     } while (deletedCount === DELETE_CHUNK_ROW_COUNT);
   }
