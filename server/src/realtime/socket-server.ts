@@ -8,6 +8,7 @@ import { accessChangeEvent } from './access-change.js';
 import type { OutboxConsumer } from './outbox-reader.js';
 import { findSessionRooms } from './room-queries.js';
 import { getUserRoom } from './rooms.js';
+import { batchSocketWrites } from './write-batching.js';
 
 /** Clients send only the handshake and `ping`. */
 const MAX_CLIENT_PACKET_BYTES = 4_096;
@@ -61,6 +62,7 @@ export function attachSocketServer(context: ServerContext, httpServer: HttpServe
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_PACKET_BYTES,
   });
+  batchSocketWrites(io.engine);
 
   io.use((socket, next) => {
     authenticateSocket(context, socket).then(
