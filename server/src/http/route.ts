@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import type { AccessRule } from './access.js';
 import { ApiError } from './errors.js';
@@ -62,14 +62,21 @@ function parseDeclaredInput<Output>(schema: z.ZodType<Output> | undefined, input
 export function defineRoute<Caller, Params = undefined, Query = undefined, Body = undefined, Result = void>(
   route: RouteDeclaration<Caller, Params, Query, Body, Result>,
 ): Route {
+  let bodySchema: typeof route.body;
+  let responseSchema: typeof route.response;
+
   async function handleRequest(context: ServerContext, caller: Caller, request: Request, response: Response) {
+    // Compiled schemas parse long lists much faster. Compiling on first use keeps the server's start quick.
+    bodySchema ??= route.body && z.compile(route.body);
+    responseSchema ??= route.response && z.compile(route.response);
+
     const params = parseDeclaredInput<Params>(route.params, request.params, 'path');
     const query = parseDeclaredInput<Query>(route.query, route.query && request.query, 'query');
     const rawBody = route.body && (await readRequestBody(request, response, route.mapForm));
-    const body = parseDeclaredInput<Body>(route.body, rawBody, 'body');
+    const body = parseDeclaredInput<Body>(bodySchema, rawBody, 'body');
     const result = await route.handle({ context, caller, params, query, body, request, response });
 
-    if (route.response) response.status(route.status ?? 200).json(route.response.parse(result));
+    if (responseSchema) response.status(route.status ?? 200).json(responseSchema.parse(result));
     else if (!route.fileContentType) response.status(204).end();
   }
 
