@@ -8,6 +8,15 @@ const QUERY_TIMEOUT_MS = 10_000;
 /** Releases the locks of a process that froze or lost its network in the middle of a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
 
+const SESSION_OPTIONS = [
+  // JIT compilation costs more than any of this server's queries.
+  '-c jit=off',
+  // The default assumes spinning disks, and makes a lookup per row scan a small table instead of its index.
+  '-c random_page_cost=1.1',
+  // Keeps date arithmetic uniform.
+  '-c timezone=UTC',
+].join(' ');
+
 /** Without these timeouts, a database that stops answering would block a connection indefinitely. */
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 5_000,
@@ -83,8 +92,16 @@ export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
-  // JIT compilation costs more than any of this server's queries. UTC keeps date arithmetic uniform.
-  const options = '-c jit=off -c timezone=UTC';
-  const pool = createPool({ connectionString, max: POOL_SIZE, types: createTypeParsers(), options }, logger);
+  // With `pipeline`, a statement is sent without waiting for the result of the one before it.
+  const pool = createPool(
+    {
+      connectionString,
+      max: POOL_SIZE,
+      types: createTypeParsers(),
+      options: SESSION_OPTIONS,
+      pipeline: true,
+    },
+    logger,
+  );
   return { ...createQueryable(pool), pool };
 }

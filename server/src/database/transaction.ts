@@ -17,12 +17,15 @@ async function attemptTransaction<Result>(context: ServerContext, work: Transact
   const transaction: Transaction = { ...createQueryable(client), pendingEvents: [] };
   let isConnectionBroken = false;
   try {
-    await transaction.execute('begin');
-    const result = await work(transaction);
-    if (transaction.pendingEvents.length > 0)
-      await insertOutboxEvents(transaction, transaction.pendingEvents);
-    await transaction.execute('commit');
-    if (transaction.pendingEvents.length > 0) context.outboxNotifier.notifyCommit();
+    // A connection runs statements in the order of the calls, so each pair shares one round trip. If the
+    // insert of the events fails, PostgreSQL turns the commit into a rollback.
+    const [, result] = await Promise.all([transaction.execute('begin'), work(transaction)]);
+    const hasEvents = transaction.pendingEvents.length > 0;
+    await Promise.all([
+      hasEvents && insertOutboxEvents(transaction, transaction.pendingEvents),
+      transaction.execute('commit'),
+    ]);
+    if (hasEvents) context.outboxNotifier.notifyCommit();
     return result;
   } catch (error) {
     // Closing a broken connection also rolls back, without waiting for a second timeout.

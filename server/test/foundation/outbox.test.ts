@@ -65,6 +65,30 @@ test('an event of a rolled back transaction is not delivered', async () => {
   await expect.poll(() => connection.getPayloads('probe')).toEqual(['committed']);
 });
 
+test('a write is rolled back when its events cannot be stored', async () => {
+  const admin = await createAdmin();
+
+  const failedTransaction = runTransaction(testServer.context, async (transaction) => {
+    await transaction.execute(`update users set display_name = 'Renamed' where id = $1`, [admin.id]);
+    publishEvent(transaction, probeEvent, 'unstorable', ['room with \0']);
+  });
+
+  await expect(failedTransaction).rejects.toThrow('unsupported Unicode escape sequence');
+  expect((await admin.get('/me')).body.displayName).not.toBe('Renamed');
+});
+
+test('a burst of events reaches a client complete and in order', async () => {
+  const admin = await createAdmin();
+  const connection = await admin.connect();
+  const payloads = Array.from({ length: 500 }, (_, index) => `event ${index}`);
+
+  await runTransaction(testServer.context, async (transaction) => {
+    for (const payload of payloads) publishEvent(transaction, probeEvent, payload, [getUserRoom(admin.id)]);
+  });
+
+  await expect.poll(() => connection.getPayloads('probe')).toEqual(payloads);
+});
+
 test('a connected user receives the events of an ecosystem that they join', async () => {
   const { admin, ecosystemId } = await createEcosystemFixture();
   const newcomer = await createAdmin();

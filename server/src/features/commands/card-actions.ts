@@ -72,7 +72,7 @@ export async function startCardAction(
   return runTransaction(context, async (transaction) => {
     if (await insertCommand(transaction, command)) {
       await scheduleCommand(transaction, command);
-      return publishCardAction(transaction, command.id);
+      return publishCardAction(transaction, cardId, command.id);
     }
     const concurrentAction = await findRepeatedAction(transaction, caller.userId, cardId, request);
     if (concurrentAction) return concurrentAction;

@@ -11,12 +11,14 @@ export const COMMAND_STATE_COLUMNS = `
 
 const COMMAND_COLUMNS = `${COMMAND_STATE_COLUMNS}, c.bot_id as "botId",
   (select name from bots where id = c.bot_id) as "botName", c.conversation_id as "conversationId",
-  c.message_id as "messageId", c.action_label as "actionLabel", c.content, c.reply`;
+  c.message_id as "messageId", c.card_id as "cardId", c.action_label as "actionLabel", c.content, c.reply`;
 
 export interface Command extends MessageCommand {
   conversationId: string;
   /** Null for a card action. */
   messageId: string | null;
+  /** Null for a message's command. */
+  cardId: string | null;
   actionLabel: string | null;
   content: CommandContent;
   reply: CommandReply | null;

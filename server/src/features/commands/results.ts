@@ -9,16 +9,24 @@ import { cardActionStatusEvent } from './events.js';
 import { type Command, markCommandTimedOut } from './queries.js';
 import type { CardAction } from './schemas.js';
 
-export async function publishCardAction(transaction: Transaction, commandId: string): Promise<CardAction> {
-  const action = await getCardAction(transaction, commandId);
-  publishEvent(transaction, cardActionStatusEvent, action, await listCardRooms(transaction, action.cardId));
+export async function publishCardAction(
+  transaction: Transaction,
+  cardId: string,
+  commandId: string,
+): Promise<CardAction> {
+  const [action, rooms] = await Promise.all([
+    getCardAction(transaction, commandId),
+    listCardRooms(transaction, cardId),
+  ]);
+  publishEvent(transaction, cardActionStatusEvent, action, rooms);
   return action;
 }
 
 /** Shows the command's new state on its message or its card. */
 export async function publishCommandState(transaction: Transaction, command: Command): Promise<void> {
-  if (command.messageId === null) await publishCardAction(transaction, command.id);
-  else await updateMessageCommand(transaction, command.messageId, messageCommandSchema.parse(command));
+  const { id, cardId, messageId } = command;
+  if (cardId) await publishCardAction(transaction, cardId, id);
+  if (messageId) await updateMessageCommand(transaction, messageId, messageCommandSchema.parse(command));
 }
 
 export function expireCommand(context: ServerContext, { commandId }: { commandId: string }): Promise<void> {
