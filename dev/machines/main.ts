@@ -12,12 +12,18 @@ import { runMachine, type MachineContext } from './machine';
 import { createOven } from './oven';
 import { runPress } from './press';
 
-const environmentSchema = z.object({ SHIFTWIRE_SERVER_URL: z.url(), SHIFTWIRE_BOT_SECRETS_FILE: z.string() });
+const environmentSchema = z.object({
+  SHIFTWIRE_SERVER_URL: z.url(),
+  SHIFTWIRE_BOT_SECRETS_FILE: z.string(),
+  SHIFTWIRE_OIL_CHECK_TEMPLATE_ID: z.uuid().optional(),
+});
 const secretsSchema = z.record(z.enum(['Press-07', 'Curing oven', 'Conveyor 2', 'Compressor']), z.string());
 
-const { SHIFTWIRE_SERVER_URL: serverUrl, SHIFTWIRE_BOT_SECRETS_FILE: secretsPath } = environmentSchema.parse(
-  process.env,
-);
+const {
+  SHIFTWIRE_SERVER_URL: serverUrl,
+  SHIFTWIRE_BOT_SECRETS_FILE: secretsPath,
+  SHIFTWIRE_OIL_CHECK_TEMPLATE_ID: oilCheckTemplateId,
+} = environmentSchema.parse(process.env);
 const secrets = secretsSchema.parse(JSON.parse(readFileSync(secretsPath, 'utf8')));
 const dataDirectory = path.dirname(secretsPath);
 
@@ -41,7 +47,7 @@ function startMachine(botName: keyof typeof secrets, run: (context: MachineConte
 }
 
 startMachine('Press-07', (context) =>
-  runPress({ serverUrl, secret: secrets['Press-07'], dataDirectory }, context),
+  runPress({ serverUrl, secret: secrets['Press-07'], dataDirectory, oilCheckTemplateId }, context),
 );
 startMachine('Curing oven', (context) => runMachine(createOven(), context));
 startMachine('Conveyor 2', (context) => runMachine(createConveyor(), context));

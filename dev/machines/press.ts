@@ -15,18 +15,21 @@ interface PressSettings {
   serverUrl: string;
   secret: string;
   dataDirectory: string;
+  /** The published workflow template that the oil alarm links, if the ecosystem has one. */
+  oilCheckTemplateId?: string;
 }
 
 /** Runs a simulated Modbus TCP device, and the real connector in front of it. */
 export async function runPress(
-  { serverUrl, secret, dataDirectory }: PressSettings,
+  { serverUrl, secret, dataDirectory, oilCheckTemplateId }: PressSettings,
   { client, lastRunTime, signal }: MachineContext,
 ): Promise<void> {
   const model = createPressModel();
   const device = await startPressDevice(model);
   const configPath = path.join(dataDirectory, 'press-07.yaml');
+  const config = createPressConfig(serverUrl, device.port, oilCheckTemplateId);
   // JSON is valid YAML.
-  await writeFile(configPath, JSON.stringify(createPressConfig(serverUrl, device.port), null, 2));
+  await writeFile(configPath, JSON.stringify(config, null, 2));
   const connector = fork(path.join(repositoryDirectory, 'connector/src/main.ts'), ['run', configPath], {
     env: { ...process.env, SHIFTWIRE_BOT_SECRET: secret, LOG_LEVEL: 'warn' },
   });

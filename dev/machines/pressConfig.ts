@@ -1,16 +1,13 @@
-import { OIL_CHECK_TEMPLATE_ID } from '../../server/dev/demo/template-ids';
-
 export const PRESS_CARD_KEY = 'press';
 
-const oilRule = {
-  direction: 'above',
-  deadband: 2,
-  title: 'Oil temperature high',
-  workflowTemplateId: OIL_CHECK_TEMPLATE_ID,
-};
-
 /** The connector's configuration for the simulated press. See connector/examples/modbus-tcp.yaml. */
-export function createPressConfig(serverUrl: string, devicePort: number) {
+export function createPressConfig(serverUrl: string, devicePort: number, oilCheckTemplateId?: string) {
+  const oilRule = {
+    direction: 'above',
+    deadband: 2,
+    title: 'Oil temperature high',
+    workflowTemplateId: oilCheckTemplateId,
+  };
   return {
     server: { url: serverUrl },
     card: { key: PRESS_CARD_KEY, title: 'Press-07 status' },

@@ -4,6 +4,7 @@ import path from 'node:path';
 import getPort from 'get-port';
 
 import { DEMO_PASSWORD, demoPeople } from '../../server/dev/demo/people';
+import { OIL_CHECK_TEMPLATE_ID } from '../../server/dev/demo/template-ids';
 import { getDatabaseUrl } from './database';
 import { prepareDemoDatabase } from './demoDatabase';
 import {
@@ -51,7 +52,11 @@ function startServer(settings: DevSettings): ChildProcess {
 
 function startMachines(settings: DevSettings, serverUrl: string): ChildProcess {
   return spawnScript('dev/machines/main.ts', {
-    env: { SHIFTWIRE_SERVER_URL: serverUrl, SHIFTWIRE_BOT_SECRETS_FILE: settings.botSecretsPath },
+    env: {
+      SHIFTWIRE_SERVER_URL: serverUrl,
+      SHIFTWIRE_BOT_SECRETS_FILE: settings.botSecretsPath,
+      SHIFTWIRE_OIL_CHECK_TEMPLATE_ID: OIL_CHECK_TEMPLATE_ID,
+    },
   });
 }
 
