@@ -1,6 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { CreateBucketCommand, ListObjectsV2Command, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import { onTestFinished } from 'vitest';
 import { createTemporaryDirectory, findFreePort, startProcess } from './processes.js';
 
 const BUCKET = 'media';
@@ -24,7 +25,10 @@ export async function startSeaweedFs() {
   for (const service of ['master', 'volume', 'filer'])
     options.push(`-${service}.port=${await findFreePort()}`);
   for (const service of ['master', 'volume', 'filer', 's3']) {
-    options.push(`-${service}.port.grpc=${await findFreePort()}`);
+    const grpcPort = await findFreePort();
+    options.push(`-${service}.port.grpc=${grpcPort}`);
+    // SeaweedFS creates this socket at a fixed path and leaves it behind when it is killed.
+    onTestFinished(() => rm(`/tmp/seaweedfs-${service}-grpc-${grpcPort}.sock`, { force: true }));
   }
 
   const client = new S3Client({
