@@ -7,7 +7,6 @@ export type Conversation = Schemas['Conversation'];
 export type ConversationUpdate = Schemas['ConversationUpdate'];
 export type ConversationKind = Conversation['kind'];
 export type ConversationMember = Schemas['ConversationMember'];
-export type SearchResults = Schemas['SearchResults'];
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 500;

@@ -74,7 +74,3 @@ export async function enqueueJob<Payload>(
     ],
   );
 }
-
-export async function cancelJob(transaction: Queryable, key: string): Promise<void> {
-  await transaction.execute('select from graphile_worker.remove_job($1)', [key]);
-}

@@ -60,8 +60,6 @@ export async function addBot(admin: TestUser, ecosystemId: string, name: string)
   };
 }
 
-export type TestBot = Awaited<ReturnType<typeof addBot>>;
-
 /** Creates the ecosystem "Line 3" with one member per role and the bot "Press-07". */
 export async function createStaffedEcosystem(admin: TestUser) {
   const ecosystemId: string = (await getBody(admin.post('/ecosystems', { name: 'Line 3' }))).id;

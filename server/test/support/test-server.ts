@@ -36,8 +36,6 @@ export async function startTestServer(environment = {}, options: Partial<ServerO
   return { url: `http://127.0.0.1:${server.port}`, context: server.context, logLines, stop };
 }
 
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
 /** The server of the importing test file, on a database of its own. */
 export const testServer = await startTestServer();
 
