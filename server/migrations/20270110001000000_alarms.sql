@@ -43,6 +43,8 @@ create table alarms (
   resolved_by text references users,
   resolved_at timestamptz,
   revision integer not null default 1,
+  -- A reading has changed the value, and `alarm:update` follows with the next `card:update`.
+  has_deferred_update boolean not null default false,
   constraint alarms_peak_severity_check check (peak_severity >= severity),
   constraint alarms_acknowledgement_check check (
     (acknowledged_by is null) = (acknowledged_at is null)

@@ -45,6 +45,18 @@ test('readings that alternate 79 and 81 for a minute raise one alarm', async () 
   expect(await listAlarms('history')).toEqual([]);
 });
 
+test("an open alarm's value is published at most once a second, and ends with the last one", async () => {
+  const { operator, postOil } = await createRuleFixture(CRITICAL_ABOVE_80);
+  const socket = await operator.connect();
+  const startTime = performance.now();
+
+  for (let value = 81; value <= 110; value++) await postOil(value);
+
+  await socket.waitForEvent('alarm:update', (alarm) => alarm.value === 110);
+  const elapsedSeconds = (performance.now() - startTime) / 1000;
+  expect(socket.getPayloads('alarm:update').length).toBeLessThanOrEqual(Math.floor(elapsedSeconds) + 1);
+});
+
 test('the alarm resolves once the value is back by the deadband', async () => {
   const { postOil, listAlarms } = await createRuleFixture(CRITICAL_ABOVE_80);
   await postOil(92);

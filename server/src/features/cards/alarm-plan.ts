@@ -26,8 +26,9 @@ export interface FieldOutcome {
   activations: RuleActivation[];
 }
 
+/** `updateValue` changes only the value of an open alarm. */
 export type AlarmChange =
-  | ({ type: 'raise'; code: string; field: FieldDefinition } & RuleActivation)
+  | ({ type: 'raise' | 'updateValue'; code: string; field: FieldDefinition } & RuleActivation)
   | { type: 'resolve'; code: string };
 
 export function getRuleAlarmCode(cardKey: string, fieldKey: string, direction: RuleDirection): string {
@@ -83,9 +84,11 @@ function planDirection(
   }
   if (!activeRule) return [...changes, { type: 'resolve', code }];
 
-  const isUnchanged = openAlarm?.severity === activeRule.severity && openAlarm.value === value;
-  if (isUnchanged && changes.length === 0) return [];
-  return [...changes, { type: 'raise', code, field, rule: activeRule, value }];
+  const finalState = { code, field, rule: activeRule, value };
+  if (changes.length > 0 || openAlarm?.severity !== activeRule.severity) {
+    return [...changes, { type: 'raise', ...finalState }];
+  }
+  return openAlarm.value === value ? [] : [{ type: 'updateValue', ...finalState }];
 }
 
 /**

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Transaction } from '../../database/transaction.js';
 import { defineJob, enqueueJob } from '../../jobs/job.js';
+import { updateAlarmValue } from '../alarms/deferred-updates.js';
 import { raiseAlarm, resolveAlarmByKey } from '../alarms/service.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { type FieldOutcome, type OpenRuleAlarm, planAlarmChanges } from './alarm-plan.js';
@@ -62,7 +63,8 @@ export async function applyAlarmChanges(
       continue;
     }
     const { field, rule, value } = change;
-    await raiseAlarm(transaction, bot, {
+    const saveAlarm = change.type === 'raise' ? raiseAlarm : updateAlarmValue;
+    await saveAlarm(transaction, bot, {
       asset: card.asset,
       code,
       severity: rule.severity,

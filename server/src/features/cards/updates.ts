@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
 import { defineEvent, publishEvent } from '../../realtime/event.js';
+import { publishDeferredAlarmUpdates } from '../alarms/deferred-updates.js';
 import { listCardRooms } from './audience.js';
 import { getCard } from './queries.js';
 import { cardSchema } from './schemas.js';
@@ -18,6 +19,9 @@ function tryPublishCardUpdate(context: ServerContext, cardId: string): Promise<b
     if (!(await claimCardPublication(transaction, cardId, notAfter))) return false;
     const card = await getCard(transaction, cardId);
     publishEvent(transaction, cardUpdateEvent, card, await listCardRooms(transaction, cardId));
+    if (card.botId !== null && card.fields.some(({ alarmRules }) => alarmRules.length > 0)) {
+      await publishDeferredAlarmUpdates(transaction, card.botId, cardId);
+    }
     return true;
   });
 }
@@ -39,7 +43,7 @@ async function publishWhileChanged(context: ServerContext, cardId: string): Prom
 
 /**
  * Call it after a change to the card has been committed. It publishes `card:update` at once, or with the
- * latest values when a second has passed since the previous one.
+ * latest values when a second has passed since the previous one. The values of the card's alarms go with it.
  */
 export function scheduleCardUpdate(context: ServerContext, cardId: string): void {
   const { changedCardIds, publishers } = context.cardUpdateThrottle;
