@@ -131,6 +131,26 @@ test("a card's image can be downloaded by those who see the card", async () => {
   expect((await operator.get(card.mediaUrl)).status).toBe(200);
 });
 
+test('replacing the image of a card detaches the previous one', async () => {
+  const { bot, operator, postCard } = await createCardFixture();
+  const [previousMedia, media] = [await uploadBotImage(bot), await uploadBotImage(bot)];
+  await postCard({ mediaId: previousMedia.id });
+
+  await postCard({ mediaId: media.id });
+
+  expect((await operator.get(previousMedia.url)).status).toBe(404);
+});
+
+test('posting the same image again keeps it attached', async () => {
+  const { bot, operator, postCard } = await createCardFixture();
+  const media = await uploadBotImage(bot);
+  await postCard({ mediaId: media.id });
+
+  await postCard({ mediaId: media.id });
+
+  expect((await operator.get(media.url)).status).toBe(200);
+});
+
 test("a revoked bot's card is read-only", async () => {
   const { card, admin, bot } = await createCardFixture();
 

@@ -8,6 +8,7 @@ import { enableDefaultHeartbeat } from '../bots/service.js';
 import { type CardTemplateRow, lockCardTemplateByKey } from '../card-templates/queries.js';
 import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
+import { deleteMediaLink } from '../media/queries.js';
 import { appendMessage } from '../messages/append.js';
 import { assertRuleTemplatesAreLinkable } from '../workflows/template-links.js';
 import { getFieldState, type Reading } from './field-states.js';
@@ -97,6 +98,7 @@ function listPostedValues(card: StoredCard, definition: CardDefinition, request:
   });
 }
 
+/** The previous media loses its link, so that a camera's images do not pile up. */
 async function replaceMedia(
   transaction: Transaction,
   bot: BotCaller,
@@ -104,9 +106,12 @@ async function replaceMedia(
   mediaId: string | null,
 ) {
   const uploader = { ecosystemId: bot.ecosystemId, type: 'bot', id: bot.id } as const;
-  const mediaIds = mediaId === null ? [] : [mediaId];
-  const [media] = await attachMedia(transaction, uploader, mediaIds, { type: 'card', id: cardId });
+  const owner = { type: 'card', id: cardId } as const;
+  const { media: previousMedia } = await getCard(transaction, cardId);
+  const [media] = await attachMedia(transaction, uploader, mediaId === null ? [] : [mediaId], owner);
   await updateCardMedia(transaction, cardId, media ?? null);
+  if (previousMedia && previousMedia.id !== mediaId)
+    await deleteMediaLink(transaction, previousMedia.id, owner);
 }
 
 async function lockNamedTemplate(transaction: Transaction, bot: BotCaller, templateKey: string) {

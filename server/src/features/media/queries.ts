@@ -36,6 +36,13 @@ export async function insertMediaLinks(database: Queryable, mediaIds: string[], 
   );
 }
 
+export async function deleteMediaLink(database: Queryable, mediaId: string, owner: MediaOwner) {
+  await database.execute(
+    'delete from media_links where media_id = $1 and owner_type = $2 and owner_id = $3',
+    [mediaId, owner.type, owner.id],
+  );
+}
+
 export interface NewMedia extends Pick<Media, 'id' | 'mime'> {
   byteCount: number;
   width?: number;
