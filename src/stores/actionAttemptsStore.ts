@@ -20,10 +20,11 @@ export function listActionAttempts(): ActionAttempt[] {
   return useActionAttemptsStore.getState().attempts;
 }
 
-/** Replaces the previous attempt of the same action. */
+/** Replaces an unsent attempt of the same action. One that may have run stays until it is settled. */
 export function addActionAttempt(attempt: ActionAttempt): void {
   const otherAttempts = listActionAttempts().filter(
-    ({ cardId, request }) => cardId !== attempt.cardId || request.actionId !== attempt.request.actionId,
+    ({ cardId, request, phase }) =>
+      phase !== 'notSent' || cardId !== attempt.cardId || request.actionId !== attempt.request.actionId,
   );
   useActionAttemptsStore.setState({ attempts: [...otherAttempts, attempt] });
 }

@@ -24,6 +24,10 @@ export function isOffline(): boolean {
   return useConnectionStore.getState().status === 'offline';
 }
 
+export function isConnected(): boolean {
+  return useConnectionStore.getState().status === 'connected';
+}
+
 export function recordFailedRequest(): void {
   useConnectionStore.setState((state) => ({ failedRequestCount: state.failedRequestCount + 1 }));
 }

@@ -12,7 +12,7 @@ import {
   updateActionAttempt,
   type ActionAttempt,
 } from '../stores/actionAttemptsStore';
-import { isOffline } from '../stores/connectionStore';
+import { isConnected } from '../stores/connectionStore';
 import { playHaptic } from '../utils/haptics';
 import { updateCachedData } from './cacheUpdates';
 import { upsertByRevision } from './revisions';
@@ -69,7 +69,8 @@ export async function sendCardAction(
     label,
     request: { actionId, clientId: randomUUID(), input, expiresAt },
     createdAt: new Date(now).toISOString(),
-    phase: isOffline() ? 'notSent' : 'sending',
+    // A request that fails while reconnecting could not be told from one whose response was lost.
+    phase: isConnected() ? 'sending' : 'notSent',
   };
   addActionAttempt(attempt);
   playHaptic(attempt.phase === 'sending' ? 'selection' : 'error');

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 
 import { recordServerTime, resetServerClock } from '../../src/api/serverClock';
 import { clearActionAttempts } from '../../src/stores/actionAttemptsStore';
+import { useConnectionStore } from '../../src/stores/connectionStore';
 import { settleActionAttempts } from '../../src/sync/cardActions';
 import { DROP_RESPONSE, ErrorResponse, goOffline, goOnline, server } from '../support';
 import { createActionDefinition, createCardAction } from './cardFactories';
@@ -102,6 +103,31 @@ test('an action that is tapped offline is not sent, not even after reconnecting'
   expect(await findNotice(/^Not sent$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   expect(server.getRequests(POST_ACTION)).toEqual([]);
+});
+
+test('an action that is tapped while reconnecting is not sent', async () => {
+  await renderCardDetail({ actions: [RESET] });
+  act(() => useConnectionStore.setState({ status: 'reconnecting', isLive: false }));
+
+  await pressButton('Reset counter');
+
+  expect(await findNotice(/^Not sent$/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(server.getRequests(POST_ACTION)).toEqual([]);
+});
+
+test('a later tap that is not sent keeps the record of an action that may have run', async () => {
+  server.handle(POST_ACTION, DROP_RESPONSE);
+  await renderCardDetail({ actions: [RESET] });
+  await pressButton('Reset counter');
+  await findNotice(/It may have run/);
+  await goOffline();
+  recordServerTime(Date.now() + 16_000, 0);
+
+  await pressButton('Reset counter');
+
+  await findNotice(/^Not sent$/);
+  expect(within(screen.getByTestId('recent-actions')).getByText(/It may have run/)).toBeOnTheScreen();
 });
 
 test('an action whose response was lost may have run, until its clientId finds the result', async () => {
