@@ -41,6 +41,8 @@ test.each([
   [{ value: -12 }, -20, 100],
   [{ value: 5, min: 500 }, 500, 600],
   [{ value: 300, min: 0, max: 250 }, 0, 250],
+  [{ value: 0, max: 0 }, -100, 0],
+  [{ value: 90, min: 100 }, 100, 200],
 ])('a gauge with %j runs from %d to %d', (field, min, max) => {
   expect(getFieldScale(createField(field))).toMatchObject({ min, max });
 });

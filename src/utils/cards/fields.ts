@@ -46,8 +46,9 @@ export function getFieldScale(field: CardField): FieldScale {
     ])
     .nice(5)
     .domain();
-  const min = field.min ?? openMin;
-  const max = field.max ?? openMax;
+  // An open end must differ from the fixed one, even while the value is at or beyond that one.
+  const min = field.min ?? (openMin < (field.max ?? openMax) ? openMin : openMin - DEFAULT_SCALE_MAX);
+  const max = field.max ?? (openMax > min ? openMax : min + DEFAULT_SCALE_MAX);
   return { min, max, getFraction: scaleLinear([min, max], [0, 1]).clamp(true) };
 }
 
