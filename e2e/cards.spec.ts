@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { recordVideo } from './chat-steps';
 import { createPlant, expect, openDrawerEntry, test } from './support';
 import { openBotChat, postPressCard, receiveCommand } from './support/cards';
 import { getServerUrl } from './support/environment';
@@ -63,6 +64,77 @@ test('a tap on the chart reads out the nearest reading', async ({ openDevice }) 
 
   await expect(page.getByTestId('chart-readout')).toContainText('61 °C');
   await expect(page.getByTestId('chart-readout')).toBeHidden({ timeout: 10_000 });
+});
+
+test('a drag across the chart moves the readout', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  await postPressCard(bot);
+  const readings = [
+    { key: 'oil', value: 61, ageMs: 55 * 60_000 },
+    { key: 'oil', value: 70 },
+  ];
+  await bot.api.post('/bot/readings', { cardKey: 'press', readings });
+  const { page } = await openDevice(operator);
+  await openBotChat(page, bot);
+  await page.getByTestId('card').getByText('Press-07 status').click();
+  const chart = page.getByRole('img', { name: 'Chart with values from 61 to 70 °C' });
+  await chart.hover({ position: { x: 50, y: 60 } });
+  const { x, y } = (await chart.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x + 90, y + 60, { steps: 5 });
+  await expect(page.getByTestId('chart-readout')).toContainText('61 °C');
+  await page.mouse.move(x + 280, y + 90, { steps: 5 });
+
+  await expect(page.getByTestId('chart-readout')).toContainText('70 °C');
+});
+
+test("a card's video plays in the viewer", async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page } = await openDevice(operator);
+  const upload = new FormData();
+  upload.append('file', new Blob([new Uint8Array((await recordVideo(page)).buffer)]), 'clip.mp4');
+  const { id: mediaId } = await bot.api.post('/bot/media', upload);
+  await postPressCard(bot, { mediaId });
+  await openBotChat(page, bot);
+
+  await page.getByTestId('card').getByRole('button', { name: 'Play video' }).click();
+
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
+});
+
+test("a limit's workflow is chosen in the editor and linked to its alarm", async ({ openDevice }) => {
+  const { ecosystem, admin, bot } = await createPlant();
+  const workflow = {
+    name: 'Oil check',
+    steps: [{ id: 'stop', type: 'instruction', label: 'Stop the feed' }],
+  };
+  const { id } = await admin.api.post(`/ecosystems/${ecosystem.id}/workflow-templates`, workflow);
+  await admin.api.post(`/workflow-templates/${id}/publish`, workflow);
+  const { page } = await openDevice(admin);
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  const fill = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+
+  await openDrawerEntry(page, 'cardTemplates');
+  await press('New template');
+  await fill('Card title', 'Press');
+  await press('New field');
+  await fill('Label', 'Oil');
+  await press('New limit');
+  await fill('Limit', '80');
+  await page.getByText('No workflow').click();
+  await page.getByRole('radio', { name: /Oil check/ }).click();
+  await press('Add limit');
+  await press('Add field');
+  await press('Save');
+  await page.getByRole('button', { name: 'Attach to a bot' }).waitFor();
+  await bot.api.post('/bot/cards', { key: 'press', templateKey: 'press' });
+  await bot.api.post('/bot/readings', { cardKey: 'press', readings: [{ key: 'oil', value: 92 }] });
+
+  const { items } = await admin.api.get(`/ecosystems/${ecosystem.id}/alarms`);
+  expect(items).toMatchObject([{ threshold: 80, workflowTemplateId: id }]);
 });
 
 test("an admin's template and one curl command move a gauge, raise an alarm and resolve it @curl", async ({

@@ -54,7 +54,7 @@ export function createPhoto(index: number) {
 }
 
 /** Records half a second of a canvas in the browser. */
-async function recordVideo(page: Page) {
+export async function recordVideo(page: Page) {
   const bytes = await page.evaluate(async () => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
     const context = canvas.getContext('2d')!;
