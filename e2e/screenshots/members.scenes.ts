@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { goBack, pressButton } from '../conversation-steps';
-import { cancelSheet, chooseOption, openSettings, submitInvite } from '../member-steps';
+import { cancelSheet, chooseOption, pressSheetButton, submitInvite } from '../member-steps';
 import {
   capture,
-  createApiClient,
   createEmptyPlant,
   createPlant,
   createServerAdmin,
@@ -56,6 +55,9 @@ test('members', async ({ openDevice }) => {
 
   await pressButton(page, 'Ana Ruiz');
   await capture(page, 'members/detail-invited');
+  await pressButton(page, new RegExp(`^${t('members:profile.title')}`));
+  await capture(page, 'members/edit-profile');
+  await cancelSheet(page);
   await goBack(page);
   await pressButton(page, LONG_NAME);
   await capture(page, 'members/detail-unreachable');
@@ -116,31 +118,25 @@ test('ecosystem settings', async ({ openDevice }) => {
   await chooseOption(page, t('members:escalation.after', { duration: '10' }));
   await page.getByText(t('members:log.actions.auto_escalation_changed', { duration: '10 min' })).waitFor();
   await capture(page, 'members/ecosystem-settings');
+  await pressButton(page, new RegExp(`^${t('entry:ecosystems.name')}`));
+  await page.getByRole('dialog').getByRole('textbox').fill('L3');
+  await pressSheetButton(page, t('common:actions.save'));
+  await capture(page, 'members/rename');
 });
 
-test('settings', async ({ openDevice }) => {
+test('loading and failed requests', async ({ openDevice }) => {
   const { admin } = await createPlant();
-  await createApiClient().post('/auth/login', {
-    userId: admin.id,
-    password: admin.password,
-    deviceName: 'Zebra TC58',
-  });
-  const { page } = await openDevice(admin);
-  await openSettings(page);
-  await capture(page, 'settings/top');
-  await page.getByText(t('settings:about.appVersion')).scrollIntoViewIfNeeded();
-  await capture(page, 'settings/bottom');
-  await pressButton(page, t('settings:devices.title'));
-  await page.getByText('Zebra TC58').waitFor();
-  await capture(page, 'settings/devices');
+  const { page, delayRequests, failRequests } = await openDevice(admin);
+  const resumeMemberRequests = await delayRequests('GET /ecosystems/:id/members');
+  await failRequests('GET /ecosystems/:id/member-statuses');
+  await openDrawerEntry(page, 'members');
+  await capture(page, 'members/list-loading');
+  await resumeMemberRequests();
+  await page.getByText(t('members:list.statusesFailed')).waitFor();
+  await capture(page, 'members/statuses-failed');
   await goBack(page);
-  await pressButton(page, t('entry:signOut.confirm'));
-  await capture(page, 'settings/sign-out');
-  await cancelSheet(page);
-  await pressButton(page, t('settings:password.title'));
-  await page.getByLabel(t('settings:password.current')).fill('not the password');
-  await page.getByLabel(t('settings:password.new')).fill('a new password');
-  await pressButton(page, t('settings:password.submit'));
-  await page.getByText(t('settings:errors.password_incorrect')).waitFor();
-  await capture(page, 'settings/change-password');
+
+  await delayRequests('GET /ecosystems/:id/audit-entries');
+  await openDrawerEntry(page, 'ecosystemSettings');
+  await capture(page, 'members/ecosystem-settings-loading');
 });

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderScreen, server } from '../support';
+import { ErrorResponse, renderScreen, server } from '../support';
 import { ana, maya, pressText, serveMembers, typeText } from './memberSteps';
 
 async function renderMembers(options = {}) {
@@ -21,6 +21,15 @@ test('a server without push is named instead of every member', async () => {
 
   expect(await screen.findByText(/^This server sends no notifications/)).toBeOnTheScreen();
   expect(screen.queryByText('Not reachable')).toBeNull();
+});
+
+test('a failed status request is stated, so that nobody appears reachable', async () => {
+  serveMembers();
+  server.handle('GET /ecosystems/:id/member-statuses', new ErrorResponse(400, 'invalid_input'));
+
+  await renderScreen('Members', undefined, { role: 'admin' });
+
+  expect(await screen.findByText('Could not check whose phones alarms reach.')).toBeOnTheScreen();
 });
 
 test('the search ignores case and accents', async () => {

@@ -20,15 +20,32 @@ interface MemberListProps {
 }
 
 export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'common']);
   const { formatNumber } = useFormatter();
   const currentUserId = useCurrentUser().id;
-  const { getState, hasPushProvider } = useMemberStates(ecosystemId);
+  const { getState, hasPushProvider, isError, refetch } = useMemberStates(ecosystemId);
   const { matches, resultKey, searchText, setSearchText, filter, setFilter, filterOptions, clearFilters } =
     useMemberFilter(members, getState);
   const listRef = useRef<FlashListRef<Member>>(null);
 
   useEffect(() => listRef.current?.scrollToTop(), [resultKey]);
+
+  const serverWithoutPushBanner = (
+    <Banner
+      tone="warning"
+      icon="notifications-off-outline"
+      message={t('list.serverWithoutPush')}
+      style={styles.banner}
+    />
+  );
+  // A row without a chip reads as reachable, so missing statuses must be stated.
+  const statusErrorBanner = isError ? (
+    <Banner
+      message={t('list.statusesFailed')}
+      action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
+      style={styles.banner}
+    />
+  ) : null;
 
   return (
     <>
@@ -71,16 +88,7 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          hasPushProvider ? null : (
-            <Banner
-              tone="warning"
-              icon="notifications-off-outline"
-              message={t('list.serverWithoutPush')}
-              style={styles.banner}
-            />
-          )
-        }
+        ListHeaderComponent={hasPushProvider ? statusErrorBanner : serverWithoutPushBanner}
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"

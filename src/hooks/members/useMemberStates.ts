@@ -10,7 +10,7 @@ import { useNow } from '../useNow';
 
 /** What only admins know about the members: unused codes, and whether alarms reach their phones. */
 export function useMemberStates(ecosystemId: string) {
-  const { data, isError } = useQuery(memberStatusesQuery(ecosystemId));
+  const { data, isError, refetch } = useQuery(memberStatusesQuery(ecosystemId));
   const { data: pushStatus } = useQuery(pushStatusQuery);
   const nowMs = useNow(millisecondsInMinute);
   const hasPushProvider = pushStatus?.platforms.length !== 0;
@@ -26,5 +26,5 @@ export function useMemberStates(ecosystemId: string) {
     [statusesByUserId, nowMs, hasPushProvider],
   );
 
-  return { getState, statusesByUserId, hasPushProvider };
+  return { getState, statusesByUserId, hasPushProvider, isError, refetch };
 }

@@ -17,6 +17,7 @@ export const members: typeof english = {
     showAll: 'Alle anzeigen',
     alone: 'Bisher nur Sie',
     aloneHint: 'Laden Sie die Leute ein, die hier arbeiten.',
+    statusesFailed: 'Die Erreichbarkeit der Mitglieder konnte nicht geprüft werden.',
     serverWithoutPush:
       'Dieser Server sendet keine Mitteilungen. Alarme erreichen Mitglieder nur bei geöffneter App.',
   },

@@ -15,6 +15,7 @@ export const members = {
     showAll: 'Show everyone',
     alone: 'Only you so far',
     aloneHint: 'Invite the people who work here.',
+    statusesFailed: 'Could not check whose phones alarms reach.',
     serverWithoutPush:
       'This server sends no notifications. Alarms reach members only while their app is open.',
   },

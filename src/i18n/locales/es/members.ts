@@ -17,6 +17,7 @@ export const members: typeof english = {
     showAll: 'Mostrar a todos',
     alone: 'Por ahora solo usted',
     aloneHint: 'Invite a las personas que trabajan aquí.',
+    statusesFailed: 'No se pudo comprobar a qué teléfonos llegan las alarmas.',
     serverWithoutPush:
       'Este servidor no envía notificaciones. Las alarmas solo llegan a los miembros con la app abierta.',
   },

@@ -1,0 +1,62 @@
+import { goBack, pressButton } from '../conversation-steps';
+import { cancelSheet, chooseOption, openSettings } from '../member-steps';
+import { capture, createApiClient, createPlant, t, test } from '../support';
+
+test('settings', async ({ openDevice }) => {
+  const { admin } = await createPlant();
+  await createApiClient().post('/auth/login', {
+    userId: admin.id,
+    password: admin.password,
+    deviceName: 'Zebra TC58',
+  });
+  const { page } = await openDevice(admin);
+  await openSettings(page);
+  await capture(page, 'settings/top');
+  await page.getByText(t('settings:about.appVersion')).scrollIntoViewIfNeeded();
+  await capture(page, 'settings/bottom');
+  await pressButton(page, t('settings:devices.title'));
+  await page.getByText('Zebra TC58').waitFor();
+  await capture(page, 'settings/devices');
+  await goBack(page);
+  await pressButton(page, t('entry:signOut.confirm'));
+  await capture(page, 'settings/sign-out');
+  await cancelSheet(page);
+  await pressButton(page, t('settings:password.title'));
+  await page.getByLabel(t('settings:password.current')).fill('not the password');
+  await page.getByLabel(t('settings:password.new')).fill('a new password');
+  await pressButton(page, t('settings:password.submit'));
+  await page.getByText(t('settings:errors.password_incorrect')).waitFor();
+  await capture(page, 'settings/change-password');
+});
+
+test('settings: sheets and loading', async ({ openDevice }) => {
+  const { operator } = await createPlant();
+  const { page, delayRequests } = await openDevice(operator);
+  await openSettings(page);
+  await pressButton(page, t('settings:name.title'));
+  await capture(page, 'settings/edit-name');
+  await cancelSheet(page);
+  await pressButton(page, new RegExp(`^${t('settings:language.title')}`));
+  await capture(page, 'settings/language');
+  await chooseOption(page, t('settings:language.system'));
+
+  await delayRequests('GET /me/sessions');
+  await pressButton(page, t('settings:devices.title'));
+  await capture(page, 'settings/devices-loading');
+});
+
+test('settings: reset by user ID', async ({ openDevice }) => {
+  const { admin, operator } = await createPlant();
+  const { page } = await openDevice(admin);
+  await openSettings(page);
+  await pressButton(page, t('settings:reset.title'));
+  await page.getByLabel(t('members:userId.label')).fill('nobody');
+  await pressButton(page, t('members:reset.confirm'));
+  await page.getByText(t('members:errors.account_not_found')).waitFor();
+  await capture(page, 'settings/reset-password');
+
+  await page.getByLabel(t('members:userId.label')).fill(operator.id);
+  await pressButton(page, t('members:reset.confirm'));
+  await page.getByTestId('invite-code').waitFor();
+  await capture(page, 'settings/reset-code');
+});
