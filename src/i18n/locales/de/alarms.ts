@@ -69,7 +69,7 @@ export const alarms: typeof english = {
   },
   history: {
     empty: 'Keine früheren Alarme',
-    emptyHint: 'Hier stehen behobene Alarme, samt wer sie wie bearbeitet hat.',
+    emptyHint: 'Hier stehen behobene Alarme, mit der Angabe, wer sie wie bearbeitet hat.',
     noMatch: 'Keine passenden Alarme',
     clearFilters: 'Filter zurücksetzen',
     severity: 'Stufe',
@@ -95,7 +95,7 @@ export const alarms: typeof english = {
     unknown: 'Bot {{name}}',
     online: 'Bot {{name}} · online',
     offline: 'Bot {{name}} · offline',
-    revoked: 'Bot {{name}} · widerrufen',
+    revoked: 'Bot {{name}} · gesperrt',
   },
   timeline: {
     title: 'Zeitverlauf',
@@ -142,7 +142,7 @@ export const alarms: typeof english = {
     shelve: {
       title: 'Alarm pausieren',
       description:
-        'Er verschwindet für alle aus den offenen Alarmen und kehrt von selbst zurück, sofort wenn er kritisch wird.',
+        'Er verschwindet für alle aus den offenen Alarmen und kehrt von selbst zurück – sofort, wenn er kritisch wird.',
       confirm: 'Pausieren',
     },
     close: {

@@ -68,7 +68,7 @@ export const bots: typeof english = {
     repetitions: '{{total}}-mal, zuletzt {{time}}',
     kinds: {
       connected: 'Online gegangen',
-      alarm_raised: 'Alarm gemeldet',
+      alarm_raised: 'Alarm ausgelöst',
       alarm_resolved: 'Alarm behoben',
       message_posted: 'Nachricht gesendet',
       card_posted: 'Karte gesendet',
@@ -130,7 +130,7 @@ export const bots: typeof english = {
     title: 'Bot sperren',
     question: '{{name}} sperren?',
     message:
-      'Er kann keine Alarme mehr melden und nicht mehr antworten, und seine Karten sind nur noch lesbar. Nachrichten und offene Alarme bleiben. Das lässt sich nicht rückgängig machen.',
+      'Er kann keine Alarme mehr auslösen und nicht mehr antworten, und seine Karten sind nur noch lesbar. Nachrichten und offene Alarme bleiben. Das lässt sich nicht rückgängig machen.',
     confirm: 'Dauerhaft sperren',
   },
   errors: {

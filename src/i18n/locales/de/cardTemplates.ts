@@ -81,12 +81,12 @@ export const cardTemplates: typeof english = {
       below: 'Unter {{value}}',
     },
     threshold: 'Grenzwert',
-    severity: 'Schweregrad',
+    severity: 'Stufe',
     deadband: {
-      above: 'Beenden bei Unterschreitung um',
-      below: 'Beenden bei Überschreitung um',
+      above: 'Behoben bei Unterschreitung um',
+      below: 'Behoben bei Überschreitung um',
     },
-    deadbandHint: 'Verhindert, dass ein Wert nahe der Grenze Alarm um Alarm auslöst.',
+    deadbandHint: 'Verhindert, dass ein Wert nahe am Grenzwert Alarm um Alarm auslöst.',
     delay: 'Wartezeit vor dem Alarm',
     delayHint: 'Eine kürzere Spitze löst keinen Alarm aus.',
     seconds: 'Sekunden',
@@ -128,29 +128,29 @@ export const cardTemplates: typeof english = {
   },
   request: {
     description:
-      'Diese Anfrage füllt die Karte. Setzen Sie das Secret des Bots und die Werte der Maschine ein; jeder Wert darf fehlen.',
+      'Diese Anfrage füllt die Karte. Setzen Sie den Schlüssel des Bots und die Werte der Maschine ein; jeder Wert darf fehlen.',
     copy: 'Anfrage kopieren',
     openCard: 'Karte öffnen',
   },
   detach: {
     title: 'Von {{botName}} lösen?',
     description:
-      'Die Karte behält Werte und Verlauf. Sie verliert Grenzwerte und Aktionen, und die Alarme dieser Grenzwerte werden beendet.',
+      'Die Karte behält Werte und Verlauf. Sie verliert Grenzwerte und Aktionen, und die Alarme dieser Grenzwerte gelten als behoben.',
     confirm: 'Vorlage lösen',
   },
   delete: {
     title: '{{name}} löschen?',
     description: 'Ihre Felder, Grenzwerte und Aktionen gehen verloren.',
     descriptionInUse:
-      'Die Karten von {{botNames}} behalten ihre Werte, verlieren aber Grenzwerte und Aktionen, und die Alarme dieser Grenzwerte werden beendet.',
+      'Die Karten von {{botNames}} behalten ihre Werte, verlieren aber Grenzwerte und Aktionen, und die Alarme dieser Grenzwerte gelten als behoben.',
     confirm: 'Vorlage löschen',
   },
   validation: {
-    required: 'Bitte ausfüllen.',
+    required: 'Füllen Sie dieses Feld aus.',
     nameRequired: 'Geben Sie der Karte einen Titel.',
     fieldRequired: 'Fügen Sie mindestens ein Feld hinzu.',
     keyTaken: 'Dieser Name wird bereits verwendet.',
-    ruleTaken: 'Das Feld hat bereits einen solchen Grenzwert. Wählen Sie einen anderen Schweregrad.',
+    ruleTaken: 'Das Feld hat bereits einen solchen Grenzwert. Wählen Sie eine andere Stufe.',
     maxAboveMin: 'Muss über dem Minimum liegen.',
     notNegative: 'Geben Sie 0 oder mehr ein.',
     wholeNumber: 'Geben Sie eine ganze Zahl von 0 bis {{max}} ein.',

@@ -16,7 +16,7 @@ export const cards: typeof english = {
     stale: 'Keine neuen Werte',
     machineSilent: 'Maschine antwortet nicht',
     botOffline: 'Bot offline',
-    botRevoked: 'Bot widerrufen',
+    botRevoked: 'Bot gesperrt',
     disconnected: 'Nicht live',
   },
   explanation: {
@@ -25,7 +25,7 @@ export const cards: typeof english = {
     machineSilent:
       '{{botName}} ist verbunden, aber die Maschine antwortet nicht. Prüfen Sie Strom und Kabel.',
     botOffline: '{{botName}} ist nicht verbunden. Die Maschine läuft möglicherweise weiter.',
-    botRevoked: '{{botName}} wurde widerrufen. Diese Karte ändert sich nicht mehr.',
+    botRevoked: '{{botName}} wurde gesperrt. Diese Karte ändert sich nicht mehr.',
   },
   field: {
     noAnswer: 'Keine Antwort',
@@ -34,9 +34,9 @@ export const cards: typeof english = {
   chart: {
     range: 'Zeitraum',
     ranges: {
-      '1h': '1 Std.',
-      '8h': '8 Std.',
-      '24h': '24 Std.',
+      '1h': '1 h',
+      '8h': '8 h',
+      '24h': '24 h',
       '7d': '7 Tage',
     },
     limit: 'Grenzwert {{value}}',
@@ -51,7 +51,7 @@ export const cards: typeof english = {
     send: 'An {{botName}} senden',
     range: '{{min}} bis {{max}}',
     outOfRange: 'Geben Sie eine Zahl von {{min}} bis {{max}} ein',
-    mayHaveRun: 'Möglicherweise ausgeführt – prüfen Sie die Maschine',
+    mayHaveRun: 'Eventuell ausgeführt – Maschine prüfen',
     needsRole: 'Ihre Rolle erlaubt die Aktionen dieser Karte nicht.',
     needsChat: 'Nur die Personen im Chat dieser Karte können ihre Aktionen ausführen.',
     outcome: {

@@ -16,7 +16,7 @@ export const conversations: typeof english = {
     empty: {
       title: 'Noch keine Themen',
       supervisorMessage: 'Eröffnen Sie ein Thema, etwa zu Sicherheit, Qualität oder Schichtübergabe.',
-      operatorMessage: 'Themen, die die Schichtleitung eröffnet, erscheinen hier.',
+      operatorMessage: 'Themen, die ein Schichtleiter eröffnet, erscheinen hier.',
     },
     archived: 'Archiviert',
   },
@@ -69,7 +69,7 @@ export const conversations: typeof english = {
     bots: 'Bots',
     addBot: 'Bot hinzufügen',
     addBotHint: 'Er kann hier schreiben und erhält nur Befehle und Erwähnungen.',
-    botState: { online: 'Online', offline: 'Offline', revoked: 'Widerrufen' },
+    botState: { online: 'Online', offline: 'Offline', revoked: 'Gesperrt' },
     media: 'Fotos und Videos',
     noMediaHint: 'Hier gesendete Fotos und Videos werden auf dieser Seite gesammelt.',
     noMedia: 'Noch nichts geteilt',

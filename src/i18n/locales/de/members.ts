@@ -16,7 +16,7 @@ export const members: typeof english = {
     noMatchHint: 'Prüfen Sie die Schreibweise oder den Filter.',
     showAll: 'Alle anzeigen',
     alone: 'Bisher nur Sie',
-    aloneHint: 'Laden Sie die Leute ein, die hier arbeiten.',
+    aloneHint: 'Laden Sie die Personen ein, die hier arbeiten.',
     statusesFailed: 'Die Erreichbarkeit der Mitglieder konnte nicht geprüft werden.',
     serverWithoutPush:
       'Dieser Server sendet keine Mitteilungen. Alarme erreichen Mitglieder nur bei geöffneter App.',
@@ -66,9 +66,9 @@ export const members: typeof english = {
   },
   profile: {
     title: 'Profil',
-    label: 'Tätigkeit (optional)',
+    label: 'Profil (optional)',
     hint: 'Etwa Elektriker. Steht neben dem Namen und gibt keine Rechte.',
-    none: 'Keines',
+    none: 'Kein Profil',
   },
   invite: {
     title: 'Mitglied einladen',
@@ -157,7 +157,7 @@ export const members: typeof english = {
       card_template_updated: 'Kartenvorlage {{name}} geändert',
       card_template_deleted: 'Kartenvorlage {{name}} gelöscht',
       card_template_attached: 'Kartenvorlage {{name}} dem Bot {{botName}} zugewiesen',
-      card_template_detached: 'Kartenvorlage {{name}} von {{botName}} getrennt',
+      card_template_detached: 'Kartenvorlage {{name}} von {{botName}} gelöst',
     },
   },
   errors: {

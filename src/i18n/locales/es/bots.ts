@@ -66,7 +66,7 @@ export const bots: typeof english = {
     repetitions: '{{total}} veces, la última: {{time}}',
     kinds: {
       connected: 'Se conectó',
-      alarm_raised: 'Activó una alarma',
+      alarm_raised: 'Generó una alarma',
       alarm_resolved: 'Resolvió una alarma',
       message_posted: 'Envió un mensaje',
       card_posted: 'Envió una tarjeta',
@@ -107,7 +107,7 @@ export const bots: typeof english = {
   },
   heartbeat: {
     title: 'Alarma por silencio',
-    hint: 'Activa una advertencia si el bot no envía nada durante este tiempo. Termina cuando el bot vuelve.',
+    hint: 'Genera una advertencia si el bot no envía nada durante este tiempo. Termina cuando el bot vuelve.',
     off: 'Desactivada',
   },
   replace: {
@@ -127,7 +127,7 @@ export const bots: typeof english = {
     title: 'Revocar bot',
     question: '¿Revocar {{name}}?',
     message:
-      'Ya no podrá activar alarmas ni responder, y sus tarjetas serán de solo lectura. Sus mensajes y alarmas abiertas se conservan. No se puede deshacer.',
+      'Ya no podrá generar alarmas ni responder, y sus tarjetas serán de solo lectura. Sus mensajes y alarmas abiertas se conservan. No se puede deshacer.',
     confirm: 'Revocar para siempre',
   },
   errors: {

@@ -127,7 +127,7 @@ export const cardTemplates: typeof english = {
   },
   request: {
     description:
-      'Esta solicitud alimenta la tarjeta. Ponga el secreto del bot y los valores de la máquina; puede omitir cualquier valor.',
+      'Esta solicitud alimenta la tarjeta. Ponga la clave del bot y los valores de la máquina; puede omitir cualquier valor.',
     copy: 'Copiar solicitud',
     openCard: 'Abrir la tarjeta',
   },

@@ -15,7 +15,7 @@ export const cards: typeof english = {
     waiting: 'Esperando valores',
     stale: 'Sin valores nuevos',
     machineSilent: 'La máquina no responde',
-    botOffline: 'Bot desconectado',
+    botOffline: 'Bot sin conexión',
     botRevoked: 'Bot revocado',
     disconnected: 'No está en vivo',
   },
@@ -51,7 +51,7 @@ export const cards: typeof english = {
     send: 'Enviar a {{botName}}',
     range: '{{min}} a {{max}}',
     outOfRange: 'Introduzca un número de {{min}} a {{max}}',
-    mayHaveRun: 'Puede que se haya ejecutado: revise la máquina',
+    mayHaveRun: 'Puede haberse ejecutado: revise la máquina',
     needsRole: 'Su rol no permite las acciones de esta tarjeta.',
     needsChat: 'Solo las personas del chat de esta tarjeta pueden ejecutar sus acciones.',
     outcome: {

@@ -24,7 +24,7 @@ export const members: typeof english = {
   states: {
     invited: { label: 'Invitado', message: 'El código de invitación aún no se ha usado.' },
     passwordReset: {
-      label: 'Restablecida',
+      label: 'Contraseña restablecida',
       message: 'Se restableció la contraseña y el nuevo código aún no se ha usado.',
     },
     codeExpired: {
@@ -70,7 +70,7 @@ export const members: typeof english = {
     none: 'Ninguno',
   },
   invite: {
-    title: 'Invitar a alguien',
+    title: 'Invitar miembro',
     userIdHint: 'Una persona nueva recibe una cuenta y un código de su parte. No se envía ningún correo.',
     name: 'Nombre (opcional)',
     submit: 'Invitar',
@@ -116,7 +116,7 @@ export const members: typeof english = {
     message: 'Perderá sus chats, tareas y alarmas. Solo otro administrador podrá añadirle de nuevo.',
     confirm: 'Salir',
   },
-  ecosystem: { title: 'Ecosistema', rename: 'Renombrar ecosistema' },
+  ecosystem: { title: 'Ecosistema', rename: 'Cambiar nombre' },
   escalation: {
     title: 'Escalado automático',
     hint: 'Una alarma crítica que nadie confirme en este tiempo pasa a supervisores y administradores. También se aplica a las alarmas ya abiertas.',
@@ -154,7 +154,7 @@ export const members: typeof english = {
       card_template_updated: 'Plantilla de tarjeta {{name}} modificada',
       card_template_deleted: 'Plantilla de tarjeta {{name}} eliminada',
       card_template_attached: 'Plantilla de tarjeta {{name}} asignada a {{botName}}',
-      card_template_detached: 'Plantilla de tarjeta {{name}} retirada de {{botName}}',
+      card_template_detached: 'Plantilla de tarjeta {{name}} quitada de {{botName}}',
     },
   },
   errors: {
