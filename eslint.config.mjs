@@ -68,6 +68,12 @@ const importZones = [
   ),
 ];
 
+/** The positions outside JSX from which a string reaches the screen. An error's `message` never does. */
+const textPositionSelectors = [
+  'CallExpression[callee.name="showToast"] > .arguments:first-child',
+  'Property[key.name=/^(label|title|subtitle|description|message|hint|required)$/]:not(NewExpression *) > .value',
+];
+
 export default defineConfig(
   globalIgnores([
     '**/{dist,generated,coverage,.expo}/',
@@ -124,17 +130,30 @@ export default defineConfig(
     files: ['src/**/*.tsx'],
     plugins: { i18next },
     rules: {
+      // These lists exclude instead of include, because the rule ignores everything nested in a skipped node.
+      // It also accepts a literal whose type is a union of literals, such as `tone="critical"`.
       'i18next/no-literal-string': [
         'error',
         {
           mode: 'jsx-only',
-          'jsx-attributes': {
-            include: ['label', 'title', 'subtitle', 'message', 'placeholder', 'accessibility(Label|Hint)'],
-          },
-          callees: { include: ['map'] },
-          'object-properties': { include: ['label', 'title', 'message'] },
-          words: { exclude: [/^\P{L}*$/u, '[Ss]hiftwire'] },
+          'should-validate-template': true,
+          'jsx-attributes': { exclude: ['testID', 'key', 'style', 'name', 'd', 'fill', 'width', 'height'] },
+          callees: { exclude: ['t', 'navigate', 'setFocus', 'createKey'] },
+          'object-properties': { exclude: ['name'] },
+          words: { exclude: [/^(\P{L}|\\n)*$/u, '[Ss]hiftwire'] },
         },
+      ],
+    },
+  },
+  {
+    files: ['src/{screens,components,hooks,navigation}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...textPositionSelectors.map((position) => ({
+          selector: `${position}:matches(Literal[value=/[a-z]/i], TemplateLiteral[quasis.0.value.raw=/[a-z]/i])`,
+          message: 'Text that users see must come from t().',
+        })),
       ],
     },
   },

@@ -66,7 +66,7 @@ export const members: typeof english = {
   },
   profile: {
     title: 'Profil',
-    label: 'Profil (optional)',
+    label: 'Tätigkeitsprofil (optional)',
     hint: 'Etwa Elektriker. Steht neben dem Namen und gibt keine Rechte.',
     none: 'Kein Profil',
   },
