@@ -101,7 +101,7 @@ export const members: typeof english = {
     title: 'Passwort zurücksetzen',
     question: 'Passwort zurücksetzen?',
     message:
-      '{{name}} wird auf allen Telefonen abgemeldet und erhält keine Alarme, bis mit dem folgenden Code ein neues Passwort gewählt ist.',
+      '{{name}} wird auf allen Telefonen abgemeldet und erhält keine Alarme, bis mit dem danach angezeigten Code ein neues Passwort gewählt ist.',
     confirm: 'Zurücksetzen und abmelden',
   },
   remove: {

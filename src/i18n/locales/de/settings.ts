@@ -34,7 +34,7 @@ export const settings: typeof english = {
   reset: {
     title: 'Passwort einer Person zurücksetzen',
     notice:
-      'Die Person wird auf allen Telefonen abgemeldet und erhält keine Alarme, bis sie mit dem folgenden Code ein neues Passwort wählt.',
+      'Die Person wird auf allen Telefonen abgemeldet und erhält keine Alarme, bis sie mit dem danach angezeigten Code ein neues Passwort wählt.',
   },
   about: { server: 'Server', serverVersion: 'Server-Version', appVersion: 'App-Version' },
   errors: { password_incorrect: 'Das ist nicht Ihr aktuelles Passwort.' },
