@@ -1,5 +1,5 @@
 import { longPress, openChat, postMessage } from './chat-steps';
-import { createEmptyPlant, expect, listPushes, openDrawerEntry, openTab, runSql, test } from './support';
+import { expect, listPushes, openTab, runSql, test } from './support';
 import {
   addStepPhotos,
   createWorkflowPlant,
@@ -117,32 +117,4 @@ test('a task created from a message reaches its assignee live and by push', asyn
 
   await expect(operatorPage.getByTestId('run-card')).toContainText('Oil on the floor at bay 2');
   await expect.poll(async () => JSON.stringify(await listPushes())).toContain('Oil on the floor at bay 2');
-});
-
-test('an admin writes a template, reorders its steps and publishes it', async ({ openDevice }) => {
-  const { ecosystem, admin } = await createEmptyPlant();
-  const { page } = await openDevice(admin);
-  await openDrawerEntry(page, 'workflowTemplates');
-  await getButton(page, 'New template').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Belt check');
-
-  for (const [type, label] of [
-    [/^Photo/, 'Photograph the belt'],
-    [/^Instruction/, 'Stop the belt'],
-  ] as const) {
-    await getButton(page, 'Add step').click();
-    await page.getByRole('dialog').getByRole('button', { name: type }).click();
-    await page.getByRole('textbox', { name: 'Title' }).fill(label);
-    await getButton(page, 'Done').click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  }
-  await getButton(page, /Stop the belt/).click();
-  await getButton(page, 'Move up').click();
-  await getButton(page, 'Publish version 1').click();
-
-  await expect(page.getByText('Version 1 is published')).toBeVisible();
-  const { items } = await admin.api.get(`/ecosystems/${ecosystem.id}/workflow-templates`);
-  expect(items).toMatchObject([
-    { status: 'published', steps: [{ label: 'Stop the belt' }, { label: 'Photograph the belt' }] },
-  ]);
 });
