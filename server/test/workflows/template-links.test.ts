@@ -52,3 +52,29 @@ test('deleting a template does not silence the alarms that name it', async () =>
 
   expect(await raiseAlarm()).toMatchObject({ state: 'active' });
 });
+
+test('an admin cannot link a deleted template', async () => {
+  const { ecosystemId, admin, template } = await createWorkflowFixture();
+  await getBody(admin.delete(`/workflow-templates/${template.id}`));
+
+  const request = admin.post(`/ecosystems/${ecosystemId}/card-templates`, {
+    key: 'press',
+    name: 'Press',
+    fields: createFields(template.id),
+  });
+
+  expect(await getRefusal(request)).toEqual([400, 'invalid_input']);
+});
+
+test('a card template stays editable after its linked template is deleted', async () => {
+  const { ecosystemId, admin, template } = await createWorkflowFixture();
+  const fields = createFields(template.id);
+  const { id } = await getBody(
+    admin.post(`/ecosystems/${ecosystemId}/card-templates`, { key: 'press', name: 'Press', fields }),
+  );
+  await getBody(admin.delete(`/workflow-templates/${template.id}`));
+
+  const updated = await getBody(admin.put(`/card-templates/${id}`, { name: 'Hydraulic press', fields }));
+
+  expect(updated.name).toBe('Hydraulic press');
+});

@@ -7,7 +7,7 @@ import { attachTemplateCard, detachTemplateCard, updateTemplateCards } from '../
 import { scheduleCardUpdate } from '../cards/updates.js';
 import { lockTemplateCards } from '../cards/write-queries.js';
 import type { MemberCaller } from '../ecosystems/access.js';
-import { assertRuleTemplatesAreLinkable } from '../workflows/template-links.js';
+import { assertNewLinksArePublished } from '../workflows/template-links.js';
 import {
   type CardTemplateRow,
   deleteCardTemplateRow,
@@ -44,7 +44,7 @@ export function createCardTemplate(
   request: CreateCardTemplateRequest,
 ): Promise<CardTemplate> {
   return runTransaction(context, async (transaction) => {
-    await assertRuleTemplatesAreLinkable(transaction, caller.ecosystemId, request.fields);
+    await assertNewLinksArePublished(transaction, caller.ecosystemId, request.fields);
     const template = await insertCardTemplate(transaction, caller.ecosystemId, request);
     if (!template) {
       throw new ApiError('card_template_key_taken', `key "${request.key}" belongs to another card template`);
@@ -60,14 +60,14 @@ export async function updateCardTemplate(
   templateId: string,
   request: UpdateCardTemplateRequest,
 ): Promise<CardTemplate> {
-  await changeTemplate(context, templateId, async (transaction, { revision }) => {
+  await changeTemplate(context, templateId, async (transaction, { revision, fields }) => {
     if (request.revision !== undefined && request.revision !== revision) {
       throw new ApiError(
         'card_template_changed',
         `revision ${request.revision}: the current one is ${revision}`,
       );
     }
-    await assertRuleTemplatesAreLinkable(transaction, caller.ecosystemId, request.fields);
+    await assertNewLinksArePublished(transaction, caller.ecosystemId, request.fields, fields);
     const template = await updateCardTemplateRow(transaction, templateId, request);
     await recordAuditEntry(transaction, caller, 'card_template_updated', template.name);
     return updateTemplateCards(transaction, template);

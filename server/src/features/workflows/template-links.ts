@@ -1,10 +1,22 @@
 import type { Queryable } from '../../database/database.js';
 import { createInputError } from '../../http/validation.js';
-import { findTemplateState } from './template-queries.js';
+import { findPublishedTemplate, findTemplateState } from './template-queries.js';
+
+type RuleFields = { alarmRules: { workflowTemplateId: string | null }[] }[];
+
+function createLinkError(templateId: string) {
+  return createInputError('workflowTemplateId', `this ecosystem has no published template "${templateId}"`);
+}
+
+function getLinkedTemplateIds(fields: RuleFields): Set<string> {
+  return new Set(
+    fields.flatMap(({ alarmRules }) => alarmRules).flatMap((rule) => rule.workflowTemplateId ?? []),
+  );
+}
 
 /**
  * Throws a 400 unless the ecosystem has published the template. A deleted template passes, so that deleting
- * one never silences the alarms that still name it.
+ * one never silences the bots that still name it.
  */
 export async function assertTemplateIsLinkable(
   database: Queryable,
@@ -13,18 +25,30 @@ export async function assertTemplateIsLinkable(
 ): Promise<void> {
   if (!templateId) return;
   const state = await findTemplateState(database, ecosystemId, templateId);
-  if (!state?.wasPublished) {
-    throw createInputError('workflowTemplateId', `this ecosystem has no published template "${templateId}"`);
-  }
+  if (!state?.wasPublished) throw createLinkError(templateId);
 }
 
 export async function assertRuleTemplatesAreLinkable(
   database: Queryable,
   ecosystemId: string,
-  fields: { alarmRules: { workflowTemplateId: string | null }[] }[],
+  fields: RuleFields,
 ): Promise<void> {
-  const rules = fields.flatMap(({ alarmRules }) => alarmRules);
-  for (const templateId of new Set(rules.map((rule) => rule.workflowTemplateId))) {
+  for (const templateId of getLinkedTemplateIds(fields)) {
     await assertTemplateIsLinkable(database, ecosystemId, templateId);
+  }
+}
+
+/** For an admin's edit: a deleted template passes only if `storedFields` link it already. */
+export async function assertNewLinksArePublished(
+  database: Queryable,
+  ecosystemId: string,
+  fields: RuleFields,
+  storedFields: RuleFields = [],
+): Promise<void> {
+  const storedIds = getLinkedTemplateIds(storedFields);
+  for (const templateId of getLinkedTemplateIds(fields)) {
+    if (storedIds.has(templateId)) continue;
+    const template = await findPublishedTemplate(database, ecosystemId, templateId);
+    if (!template || template.isQuickTask) throw createLinkError(templateId);
   }
 }
