@@ -15,7 +15,7 @@ import type { AreaNavigation } from './areaNavigation';
 import { Stack } from './Stack';
 
 export type WorkflowsRoutes = {
-  NewRun: { alarmId?: string; sourceMessageId?: string; conversationId?: string; assigneeId?: string };
+  NewRun: { alarmId?: string; sourceMessageId?: string; assigneeId?: string };
   ChooseAssignee: { assigneeId: string };
   Run: { runId: string };
   ReassignRun: { runId: string };

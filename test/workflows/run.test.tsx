@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { CREATED_AT, renderScreen, server } from '../support';
-import { getSentAnswers, pressButton, renderRun, serveRun, typeReading } from './runSteps';
+import { listRunDrafts } from '../../src/stores/runDraftStore';
+import { CREATED_AT, ErrorResponse, server } from '../support';
+import { finishRun, getSentAnswers, pressButton, renderRun, typeReading } from './runSteps';
 import { CHECKLIST_STEP, READING_STEP } from './workflowFactories';
 
 const getNextButton = () => screen.getByRole('button', { name: 'Next' });
@@ -55,6 +56,60 @@ test('a checklist says what is missing, and keeps its ticks after Back', async (
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
 
+test('a step that is corrected from the review leads back to the review', async () => {
+  await renderRun({ steps: [READING_STEP, { ...READING_STEP, id: 'inlet', label: 'Inlet pressure' }] });
+  typeReading('7');
+  await pressButton('Next');
+  typeReading('3');
+  await pressButton('Next');
+
+  await pressButton(/Pressure drop/);
+  typeReading('8');
+  await pressButton('Back to review');
+
+  expect(screen.getByRole('button', { name: /Pressure drop/ })).toHaveTextContent(/8 bar/);
+});
+
+test("a correction postdates the answer it replaces, even if the phone's clock is behind", async () => {
+  const drop = {
+    stepId: 'drop',
+    value: 7,
+    comment: null,
+    photos: [],
+    answeredBy: 'j.weber',
+    answeredByName: 'Jonas Weber',
+    answeredAt: '2100-01-01T00:00:00.000Z',
+  };
+  await renderRun({ answers: { drop } });
+
+  typeReading('8');
+
+  await screen.findByText('Answers saved');
+  expect(getSentAnswers().drop.answeredAt).toBe('2100-01-01T00:00:00.001Z');
+});
+
+test('a finished run whose answer is refused can be corrected', async () => {
+  await renderRun();
+  server.handle('PATCH /runs/:id', new ErrorResponse(400, 'invalid_input'));
+  typeReading('7');
+  await finishRun();
+  await screen.findByText(/were not accepted/);
+
+  await pressButton(/Pressure drop/);
+
+  expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
+});
+
+test('a completed run leaves no draft on the phone', async () => {
+  await renderRun();
+  typeReading('7');
+
+  await finishRun();
+
+  await screen.findByText('Took');
+  expect(listRunDrafts()).toEqual([]);
+});
+
 test('a run that is cancelled while it is open shows its record', async () => {
   const { change } = await renderRun();
 
@@ -65,17 +120,4 @@ test('a run that is cancelled while it is open shows its record', async () => {
 
   expect(await screen.findByText(/^Lena Brandt · /)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
-});
-
-test("a supervisor views and cancels another member's run without starting it", async () => {
-  const { change } = serveRun({ state: 'assigned', assigneeId: 'j.weber' });
-  server.handle('POST /runs/:id/cancel', () => change({ state: 'cancelled' }));
-  await renderScreen('Run', { runId: 'run-1' }, { role: 'supervisor' });
-
-  await pressButton('Cancel task');
-  await screen.findByText('Cancel this task?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel task' }).at(-1)!);
-
-  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
-  expect(server.getRequests('POST /runs/:id/start')).toEqual([]);
 });

@@ -65,6 +65,18 @@ test('an answer given offline records its author and its own time', async () => 
   expect(answers.drop).toMatchObject({ answeredByName: 'Jonas Weber', answeredAt });
 });
 
+test('an offline answer does not replace a newer one from another phone', async () => {
+  const { operator, createRun } = await createWorkflowFixture();
+  const run = await createRun();
+  const answeredAt = new Date(Date.now() + MINUTE_MS).toISOString();
+  advanceTime(HOUR_MS);
+  await getBody(patchAnswers(operator, run, { drop: { value: 8 } }));
+
+  const saved = await getBody(patchAnswers(operator, run, { drop: { value: 5, answeredAt } }));
+
+  expect(saved).toMatchObject({ answers: { drop: { value: 8 } }, lateAnswers: [{ value: 5 }] });
+});
+
 test('a run that was opened offline starts no later than its first answer', async () => {
   const { operator, createRun } = await createWorkflowFixture();
   const run = await createRun();

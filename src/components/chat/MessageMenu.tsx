@@ -45,8 +45,7 @@ export function MessageMenu({ message, conversation, onReply, onClose }: Message
     isSupervisor && {
       label: t('menu.createTask'),
       icon: 'checkbox-outline',
-      onPress: () =>
-        navigation.navigate('NewRun', { sourceMessageId: message.id, conversationId: conversation.id }),
+      onPress: () => navigation.navigate('NewRun', { sourceMessageId: message.id }),
     },
   ];
 

@@ -12,7 +12,7 @@ export function IconCaption({ icon, text }: IconCaptionProps) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size="sm" tone="tertiary" />
-      <Text variant="small" tone="tertiary" numberOfLines={2} style={styles.text}>
+      <Text variant="small" tone="tertiary" style={styles.text}>
         {text}
       </Text>
     </View>

@@ -22,7 +22,8 @@ export function NewRunForm({ source }: { source: NewRunSource }) {
   const isForUser = assigneeId === useCurrentUser().id;
   const state = useNewRunForm(source, handleCreated);
   const { isPending, isSuccess, error } = state.creation;
-  const guard = useDiscardGuard(Boolean(state.form.formState.dirtyFields.note));
+  const { dirtyFields } = state.form.formState;
+  const guard = useDiscardGuard(Boolean(dirtyFields.note || dirtyFields.asset));
   const existingRunId = isPending || isSuccess ? null : alarm?.runId;
 
   function openRun(runId: string) {

@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Step } from '../../api/workflowTemplates';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
 import { opacities, sizes, spacing } from '../../theme';
-import { EMPTY_ANSWER } from '../../utils/workflows/answers';
+import { EMPTY_ANSWER, type StepAnswers } from '../../utils/workflows/answers';
 import { SectionLabel, Surface, Text } from '../ui';
 import { AnswerRow } from './AnswerRow';
 
 interface ReviewViewProps {
   steps: Step[];
-  editor: StepEditor;
+  answers: StepAnswers;
   resolvesAlarm: boolean;
+  onSelectStep: (stepIndex: number) => void;
 }
 
-export function ReviewView({ steps, editor, resolvesAlarm }: ReviewViewProps) {
+export function ReviewView({ steps, answers, resolvesAlarm, onSelectStep }: ReviewViewProps) {
   const { t } = useTranslation('workflows');
   return (
     <>
@@ -30,10 +30,10 @@ export function ReviewView({ steps, editor, resolvesAlarm }: ReviewViewProps) {
           <Pressable
             key={step.id}
             role="button"
-            onPress={() => editor.showStep(index)}
+            onPress={() => onSelectStep(index)}
             style={({ pressed }) => pressed && styles.pressed}
           >
-            <AnswerRow step={step} answer={editor.answers[step.id] ?? EMPTY_ANSWER} style={styles.row} />
+            <AnswerRow step={step} answer={answers[step.id] ?? EMPTY_ANSWER} style={styles.row} />
           </Pressable>
         ))}
       </Surface>

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { opacities, sizes, spacing } from '../../theme';
 import { Icon, Text } from '../ui';
 
-/** Opens a run from an alarm's timeline or "Last time". */
+/** Opens a run from an alarm's timeline. */
 export function RunLink({ run }: { run: { id: string; name: string } }) {
   const navigation = useAppNavigation();
   return (

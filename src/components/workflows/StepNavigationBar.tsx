@@ -10,25 +10,32 @@ import { BottomBar, Button, Text } from '../ui';
 import { FinishButton } from './FinishButton';
 
 interface StepNavigationBarProps {
-  /** Undefined on the review. */
-  step: Step | undefined;
+  steps: Step[];
   editor: StepEditor;
+  /** Makes the main button lead to the review instead of the next step. */
+  returnsToReview: boolean;
   allowsSkipping: boolean;
 }
 
-export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigationBarProps) {
+export function StepNavigationBar({
+  steps,
+  editor,
+  returnsToReview,
+  allowsSkipping,
+}: StepNavigationBarProps) {
   const { t } = useTranslation(['workflows', 'common']);
   const { stepIndex } = editor;
+  const step = steps[stepIndex];
   const problem = step && findAnswerProblem(step, editor.answers[step.id]);
 
-  function moveBy(offset: number) {
+  function showStep(index: number) {
     Keyboard.dismiss();
-    editor.showStep(stepIndex + offset);
+    editor.showStep(index);
   }
 
   function goForward() {
     playHaptic('success');
-    if (step) moveBy(1);
+    if (step) showStep(returnsToReview ? steps.length : stepIndex + 1);
     else editor.finish();
   }
 
@@ -39,14 +46,14 @@ export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigati
         <Button
           label={t('editor.skip')}
           variant="secondary"
-          onPress={() => moveBy(1)}
+          onPress={() => showStep(stepIndex + 1)}
           style={styles.mainButton}
         />
       );
     }
     return (
       <Button
-        label={t('run.next')}
+        label={t(returnsToReview ? 'run.backToReview' : 'run.next')}
         isDisabled={Boolean(problem)}
         onPress={goForward}
         style={styles.mainButton}
@@ -67,7 +74,7 @@ export function StepNavigationBar({ step, editor, allowsSkipping }: StepNavigati
             label={t('common:actions.back')}
             icon="chevron-back"
             variant="secondary"
-            onPress={() => moveBy(-1)}
+            onPress={() => showStep(stepIndex - 1)}
           />
         )}
         {renderMainButton()}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { Step } from '../../api/workflowTemplates';
 import type { StepEditor } from '../../hooks/workflows/useRunEditor';
@@ -40,12 +40,25 @@ export function StepperScreen({
 }: StepperScreenProps) {
   const { stepIndex } = editor;
   const step = steps[stepIndex];
+  const [hasLeftReview, setHasLeftReview] = useState(false);
+
+  function correctStep(index: number) {
+    setHasLeftReview(true);
+    editor.showStep(index);
+  }
 
   return (
     <AppScreen
       {...headerProps}
       dismissIcon="close"
-      footer={<StepNavigationBar step={step} editor={editor} allowsSkipping={allowsSkipping} />}
+      footer={
+        <StepNavigationBar
+          steps={steps}
+          editor={editor}
+          returnsToReview={hasLeftReview}
+          allowsSkipping={allowsSkipping}
+        />
+      }
     >
       {/* The key returns the scroll position to the top for each step. */}
       <ScreenScrollView key={stepIndex} bottomOffset={FOCUSED_FIELD_OFFSET}>
@@ -57,7 +70,12 @@ export function StepperScreen({
         {step ? (
           <StepView step={step} stepCount={steps.length} editor={editor} />
         ) : (
-          <ReviewView steps={steps} editor={editor} resolvesAlarm={resolvesAlarm} />
+          <ReviewView
+            steps={steps}
+            answers={editor.answers}
+            resolvesAlarm={resolvesAlarm}
+            onSelectStep={correctStep}
+          />
         )}
         {status}
       </ScreenScrollView>

@@ -23,12 +23,14 @@ export function useRunProgress(run: Run) {
   const draft = useRunDraftStore((state) => state.drafts[run.id]);
   const isAssignee = canAnswerRun(run, useCurrentUser().id);
   const answers = mergeAnswers(run, isAssignee ? draft?.answers : undefined);
+  // A refusal reopens the steps, because repeating the same request may never succeed.
+  const isWaitingToSync = isAssignee && draft?.needsCompletion === true && draft.error === null;
 
   return {
     draft,
     answers,
     validStepCount: findFirstInvalidStepIndex(run.steps, answers),
-    isWaitingToSync: isAssignee && draft?.needsCompletion === true,
-    canAnswer: isAssignee && !draft?.needsCompletion,
+    isWaitingToSync,
+    canAnswer: isAssignee && !isWaitingToSync,
   };
 }

@@ -16,6 +16,7 @@ import { useRun, useRunProgress } from '../../hooks/workflows/useRun';
 import { useRunEditor } from '../../hooks/workflows/useRunEditor';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import type { ScreenProps } from '../../navigation/routes';
+import { useRunDraftStore } from '../../stores/runDraftStore';
 import { isRunOpen } from '../../utils/workflows/runs';
 
 function RunSteps({ run, onOpenMenu }: { run: Run; onOpenMenu?: () => void }) {
@@ -83,7 +84,11 @@ function LoadedRun({ run }: { run: Run }) {
 
 export function RunScreen({ route }: ScreenProps<'Run'>) {
   const { t } = useTranslation('workflows');
-  const query = useRun(route.params.runId);
+  const { runId } = route.params;
+  const query = useRun(runId);
+  // The store notifies before the query does. Without this subscription, deleting a finished run's draft
+  // would render the outdated open run, which shows its first step and creates a new draft.
+  useRunDraftStore((state) => state.drafts[runId]);
 
   if (query.data && !hasErrorStatus(query.error, 404)) return <LoadedRun run={query.data} />;
   return (

@@ -30,11 +30,21 @@ function getCurrentAnswer(run: Run, stepId: string): StepAnswer {
   return mergeAnswers(run, findRunDraft(run.id)?.answers)[stepId] ?? EMPTY_ANSWER;
 }
 
+/** The server keeps the newer of two answers, so an edit must postdate what it replaces even if the clock is slow. */
+function getAnswerTime(run: Run, stepId: string): string {
+  const replacedAnswers = [run.answers[stepId], findRunDraft(run.id)?.answers[stepId]];
+  const minimumTimesMs = replacedAnswers.flatMap((answer) =>
+    answer ? Date.parse(answer.answeredAt) + 1 : [],
+  );
+  return new Date(Math.max(getServerNow(), ...minimumTimesMs)).toISOString();
+}
+
+/** An edit withdraws a completion that the server has refused, so that the review precedes the next one. */
 export async function editAnswer(run: Run, stepId: string, changes: Partial<StepAnswer>): Promise<void> {
-  const answeredAt = new Date(getServerNow()).toISOString();
+  const answeredAt = getAnswerTime(run, stepId);
   const answer = { ...getCurrentAnswer(run, stepId), ...changes, answeredAt, isSynced: false };
   const answers = { ...findRunDraft(run.id)?.answers, [stepId]: answer };
-  await editDraft(run, { answers, error: null }).finally(() =>
+  await editDraft(run, { answers, needsCompletion: false, error: null }).finally(() =>
     scheduleDelivery(run.id, DELIVERY_DEBOUNCE_MS),
   );
 }

@@ -78,7 +78,13 @@ function repeatsStoredAnswer(run: Run, { stepId, value, comment }: Answer): bool
   return stored?.comment === comment && isDeepStrictEqual(stored.value, value);
 }
 
+function predatesStoredAnswer(run: Run, { stepId, answeredAt }: Answer): boolean {
+  const stored = run.answers[stepId];
+  return stored !== undefined && answeredAt < stored.answeredAt;
+}
+
 function mergeAnswers(run: RunRecord, newAnswers: Answer[]): Partial<RunRecord> {
+  if (newAnswers.length === 0) return {};
   const answers = {
     ...run.answers,
     ...Object.fromEntries(newAnswers.map((answer) => [answer.stepId, answer])),
@@ -102,7 +108,7 @@ function mergeLateAnswers(run: RunRecord, newAnswers: Answer[]): Partial<RunReco
   return { lateAnswers: [...keptAnswers, ...newAnswers] };
 }
 
-/** Answers that arrive after the run was reassigned or finished are kept as late answers. */
+/** An answer that arrives after a reassignment, the run's end or a newer answer is kept as a late answer. */
 export function saveAnswers(
   context: ServerContext,
   caller: MemberCaller,
@@ -120,11 +126,12 @@ export function saveAnswers(
     }
     if (newAnswers.length === 0) return run;
 
-    const isLate = !isRunOpen(run) || run.assigneeId !== caller.userId;
-    return saveRun(
-      transaction,
-      run,
-      isLate ? mergeLateAnswers(run, newAnswers) : mergeAnswers(run, newAnswers),
-    );
+    const canAnswer = isRunOpen(run) && run.assigneeId === caller.userId;
+    const lateAnswers = newAnswers.filter((answer) => !canAnswer || predatesStoredAnswer(run, answer));
+    const currentAnswers = newAnswers.filter((answer) => !lateAnswers.includes(answer));
+    return saveRun(transaction, run, {
+      ...mergeAnswers(run, currentAnswers),
+      ...mergeLateAnswers(run, lateAnswers),
+    });
   });
 }

@@ -46,7 +46,9 @@ export const runSchema = z
     state: z.enum(['assigned', 'in_progress', 'completed', 'cancelled']),
     currentStep: z.number().describe('The index of the first step without a valid answer, or the step count'),
     answers: z.record(z.string(), answerSchema).describe('By step ID'),
-    lateAnswers: z.array(answerSchema).describe('Arrived after the run was reassigned or finished'),
+    lateAnswers: z
+      .array(answerSchema)
+      .describe('Arrived after a reassignment, the end of the run or a newer answer'),
     createdBy: z.string(),
     createdByName: z.string(),
     createdAt: timestampSchema,

@@ -125,6 +125,7 @@ export const workflows: typeof english = {
     photoRefused: 'Abgelehnt',
     next: 'Weiter',
     review: 'Überblick',
+    backToReview: 'Zum Überblick',
     reviewTitle: 'Antworten prüfen',
     reviewHint: 'Tippen Sie auf einen Schritt, um ihn zu ändern.',
     reviewAlarmHint: 'Tippen Sie auf einen Schritt, um ihn zu ändern. Der Abschluss behebt den Alarm.',
@@ -161,7 +162,8 @@ export const workflows: typeof english = {
     duration: 'Dauer',
     steps: 'Schritte',
     lateAnswers: 'Nachgereichte Antworten',
-    lateAnswersHint: 'Sie kamen an, nachdem die Aufgabe abgebrochen, neu zugewiesen oder erledigt wurde.',
+    lateAnswersHint:
+      'Sie kamen an, nachdem die Aufgabe abgebrochen, neu zugewiesen oder erledigt wurde, oder nach einer neueren Antwort.',
   },
   manage: {
     menu: 'Optionen zur Aufgabe',

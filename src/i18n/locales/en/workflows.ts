@@ -109,6 +109,7 @@ export const workflows = {
     photoRefused: 'Not accepted',
     next: 'Next',
     review: 'Review',
+    backToReview: 'Back to review',
     reviewTitle: 'Check your answers',
     reviewHint: 'Tap a step to change it.',
     reviewAlarmHint: 'Tap a step to change it. Finishing resolves the alarm.',
@@ -143,7 +144,8 @@ export const workflows = {
     duration: 'Took',
     steps: 'Steps',
     lateAnswers: 'Late answers',
-    lateAnswersHint: 'These arrived after the task was cancelled, reassigned or completed.',
+    lateAnswersHint:
+      'These arrived after the task was cancelled, reassigned or completed, or after a newer answer.',
   },
   manage: {
     menu: 'Task options',

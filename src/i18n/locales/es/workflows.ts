@@ -53,7 +53,7 @@ export const workflows: typeof english = {
   },
   tasks: {
     title: 'Tareas',
-    segments: { mine: 'Mías', team: 'Equipo', finished: 'Terminadas' },
+    segments: { mine: 'Mías', team: 'De otros', finished: 'Terminadas' },
     progress: '{{done}} de {{total}} pasos',
     flagged: '{{total}} fuera de rango',
     pageFailed: 'No se pudieron cargar las tareas anteriores.',
@@ -61,7 +61,7 @@ export const workflows: typeof english = {
     empty: {
       mine: { title: 'No hay tareas abiertas', message: 'Las tareas que se le asignen aparecerán aquí.' },
       team: {
-        title: 'El equipo no tiene tareas abiertas',
+        title: 'Nadie más tiene tareas abiertas',
         message: 'Asigne un flujo para seguir aquí su avance.',
       },
       finished: {
@@ -125,6 +125,7 @@ export const workflows: typeof english = {
     photoRefused: 'Rechazada',
     next: 'Siguiente',
     review: 'Revisión',
+    backToReview: 'Ir a la revisión',
     reviewTitle: 'Revise sus respuestas',
     reviewHint: 'Toque un paso para cambiarlo.',
     reviewAlarmHint: 'Toque un paso para cambiarlo. Al finalizar se resuelve la alarma.',
@@ -160,7 +161,8 @@ export const workflows: typeof english = {
     duration: 'Duración',
     steps: 'Pasos',
     lateAnswers: 'Respuestas tardías',
-    lateAnswersHint: 'Llegaron después de cancelar, reasignar o completar la tarea.',
+    lateAnswersHint:
+      'Llegaron después de cancelar, reasignar o completar la tarea, o tras una respuesta más reciente.',
   },
   manage: {
     menu: 'Opciones de la tarea',
