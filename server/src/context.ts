@@ -52,7 +52,7 @@ export async function createContext({
     outboxNotifier: createOutboxNotifier(database, logger),
     shutdownSignal,
     signInLimiters: createSignInLimiters(database),
-    botGateway: createBotGatewayState(settings.BOT_RATE_LIMIT_PER_SECOND),
+    botGateway: createBotGatewayState(database, settings.BOT_RATE_LIMIT_PER_SECOND),
     pollRegistry: createPollRegistry(),
     cardUpdateThrottle: createCardUpdateThrottle(),
     mediaStore: await createConfiguredStore(settings),

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { hashSecret } from '../../src/secrets.js';
 import { openPoll } from '../commands/command-fixture.js';
 import { createClient, getBody } from '../support/clients.js';
 import { createEcosystemFixture } from '../support/fixtures.js';
@@ -55,6 +56,21 @@ test('a secret without "Bearer" gets a 401 that shows the expected header', asyn
 
   expect(response.status).toBe(401);
   expect(response.body.error.message).toBe('Expected the header "Authorization: Bearer <secret>"');
+});
+
+test('secrets that are looked up together each find their own bot', async () => {
+  const first = await createEcosystemFixture();
+  const second = await createEcosystemFixture();
+  const secrets = [second.bot.secret, 'swb_unknown', first.bot.secret, second.bot.secret];
+
+  const owners = await testServer.context.botGateway.secretOwners.loadMany(secrets.map(hashSecret));
+
+  expect(owners).toMatchObject([
+    { id: second.bot.id },
+    undefined,
+    { id: first.bot.id },
+    { id: second.bot.id },
+  ]);
 });
 
 test('replacing the secret invalidates the old one at once by default', async () => {

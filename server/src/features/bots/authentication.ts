@@ -6,7 +6,7 @@ import { hashSecret } from '../../secrets.js';
 import { recordBotActivity } from './activity.js';
 import type { BotRefusal } from './activity-schemas.js';
 import { recordBotContact } from './presence.js';
-import { findSecretOwner, type SecretOwner } from './queries.js';
+import type { SecretOwner } from './queries.js';
 import { describeRefusal, getRoutePath } from './refusal.js';
 import type { BotIdentity } from './schemas.js';
 
@@ -26,7 +26,7 @@ function recordRefusal(
 export async function authenticateBot(context: ServerContext, request: Request): Promise<SecretOwner> {
   const secret = getBearerToken(request);
   if (!secret) throw new ApiError('unauthorized', 'Expected the header "Authorization: Bearer <secret>"');
-  const bot = await findSecretOwner(context.database, hashSecret(secret));
+  const bot = await context.botGateway.secretOwners.load(hashSecret(secret));
   if (!bot) throw new ApiError('unauthorized', 'The Authorization header holds no valid bot secret');
   if (bot.status === 'active' && !bot.isSecretExpired) return bot;
 

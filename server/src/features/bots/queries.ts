@@ -38,14 +38,17 @@ export interface SecretOwner extends BotIdentity, Pick<Bot, 'status' | 'isOnline
   isSecretExpired: boolean;
 }
 
-export function findSecretOwner(database: Queryable, secretHash: string): Promise<SecretOwner | null> {
-  return database.queryOptionalRow<SecretOwner>(
-    `select ${BOT_IDENTITY_COLUMNS}, status, is_online as "isOnline",
-            secret_hash <> $1 and previous_secret_expires_at <= $2 as "isSecretExpired"
-     from bots
-     where secret_hash = $1 or previous_secret_hash = $1`,
-    [secretHash, new Date()],
+/** Returns the owner of each hash, in the order of `secretHashes`. */
+export async function findSecretOwners(database: Queryable, secretHashes: readonly string[]) {
+  const owners = await database.queryRows<SecretOwner & { hash: string }>(
+    `select hash, ${BOT_IDENTITY_COLUMNS}, status, is_online as "isOnline",
+            secret_hash <> hash and previous_secret_expires_at <= $2 as "isSecretExpired"
+     from json_array_elements_text($1) as hash,
+          lateral (select * from bots where hash in (secret_hash, previous_secret_hash) limit 1) as bot`,
+    [JSON.stringify(secretHashes), new Date()],
   );
+  const ownersByHash = new Map(owners.map(({ hash, ...owner }) => [hash, owner]));
+  return secretHashes.map((hash) => ownersByHash.get(hash));
 }
 
 /** With `readerId`, only the conversations that this user can read. */
