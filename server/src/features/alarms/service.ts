@@ -23,20 +23,18 @@ async function announceNewAlarm(transaction: Transaction, alarm: AlarmRecord): P
   // Published before the chat message, so that it is the first to leave the server.
   publishEvent(transaction, alarmNewEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
 
-  await enqueueAlarmPush(transaction, alarm, 'raised');
   const timer = getNextTimer(alarm);
-  if (timer) await scheduleTimer(transaction, alarm.id, timer);
-
-  // The app draws the message from the alarm. The body serves previews and search.
-  await appendMessage(
-    transaction,
-    { id: alarm.conversationId, ecosystemId: alarm.ecosystemId, isOpen: true },
-    {
+  const botChat = { id: alarm.conversationId, ecosystemId: alarm.ecosystemId, isOpen: true };
+  await Promise.all([
+    enqueueAlarmPush(transaction, alarm, 'raised'),
+    timer && scheduleTimer(transaction, alarm.id, timer),
+    // The app draws the message from the alarm. The body serves previews and search.
+    appendMessage(transaction, botChat, {
       sender: { type: 'bot', id: alarm.botId, name: alarm.botName },
       body: alarm.title ? `${alarm.asset} · ${alarm.title}` : alarm.asset,
       alarmId: alarm.id,
-    },
-  );
+    }),
+  ]);
 }
 
 async function findLinkedCard(transaction: Transaction, botId: string, cardKey?: string | null) {

@@ -4,6 +4,7 @@ import type { Queryable } from '../../database/database.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { getCard } from '../cards/queries.js';
+import type { Card } from '../cards/schemas.js';
 import type { MemberCaller } from '../ecosystems/access.js';
 import { assertRole } from '../ecosystems/roles.js';
 import { parseActionInput } from './action-input.js';
@@ -28,10 +29,9 @@ async function findRepeatedAction(
 async function buildActionCommand(
   database: Queryable,
   { userId, role }: MemberCaller,
-  cardId: string,
+  { id: cardId, botId, key: cardKey, isReadOnly, actions }: Card,
   { actionId, clientId, ...request }: CardActionRequest,
 ): Promise<NewCommand> {
-  const { botId, key: cardKey, isReadOnly, actions } = await getCard(database, cardId);
   if (isReadOnly || botId === null || cardKey === null) {
     throw new ApiError('card_read_only', `Card "${cardId}" has no active bot`);
   }
@@ -65,14 +65,20 @@ export async function startCardAction(
   cardId: string,
   request: CardActionRequest,
 ): Promise<CardAction> {
-  const repeatedAction = await findRepeatedAction(context.database, caller.userId, cardId, request);
+  const [repeatedAction, card] = await Promise.all([
+    findRepeatedAction(context.database, caller.userId, cardId, request),
+    getCard(context.database, cardId),
+  ]);
   if (repeatedAction) return repeatedAction;
-  const command = await buildActionCommand(context.database, caller, cardId, request);
+  const command = await buildActionCommand(context.database, caller, card, request);
 
   return runTransaction(context, async (transaction) => {
     if (await insertCommand(transaction, command)) {
-      await scheduleCommand(transaction, command);
-      return publishCardAction(transaction, cardId, command.id);
+      const [action] = await Promise.all([
+        publishCardAction(transaction, cardId, command.id),
+        scheduleCommand(transaction, command),
+      ]);
+      return action;
     }
     const concurrentAction = await findRepeatedAction(transaction, caller.userId, cardId, request);
     if (concurrentAction) return concurrentAction;
