@@ -14,16 +14,16 @@ interface RecentActionsProps {
 
 export function RecentActions({ state: { entries, query }, now }: RecentActionsProps) {
   const { t } = useTranslation(['cards', 'common']);
-  const storedEntries = entries.filter(({ userName }) => userName !== null);
+  const listedEntries = entries.filter(({ userName, mayHaveRun }) => userName !== null || mayHaveRun);
   const retry = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
 
   return (
     <View testID="recent-actions" style={styles.section}>
       <SectionLabel>{t('recentActions.title')}</SectionLabel>
-      {storedEntries.map((entry) => (
+      {listedEntries.map((entry) => (
         <ActionEntryRow key={entry.clientId} entry={entry} now={now} />
       ))}
-      {query.data?.length === 0 && (
+      {query.data && listedEntries.length === 0 && (
         <Text variant="small" tone="secondary">
           {t('recentActions.empty')}
         </Text>
