@@ -22,15 +22,16 @@ interface CardDetailProps {
 }
 
 const RANGES = ['1h', '8h', '24h', '7d'] as const;
-/** The header may cut off a longer title, so the page repeats it. */
-const MAX_HEADER_TITLE_LENGTH = 24;
+/** Estimates of whether the header cuts off the title, which the page then repeats. */
+const HEADER_CHARACTER_WIDTH = 11;
+const HEADER_BUTTONS_WIDTH = 112;
 /** Six long actions with their results must leave room for the values. */
 const MAX_FOOTER_HEIGHT_FRACTION = 0.35;
 
 export function CardDetail({ card }: CardDetailProps) {
   const { t } = useTranslation('cards');
   const { formatAgo } = useFormatter();
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const now = useNow();
   const liveness = useLiveness(card, now);
   const actionsState = useCardActions(card, liveness === 'botRevoked', now);
@@ -40,6 +41,7 @@ export function CardDetail({ card }: CardDetailProps) {
   const isInterrupted = liveness === 'botOffline' || liveness === 'machineSilent' || liveness === 'stale';
   const isExplained = isInterrupted || liveness === 'waiting' || liveness === 'botRevoked';
   const subtitle = liveness === 'static' ? t('updated', { age }) : t(`liveness.${liveness}`);
+  const fitsHeader = card.title.length * HEADER_CHARACTER_WIDTH <= windowWidth - HEADER_BUTTONS_WIDTH;
   const hasHiddenActions =
     liveness !== 'botRevoked' && card.actions.length > 0 && actionsState.actions.length === 0;
 
@@ -71,7 +73,7 @@ export function CardDetail({ card }: CardDetailProps) {
         />
       )}
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {card.title.length > MAX_HEADER_TITLE_LENGTH && <Text variant="heading">{card.title}</Text>}
+        {!fitsHeader && <Text variant="heading">{card.title}</Text>}
         {isExplained && (
           <Banner
             tone={isInterrupted ? 'warning' : 'neutral'}
