@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { recordVideo } from './chat-steps';
 import { createPlant, expect, openDrawerEntry, test } from './support';
-import { openBotChat, postPressCard, receiveCommand } from './support/cards';
+import { fillInput, openBotChat, postPressCard, receiveCommand } from './support/cards';
 import { getServerUrl } from './support/environment';
 
 test('acceptance check 11: an action on the card of an offline bot fails after 15 s', async ({
@@ -115,7 +115,7 @@ test("a limit's workflow is chosen in the editor and linked to its alarm", async
   await admin.api.post(`/workflow-templates/${id}/publish`, workflow);
   const { page } = await openDevice(admin);
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const fill = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+  const fill = (name: string, text: string) => fillInput(page, name, text);
 
   await openDrawerEntry(page, 'cardTemplates');
   await press('New template');
@@ -143,7 +143,7 @@ test("an admin's template and one curl command move a gauge, raise an alarm and 
   const { ecosystem, admin, bot } = await createPlant();
   const { page } = await openDevice(admin);
   const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
-  const fill = (name: string, text: string) => page.getByRole('textbox', { name, exact: true }).fill(text);
+  const fill = (name: string, text: string) => fillInput(page, name, text);
   const listAlarms = async (stateFilter: string) =>
     (await admin.api.get(`/ecosystems/${ecosystem.id}/alarms?stateFilter=${stateFilter}`)).items;
 
@@ -151,9 +151,9 @@ test("an admin's template and one curl command move a gauge, raise an alarm and 
   await press('New template');
   await fill('Card title', 'Hydraulic unit');
   await press('New field');
+  await page.getByRole('tab', { name: 'Gauge' }).click();
   await fill('Label', 'Oil temperature');
   await fill('Unit', '°C');
-  await page.getByRole('tab', { name: 'Gauge' }).click();
   await press('New limit');
   await fill('Limit', '80');
   await press('Add limit');

@@ -2,19 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { createPhoto } from '../chat-steps';
 import { capture, createPlant, openDrawerEntry, t, test, type TestBot } from '../support';
-import { openBotChat, postPressCard, receiveCommand, RESET_ACTION, SPEED_ACTION } from '../support/cards';
+import {
+  fillInput,
+  openBotChat,
+  postPressCard,
+  receiveCommand,
+  RESET_ACTION,
+  SPEED_ACTION,
+} from '../support/cards';
 
 const MINUTE_MS = 60_000;
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-/** The click waits until a sheet has come to rest; focusing earlier would scroll the page. */
-async function fillInput(page: Page, name: string, text: string) {
-  const input = page.getByRole('textbox', { name, exact: true });
-  await input.click();
-  await input.fill(text);
 }
 
 function openCardDetail(page: Page, title: string) {

@@ -56,3 +56,10 @@ export async function openBotChat(page: Page, bot: TestBot): Promise<void> {
     .click();
   await page.getByTestId('card').first().waitFor();
 }
+
+/** The click waits until a sheet has come to rest; focusing earlier would scroll the page. */
+export async function fillInput(page: Page, name: string, text: string) {
+  const input = page.getByRole('textbox', { name, exact: true });
+  await input.click();
+  await input.fill(text);
+}
