@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { Badge, Button, ProgressBar, SegmentedControl, SwitchRow } from '../../src/components/ui';
+import { Badge, Button, ProgressBar, SegmentedControl, StatTile, SwitchRow } from '../../src/components/ui';
 import { renderUi } from './renderUi';
 
 test('a button ignores a second press while its promise is pending', () => {
@@ -63,4 +64,12 @@ test.each([
   renderUi(<ProgressBar label="Upload" fraction={fraction} />);
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: expectedPercent });
+});
+
+test('a unit sets no line height on Android, where that would clip its number', () => {
+  renderUi(<StatTile label="Oil" value="95" unit="°C" />);
+
+  const { lineHeight } = StyleSheet.flatten(screen.getByText('°C').props.style);
+
+  expect(lineHeight).toBe(Platform.select({ android: undefined, ios: 20 }));
 });
