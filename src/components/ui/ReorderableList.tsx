@@ -23,6 +23,8 @@ interface ReorderableListProps<Item> {
 }
 
 const DRAG_DELAY_MS = 180;
+/** Must exceed the distance at which a phone starts to scroll (8 to 10 points), or the drag gesture blocks that. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 /** A screen's scrolling list of cards. Holding a handle drags its card; tapping it offers Move up and Move down. */
 export function ReorderableList<Item>({
@@ -90,7 +92,7 @@ export function ReorderableList<Item>({
         keyExtractor={getKey}
         renderItem={renderCard}
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-        activationDistance={5}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         ListHeaderComponent={header}
