@@ -16,6 +16,13 @@ interface MediaImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Android crashes when it draws a bitmap above 100 MB, at 4 bytes a pixel. */
+const MAX_BITMAP_PIXEL_COUNT = 25_000_000;
+
+function canDrawAtFullSize({ width, height }: ViewableMedia): boolean {
+  return width !== null && height !== null && width * height <= MAX_BITMAP_PIXEL_COUNT;
+}
+
 /** Loads with the user's token. An image that failed is loaded again when the connection returns. */
 export function MediaImage({ media, quality = 'thumbnail', contentFit = 'cover', style }: MediaImageProps) {
   const { t } = useTranslation('chat');
@@ -35,7 +42,7 @@ export function MediaImage({ media, quality = 'thumbnail', contentFit = 'cover',
           recyclingKey={source.uri}
           contentFit={contentFit}
           cachePolicy="memory-disk"
-          allowDownscaling={quality === 'thumbnail'}
+          allowDownscaling={quality === 'thumbnail' || !canDrawAtFullSize(media)}
           transition={motion.fastMs}
           onError={() => setFailedAttemptKey(attemptKey)}
           onLoad={() => setFailedAttemptKey(null)}
