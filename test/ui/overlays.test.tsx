@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   CodeBlock,
@@ -48,6 +49,40 @@ test('a sheet that its owner hides leaves the screen without calling onClose', a
 
   await waitFor(() => expect(screen.queryByText('Revoke bot?')).not.toBeOnTheScreen());
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a screen reader cannot reach the screen under a sheet', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+  renderUi(
+    <>
+      <Text>Press-07</Text>
+      {createConfirmSheet()}
+    </>,
+  );
+
+  expect(await screen.findByText('Revoke bot?')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Press-07')).not.toBeOnTheScreen());
+});
+
+test('a screen reader reaches the screen again once its sheet has closed', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  renderUi(
+    <>
+      <Text>Press-07</Text>
+      {createConfirmSheet()}
+    </>,
+  );
+  await waitFor(() => expect(screen.queryByText('Press-07')).not.toBeOnTheScreen());
+
+  screen.rerender(
+    <>
+      <Text>Press-07</Text>
+      {createConfirmSheet({ isVisible: false })}
+    </>,
+  );
+
+  expect(await screen.findByText('Press-07')).toBeOnTheScreen();
 });
 
 test('a select field reports the option chosen in its sheet', async () => {

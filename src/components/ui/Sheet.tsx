@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion, sizes, spacing } from '../../theme';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetLayer, useOpenSheetId } from './SheetLayer';
 import { Text } from './Text';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -40,6 +42,8 @@ function PresentedSheet({
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
+  const sheetId = useOpenSheetId();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
 
   // In a layout effect `dismiss` precedes the portal's cleanup, which skips a sheet that has not opened yet.
   useLayoutEffect(() => {
@@ -92,8 +96,10 @@ function PresentedSheet({
       onDismiss={handleDismiss}
       style={{ marginHorizontal: Math.max(0, (windowWidth - sizes.maxContentWidth) / 2) }}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <SheetLayer
+          ref={contentRef}
+          sheetId={sheetId}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -112,7 +118,7 @@ function PresentedSheet({
             </View>
           ) : null}
           <View style={isPadded && styles.paddedContent}>{children}</View>
-        </View>
+        </SheetLayer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

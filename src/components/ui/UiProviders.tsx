@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme';
+import { SheetLayer } from './SheetLayer';
 import { ToastHost } from './ToastHost';
 
 interface UiProvidersProps {
@@ -18,7 +19,9 @@ export function UiProviders({ children }: UiProvidersProps) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <BottomSheetModalProvider>
+            <SheetLayer style={styles.screens}>{children}</SheetLayer>
+          </BottomSheetModalProvider>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>
@@ -28,4 +31,5 @@ export function UiProviders({ children }: UiProvidersProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   root: { flex: 1, backgroundColor: colors.background },
+  screens: { flex: 1 },
 }));
