@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -11,10 +12,12 @@ interface ReviewViewProps {
   steps: Step[];
   answers: StepAnswers;
   resolvesAlarm: boolean;
+  /** Shown above the answers, so that a long list cannot hide a refusal. */
+  status: ReactNode;
   onSelectStep: (stepIndex: number) => void;
 }
 
-export function ReviewView({ steps, answers, resolvesAlarm, onSelectStep }: ReviewViewProps) {
+export function ReviewView({ steps, answers, resolvesAlarm, status, onSelectStep }: ReviewViewProps) {
   const { t } = useTranslation('workflows');
   return (
     <>
@@ -25,6 +28,7 @@ export function ReviewView({ steps, answers, resolvesAlarm, onSelectStep }: Revi
         </Text>
         <Text tone="secondary">{t(resolvesAlarm ? 'run.reviewAlarmHint' : 'run.reviewHint')}</Text>
       </View>
+      {status}
       <Surface isPadded={false}>
         {steps.map((step, index) => (
           <Pressable

@@ -20,7 +20,7 @@ interface StepperScreenProps {
   allowsSkipping?: boolean;
   /** Shown above the first step. */
   introduction?: ReactNode;
-  /** Shown under every step and the review. */
+  /** Shown under every step and on the review. */
   status: ReactNode;
 }
 
@@ -74,10 +74,11 @@ export function StepperScreen({
             steps={steps}
             answers={editor.answers}
             resolvesAlarm={resolvesAlarm}
+            status={status}
             onSelectStep={correctStep}
           />
         )}
-        {status}
+        {step && status}
       </ScreenScrollView>
     </AppScreen>
   );
