@@ -1,15 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { t, type TestUser } from './support';
 
 export function createConversation(user: TestUser, ecosystemId: string, request: object) {
   return user.api.post(`/ecosystems/${ecosystemId}/conversations`, request);
-}
-
-export function postMessage(user: TestUser, conversationId: string, body: string, parentId?: string) {
-  return user.api.post('/messages', { conversationId, clientId: randomUUID(), body, parentId });
 }
 
 /** Of several matches, the last belongs to the topmost screen or sheet. */

@@ -1,4 +1,5 @@
-import { createConversation, goBack, postMessage, pressButton, searchFor } from './conversation-steps';
+import { postMessage } from './chat-steps';
+import { createConversation, goBack, pressButton, searchFor } from './conversation-steps';
 import { createPlant, expect, openTab, test } from './support';
 
 async function sendText(page, text: string) {
@@ -98,7 +99,7 @@ test('opening a topic also clears the count of its replies', async ({ openDevice
   const { ecosystem, supervisor, operator } = await createPlant();
   const topic = await createConversation(supervisor, ecosystem.id, { kind: 'topic', title: 'Safety' });
   const post = await postMessage(supervisor, topic.id, 'Near miss at bay 2');
-  await postMessage(supervisor, topic.id, 'A mirror is ordered', post.id);
+  await postMessage(supervisor, topic.id, 'A mirror is ordered', { parentId: post.id });
   const { page } = await openDevice(operator);
   await openTab(page, 'Topics');
 
@@ -114,12 +115,9 @@ for (const location of ['chat', 'thread']) {
     const { id } = await createConversation(supervisor, ecosystem.id, { kind, title: 'Hydraulics' });
     const postId = kind === 'topic' ? (await postMessage(supervisor, id, 'Leak log')).id : undefined;
     for (let index = 0; index < 120; index++) {
-      await postMessage(
-        supervisor,
-        id,
-        index === 40 ? 'Ölfilter replaced' : `Round ${index} is fine`,
-        postId,
-      );
+      await postMessage(supervisor, id, index === 40 ? 'Ölfilter replaced' : `Round ${index} is fine`, {
+        parentId: postId,
+      });
     }
     const { page } = await openDevice(supervisor);
 

@@ -151,6 +151,7 @@ test('chat: a video', async ({ openDevice }) => {
   await attachVideo(page);
   await sendText(page, 'Listen to the ram.');
   await page.getByRole('img', { name: t('chat:message.sent') }).waitFor();
+  await page.getByTestId('video-poster').waitFor();
   await capture(page, 'chat/video');
 
   await page.getByRole('button', { name: t('chat:media.playVideo') }).click();
@@ -160,14 +161,14 @@ test('chat: a video', async ({ openDevice }) => {
 
 test('chat: loading, error and unread history', async ({ openDevice }) => {
   const { operator, supervisor, bot } = await createPlant();
+  const device = await openDevice(operator);
+  const { page } = device;
+  const endFailures = await device.failRequests('GET /conversations/:id/messages');
   for (let number = 1; number <= 30; number++) {
     const { createdAt } = await postMessage(supervisor, bot.conversationId, `Pallet ${number} is wrapped.`);
     if (number === 5)
       await operator.api.post(`/conversations/${bot.conversationId}/read`, { lastReadAt: createdAt });
   }
-  const device = await openDevice(operator);
-  const { page } = device;
-  const endFailures = await device.failRequests('GET /conversations/:id/messages');
   await openChat(page, bot.name);
   await capture(page, 'chat/loading');
 

@@ -1,6 +1,7 @@
 import { drawGaugePhoto } from '../../server/dev/demo/gauge-photo';
-import { createConversation, goBack, postMessage, pressButton, searchFor } from '../conversation-steps';
-import { capture, createEmptyPlant, createPlant, openTab, t, test } from '../support';
+import { openChat, postMessage, sendText } from '../chat-steps';
+import { createConversation, goBack, pressButton, searchFor } from '../conversation-steps';
+import { capture, createEmptyPlant, createPlant, enterEcosystem, openTab, signIn, t, test } from '../support';
 
 const LONG_TITLE = 'Planned shutdown of the packaging line, hall 12, in week 34';
 
@@ -59,13 +60,10 @@ async function createBusyPlant() {
     safety.id,
     'Near miss at bay 2: the forklift cannot see people coming.',
   );
-  await postMessage(
-    inspector,
-    safety.id,
-    'Same for me last week, on my way from the lab to the press.',
-    post.id,
-  );
-  await postMessage(admin, safety.id, 'A mirror is ordered.', post.id);
+  await postMessage(inspector, safety.id, 'Same for me last week, on my way from the lab to the press.', {
+    parentId: post.id,
+  });
+  await postMessage(admin, safety.id, 'A mirror is ordered.', { parentId: post.id });
   return plant;
 }
 
@@ -162,4 +160,48 @@ test('conversations: empty', async ({ openDevice }) => {
   const { page } = await openDevice((await createEmptyPlant()).admin);
   await page.getByText(t('conversations:chats.empty.title')).waitFor();
   await capture(page, 'conversations/chats-empty');
+});
+
+for (const state of ['loading', 'error']) {
+  test(`conversations: ${state}`, async ({ openDevice }) => {
+    const { ecosystem, admin } = await createEmptyPlant();
+    const { page, delayRequests, failRequests } = await openDevice();
+    await (state === 'loading' ? delayRequests : failRequests)('GET /ecosystems/:id/conversations');
+    await signIn(page, admin);
+    await enterEcosystem(page, ecosystem.name);
+    if (state === 'error') await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+    await capture(page, `conversations/chats-${state}`);
+
+    await openTab(page, 'Topics');
+    if (state === 'error')
+      await page
+        .getByRole('button', { name: t('common:actions.retry') })
+        .last()
+        .waitFor();
+    await capture(page, `conversations/topics-${state}`);
+  });
+}
+
+test('conversations: unsent messages', async ({ openDevice }) => {
+  const { ecosystem, operator, supervisor, bot } = await createPlant();
+  const request = { kind: 'chat', title: 'Early shift', memberIds: [operator.id] };
+  const chat = await createConversation(supervisor, ecosystem.id, request);
+  const { page, goOffline, goOnline } = await openDevice(operator);
+  await page.getByText('Early shift').waitFor();
+  await goOffline();
+  await openChat(page, 'Early shift');
+  await sendText(page, 'The feeder on line 3 jams every tenth part.');
+  await goBack(page);
+  await openChat(page, bot.name);
+  await sendText(page, '/status');
+  await goBack(page);
+  await page.getByText(t('conversations:row.notSent')).waitFor({ timeout: 20_000 });
+  await capture(page, 'conversations/chats-unsent');
+
+  await supervisor.api.delete(`/conversations/${chat.id}/members/${operator.id}`);
+  await goOnline();
+  await page.getByText(t('conversations:undeliverable.message', { count: 1 })).waitFor({ timeout: 20_000 });
+  await capture(page, 'conversations/chats-undeliverable');
+  await pressButton(page, t('conversations:undeliverable.show'));
+  await capture(page, 'conversations/undeliverable-menu');
 });

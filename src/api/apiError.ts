@@ -7,6 +7,7 @@ interface ApiErrorOptions {
   message: string;
   status: number | null;
   details?: Record<string, unknown>;
+  retryAfterMs?: number;
   cause?: unknown;
 }
 
@@ -16,12 +17,15 @@ export class ApiError extends Error {
   readonly code: string;
   readonly status: number | null;
   readonly details: Record<string, unknown>;
+  /** From the `Retry-After` header; 0 without one. */
+  readonly retryAfterMs: number;
 
-  constructor({ code, message, status, details = {}, cause }: ApiErrorOptions) {
+  constructor({ code, message, status, details = {}, retryAfterMs = 0, cause }: ApiErrorOptions) {
     super(message, { cause });
     this.code = code;
     this.status = status;
     this.details = details;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

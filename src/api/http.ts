@@ -47,7 +47,8 @@ function createApiError(config: RequestConfig, response: AxiosResponse | undefin
   const code =
     body?.code ?? (status === null || status >= 500 ? NETWORK_ERROR_CODE : UNEXPECTED_RESPONSE_CODE);
   const message = `${config.method.toUpperCase()} ${config.url} failed with code ${code}, status ${status}`;
-  return new ApiError({ code, status, message, details: body?.details, cause });
+  const retryAfterMs = Number(response?.headers['retry-after']) * 1_000 || 0;
+  return new ApiError({ code, status, message, details: body?.details, retryAfterMs, cause });
 }
 
 /** Sends a request outside the current session, as signing in and revoking an old token do. */

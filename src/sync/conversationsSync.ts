@@ -17,7 +17,7 @@ import {
   updateCachedConversation,
 } from './conversationCache';
 import { markCountsOutdated } from './ecosystemsSync';
-import { clearUnsentReadMarks, sendUnsentReadMarks } from './readMarks';
+import { deleteUnsentReadMarks, loadUnsentReadMarks, sendUnsentReadMarks } from './readMarks';
 
 function handleUpdate(update: ConversationUpdate): void {
   const cached = findCachedConversation(update);
@@ -58,5 +58,6 @@ export const conversationsSync: AreaSync = {
     },
   },
   catchUp: sendUnsentReadMarks,
-  onSessionEnd: clearUnsentReadMarks,
+  onSessionStart: loadUnsentReadMarks,
+  onSessionEnd: deleteUnsentReadMarks,
 };

@@ -1,6 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { isRetryableError } from '../api/apiError';
 import { markConversationRead, type Conversation } from '../api/conversations';
 import { runInBackground } from '../services/reportError';
+import { getSession, type Session } from '../stores/sessionStore';
+import { getUserStorageKey } from '../stores/userStorageKey';
 import {
   cacheConversation,
   findCachedConversation,
@@ -9,9 +13,18 @@ import {
 } from './conversationCache';
 import { markCountsOutdated } from './ecosystemsSync';
 
+const STORAGE_NAME = 'readMarks';
+
 /** The newest mark per conversation ID that the server has not confirmed. */
-const unsentMarks = new Map<string, string>();
+let unsentMarks = new Map<string, string>();
 const sendingConversationIds = new Set<string>();
+
+function storeUnsentMarks(): void {
+  const session = getSession();
+  if (!session) return;
+  const json = JSON.stringify([...unsentMarks]);
+  runInBackground(AsyncStorage.setItem(getUserStorageKey(session, STORAGE_NAME), json), 'Storing read marks');
+}
 
 /** Keeps one request in flight per conversation, so a busy chat sends only its newest mark. */
 async function sendReadMarks(conversationId: string): Promise<void> {
@@ -29,6 +42,7 @@ async function sendReadMarks(conversationId: string): Promise<void> {
     throw error;
   } finally {
     sendingConversationIds.delete(conversationId);
+    storeUnsentMarks();
   }
 }
 
@@ -43,6 +57,7 @@ export function advanceReadMark(conversation: Conversation, lastReadAt: string):
       : cached,
   );
   unsentMarks.set(conversation.id, lastReadAt);
+  storeUnsentMarks();
   runInBackground(sendReadMarks(conversation.id), 'Sending a read mark');
 }
 
@@ -50,6 +65,13 @@ export function sendUnsentReadMarks() {
   return Promise.all([...unsentMarks.keys()].map(sendReadMarks));
 }
 
-export function clearUnsentReadMarks(): void {
+export async function loadUnsentReadMarks(session: Session): Promise<void> {
+  const json = await AsyncStorage.getItem(getUserStorageKey(session, STORAGE_NAME));
+  const entries: [string, string][] = JSON.parse(json ?? '[]');
+  unsentMarks = new Map(entries);
+}
+
+export async function deleteUnsentReadMarks(session: Session): Promise<void> {
   unsentMarks.clear();
+  await AsyncStorage.removeItem(getUserStorageKey(session, STORAGE_NAME));
 }

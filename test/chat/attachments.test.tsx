@@ -127,3 +127,15 @@ test('the viewer opens at the tapped photo and pages through the others', async 
 
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
 });
+
+test("a video's tile shows its first frame, loaded with the user's token", async () => {
+  const video = { ...createMedia('clip'), mime: 'video/mp4', thumbnailUrl: null };
+
+  await renderChat({ messages: [createMessage(1, { attachments: [video] })] });
+
+  expect(await screen.findByTestId('video-poster')).toBeOnTheScreen();
+  expect(services.videoLoader.createPoster).toHaveBeenCalledWith({
+    uri: expect.stringMatching(/\/media\/clip$/),
+    headers: { Authorization: 'Bearer token-1' },
+  });
+});

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceReadMark } from '../../src/sync/readMarks';
 import { createMessage, getMessageTime } from '../chat/messageFactories';
-import { goOffline, goOnline, renderInboxTab, server, USER_ID } from '../support';
+import { goOffline, goOnline, renderInboxTab, restartApp, server, USER_ID } from '../support';
 import { createConversation } from './conversationFactories';
 
 const READ_ROUTE = 'POST /conversations/:id/read';
@@ -70,4 +70,16 @@ test('a chat read offline loses its count at once, and the mark is sent after re
 
   expect(server.getRequests(READ_ROUTE).at(-1)?.body).toEqual({ lastReadAt: getMessageTime(2) });
   expect(screen.queryByLabelText('2 unread messages')).not.toBeOnTheScreen();
+});
+
+test('a read mark set offline is sent after a restart', async () => {
+  await renderChat(createChat(2, 0));
+  server.handle(READ_ROUTE, createChat(2, 2));
+  await goOffline();
+  await act(async () => advanceReadMark(createChat(2, 0), getMessageTime(2)));
+
+  await restartApp();
+  await goOnline();
+
+  expect(server.getRequests(READ_ROUTE).at(-1)?.body).toEqual({ lastReadAt: getMessageTime(2) });
 });

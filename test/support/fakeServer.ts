@@ -82,6 +82,9 @@ export async function startFakeServer() {
       Connection: 'close',
       'Content-Type': 'application/json',
       'X-Server-Time': Date.now() + state.clockOffsetMs,
+      ...(isError && result.details?.retryAfterSeconds
+        ? { 'Retry-After': String(result.details.retryAfterSeconds) }
+        : {}),
     });
     response.end(
       JSON.stringify(

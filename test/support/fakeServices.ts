@@ -24,7 +24,10 @@ export function createFakeServices(serverOrigin: string) {
       setItem: jest.fn(async (key: string, value: string) => void tokens.set(key, value)),
       removeItem: jest.fn(async (key: string) => void tokens.delete(key)),
     },
-    videoLoader: { resolveSource: jest.fn(async (source: MediaSource) => source) },
+    videoLoader: {
+      resolveSource: jest.fn(async (source: MediaSource) => source),
+      createPoster: jest.fn(async ({ uri }: MediaSource) => ({ uri: `${uri}#poster` })),
+    },
     defaultServerAddress: SERVER_ADDRESS,
     resolveServerOrigin: jest.fn((_origin: string) => serverOrigin),
   } satisfies Services;

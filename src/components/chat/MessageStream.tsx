@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Conversation } from '../../api/conversations';
 import type { Message } from '../../api/messages';
@@ -27,9 +27,11 @@ export function MessageStream({ conversation, scope, emptyState, ...listProps }:
   const { query, older, newer } = useTimeline({ ...scope, anchorId });
   const { unreadAfter, reportSeen } = useReadTracking(conversation, query.data);
   const rows = useStreamRows(scope, query.data, unreadAfter);
+  const [wasStaleAtMount] = useState(query.isStale);
   // A cached stream may lack its unread messages. Once they arrive, the list opens again at the first of them.
   const isAwaitingUnread =
     unreadAfter !== null &&
+    wasStaleAtMount &&
     !query.isFetchedAfterMount &&
     (query.data?.messages.at(-1)?.createdAt ?? '') < (conversation.lastMessage?.createdAt ?? '');
   // Queued messages show even where the history could not be loaded.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { runInBackground } from '../../services/reportError';
 import { useSendQueueStore } from '../../stores/sendQueueStore';
 import { discardMessage } from '../../sync/chat/sendQueue';
+import { getQueuedPreview } from '../../utils/chat/messagePreview';
 import { copyText, MenuSheet, type MenuItem } from '../ui';
 
 interface QueuedMessageMenuProps {
@@ -13,11 +14,17 @@ interface QueuedMessageMenuProps {
 /** Disappears if the message is sent while it is open. */
 export function QueuedMessageMenu({ clientId, onClose }: QueuedMessageMenuProps) {
   const { t } = useTranslation('chat');
-  const queued = useSendQueueStore(({ messages }) => messages.find((message) => message.clientId === clientId));
+  const queued = useSendQueueStore(({ messages }) =>
+    messages.find((message) => message.clientId === clientId),
+  );
   if (!queued) return null;
 
   const items: (MenuItem | false)[] = [
-    queued.body !== '' && { label: t('menu.copy'), icon: 'copy-outline', onPress: () => void copyText(queued.body) },
+    queued.body !== '' && {
+      label: t('menu.copy'),
+      icon: 'copy-outline',
+      onPress: () => void copyText(queued.body),
+    },
     {
       label: t('menu.discard'),
       icon: 'trash-outline',
@@ -26,5 +33,12 @@ export function QueuedMessageMenu({ clientId, onClose }: QueuedMessageMenuProps)
     },
   ];
 
-  return <MenuSheet isVisible onClose={onClose} items={items.filter((item) => item !== false)} />;
+  return (
+    <MenuSheet
+      isVisible
+      onClose={onClose}
+      description={getQueuedPreview(queued, t)}
+      items={items.filter((item) => item !== false)}
+    />
+  );
 }

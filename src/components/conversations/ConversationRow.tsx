@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api/conversations';
 import { useDraftText } from '../../hooks/chat/useDraft';
+import { useUnsentMessage } from '../../hooks/chat/useUnsentMessage';
 import { getActivityTime } from '../../hooks/conversations/useConversations';
 import { useCurrentUser } from '../../hooks/session/useSession';
-import { getMessagePreview } from '../../utils/chat/messagePreview';
+import { getMessagePreview, getQueuedPreview } from '../../utils/chat/messagePreview';
 import { Text } from '../ui';
 import { InboxRow } from './InboxRow';
 
@@ -33,15 +34,28 @@ function usePreview({ kind, description, isDirect, ownerBotId, lastMessage: mess
   return isDirect ? text : t('row.sender', { name: message.senderName.split(' ')[0], text });
 }
 
+/** What the user has written but not sent. Only a failure takes precedence over unread messages. */
+function useUnsentPreview({ id, unreadCount }: Conversation) {
+  const { t } = useTranslation('conversations');
+  const { t: translateChat } = useTranslation('chat');
+  const draftText = useDraftText(id);
+  const queued = useUnsentMessage(id);
+  const queuedText = queued && getQueuedPreview(queued, translateChat);
+
+  if (queued?.state === 'failed')
+    return { label: t('row.notSent'), tone: 'critical', text: queuedText } as const;
+  if (unreadCount > 0) return null;
+  if (draftText !== '') return { label: t('row.draft'), tone: 'accent', text: draftText } as const;
+  return queued ? ({ label: t('row.pending'), tone: 'primary', text: queuedText } as const) : null;
+}
+
 export const ConversationRow = memo(function ConversationRow({
   conversation,
   searchText,
   onPress,
 }: ConversationRowProps) {
-  const { t } = useTranslation('conversations');
   const preview = usePreview(conversation);
-  const draftText = useDraftText(conversation.id);
-  const showsDraft = draftText !== '' && conversation.unreadCount === 0;
+  const unsent = useUnsentPreview(conversation);
 
   return (
     <InboxRow
@@ -52,12 +66,12 @@ export const ConversationRow = memo(function ConversationRow({
       onPress={() => onPress(conversation)}
     >
       <Text variant="small" tone="secondary" numberOfLines={1}>
-        {showsDraft && (
-          <Text variant="small" tone="accent">
-            {t('row.draft')}{' '}
+        {unsent && (
+          <Text variant="small" tone={unsent.tone}>
+            {unsent.label}{' '}
           </Text>
         )}
-        {showsDraft ? draftText : preview}
+        {unsent?.text ?? preview}
       </Text>
     </InboxRow>
   );

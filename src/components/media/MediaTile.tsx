@@ -8,6 +8,7 @@ import { isVideo } from '../../utils/localMedia';
 import { Icon } from '../ui';
 import { MediaImage } from './MediaImage';
 import { openMediaViewer } from './openMediaViewer';
+import { VideoPoster } from './VideoPoster';
 
 interface MediaTileProps {
   media: ViewableMedia;
@@ -39,9 +40,12 @@ export function MediaTile({ media, gallery = [media], onLongPress, style, childr
       ]}
     >
       {isVideo(media) ? (
-        <View style={styles.playBadge}>
-          <Icon name="play" size="md" tone="onMedia" />
-        </View>
+        <>
+          <VideoPoster media={media} />
+          <View style={styles.playBadge}>
+            <Icon name="play" size="md" tone="onMedia" />
+          </View>
+        </>
       ) : (
         <MediaImage media={media} style={StyleSheet.absoluteFill} />
       )}
@@ -67,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: sizes.focusBorder,
     borderColor: colors.text.onMedia,
     borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
   },
   pressed: { opacity: opacities.pressed },
 }));

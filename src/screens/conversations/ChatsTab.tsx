@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConversationList } from '../../components/conversations/ConversationList';
+import { UndeliverableMessageBanner } from '../../components/conversations/UndeliverableMessageBanner';
 import { EmptyState, PageTitle, QueryBoundary } from '../../components/ui';
 import { useConversations } from '../../hooks/conversations/useConversations';
+import { useTimelinePrefetch } from '../../hooks/conversations/useTimelinePrefetch';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
@@ -10,6 +12,7 @@ export function ChatsTab() {
   const { t } = useTranslation('conversations');
   const navigation = useAppNavigation();
   const query = useConversations(useCurrentEcosystem().id);
+  useTimelinePrefetch(query.data);
   const createAction = {
     icon: 'create-outline',
     label: t('chats.create'),
@@ -19,6 +22,7 @@ export function ChatsTab() {
   return (
     <>
       <PageTitle title={t('chats.title')} actions={[createAction]} />
+      {query.data && <UndeliverableMessageBanner conversations={query.data} />}
       <QueryBoundary query={query}>
         {(conversations) => {
           const chats = conversations.filter(({ kind }) => kind === 'chat');

@@ -18,7 +18,7 @@ import { expireCommand, isUnsentCommand } from './commandExpiry';
 import { cacheMessage } from './messageCache';
 
 /** `continue`: the queue can go on at once. `retry`: the same message must be tried again after a delay. */
-export type DeliveryOutcome = 'continue' | 'retry';
+export type DeliveryOutcome = { kind: 'continue' } | { kind: 'retry'; error?: unknown };
 
 export async function removeFromQueue(clientId: string): Promise<void> {
   const queued = findQueuedMessage(clientId);
@@ -84,20 +84,20 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
       state: 'waiting',
       attachments: attachments.map(({ local }) => ({ local, uploaded: null })),
     }));
-    return 'retry';
+    return { kind: 'retry', error };
   }
   if (error instanceof ApiError && !isRetryableError(error)) {
     await updateQueuedMessage(clientId, () => ({
       state: 'failed',
       error: { code: error.code, status: error.status },
     }));
-    return 'continue';
+    return { kind: 'continue' };
   }
   reportError(error, 'Sending a queued message');
   await updateQueuedMessage(clientId, ({ state }) => ({
     state: state === 'sending' ? 'unconfirmed' : state,
   }));
-  return 'retry';
+  return { kind: 'retry', error };
 }
 
 /** Takes one step for a queued message: uploads its next attachment, or submits it. */
@@ -106,16 +106,16 @@ export async function deliverMessage(queued: QueuedMessage, signal: AbortSignal)
   if (isUnsentCommand(queued)) {
     if (Date.now() >= queued.deadlineMs) {
       await expireCommand(queued);
-      return 'continue';
+      return { kind: 'continue' };
     }
-    if (isOffline()) return 'retry';
+    if (isOffline()) return { kind: 'retry' };
   }
 
   try {
     const nextUpload = queued.attachments.find(({ uploaded }) => !uploaded);
     await (nextUpload ? uploadAttachment(queued, nextUpload.local, signal) : submitMessage(queued, signal));
-    return 'continue';
+    return { kind: 'continue' };
   } catch (error) {
-    return signal.aborted ? 'continue' : handleFailure(queued, error);
+    return signal.aborted ? { kind: 'continue' } : handleFailure(queued, error);
   }
 }

@@ -17,9 +17,9 @@ function findNextMessage(conversationId: string): QueuedMessage | undefined {
   return messages.find((message) => message.conversationId === conversationId && message.state !== 'failed');
 }
 
-function waitBeforeRetry(worker: Worker, failureCount: number): Promise<void> {
+function waitBeforeRetry(worker: Worker, delayMs: number): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, getRetryDelayMs(failureCount));
+    const timer = setTimeout(resolve, delayMs);
     worker.resume = () => {
       clearTimeout(timer);
       resolve();
@@ -32,7 +32,7 @@ function attemptDelivery(worker: Worker, message: QueuedMessage): Promise<Delive
   worker.attempt = { clientId: message.clientId, controller };
   return deliverMessage(message, controller.signal).catch((error: unknown) => {
     reportError(error, 'Storing the state of a queued message');
-    return 'retry';
+    return { kind: 'retry', error };
   });
 }
 
@@ -44,8 +44,8 @@ async function runWorker(conversationId: string): Promise<void> {
   let failureCount = 0;
   for (let message = findNextMessage(conversationId); message; message = findNextMessage(conversationId)) {
     const outcome = await attemptDelivery(worker, message);
-    if (outcome === 'continue') failureCount = 0;
-    else if (!isStopped()) await waitBeforeRetry(worker, failureCount++);
+    if (outcome.kind === 'continue') failureCount = 0;
+    else if (!isStopped()) await waitBeforeRetry(worker, getRetryDelayMs(failureCount++, outcome.error));
     if (isStopped()) return;
   }
   workersByConversationId.delete(conversationId);

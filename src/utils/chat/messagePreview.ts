@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Message, Quote } from '../../api/messages';
+import type { QueuedMessage } from '../../stores/sendQueueStore';
 import { isVideo } from '../localMedia';
 
 const MAX_EXCERPT_LENGTH = 160;
@@ -12,18 +13,27 @@ type QuotableMessage = Pick<
   'id' | 'senderType' | 'senderName' | 'body' | 'cardTitle' | 'attachments' | 'alarmId'
 >;
 
+type PreviewContent = Pick<Quote, 'senderType' | 'excerpt'> & { attachment?: { mime: string } | null };
+
+function truncateText(text: string): string {
+  return [...text].slice(0, MAX_EXCERPT_LENGTH).join('');
+}
+
 export function createQuote(message: QuotableMessage): Quote {
   return {
     messageId: message.id,
     senderType: message.senderType,
     senderName: message.senderName,
-    excerpt: [...(message.body || (message.cardTitle ?? ''))].slice(0, MAX_EXCERPT_LENGTH).join(''),
+    excerpt: truncateText(message.body || (message.cardTitle ?? '')),
     attachment: message.attachments[0] ?? null,
     isAlarm: message.alarmId !== null,
   };
 }
 
-export function getQuotePreview({ senderType, excerpt, attachment }: Quote, t: TFunction<'chat'>): string {
+export function getQuotePreview(
+  { senderType, excerpt, attachment }: PreviewContent,
+  t: TFunction<'chat'>,
+): string {
   const text =
     senderType === 'bot'
       ? excerpt.replace(MARKDOWN_LINK_PATTERN, '$1').replace(MARKDOWN_MARKER_PATTERN, '')
@@ -36,4 +46,11 @@ export function getQuotePreview({ senderType, excerpt, attachment }: Quote, t: T
 /** One line of plain text that stands for a message in a list. */
 export function getMessagePreview(message: QuotableMessage, t: TFunction<'chat'>): string {
   return getQuotePreview(createQuote(message), t);
+}
+
+export function getQueuedPreview({ body, attachments }: QueuedMessage, t: TFunction<'chat'>): string {
+  return getQuotePreview(
+    { senderType: 'user', excerpt: truncateText(body), attachment: attachments[0]?.local },
+    t,
+  );
 }

@@ -20,7 +20,14 @@ export const conversations: typeof english = {
     },
     archived: 'Archiviert',
   },
+  undeliverable: {
+    message_one: 'Eine Nachricht wurde nicht gesendet, weil Sie nicht mehr im Chat sind.',
+    message_other: '{{count}} Nachrichten wurden nicht gesendet, weil Sie nicht mehr im Chat sind.',
+    show: 'Anzeigen',
+  },
   row: {
+    notSent: 'Nicht gesendet:',
+    pending: 'Ausstehend:',
     sender: '{{name}}: {{text}}',
     card: 'Karte: {{title}}',
     you: 'Sie',

@@ -15,7 +15,14 @@ export const conversations = {
     },
     archived: 'Archived',
   },
+  undeliverable: {
+    message_one: 'A message was not sent because you are no longer in its chat.',
+    message_other: '{{count}} messages were not sent because you are no longer in their chat.',
+    show: 'Show',
+  },
   row: {
+    notSent: 'Not sent:',
+    pending: 'Pending:',
     sender: '{{name}}: {{text}}',
     card: 'Card: {{title}}',
     you: 'You',

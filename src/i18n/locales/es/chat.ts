@@ -64,7 +64,7 @@ export const chat: typeof english = {
   },
   composer: {
     label: 'Mensaje',
-    placeholderWithCommands: 'Mensaje, / para órdenes',
+    placeholderWithCommands: 'Mensaje, / para comandos',
     send: 'Enviar',
     attach: 'Adjuntar foto o vídeo',
     takePhoto: 'Hacer foto',

@@ -17,7 +17,14 @@ export const conversations: typeof english = {
     },
     archived: 'Archivados',
   },
+  undeliverable: {
+    message_one: 'Un mensaje no se envió porque usted ya no está en el chat.',
+    message_other: '{{count}} mensajes no se enviaron porque usted ya no está en el chat.',
+    show: 'Ver',
+  },
   row: {
+    notSent: 'No enviado:',
+    pending: 'Pendiente:',
     sender: '{{name}}: {{text}}',
     card: 'Tarjeta: {{title}}',
     you: 'Usted',
