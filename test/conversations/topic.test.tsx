@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createMessage } from '../chat/messageFactories';
-import { renderScreen, server } from '../support';
+import { goOffline, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
 const post = createMessage(1, { body: 'Near miss at bay 2', replyCount: 1 });
@@ -46,4 +46,22 @@ test('an operator can only read an archived topic', async () => {
   expect(await screen.findByText('This topic is archived and read-only.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send' })).not.toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Restore topic' })).not.toBeOnTheScreen();
+});
+
+test('an old pinned post can be read offline', async () => {
+  const pinnedPost = createMessage(0, { body: 'Lock out and tag', pinned: true });
+  serveTopic();
+  server.handle('GET /conversations/:id/messages', ({ query }) => ({
+    items: [query.filter === 'pinned' ? pinnedPost : post],
+    olderCursor: null,
+    newerCursor: null,
+  }));
+  await renderScreen('Topic', { conversationId: 'conversation-1' });
+  const pinnedRow = await screen.findByText('Pinned post');
+  await goOffline();
+
+  fireEvent.press(pinnedRow);
+
+  await screen.findByText('Could not load more messages');
+  expect(screen.getByText('Lock out and tag')).toBeOnTheScreen();
 });

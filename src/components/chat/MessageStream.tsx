@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
+import { isRetryableError } from '../../api/apiError';
 import type { Conversation } from '../../api/conversations';
 import type { Message } from '../../api/messages';
 import { useReadTracking } from '../../hooks/chat/useReadTracking';
@@ -10,6 +12,7 @@ import { trimTimeline } from '../../sync/chat/messageCache';
 import type { TimelineScope } from '../../utils/chat/timeline';
 import { QueryBoundary } from '../ui';
 import { MessageList } from './MessageList';
+import { PageLoaderRow } from './PageLoaderRow';
 import { StreamSkeleton } from './StreamSkeleton';
 
 interface MessageStreamProps {
@@ -36,6 +39,16 @@ export function MessageStream({ conversation, scope, emptyState, ...listProps }:
     (query.data?.messages.at(-1)?.createdAt ?? '') < (conversation.lastMessage?.createdAt ?? '');
   // Queued messages show even where the history could not be loaded.
   const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
+
+  // A thread's post stays readable when its replies cannot be loaded.
+  if (!hasContent && listProps.header && isRetryableError(query.error)) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {listProps.header}
+        <PageLoaderRow loader={{ hasMore: true, hasFailed: true, load: () => void query.refetch() }} />
+      </ScrollView>
+    );
+  }
 
   return (
     <QueryBoundary query={{ ...query, data: hasContent ? rows : undefined }} skeleton={<StreamSkeleton />}>

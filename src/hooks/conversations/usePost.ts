@@ -4,14 +4,17 @@ import { messageQuery } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
 import { timelineQuery } from '../../api/timelines';
 
+const POST_FILTERS = ['posts', 'pinned'] as const;
+
 /** The post that starts a thread. It begins as the topic's cached copy, so a thread also opens offline. */
 export function usePost(conversationId: string, postId: string) {
   return useQuery({
     ...messageQuery(postId),
     initialData: () =>
-      queryClient
-        .getQueryData(timelineQuery({ conversationId, filter: 'posts' }).queryKey)
-        ?.messages.find(({ id }) => id === postId),
+      POST_FILTERS.flatMap(
+        (filter) =>
+          queryClient.getQueryData(timelineQuery({ conversationId, filter }).queryKey)?.messages ?? [],
+      ).find(({ id }) => id === postId),
     initialDataUpdatedAt: 0,
   });
 }
