@@ -48,6 +48,16 @@ test('a link opens', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://plant.example/manual');
 });
 
+test('a screen reader opens a link through an action of its message', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderChat({ messages: [createMessage(1, { body: 'See https://plant.example/drawing' })] });
+  const nativeEvent = { actionName: 'https://plant.example/drawing' };
+
+  fireEvent(await screen.findByRole('link'), 'accessibilityAction', { nativeEvent });
+
+  expect(openUrl).toHaveBeenCalledWith('https://plant.example/drawing');
+});
+
 test('a mention says who the person is', async () => {
   const mentions = [{ type: 'user', id: 'j.weber', name: 'Jonas Weber' } as const];
   await renderChat({ messages: [createMessage(1, { body: 'Ask @jonas weber', mentions })] });

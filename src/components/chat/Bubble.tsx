@@ -17,7 +17,12 @@ export function Bubble({ body, mentions = [], variant, onLongPress }: BubbleProp
   const isOnInverse = variant !== 'other';
 
   return (
-    <LongPressArea onLongPress={onLongPress} style={[styles.bubble, styles[variant]]}>
+    <LongPressArea
+      body={body}
+      mentions={mentions}
+      onLongPress={onLongPress}
+      style={[styles.bubble, styles[variant]]}
+    >
       <Text tone={isOnInverse ? 'onInverse' : 'primary'}>
         <InlineText text={body} mentions={mentions} isOnInverse={isOnInverse} onLongPress={onLongPress} />
       </Text>

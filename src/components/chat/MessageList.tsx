@@ -1,6 +1,6 @@
 import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/messages';
 import type { StreamFocus } from '../../hooks/chat/useStreamFocus';
@@ -114,7 +114,7 @@ export function MessageList(props: MessageListProps) {
         onScroll={handleScroll}
         onLoad={handleLoad}
         onContentSizeChange={keepEndInView}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         keyboardShouldPersistTaps="handled"
       />
       {!showsLatest && <JumpToLatestButton unreadCount={props.unreadCount} onPress={props.onShowLatest} />}

@@ -57,7 +57,7 @@ export function WideMessage({ message, hasHeader, onPress }: WideMessageProps) {
       {hasHeader && <SenderHeader message={message} />}
       {message.quote && <QuoteLink quote={message.quote} />}
       {body !== '' && !alarmId && (
-        <LongPressArea onPress={onPress} onLongPress={handleLongPress}>
+        <LongPressArea body={body} mentions={mentions} onPress={onPress} onLongPress={handleLongPress}>
           {message.senderType === 'bot' ? (
             <BotMarkdown body={body} mentions={mentions} onLongPress={handleLongPress} />
           ) : (

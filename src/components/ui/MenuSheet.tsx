@@ -25,9 +25,9 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet {...sheetProps} isPadded={false}>
-      {items.map((item) => (
+      {items.map((item, index) => (
         <ListRow
-          key={item.label}
+          key={`${index} ${item.label}`}
           title={item.label}
           subtitle={item.description}
           icon={item.icon}

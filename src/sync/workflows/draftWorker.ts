@@ -29,7 +29,7 @@ async function runWorker(runId: string, worker: Worker): Promise<void> {
       return updateRunDraft(runId, () => ({ error: { code: error.code, status: error.status } }));
     }
     reportError(error, 'Delivering the draft of a run');
-    scheduleDelivery(runId, getRetryDelayMs(worker.failureCount++));
+    scheduleDelivery(runId, getRetryDelayMs(worker.failureCount++, error));
   }
 }
 
