@@ -37,6 +37,7 @@ export function QueuedMessageMenu({ clientId, onClose }: QueuedMessageMenuProps)
     <MenuSheet
       isVisible
       onClose={onClose}
+      title={t('menu.queuedTitle')}
       description={getQueuedPreview(queued, t)}
       items={items.filter((item) => item !== false)}
     />

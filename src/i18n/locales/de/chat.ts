@@ -55,6 +55,7 @@ export const chat: typeof english = {
     pin: 'Anheften',
     unpin: 'Lösen',
     createTask: 'Aufgabe aus Nachricht erstellen',
+    queuedTitle: 'Nicht gesendete Nachricht',
     discard: 'Ungesendete Nachricht löschen',
   },
   mention: {

@@ -52,6 +52,7 @@ export const chat = {
     pin: 'Pin',
     unpin: 'Unpin',
     createTask: 'Create task from message',
+    queuedTitle: 'Unsent message',
     discard: 'Delete unsent message',
   },
   mention: {

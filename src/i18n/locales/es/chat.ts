@@ -54,6 +54,7 @@ export const chat: typeof english = {
     pin: 'Fijar',
     unpin: 'Dejar de fijar',
     createTask: 'Crear tarea a partir del mensaje',
+    queuedTitle: 'Mensaje no enviado',
     discard: 'Eliminar mensaje no enviado',
   },
   mention: {
