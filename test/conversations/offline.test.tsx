@@ -10,14 +10,11 @@ import { CONVERSATION_ID, createMessage } from '../chat/messageFactories';
 import { ECOSYSTEM_ID, ErrorResponse, goOffline, goOnline, renderInboxTab, server } from '../support';
 import { createConversation } from './conversationFactories';
 
-function serveChat(messages) {
-  const chat = createConversation({ lastMessage: messages.at(-1) ?? null });
-  server.handle('GET /ecosystems/:id/conversations', { items: [chat] });
-  serveMessages(messages);
-}
-
 async function renderChats(messages = []) {
-  serveChat(messages);
+  server.handle('GET /ecosystems/:id/conversations', () => ({
+    items: [createConversation({ lastMessage: messages.at(-1) ?? null })],
+  }));
+  serveMessages(messages);
   await renderInboxTab('Chats');
   await screen.findByText('Early shift');
 }
@@ -44,10 +41,11 @@ test('a recent chat that was never opened can be read offline', async () => {
 });
 
 test('messages missed during one outage can be read during the next', async () => {
-  await renderChats([createMessage(1)]);
+  const messages = [createMessage(1)];
+  await renderChats(messages);
   await waitUntilCached(1);
   await goOffline();
-  serveChat([createMessage(1), createMessage(2), createMessage(3)]);
+  messages.push(createMessage(2), createMessage(3));
   await goOnline();
   await waitUntilCached(3);
   await goOffline();
