@@ -85,9 +85,7 @@ describe.each(LANGUAGES)('%s', (language) => {
       critical: common.severities.critical,
       warning: common.severities.warning,
     });
-    expect(appTexts).toEqual(
-      expect.arrayContaining([pushTexts.escalated, pushTexts.botSilent]),
-    );
+    expect(appTexts).toEqual(expect.arrayContaining([pushTexts.escalated, pushTexts.botSilent]));
     expect(pushTexts.formatLimit('{{value}}').toLowerCase()).toBe(alarms.limit.toLowerCase());
   });
 });

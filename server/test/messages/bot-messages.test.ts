@@ -17,7 +17,9 @@ test("a bot's message is the same in the response, the event and the history", a
 test('a form-encoded body is accepted, and its empty fields are ignored', async () => {
   const { bot, operator, chatId } = await createChatFixture();
 
-  await getBody(bot.post('/bot/messages').type('form').send('body=%C3%96l+92+%C2%B0C&conversationId=&cardKey='));
+  await getBody(
+    bot.post('/bot/messages').type('form').send('body=%C3%96l+92+%C2%B0C&conversationId=&cardKey='),
+  );
 
   expect(await listBodies(operator, chatId)).toEqual(['Öl 92 °C']);
 });
@@ -35,7 +37,9 @@ test('concurrent posts with one clientId store and publish one message', async (
   const { bot, operator, chatId } = await createChatFixture();
   const socket = await operator.connect();
 
-  await Promise.all(Array.from({ length: 12 }, () => getBody(bot.post('/bot/messages', { body: 'Once', clientId: 'c1' }))));
+  await Promise.all(
+    Array.from({ length: 12 }, () => getBody(bot.post('/bot/messages', { body: 'Once', clientId: 'c1' }))),
+  );
   await getBody(bot.post('/bot/messages', { body: 'Last' }));
 
   await socket.waitForEvent('message:new', ({ body }) => body === 'Last');
@@ -45,7 +49,9 @@ test('concurrent posts with one clientId store and publish one message', async (
 
 test('cardKey links a card of the bot', async () => {
   const { bot } = await createChatFixture();
-  const card = await getBody(bot.post('/bot/cards', { key: 'press', title: 'Status', fields: [{ label: 'Oil', value: 1 }] }));
+  const card = await getBody(
+    bot.post('/bot/cards', { key: 'press', title: 'Status', fields: [{ label: 'Oil', value: 1 }] }),
+  );
 
   const message = await getBody(bot.post('/bot/messages', { cardKey: 'press' }));
 
@@ -57,12 +63,18 @@ test('an unknown cardKey is named in the error', async () => {
 
   const response = await bot.post('/bot/messages', { body: 'See the card', cardKey: 'oven' });
 
-  expect(response).toMatchObject({ status: 404, body: { error: { message: 'cardKey "oven" was not found' } } });
+  expect(response).toMatchObject({
+    status: 404,
+    body: { error: { message: 'cardKey "oven" was not found' } },
+  });
 });
 
 test('a bot cannot post in a conversation that it does not belong to', async () => {
   const { bot, supervisor, ecosystemId } = await createChatFixture();
-  const conversationId = await createConversation(supervisor, ecosystemId, { kind: 'topic', title: 'Safety' });
+  const conversationId = await createConversation(supervisor, ecosystemId, {
+    kind: 'topic',
+    title: 'Safety',
+  });
 
   expect((await bot.post('/bot/messages', { body: 'Hello', conversationId })).status).toBe(404);
 });

@@ -42,14 +42,21 @@ test('a bot can mention a person', async () => {
 
 test('someone who cannot read the conversation is not mentioned', async () => {
   const { operator, admin, ecosystemId } = await createChatFixture();
-  const chatId = await createConversation(operator, ecosystemId, { kind: 'chat', title: 'Shift', memberIds: [admin.id] });
+  const chatId = await createConversation(operator, ecosystemId, {
+    kind: 'chat',
+    title: 'Shift',
+    memberIds: [admin.id],
+  });
 
   expect(await sendMessage(operator, chatId, '@Lena Brandt')).toMatchObject({ mentions: [] });
 });
 
 test('every message of a direct chat pushes to the other person', async () => {
   const { operator, supervisor, ecosystemId } = await createChatFixture();
-  const chatId = await createConversation(operator, ecosystemId, { kind: 'chat', memberIds: [supervisor.id] });
+  const chatId = await createConversation(operator, ecosystemId, {
+    kind: 'chat',
+    memberIds: [supervisor.id],
+  });
   const [recipientDevice, senderDevice] = [await registerDevice(supervisor), await registerDevice(operator)];
 
   await sendMessage(operator, chatId, 'Got a minute?');

@@ -30,7 +30,10 @@ export async function createChatFixture() {
 
 export async function createTopicFixture() {
   const fixture = await createEcosystemFixture();
-  const topicId = await createConversation(fixture.supervisor, fixture.ecosystemId, { kind: 'topic', title: 'Safety' });
+  const topicId = await createConversation(fixture.supervisor, fixture.ecosystemId, {
+    kind: 'topic',
+    title: 'Safety',
+  });
   const post = await sendMessage(fixture.supervisor, topicId, 'New gloves are in.');
   return { ...fixture, topicId, post };
 }

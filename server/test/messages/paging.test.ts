@@ -7,7 +7,8 @@ import { createChatFixture, getPage, listBodies, sendMessage } from './message-f
 async function createHistoryFixture() {
   const fixture = await createChatFixture();
   const messages = [];
-  for (let number = 1; number <= 7; number++) messages.push(await sendMessage(fixture.operator, fixture.chatId, `${number}`));
+  for (let number = 1; number <= 7; number++)
+    messages.push(await sendMessage(fixture.operator, fixture.chatId, `${number}`));
   return { ...fixture, messages };
 }
 
@@ -50,7 +51,9 @@ test('around centers the page on a message and has both cursors', async () => {
 test('a reader that pages forward during concurrent writes gets each message once', async () => {
   const { bot, operator, chatId } = await createChatFixture();
   const writes = Array.from({ length: 60 }, (_, index) =>
-    index % 2 ? getBody(bot.post('/bot/messages', { body: `${index}` })) : sendMessage(operator, chatId, `${index}`),
+    index % 2
+      ? getBody(bot.post('/bot/messages', { body: `${index}` }))
+      : sendMessage(operator, chatId, `${index}`),
   );
 
   const messages = [];
@@ -86,5 +89,8 @@ test('a limit above 100 is refused by name', async () => {
 
   const response = await operator.get(`/conversations/${chatId}/messages?limit=101`);
 
-  expect(response).toMatchObject({ status: 400, body: { error: { message: expect.stringContaining('limit') } } });
+  expect(response).toMatchObject({
+    status: 400,
+    body: { error: { message: expect.stringContaining('limit') } },
+  });
 });

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { uploadImage } from '../support/media.js';
-import { createChatFixture, createConversation, listBodies, postMessage, sendMessage } from './message-fixtures.js';
+import {
+  createChatFixture,
+  createConversation,
+  listBodies,
+  postMessage,
+  sendMessage,
+} from './message-fixtures.js';
 
 test('a message reaches the other members as an event', async () => {
   const { operator, supervisor, chatId } = await createChatFixture();
@@ -35,7 +41,11 @@ test('two senders may use the same clientId', async () => {
 
 test('a clientId reused in another conversation is refused instead of dropping the message', async () => {
   const { operator, supervisor, ecosystemId, chatId } = await createChatFixture();
-  const otherId = await createConversation(operator, ecosystemId, { kind: 'chat', title: 'Shift', memberIds: [supervisor.id] });
+  const otherId = await createConversation(operator, ecosystemId, {
+    kind: 'chat',
+    title: 'Shift',
+    memberIds: [supervisor.id],
+  });
   await sendMessage(operator, chatId, 'First', { clientId: 'c1' });
 
   const response = await postMessage(operator, otherId, 'Second', { clientId: 'c1' });
@@ -47,7 +57,10 @@ test('a stored command is returned for a retry that arrives after its deadline',
   const { operator, chatId } = await createChatFixture();
   const message = await sendMessage(operator, chatId, '/status', { clientId: 'c1' });
 
-  const retry = await sendMessage(operator, chatId, '/status', { clientId: 'c1', expiresAt: '1970-01-01T00:00:00Z' });
+  const retry = await sendMessage(operator, chatId, '/status', {
+    clientId: 'c1',
+    expiresAt: '1970-01-01T00:00:00Z',
+  });
 
   expect(retry.id).toBe(message.id);
 });
@@ -55,7 +68,9 @@ test('a stored command is returned for a retry that arrives after its deadline',
 test('a past expiresAt does not refuse a message that addresses no bot', async () => {
   const { operator, chatId } = await createChatFixture();
 
-  const response = await postMessage(operator, chatId, '@Lena Brandt hello', { expiresAt: '1970-01-01T00:00:00Z' });
+  const response = await postMessage(operator, chatId, '@Lena Brandt hello', {
+    expiresAt: '1970-01-01T00:00:00Z',
+  });
 
   expect(response.status).toBe(201);
 });
@@ -83,7 +98,9 @@ test('an attachment needs no body and becomes visible to the readers', async () 
 test('11 attachments are refused', async () => {
   const { operator, chatId } = await createChatFixture();
 
-  const response = await postMessage(operator, chatId, '', { attachmentIds: Array.from({ length: 11 }, () => randomUUID()) });
+  const response = await postMessage(operator, chatId, '', {
+    attachmentIds: Array.from({ length: 11 }, () => randomUUID()),
+  });
 
   expect(response.body.error.message).toContain('attachmentIds');
 });
@@ -94,12 +111,20 @@ test('a reply in a chat quotes the original', async () => {
 
   const reply = await sendMessage(supervisor, chatId, 'On my way', { parentId: original.id });
 
-  expect(reply.quote).toMatchObject({ messageId: original.id, senderName: 'Jonas Weber', excerpt: 'x'.repeat(160) });
+  expect(reply.quote).toMatchObject({
+    messageId: original.id,
+    senderName: 'Jonas Weber',
+    excerpt: 'x'.repeat(160),
+  });
 });
 
 test('a message of another conversation cannot be quoted', async () => {
   const { operator, supervisor, admin, ecosystemId, chatId } = await createChatFixture();
-  const privateId = await createConversation(admin, ecosystemId, { kind: 'chat', title: 'Leads', memberIds: [supervisor.id] });
+  const privateId = await createConversation(admin, ecosystemId, {
+    kind: 'chat',
+    title: 'Leads',
+    memberIds: [supervisor.id],
+  });
   const original = await sendMessage(admin, privateId, 'Confidential');
 
   expect((await postMessage(operator, chatId, 'What?', { parentId: original.id })).status).toBe(404);
@@ -107,7 +132,11 @@ test('a message of another conversation cannot be quoted', async () => {
 
 test('someone outside a limited chat can neither write nor read it', async () => {
   const { operator, supervisor, admin, ecosystemId } = await createChatFixture();
-  const privateId = await createConversation(admin, ecosystemId, { kind: 'chat', title: 'Leads', memberIds: [supervisor.id] });
+  const privateId = await createConversation(admin, ecosystemId, {
+    kind: 'chat',
+    title: 'Leads',
+    memberIds: [supervisor.id],
+  });
   const message = await sendMessage(admin, privateId, 'Confidential');
 
   expect((await postMessage(operator, privateId, 'Hello')).status).toBe(404);

@@ -8,13 +8,19 @@ test("a reply raises its post's reply count for everyone", async () => {
 
   const reply = await sendMessage(operator, topicId, 'Which size?', { parentId: post.id });
 
-  expect(await socket.waitForEvent('message:update')).toMatchObject({ id: post.id, replyCount: 1, lastReplyAt: reply.createdAt });
+  expect(await socket.waitForEvent('message:update')).toMatchObject({
+    id: post.id,
+    replyCount: 1,
+    lastReplyAt: reply.createdAt,
+  });
 });
 
 test('a repeated reply is counted once', async () => {
   const { operator, topicId, post } = await createTopicFixture();
 
-  await Promise.all([1, 2, 3].map(() => sendMessage(operator, topicId, 'Which size?', { parentId: post.id, clientId: 'c1' })));
+  await Promise.all(
+    [1, 2, 3].map(() => sendMessage(operator, topicId, 'Which size?', { parentId: post.id, clientId: 'c1' })),
+  );
 
   expect(await getBody(operator.get(`/messages/${post.id}`))).toMatchObject({ replyCount: 1 });
 });
@@ -43,7 +49,11 @@ test('a pin by a supervisor is published and listed', async () => {
 
   await getBody(supervisor.patch(`/messages/${post.id}`, { pinned: true }));
 
-  expect(await socket.waitForEvent('message:update')).toMatchObject({ id: post.id, pinned: true, revision: 2 });
+  expect(await socket.waitForEvent('message:update')).toMatchObject({
+    id: post.id,
+    pinned: true,
+    revision: 2,
+  });
   expect(await listBodies(operator, topicId, { filter: 'pinned' })).toEqual(['New gloves are in.']);
 });
 
@@ -57,7 +67,10 @@ test('an archived topic refuses posts and pins', async () => {
   const { operator, supervisor, topicId, post } = await createTopicFixture();
   await getBody(supervisor.patch(`/conversations/${topicId}`, { archived: true }));
 
-  const responses = [await postMessage(operator, topicId, 'Too late'), await supervisor.patch(`/messages/${post.id}`, { pinned: true })];
+  const responses = [
+    await postMessage(operator, topicId, 'Too late'),
+    await supervisor.patch(`/messages/${post.id}`, { pinned: true }),
+  ];
 
   expect(responses.map(({ body }) => body.error.code)).toEqual(['topic_archived', 'topic_archived']);
 });

@@ -34,9 +34,21 @@ export function AttachButton({ draftKey }: { draftKey: string }) {
         isVisible={isMenuVisible}
         onClose={() => setIsMenuVisible(false)}
         items={[
-          { label: t('composer.takePhoto'), icon: 'camera-outline', onPress: () => void attachFrom('photoCamera') },
-          { label: t('composer.recordVideo'), icon: 'videocam-outline', onPress: () => void attachFrom('videoCamera') },
-          { label: t('composer.chooseFromGallery'), icon: 'images-outline', onPress: () => void attachFrom('gallery') },
+          {
+            label: t('composer.takePhoto'),
+            icon: 'camera-outline',
+            onPress: () => void attachFrom('photoCamera'),
+          },
+          {
+            label: t('composer.recordVideo'),
+            icon: 'videocam-outline',
+            onPress: () => void attachFrom('videoCamera'),
+          },
+          {
+            label: t('composer.chooseFromGallery'),
+            icon: 'images-outline',
+            onPress: () => void attachFrom('gallery'),
+          },
         ]}
       />
       <PermissionSheet {...permissionSheetProps} />

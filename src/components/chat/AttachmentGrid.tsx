@@ -17,7 +17,10 @@ const GRID_WIDTH = 264;
 /** Two tiles to a row. With an odd count the first has a row to itself. */
 function getRowIndexes(count: number): number[][] {
   const pairOffset = count % 2;
-  const pairs = Array.from({ length: Math.floor(count / 2) }, (_, row) => [pairOffset + row * 2, pairOffset + row * 2 + 1]);
+  const pairs = Array.from({ length: Math.floor(count / 2) }, (_, row) => [
+    pairOffset + row * 2,
+    pairOffset + row * 2 + 1,
+  ]);
   return pairOffset ? [[0], ...pairs] : pairs;
 }
 
@@ -49,7 +52,13 @@ export function AttachmentGrid({ attachments, onLongPress, renderOverlay }: Atta
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xxs, width: GRID_WIDTH, maxWidth: '100%', overflow: 'hidden', borderRadius: radii.card },
+  grid: {
+    gap: spacing.xxs,
+    width: GRID_WIDTH,
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
   row: { flexDirection: 'row', gap: spacing.xxs },
   cell: { flex: 1 },
   tile: { flex: 1, borderRadius: 0 },

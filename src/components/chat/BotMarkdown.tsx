@@ -31,7 +31,12 @@ export function BotMarkdown({ body, mentions, onLongPress }: BotMarkdownProps) {
       </Text>
     ),
     link: (node, children) => (
-      <Text key={node.key} role="link" onPress={() => openLink(String(node.attributes.href))} onLongPress={onLongPress}>
+      <Text
+        key={node.key}
+        role="link"
+        onPress={() => openLink(String(node.attributes.href))}
+        onLongPress={onLongPress}
+      >
         {children}
       </Text>
     ),
@@ -63,7 +68,11 @@ const useStyles = createThemedStyles(({ colors }) => {
     blockquote: { paddingLeft: spacing.md, borderLeftWidth: sizes.focusBorder, borderColor: colors.border },
     bullet_list_icon: { ...listMarker, textAlign: 'center' },
     ordered_list_icon: listMarker,
-    code_inline: { fontFamily: fontFamilies.monospace, fontSize: typography.small.fontSize, backgroundColor: colors.raised },
+    code_inline: {
+      fontFamily: fontFamilies.monospace,
+      fontSize: typography.small.fontSize,
+      backgroundColor: colors.raised,
+    },
     fence: {
       ...typography.code,
       padding: spacing.md,

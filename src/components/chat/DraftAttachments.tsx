@@ -19,7 +19,13 @@ export function DraftAttachments({ attachments, onChange }: DraftAttachmentsProp
   if (attachments.length === 0) return null;
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.tiles}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
       {attachments.map((media, index) => (
         <View key={`${index} ${media.uri}`}>
           <MediaTile media={media} gallery={attachments} style={styles.tile} />
@@ -43,7 +49,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexGrow: 0, flexShrink: 1 },
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   tile: { width: TILE_SIZE, height: TILE_SIZE },
-  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', width: sizes.touchTarget, height: sizes.touchTarget, padding: spacing.xs },
+  remove: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   removeBadge: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.scrim },
   pressed: { opacity: opacities.pressed },
 }));

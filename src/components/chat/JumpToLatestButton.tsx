@@ -14,7 +14,13 @@ export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonP
   const styles = useStyles();
   return (
     <View style={styles.anchor}>
-      <IconButton icon="chevron-down" label={t('stream.jumpToLatest')} variant="raised" onPress={onPress} style={styles.button} />
+      <IconButton
+        icon="chevron-down"
+        label={t('stream.jumpToLatest')}
+        variant="raised"
+        onPress={onPress}
+        style={styles.button}
+      />
       <Badge count={unreadCount} style={styles.badge} />
     </View>
   );

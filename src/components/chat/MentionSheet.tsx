@@ -34,8 +34,19 @@ export function MentionSheet({ mention, conversationId, participants, onClose }:
   const chatItem = { label: t('mention.sendMessage'), icon: 'chatbubble-outline' } as const;
   if (person) items.push({ ...chatItem, onPress: () => void openDirectChat(person.userId) });
   if (bot && bot.conversationId !== conversationId) {
-    items.push({ ...chatItem, onPress: () => navigation.push('Chat', { conversationId: bot.conversationId }) });
+    items.push({
+      ...chatItem,
+      onPress: () => navigation.push('Chat', { conversationId: bot.conversationId }),
+    });
   }
 
-  return <MenuSheet isVisible onClose={onClose} title={mention.name} description={details.filter(Boolean).join(' · ')} items={items} />;
+  return (
+    <MenuSheet
+      isVisible
+      onClose={onClose}
+      title={mention.name}
+      description={details.filter(Boolean).join(' · ')}
+      items={items}
+    />
+  );
 }

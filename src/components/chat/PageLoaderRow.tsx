@@ -12,7 +12,11 @@ export function PageLoaderRow({ loader }: { loader: PageLoader }) {
   return (
     <View style={styles.row}>
       {loader.hasFailed ? (
-        <StatusLine icon="cloud-offline-outline" text={t('stream.loadFailed')} onRetry={async () => loader.load()} />
+        <StatusLine
+          icon="cloud-offline-outline"
+          text={t('stream.loadFailed')}
+          onRetry={async () => loader.load()}
+        />
       ) : (
         <ActivityIndicator aria-label={t('stream.loading')} color={colors.text.tertiary} />
       )}
@@ -21,5 +25,10 @@ export function PageLoaderRow({ loader }: { loader: PageLoader }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', justifyContent: 'center', minHeight: sizes.row, paddingHorizontal: spacing.gutter },
+  row: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.gutter,
+  },
 });

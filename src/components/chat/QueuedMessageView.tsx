@@ -48,7 +48,10 @@ export function QueuedMessageView({ queued }: QueuedMessageProps) {
 
   function renderOverlay(index: number) {
     const attachment = queued.attachments[index];
-    return attachment && !attachment.uploaded && <UploadOverlay clientId={queued.clientId} media={attachment.local} />;
+    return (
+      attachment &&
+      !attachment.uploaded && <UploadOverlay clientId={queued.clientId} media={attachment.local} />
+    );
   }
 
   return (

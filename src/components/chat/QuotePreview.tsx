@@ -35,7 +35,17 @@ export function QuotePreview({ quote, lineCount = 2, style }: QuotePreviewProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   quote: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bar: { alignSelf: 'stretch', width: sizes.focusBorder, borderRadius: radii.pill, backgroundColor: colors.accent },
+  bar: {
+    alignSelf: 'stretch',
+    width: sizes.focusBorder,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   texts: { flexGrow: 1, flexShrink: 1 },
-  thumbnail: { width: spacing.xxl, height: spacing.xxl, borderRadius: radii.tail, backgroundColor: colors.raised },
+  thumbnail: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    borderRadius: radii.tail,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -35,6 +35,12 @@ export function UnreadSeparator() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   day: { paddingTop: spacing.lg },
-  unread: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  unread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   line: { flex: 1, height: sizes.border, backgroundColor: colors.accent },
 }));

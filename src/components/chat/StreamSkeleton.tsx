@@ -15,12 +15,24 @@ export function StreamSkeleton() {
   return (
     <SkeletonGroup style={styles.stream}>
       {BUBBLES.map(({ width, lineCount, alignSelf }, index) => (
-        <Skeleton key={index} width={width} height={sizes.icon.md + lineCount * spacing.xl} radius={radii.bubble} style={{ alignSelf }} />
+        <Skeleton
+          key={index}
+          width={width}
+          height={sizes.icon.md + lineCount * spacing.xl}
+          radius={radii.bubble}
+          style={{ alignSelf }}
+        />
       ))}
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  stream: { flex: 1, justifyContent: 'flex-end', gap: spacing.lg, overflow: 'hidden', padding: spacing.gutter },
+  stream: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.lg,
+    overflow: 'hidden',
+    padding: spacing.gutter,
+  },
 });

@@ -27,11 +27,17 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
           onPress={() => onChoose(suggestion)}
           style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
-          <Avatar kind={suggestion.kind === 'person' ? 'person' : 'machine'} name={suggestion.title} size="sm" />
+          <Avatar
+            kind={suggestion.kind === 'person' ? 'person' : 'machine'}
+            name={suggestion.title}
+            size="sm"
+          />
           <View style={styles.texts}>
             <Text variant="small" weight="medium" numberOfLines={1}>
               {suggestion.title}
-              {suggestion.usage ? <Text variant="small" tone="tertiary">{` ${suggestion.usage}`}</Text> : null}
+              {suggestion.usage ? (
+                <Text variant="small" tone="tertiary">{` ${suggestion.usage}`}</Text>
+              ) : null}
             </Text>
             {suggestion.description !== '' && (
               <Text variant="caption" tone="secondary" numberOfLines={1}>
@@ -57,7 +63,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.row, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   texts: { flex: 1 },
   pressed: { backgroundColor: colors.raised },
 }));

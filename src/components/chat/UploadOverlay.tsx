@@ -27,7 +27,9 @@ export function UploadOverlay({ clientId, media }: UploadOverlayProps) {
         onPress={() => cancelAttachment(clientId, media)}
         style={styles.cancel}
       />
-      {fraction !== undefined && <ProgressBar fraction={fraction} label={t('status.uploading')} style={styles.progress} />}
+      {fraction !== undefined && (
+        <ProgressBar fraction={fraction} label={t('status.uploading')} style={styles.progress} />
+      )}
     </View>
   );
 }

@@ -24,7 +24,10 @@ export function useChatSubtitle(conversation: Conversation): string {
 
   const [person] = people;
   if (conversation.isDirect) return person ? (person.profile ?? t(`common:roles.${person.role}`)) : '';
-  return [memberCount !== null && t('header.people', { count: memberCount }), bots.length > 0 && describeBots(bots, isLive, t)]
+  return [
+    memberCount !== null && t('header.people', { count: memberCount }),
+    bots.length > 0 && describeBots(bots, isLive, t),
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_BODY_LENGTH } from '../../api/messages';
 import { EMPTY_DRAFT, getDraft, updateDraft } from '../../stores/draftStore';
-import { addressesBot, getSuggestions, type Participants, type Suggestion } from '../../utils/chat/suggestions';
+import {
+  addressesBot,
+  getSuggestions,
+  type Participants,
+  type Suggestion,
+} from '../../utils/chat/suggestions';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useDraft } from './useDraft';
 import type { SendMessage } from './useSendMessage';
@@ -36,7 +41,12 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
   async function send() {
     const { quote, attachments } = draft;
     updateDraft(draftKey, EMPTY_DRAFT);
-    const isQueued = await sendMessage({ body, quote, attachments, isCommand: addressesBot(body, participants.bots) });
+    const isQueued = await sendMessage({
+      body,
+      quote,
+      attachments,
+      isCommand: addressesBot(body, participants.bots),
+    });
     if (!isQueued) updateDraft(draftKey, { ...draft, text: draft.text + getDraft(draftKey).text });
   }
 

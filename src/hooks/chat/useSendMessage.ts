@@ -12,7 +12,10 @@ export type MessageDestination = Pick<OutgoingMessage, 'ecosystemId' | 'conversa
 /** Resolves with false, after telling the user, if the message could not be stored. */
 export type SendMessage = (content: Omit<OutgoingMessage, keyof MessageDestination>) => Promise<boolean>;
 
-export function useSendMessage({ ecosystemId, conversationId, threadId }: MessageDestination, onQueued: () => void) {
+export function useSendMessage(
+  { ecosystemId, conversationId, threadId }: MessageDestination,
+  onQueued: () => void,
+) {
   const session = useSession();
 
   return useCallback<SendMessage>(

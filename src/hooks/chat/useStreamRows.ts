@@ -7,7 +7,11 @@ import type { Timeline, TimelineScope } from '../../utils/chat/timeline';
 import { useCurrentUser } from '../session/useSession';
 
 /** The rows of `timeline`, followed by the user's queued messages of the same scope. */
-export function useStreamRows(scope: TimelineScope, timeline: Timeline | undefined, unreadAfter: string | null) {
+export function useStreamRows(
+  scope: TimelineScope,
+  timeline: Timeline | undefined,
+  unreadAfter: string | null,
+) {
   const userId = useCurrentUser().id;
   const queuedMessages = useSendQueueStore(
     useShallow(({ messages }) =>

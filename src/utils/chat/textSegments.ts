@@ -42,7 +42,10 @@ export function splitText(text: string, mentions: readonly Mention[]): TextSegme
     })),
     ...findLinks(text, { defaultProtocol: 'https' })
       .filter(({ href }) => isOpenableUrl(href))
-      .map(({ start, value, href }) => ({ start, segment: { kind: 'link', text: value, url: href } as const })),
+      .map(({ start, value, href }) => ({
+        start,
+        segment: { kind: 'link', text: value, url: href } as const,
+      })),
   ].sort((first, second) => first.start - second.start);
 
   const segments: TextSegment[] = [];

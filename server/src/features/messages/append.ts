@@ -13,10 +13,7 @@ type Destination = Pick<ConversationHeader, 'id' | 'ecosystemId' | 'isOpen'> &
   Partial<Pick<ConversationHeader, 'kind'>>;
 
 export interface MessageContent extends Partial<
-  Pick<
-    Message,
-    'clientId' | 'attachments' | 'mentions' | 'commands' | 'alarmId' | 'parentId' | 'quote'
-  >
+  Pick<Message, 'clientId' | 'attachments' | 'mentions' | 'commands' | 'alarmId' | 'parentId' | 'quote'>
 > {
   sender: MessageSender;
   body: string;

@@ -51,7 +51,11 @@ async function storeBotMessage(
   });
 }
 
-export async function postBotMessage(context: ServerContext, bot: BotCaller, request: PostBotMessageRequest): Promise<Message> {
+export async function postBotMessage(
+  context: ServerContext,
+  bot: BotCaller,
+  request: PostBotMessageRequest,
+): Promise<Message> {
   const message = await storeBotMessage(context, bot, request);
   recordBotActivity(context, bot.id, { kind: 'message_posted' });
   return message;

@@ -5,7 +5,11 @@ import { listReaderIds } from './queries.js';
 import type { Message } from './schemas.js';
 
 /** Pushes a message to the other person of a direct chat, and elsewhere to the people it mentions. */
-export async function notifyRecipients(transaction: Transaction, conversation: ConversationHeader, message: Message) {
+export async function notifyRecipients(
+  transaction: Transaction,
+  conversation: ConversationHeader,
+  message: Message,
+) {
   const userIds = conversation.isDirect
     ? await listReaderIds(transaction, conversation.id)
     : message.mentions.filter(({ type }) => type === 'user').map(({ id }) => id);
