@@ -46,7 +46,9 @@ test('an admin drags a step to a new index by holding its handle', async ({ open
 
   await page.mouse.down();
   await expect(card).not.toHaveCSS('box-shadow', 'none');
-  await page.mouse.move(handleBox!.x, lastCardBox!.y + lastCardBox!.height, { steps: 20 });
+  await page.mouse.move(handleBox!.x + handleBox!.width / 2, lastCardBox!.y + lastCardBox!.height, {
+    steps: 100,
+  });
   await page.mouse.up();
   await getButton(page, 'Publish version 2').click();
 

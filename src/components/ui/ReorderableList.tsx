@@ -23,8 +23,11 @@ interface ReorderableListProps<Item> {
 }
 
 const DRAG_DELAY_MS = 180;
-/** Must exceed the distance at which a phone starts to scroll (8 to 10 points), or the drag gesture blocks that. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+/**
+ * Must exceed the distance at which a phone starts to scroll (8 to 10 points), or the drag gesture blocks that.
+ * Must stay below 15, at which the list's own gesture handler cancels a drag in a browser.
+ */
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 /** A screen's scrolling list of cards. Holding a handle drags its card; tapping it offers Move up and Move down. */
 export function ReorderableList<Item>({
