@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   scheme: 'shiftwire',
   version,
   platforms: ['android', 'ios'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { de: { ios: permissionTexts.de }, es: { ios: permissionTexts.es } },

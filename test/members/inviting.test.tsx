@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { ErrorResponse, renderScreen, server, SERVER_ADDRESS } from '../support';
 import { ana, jonas, pressText, typeText } from './memberSteps';
 
@@ -23,6 +24,17 @@ test("a new account's code is shared together with the server address and user I
 
   const details = `Server: ${SERVER_ADDRESS}\nUser ID: a.ruiz\nInvite code: ABCD-EFGH-JKMN`;
   await waitFor(() => expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(details) }));
+});
+
+test('the system back action asks before the code is dropped', async () => {
+  server.handle(LOOK_UP_ROUTE, { userId: ana.userId, displayName: null });
+  server.handle(INVITE_ROUTE, { member: ana, inviteCode: 'ABCD-EFGH-JKMN' });
+  await submitInvite('a.ruiz');
+  await screen.findByText('ABCD-EFGH-JKMN');
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('Leave without the code?')).toBeOnTheScreen();
 });
 
 test('an existing account is added only after its name was shown', async () => {

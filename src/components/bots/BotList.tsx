@@ -16,9 +16,11 @@ interface BotListProps {
   onOpen: (botId: string) => void;
 }
 
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
 function compareBots(first: Bot, second: Bot): number {
   const statusOrder = Number(first.status === 'revoked') - Number(second.status === 'revoked');
-  return statusOrder || first.name.localeCompare(second.name, undefined, { numeric: true });
+  return statusOrder || nameCollator.compare(first.name, second.name);
 }
 
 export function BotList({ bots, isAppOffline, onOpen }: BotListProps) {

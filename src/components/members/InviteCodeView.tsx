@@ -3,6 +3,7 @@ import { Share, StyleSheet, View } from 'react-native';
 
 import type { IssuedCode } from '../../api/members';
 import { useSession } from '../../hooks/session/useSession';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { spacing } from '../../theme';
 import { AppScreen } from '../layout/AppScreen';
 import {
@@ -10,6 +11,7 @@ import {
   BottomBar,
   Button,
   ButtonRow,
+  ConfirmSheet,
   copyText,
   Divider,
   ScreenHeader,
@@ -30,11 +32,17 @@ interface InviteCodeViewProps {
 export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
   const { t } = useTranslation(['members', 'common', 'entry', 'ui']);
   const { serverAddress } = useSession();
+  const { allowLeaving, sheetProps: guard } = useDiscardGuard(true);
   const instructions = t('code.shareText', {
     ...code,
     serverAddress,
     button: t('entry:signIn.useInviteCode'),
   });
+
+  function closeView() {
+    allowLeaving();
+    onDone();
+  }
 
   function shareInstructions() {
     return Share.share({ message: instructions }).catch(() =>
@@ -44,11 +52,11 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
 
   return (
     <AppScreen
-      header={<ScreenHeader title={t('entry:fields.inviteCode')} onClose={onDone} />}
+      header={<ScreenHeader title={t('entry:fields.inviteCode')} onClose={closeView} />}
       footer={
         <BottomBar>
           <ButtonRow>
-            <Button label={t('common:actions.done')} variant="secondary" onPress={onDone} />
+            <Button label={t('common:actions.done')} variant="secondary" onPress={closeView} />
             <Button label={t('code.share')} icon="share-outline" onPress={shareInstructions} />
           </ButtonRow>
         </BottomBar>
@@ -92,6 +100,15 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
           {t('code.notice')}
         </Text>
       </ScreenScrollView>
+      <ConfirmSheet
+        isVisible={guard.isVisible}
+        onClose={guard.onClose}
+        title={t('code.leave.question')}
+        description={t('code.leave.message')}
+        confirmLabel={t('code.leave.confirm')}
+        confirmVariant="destructive"
+        onConfirm={guard.onDiscard}
+      />
     </AppScreen>
   );
 }

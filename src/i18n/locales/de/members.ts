@@ -82,6 +82,11 @@ export const members: typeof english = {
     },
   },
   code: {
+    leave: {
+      question: 'Ohne den Code verlassen?',
+      message: 'Er kann nicht erneut angezeigt werden. Sie können einen neuen ausstellen.',
+      confirm: 'Verlassen',
+    },
     instruction:
       'Geben Sie diese Angaben weiter. Die Person tippt in der App auf „{{button}}“ und wählt ein Passwort.',
     notice:

@@ -79,6 +79,11 @@ export const members = {
     },
   },
   code: {
+    leave: {
+      question: 'Leave without the code?',
+      message: 'It cannot be shown again. You can issue a new one.',
+      confirm: 'Leave',
+    },
     instruction: 'Pass these on. In the app, they tap “{{button}}” and choose a password.',
     notice: 'The code is shown only now. It works once, for 72 hours. Whoever has it can take the account.',
     share: 'Share',

@@ -81,6 +81,11 @@ export const members: typeof english = {
     },
   },
   code: {
+    leave: {
+      question: '¿Salir sin el código?',
+      message: 'No se puede volver a mostrar. Puede emitir uno nuevo.',
+      confirm: 'Salir',
+    },
     instruction: 'Entregue estos datos. En la app, la persona toca «{{button}}» y elige una contraseña.',
     notice:
       'El código solo se muestra ahora. Vale una sola vez, durante 72 horas. Quien lo tenga puede quedarse con la cuenta.',
