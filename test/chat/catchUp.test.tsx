@@ -6,7 +6,7 @@ import { timelineQuery } from '../../src/api/timelines';
 import { loadNewerMessages, loadOlderMessages } from '../../src/sync/chat/messageCache';
 import type { TimelineScope } from '../../src/utils/chat/timeline';
 import { changeAppState, goOffline, goOnline, restartApp, server } from '../support';
-import { LIST_ROUTE, openChat, renderChat, sendText } from './chatSteps';
+import { LIST_ROUTE, openChat, renderChat, sendText, stubListLayout } from './chatSteps';
 import {
   CONVERSATION_ID,
   createCommand,
@@ -16,6 +16,8 @@ import {
 } from './messageFactories';
 
 const LATEST: TimelineScope = { conversationId: CONVERSATION_ID };
+
+beforeAll(stubListLayout);
 
 function getCachedMessages(scope = LATEST) {
   return queryClient.getQueryData(timelineQuery(scope).queryKey)?.messages ?? [];

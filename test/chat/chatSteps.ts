@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import type { Bot } from '../../src/api/bots';
 import type { Conversation } from '../../src/api/conversations';
@@ -104,4 +105,11 @@ export async function sendText(text: string) {
 
 export function getPostedRequests() {
   return server.getRequests('POST /messages').map(({ body }) => body);
+}
+
+/** Jest has no layout, and without sizes the list mounts every row. A row has an `index` prop. */
+export function stubListLayout() {
+  View.prototype.measureLayout = function (_container, onMeasured) {
+    onMeasured(0, 0, 390, this.props.index === undefined ? 700 : 60);
+  };
 }

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Image, Linking, View } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 
 import * as textSegments from '../../src/utils/chat/textSegments';
 import { changeAppState, server } from '../support';
-import { getPostedRequests, LIST_ROUTE, renderChat, sendText } from './chatSteps';
+import { getPostedRequests, LIST_ROUTE, renderChat, sendText, stubListLayout } from './chatSteps';
 import { createMessage, createMessages, FROM_BOT, getMessageTime } from './messageFactories';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -13,12 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 const getReadMarks = () =>
   server.getRequests('POST /conversations/:id/read').map(({ body }) => body.lastReadAt);
 
-// Jest has no layout, and the list needs sizes to know which rows are on screen. A row has an `index` prop.
-beforeAll(() => {
-  View.prototype.measureLayout = function (_container, onMeasured) {
-    onMeasured(0, 0, 390, this.props.index === undefined ? 700 : 60);
-  };
-});
+beforeAll(stubListLayout);
 
 async function openMenu(text: string) {
   fireEvent(await screen.findByText(text), 'longPress');
