@@ -1,5 +1,5 @@
 import type { SimulatedMachine } from './machine';
-import { getNoise, interpolate, MINUTE_MS, roundTo } from './signals';
+import { getNoise, interpolateValue, MINUTE_MS, roundTo } from './signals';
 import { drawThermalImage } from './thermalImage';
 
 const BATCH_MINUTES = 90;
@@ -19,7 +19,7 @@ export function createOven(): SimulatedMachine {
 
   function getZoneTemperature(time: number, zoneNumber: number): number {
     // The open door cools the oven between two batches.
-    const heatLoss = interpolate(getBatchMinute(time), [
+    const heatLoss = interpolateValue(getBatchMinute(time), [
       [0, 38],
       [7, 6],
       [14, 0],

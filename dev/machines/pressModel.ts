@@ -1,4 +1,4 @@
-import { getNoise, getShiftStartTime, interpolate, MINUTE_MS, roundTo } from './signals';
+import { getNoise, getShiftStartTime, interpolateValue, MINUTE_MS, roundTo } from './signals';
 
 const DEFAULT_SPEED = 28;
 const STROKES_PER_PART = 8;
@@ -40,7 +40,10 @@ export function createPressModel() {
 
   return {
     getValues(time: number) {
-      const overheat = interpolate(((time - startTime) / MINUTE_MS) % OVERHEAT_CYCLE_MINUTES, OVERHEAT_CURVE);
+      const overheat = interpolateValue(
+        ((time - startTime) / MINUTE_MS) % OVERHEAT_CYCLE_MINUTES,
+        OVERHEAT_CURVE,
+      );
       return {
         oil_temperature: roundTo(67 + overheat + 3 * getNoise(time, 31), 1),
         pressure: Math.round(182 + 14 * getNoise(time, 32)),

@@ -25,7 +25,7 @@ export function getNoise(time: number, seed: number): number {
 }
 
 /** Interpolates linearly between points that are sorted by `x`, and holds the first and last `y`. */
-export function interpolate(x: number, points: [x: number, y: number][]): number {
+export function interpolateValue(x: number, points: [x: number, y: number][]): number {
   const next = points.find((point) => point[0] > x);
   const previous = points.findLast((point) => point[0] <= x);
   if (!previous || !next) return (previous ?? next)?.[1] ?? 0;

@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 
-import { interpolate } from './signals';
+import { interpolateValue } from './signals';
 
 const WIDTH = 960;
 const HEIGHT = 480;
@@ -28,7 +28,7 @@ function getHeat(x: number, y: number): number {
 export function drawThermalImage(): File {
   const image = new PNG({ width: WIDTH, height: HEIGHT });
   const colors = Array.from({ length: 256 }, (_, level) => [
-    ...PALETTE_CHANNELS.map((channel) => interpolate(level / 255, channel)),
+    ...PALETTE_CHANNELS.map((channel) => interpolateValue(level / 255, channel)),
     255,
   ]);
   for (let index = 0; index < WIDTH * HEIGHT; index += 1) {

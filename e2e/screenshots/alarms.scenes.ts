@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createEmptyPlant,
   createPlant,
   openDrawerEntry,
@@ -100,48 +100,48 @@ test('alarms: lists and detail', async ({ openDevice }) => {
   const list = page.getByTestId('alarm-list');
   await openTab(page, 'Alarms');
   await list.getByText('Service interval reached').waitFor({ state: 'attached' });
-  await capture(page, 'alarms/open');
+  await captureScreen(page, 'alarms/open');
 
   await list.getByText('Oil temperature high').click();
   await page.getByText(t('alarms:timeline.title'), { exact: true }).waitFor();
-  await capture(page, 'alarms/detail');
+  await captureScreen(page, 'alarms/detail');
 
   await pressButton(page, t('alarms:actions.more'));
-  await capture(page, 'alarms/menu');
+  await captureScreen(page, 'alarms/menu');
   await closeSheet(page);
   await pressButton(page, t('actions.back'));
 
   await list.getByText('Zone 2 temperature low').click();
   await page.getByText(t('alarms:timeline.acknowledged', { name: 'Jonas Weber' })).waitFor();
-  await capture(page, 'alarms/detail-acknowledged');
+  await captureScreen(page, 'alarms/detail-acknowledged');
 
   await pressButton(page, t('alarms:actions.more'));
   await pressButton(page, t('alarms:actions.shelve'));
   await page.getByLabel(t('alarms:fields.reason'), { exact: true }).waitFor();
   await pressButton(page, t('alarms:sheets.shelve.confirm'));
   await page.getByText(t('alarms:fields.missing.reason')).waitFor();
-  await capture(page, 'alarms/shelve');
+  await captureScreen(page, 'alarms/shelve');
   await closeSheet(page);
   await pressButton(page, t('actions.back'));
 
   await selectSegment(page, 'shelved');
   await list.getByText('Door sensor').waitFor();
-  await capture(page, 'alarms/shelved');
+  await captureScreen(page, 'alarms/shelved');
 
   await selectSegment(page, 'history');
   await list.getByText('Belt slip').waitFor();
-  await capture(page, 'alarms/history');
+  await captureScreen(page, 'alarms/history');
 
   await list.getByText('Oil temperature high').click();
   await page.getByText(t('alarms:timeline.resolved')).waitFor();
-  await capture(page, 'alarms/detail-resolved');
+  await captureScreen(page, 'alarms/detail-resolved');
 
   await page.getByRole('button', { name: t('alarms:actions.openChat') }).click();
   await page
     .getByRole('button', { name: t('alarms:actions.acknowledge') })
     .last()
     .waitFor();
-  await capture(page, 'alarms/chat');
+  await captureScreen(page, 'alarms/chat');
 });
 
 test('alarms: empty, offline, loading and error', async ({ openDevice }) => {
@@ -153,28 +153,28 @@ test('alarms: empty, offline, loading and error', async ({ openDevice }) => {
   await restartApp();
   await openTab(page, 'Alarms');
   await page.getByText(t('alarms:empty.open')).waitFor();
-  await capture(page, 'alarms/empty');
+  await captureScreen(page, 'alarms/empty');
 
   await selectSegment(page, 'history');
   const resumeRequests = await delayRequests('GET /ecosystems/:id/alarms');
   await pressButton(page, t('alarms:history.allSeverities'));
   await page.getByRole('radio', { name: t('severities.critical') }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await capture(page, 'alarms/loading');
+  await captureScreen(page, 'alarms/loading');
   await resumeRequests();
   await page.getByText(t('alarms:history.noMatch')).waitFor();
-  await capture(page, 'alarms/no-match');
+  await captureScreen(page, 'alarms/no-match');
 
   await failRequests('GET /ecosystems/:id/alarms', { status: 400, code: 'invalid_input' });
   await pressButton(page, t('alarms:history.allAssets'));
   await page.getByRole('radio', { name: 'Press-07' }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await capture(page, 'alarms/error');
+  await captureScreen(page, 'alarms/error');
 
   await selectSegment(page, 'open');
   await goOffline();
   await page.getByText(t('alarms:empty.unknown')).waitFor();
-  await capture(page, 'alarms/offline');
+  await captureScreen(page, 'alarms/offline');
 });
 
 test('alarms: long content', async ({ openDevice }) => {
@@ -194,20 +194,20 @@ test('alarms: long content', async ({ openDevice }) => {
   const { page, goOffline } = await openDevice(admin);
   await bot.api.post('/bot/alarms', { severity: 'warning', asset: 'Infeed', title: 'Guard open' });
   await page.getByRole('alert').getByText('Guard open').waitFor();
-  await capture(page, 'alarms/banner-and-strip');
+  await captureScreen(page, 'alarms/banner-and-strip');
 
   await openTab(page, 'Alarms');
   await page.getByRole('alert').getByText('Guard open').waitFor({ state: 'detached', timeout: 10_000 });
-  await capture(page, 'alarms/open-long');
+  await captureScreen(page, 'alarms/open-long');
 
   await page.getByTestId('alarm-list').getByText(title).click();
   await page.getByText(t('alarms:timeline.title'), { exact: true }).waitFor();
-  await capture(page, 'alarms/detail-long');
+  await captureScreen(page, 'alarms/detail-long');
 
   await goOffline();
   await pressButton(page, t('alarms:actions.acknowledge'));
   await page.getByText(t('alarms:offline.acknowledge')).waitFor();
-  await capture(page, 'alarms/detail-offline');
+  await captureScreen(page, 'alarms/detail-offline');
 });
 
 test('alarms: report', async ({ openDevice }) => {
@@ -215,7 +215,7 @@ test('alarms: report', async ({ openDevice }) => {
   const { page } = await openDevice(supervisor);
   await openDrawerEntry(page, 'alarmReport');
   await page.getByText(t('alarms:report.empty')).waitFor();
-  await capture(page, 'alarms/report-empty');
+  await captureScreen(page, 'alarms/report-empty');
 
   await runSql(
     `insert into alarms (id, ecosystem_id, bot_id, asset, asset_key, is_asset_implicit, code, title, severity,
@@ -235,6 +235,6 @@ test('alarms: report', async ({ openDevice }) => {
   for (const dayCount of [30, 7]) {
     await page.getByRole('tab', { name: t('alarms:report.days', { dayCount }) }).click();
     await page.getByText(t('alarms:report.perDay')).waitFor();
-    await capture(page, `alarms/report-${dayCount}-days`);
+    await captureScreen(page, `alarms/report-${dayCount}-days`);
   }
 });

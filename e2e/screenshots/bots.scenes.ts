@@ -1,5 +1,5 @@
 import {
-  capture,
+  captureScreen,
   createApiClient,
   createEmptyPlant,
   createPlant,
@@ -48,25 +48,25 @@ test('bots: registration', async ({ openDevice }) => {
   const { page } = await openDevice(admin);
   await openDrawerEntry(page, 'bots');
   await page.getByText(t('bots:list.empty')).waitFor();
-  await capture(page, 'bots/empty');
+  await captureScreen(page, 'bots/empty');
 
   await pressButton(page, t('bots:register.title'));
   await pressButton(page, t('bots:register.submit'));
   await page.getByText(t('bots:form.nameRequired')).waitFor();
-  await capture(page, 'bots/register');
+  await captureScreen(page, 'bots/register');
 
   await page.getByLabel(t('bots:form.name'), { exact: true }).fill('Press-07');
   await pressButton(page, t('bots:register.submit'));
   const secret = await page.getByTestId('bot-secret').innerText();
-  await capture(page, 'bots/secret-waiting');
+  await captureScreen(page, 'bots/secret-waiting');
 
   await createApiClient(secret).get('/bot/me');
   await page.getByText(t('bots:secret.firstContact', { name: 'Press-07' })).waitFor();
-  await capture(page, 'bots/secret');
+  await captureScreen(page, 'bots/secret');
 
   await pressButton(page, t('actions.close'));
   await page.getByText(t('bots:secret.leave.title')).waitFor();
-  await capture(page, 'bots/secret-leave');
+  await captureScreen(page, 'bots/secret-leave');
 });
 
 test('bots: detail and its sheets', async ({ openDevice }) => {
@@ -77,7 +77,7 @@ test('bots: detail and its sheets', async ({ openDevice }) => {
   await openDrawerEntry(page, 'bots');
   await page.getByText('400 t hydraulic press, bay 2').last().click();
   await page.getByText(t('bots:activity.refused')).waitFor();
-  await capture(page, 'bots/detail');
+  await captureScreen(page, 'bots/detail');
 
   for (const [sheetName, openerKey, closeKey] of [
     ['activity', 'bots:activity.title', 'actions.close'],
@@ -93,19 +93,19 @@ test('bots: detail and its sheets', async ({ openDevice }) => {
       .last()
       .click();
     await page.getByRole('dialog').waitFor();
-    await capture(page, `bots/${sheetName}`);
+    await captureScreen(page, `bots/${sheetName}`);
     await closeSheet(page, closeKey);
   }
 
   await pressButton(page, t('bots:replace.title'));
   await pressButton(page, t('bots:replace.confirm'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await capture(page, 'bots/secret-replaced');
+  await captureScreen(page, 'bots/secret-replaced');
 
   await pressButton(page, t('actions.close'));
   await pressButton(page, t('bots:secret.leave.confirm'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
-  await capture(page, 'bots/detail-grace-period');
+  await captureScreen(page, 'bots/detail-grace-period');
 });
 
 test('bots: list and states', async ({ openDevice }) => {
@@ -120,15 +120,15 @@ test('bots: list and states', async ({ openDevice }) => {
   const { page, delayRequests, goOffline } = await openDevice(admin);
   await openDrawerEntry(page, 'bots');
   await page.getByText('Curing oven, paint shop').last().waitFor();
-  await capture(page, 'bots/list');
+  await captureScreen(page, 'bots/list');
 
   await page.getByRole('searchbox').fill('lathe');
-  await capture(page, 'bots/no-match');
+  await captureScreen(page, 'bots/no-match');
 
   await page.getByRole('searchbox').fill('saw');
   await page.getByText('Scrapped in December').last().click();
   await page.getByText(t('bots:detail.revokedNotice')).waitFor();
-  await capture(page, 'bots/detail-revoked');
+  await captureScreen(page, 'bots/detail-revoked');
 
   await pressButton(page, t('actions.back'));
   const resumeRequests = await delayRequests('GET /bots/:id/diagnostics');
@@ -138,10 +138,10 @@ test('bots: list and states', async ({ openDevice }) => {
     .last()
     .click();
   await page.getByText(t('bots:detail.lastSeen')).waitFor();
-  await capture(page, 'bots/detail-loading');
+  await captureScreen(page, 'bots/detail-loading');
 
   await goOffline();
   await resumeRequests();
   await page.getByText(t('bots:status.unknown')).last().waitFor();
-  await capture(page, 'bots/detail-offline');
+  await captureScreen(page, 'bots/detail-offline');
 });

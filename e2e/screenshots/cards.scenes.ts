@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createPhoto } from '../chat-steps';
-import { capture, createPlant, openDrawerEntry, t, test, type TestBot } from '../support';
+import { captureScreen, createPlant, openDrawerEntry, t, test, type TestBot } from '../support';
 import {
   fillInput,
   openBotChat,
@@ -51,11 +51,11 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
   const device = await openDevice(operator);
   const { page } = device;
   await openBotChat(page, bot);
-  await capture(page, 'cards/chat');
+  await captureScreen(page, 'cards/chat');
 
   await page.getByTestId('card').last().getByText('Press-07 status').click();
   await page.getByText(t('cards:chart.now'), { exact: true }).waitFor();
-  await capture(page, 'cards/detail');
+  await captureScreen(page, 'cards/detail');
 
   await Promise.all([
     page.waitForResponse(/range=7d/),
@@ -65,11 +65,11 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
     .getByRole('img')
     .last()
     .tap({ position: { x: 200, y: 80 } });
-  await capture(page, 'cards/detail-week');
+  await captureScreen(page, 'cards/detail-week');
 
   await pressButton(page, 'Set speed');
   await fillInput(page, 'Set speed', '32');
-  await capture(page, 'cards/action-input');
+  await captureScreen(page, 'cards/action-input');
 
   await pressButton(page, t('cards:action.send', { botName: bot.name }));
   const { id } = await receiveCommand(bot);
@@ -78,7 +78,7 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
   await device.goOffline();
   await page.getByText(t('cards:liveness.disconnected')).last().waitFor();
   await pressButton(page, 'Reset counter');
-  await capture(page, 'cards/action-results');
+  await captureScreen(page, 'cards/action-results');
 });
 
 test('cards: unusual content', async ({ openDevice }) => {
@@ -115,15 +115,15 @@ test('cards: unusual content', async ({ openDevice }) => {
   await bot.api.post('/bot/cards', { title, fields, actions: [choice, RESET_ACTION, SPEED_ACTION] });
   const { page } = await openDevice(operator);
   await openBotChat(page, bot);
-  await capture(page, 'cards/long-chat');
+  await captureScreen(page, 'cards/long-chat');
 
   await openCardDetail(page, title);
   await page.getByText('Zone 24').waitFor();
-  await capture(page, 'cards/long-detail');
+  await captureScreen(page, 'cards/long-detail');
 
   await pressButton(page, choice.label);
   await page.getByRole('radio', { name: 'Set-up' }).click();
-  await capture(page, 'cards/action-choice');
+  await captureScreen(page, 'cards/action-choice');
 });
 
 test('cards: one field and an image', async ({ openDevice }) => {
@@ -135,11 +135,11 @@ test('cards: one field and an image', async ({ openDevice }) => {
   const fields = [{ label: 'Rejected parts', value: 3, displayType: 'gauge', max: 20 }];
   await bot.api.post('/bot/cards', { title: 'Camera check', fields, mediaId });
   await openBotChat(page, bot);
-  await capture(page, 'cards/image-chat');
+  await captureScreen(page, 'cards/image-chat');
 
   await openCardDetail(page, 'Camera check');
   await page.getByText(t('cards:chart.now'), { exact: true }).waitFor();
-  await capture(page, 'cards/image-detail');
+  await captureScreen(page, 'cards/image-detail');
 });
 
 test('cards: waiting, machine not answering and errors', async ({ openDevice }) => {
@@ -154,17 +154,17 @@ test('cards: waiting, machine not answering and errors', async ({ openDevice }) 
   const device = await openDevice(operator);
   const { page } = device;
   await openBotChat(page, bot);
-  await capture(page, 'cards/waiting');
+  await captureScreen(page, 'cards/waiting');
 
   await postValues({ ageMs: 18 * MINUTE_MS });
   await postValues({ value: null, status: 'unknown' });
   await page.getByText(t('cards:liveness.machineSilent')).waitFor();
-  await capture(page, 'cards/machine-silent');
+  await captureScreen(page, 'cards/machine-silent');
 
   await device.failRequests('GET /cards/:id/history');
   await openCardDetail(page, 'Press-07 status');
   await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
-  await capture(page, 'cards/machine-silent-detail');
+  await captureScreen(page, 'cards/machine-silent-detail');
 });
 
 test('cards: templates', async ({ openDevice }) => {
@@ -176,11 +176,11 @@ test('cards: templates', async ({ openDevice }) => {
 
   await openDrawerEntry(page, 'cardTemplates');
   await page.getByText(t('cardTemplates:list.emptyTitle')).waitFor();
-  await capture(page, 'cards/templates-empty');
+  await captureScreen(page, 'cards/templates-empty');
 
   await press('cardTemplates:list.new');
   await press('common:actions.save');
-  await capture(page, 'cards/template-new');
+  await captureScreen(page, 'cards/template-new');
 
   await fill('cardTemplates:editor.name', 'Hydraulic unit');
   await press('cardTemplates:field.new');
@@ -189,10 +189,10 @@ test('cards: templates', async ({ openDevice }) => {
   await selectTab('cardTemplates:field.displayTypes.gauge');
   await press('cardTemplates:rule.new');
   await fill('cardTemplates:rule.threshold', '80');
-  await capture(page, 'cards/template-limit');
+  await captureScreen(page, 'cards/template-limit');
 
   await press('cardTemplates:rule.add');
-  await capture(page, 'cards/template-field');
+  await captureScreen(page, 'cards/template-field');
 
   await press('cardTemplates:field.add');
   await press('cardTemplates:field.new');
@@ -203,23 +203,23 @@ test('cards: templates', async ({ openDevice }) => {
   await selectTab('cardTemplates:editor.sections.actions');
   await press('cardTemplates:action.new');
   await fill('cardTemplates:action.label', 'Reset counter');
-  await capture(page, 'cards/template-action');
+  await captureScreen(page, 'cards/template-action');
 
   await press('cardTemplates:action.add');
   await selectTab('cardTemplates:editor.sections.fields');
-  await capture(page, 'cards/template-editor');
+  await captureScreen(page, 'cards/template-editor');
 
   await press('common:actions.save');
   await press('cardTemplates:attach.title');
   await page.getByRole('radio', { name: /Press-07/ }).click();
   await press('cardTemplates:attach.confirm');
   await page.getByTestId('readings-request').waitFor();
-  await capture(page, 'cards/template-request');
+  await captureScreen(page, 'cards/template-request');
 
   await press('cardTemplates:detach.confirm');
   await press('common:actions.cancel');
-  await capture(page, 'cards/template');
+  await captureScreen(page, 'cards/template');
 
   await press('common:actions.back');
-  await capture(page, 'cards/templates');
+  await captureScreen(page, 'cards/templates');
 });

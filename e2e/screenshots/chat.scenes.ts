@@ -9,7 +9,7 @@ import {
   postMessage,
   sendText,
 } from '../chat-steps';
-import { capture, createPlant, t, test } from '../support';
+import { captureScreen, createPlant, t, test } from '../support';
 
 const PRESS_CARD = {
   key: 'press',
@@ -46,11 +46,11 @@ test('chat: a live card', async ({ openDevice }) => {
     cardKey: 'press',
   });
   await getStream(page).getByText('over its limit').waitFor();
-  await capture(page, 'chat/card');
+  await captureScreen(page, 'chat/card');
 
   await longPress(getStream(page).getByText('The press sounds rough'));
   await page.getByText(t('chat:menu.createTask')).waitFor();
-  await capture(page, 'chat/menu');
+  await captureScreen(page, 'chat/menu');
 });
 
 test('chat: command and queue states', async ({ openDevice }) => {
@@ -76,13 +76,13 @@ test('chat: command and queue states', async ({ openDevice }) => {
   await sendText(page, '/stop');
   await page.getByText(t('chat:status.notSent')).waitFor();
   endRefusals();
-  await capture(page, 'chat/commands');
+  await captureScreen(page, 'chat/commands');
 
   await device.goOffline();
   await sendText(page, 'I have stopped the feed.');
   await getComposer(page).pressSequentially('/');
   await page.getByText(t('chat:status.pending'), { exact: true }).waitFor();
-  await capture(page, 'chat/offline');
+  await captureScreen(page, 'chat/offline');
 });
 
 test('chat: replies, mentions and Markdown', async ({ openDevice }) => {
@@ -92,7 +92,7 @@ test('chat: replies, mentions and Markdown', async ({ openDevice }) => {
   const { page } = await openDevice(operator);
   await openChat(page, bot.name);
   await page.getByText(t('chat:stream.emptyTitle')).last().waitFor();
-  await capture(page, 'chat/empty');
+  await captureScreen(page, 'chat/empty');
 
   const question = await postMessage(colleague, bot.conversationId, '@Jonas Weber which oil goes in?');
   await postMessage(
@@ -105,16 +105,16 @@ test('chat: replies, mentions and Markdown', async ({ openDevice }) => {
   await longPress(getStream(page).getByText('Correct.'));
   await page.getByRole('button', { name: t('chat:menu.reply') }).click();
   await getComposer(page).pressSequentially('Thanks @');
-  await capture(page, 'chat/reply');
+  await captureScreen(page, 'chat/reply');
 
   await getComposer(page).fill('A long note. '.repeat(320));
   await bot.api.post('/bot/messages', { body: MARKDOWN });
   await getStream(page).getByText('Shift report').waitFor();
-  await capture(page, 'chat/markdown');
+  await captureScreen(page, 'chat/markdown');
 
   await getStream(page).getByText('@Lena Brandt').click();
   await page.getByText(t('chat:mention.sendMessage')).waitFor();
-  await capture(page, 'chat/mention');
+  await captureScreen(page, 'chat/mention');
 });
 
 test('chat: photos', async ({ openDevice }) => {
@@ -126,12 +126,12 @@ test('chat: photos', async ({ openDevice }) => {
   await sendText(page, 'The bearing after 400 hours');
   await page.getByRole('img', { name: t('chat:message.sent') }).waitFor();
   await attachPhotos(page, 2);
-  await capture(page, 'chat/photos');
+  await captureScreen(page, 'chat/photos');
 
   const endDelay = await device.delayRequests('POST /media');
   await sendText(page, '');
   await page.getByText(t('chat:status.pending'), { exact: true }).waitFor();
-  await capture(page, 'chat/uploading');
+  await captureScreen(page, 'chat/uploading');
   await endDelay();
 
   await page
@@ -139,9 +139,9 @@ test('chat: photos', async ({ openDevice }) => {
     .first()
     .click();
   await page.getByRole('button', { name: t('chat:viewer.zoom') }).waitFor();
-  await capture(page, 'chat/viewer');
+  await captureScreen(page, 'chat/viewer');
   await page.getByRole('img', { name: t('chat:media.photo'), exact: true }).dblclick();
-  await capture(page, 'chat/viewer-zoomed');
+  await captureScreen(page, 'chat/viewer-zoomed');
 });
 
 test('chat: a video', async ({ openDevice }) => {
@@ -152,11 +152,11 @@ test('chat: a video', async ({ openDevice }) => {
   await sendText(page, 'Listen to the ram.');
   await page.getByRole('img', { name: t('chat:message.sent') }).waitFor();
   await page.getByTestId('video-poster').waitFor();
-  await capture(page, 'chat/video');
+  await captureScreen(page, 'chat/video');
 
   await page.getByRole('button', { name: t('chat:media.playVideo') }).click();
   await page.waitForFunction(() => document.querySelector('video')?.ended);
-  await capture(page, 'chat/video-player');
+  await captureScreen(page, 'chat/video-player');
 });
 
 test('chat: loading, error and unread history', async ({ openDevice }) => {
@@ -170,14 +170,14 @@ test('chat: loading, error and unread history', async ({ openDevice }) => {
       await operator.api.post(`/conversations/${bot.conversationId}/read`, { lastReadAt: createdAt });
   }
   await openChat(page, bot.name);
-  await capture(page, 'chat/loading');
+  await captureScreen(page, 'chat/loading');
 
   const retryButton = page.getByRole('button', { name: t('common:actions.retry') });
   await retryButton.waitFor();
-  await capture(page, 'chat/error');
+  await captureScreen(page, 'chat/error');
 
   endFailures();
   await retryButton.click();
   await page.getByText(t('chat:stream.newMessages')).waitFor();
-  await capture(page, 'chat/unread');
+  await captureScreen(page, 'chat/unread');
 });

@@ -1,7 +1,16 @@
 import { drawGaugePhoto } from '../../server/dev/demo/gauge-photo';
 import { openChat, postMessage, sendText } from '../chat-steps';
 import { createConversation, goBack, pressButton, searchFor } from '../conversation-steps';
-import { capture, createEmptyPlant, createPlant, enterEcosystem, openTab, signIn, t, test } from '../support';
+import {
+  captureScreen,
+  createEmptyPlant,
+  createPlant,
+  enterEcosystem,
+  openTab,
+  signIn,
+  t,
+  test,
+} from '../support';
 
 const LONG_TITLE = 'Planned shutdown of the packaging line, hall 12, in week 34';
 
@@ -70,17 +79,17 @@ async function createBusyPlant() {
 test('conversations: chats', async ({ openDevice }) => {
   const { page } = await openDevice((await createBusyPlant()).admin);
   await page.getByText('Early shift').waitFor();
-  await capture(page, 'conversations/chats');
+  await captureScreen(page, 'conversations/chats');
 
   await pressButton(page, 'Early shift');
   await pressButton(page, t('chat:header.info'));
   await page.getByText('Quality inspector').waitFor();
-  await capture(page, 'conversations/info');
+  await captureScreen(page, 'conversations/info');
   await pressButton(page, t('conversations:leave.action.chat'));
-  await capture(page, 'conversations/leave');
+  await captureScreen(page, 'conversations/leave');
   await pressButton(page, t('common:actions.cancel'));
   await pressButton(page, t('conversations:info.edit.chat'));
-  await capture(page, 'conversations/edit');
+  await captureScreen(page, 'conversations/edit');
 });
 
 test('conversations: shared media and added people', async ({ openDevice }) => {
@@ -99,45 +108,45 @@ test('conversations: shared media and added people', async ({ openDevice }) => {
   await pressButton(page, t('chat:header.info'));
   await pressButton(page, t('conversations:info.addPeople'));
   await page.getByRole('checkbox', { name: 'Lena Brandt' }).click();
-  await capture(page, 'conversations/add-people');
+  await captureScreen(page, 'conversations/add-people');
   await pressButton(page, t('conversations:info.addCount', { count: 1 }));
   await page.getByRole('button', { name: 'Lena Brandt' }).waitFor();
-  await capture(page, 'conversations/info-long');
+  await captureScreen(page, 'conversations/info-long');
   await pressButton(page, t('conversations:info.media'));
-  await capture(page, 'conversations/shared-media');
+  await captureScreen(page, 'conversations/shared-media');
 });
 
 test('conversations: new group', async ({ openDevice }) => {
   const { page } = await openDevice((await createBusyPlant()).admin);
   await pressButton(page, t('conversations:chats.create'));
   await page.getByText('Tomás Silva').waitFor();
-  await capture(page, 'conversations/new-chat');
+  await captureScreen(page, 'conversations/new-chat');
 
   await pressButton(page, t('conversations:chats.createGroup'));
   await pressButton(page, t('conversations:form.choosePeople'));
-  await capture(page, 'conversations/new-group');
+  await captureScreen(page, 'conversations/new-group');
   await page.getByRole('textbox', { name: t('conversations:form.name') }).fill('Late shift');
   await pressButton(page, t('conversations:form.choosePeople'));
   await page.getByRole('checkbox', { name: 'Lena Brandt' }).click();
-  await capture(page, 'conversations/choose-people');
+  await captureScreen(page, 'conversations/choose-people');
 });
 
 test('conversations: topics', async ({ openDevice }) => {
   const { page } = await openDevice((await createBusyPlant()).admin);
   await openTab(page, 'Topics');
   await pressButton(page, t('conversations:topics.archived'));
-  await capture(page, 'conversations/topics');
+  await captureScreen(page, 'conversations/topics');
 
   await pressButton(page, 'Customer audit');
   await page.getByText(t('conversations:archive.notice')).waitFor();
-  await capture(page, 'conversations/archived-topic');
+  await captureScreen(page, 'conversations/archived-topic');
   await goBack(page);
   await pressButton(page, 'Safety');
   await page.getByText('Near miss at bay 2').waitFor();
-  await capture(page, 'conversations/topic');
+  await captureScreen(page, 'conversations/topic');
   await page.getByText('Near miss at bay 2').click();
   await page.getByText('Same for me').waitFor();
-  await capture(page, 'conversations/thread');
+  await captureScreen(page, 'conversations/thread');
 });
 
 test('conversations: search', async ({ openDevice }) => {
@@ -145,21 +154,21 @@ test('conversations: search', async ({ openDevice }) => {
   await searchFor(page, 'press');
   await page.getByText('cooler fan').last().waitFor();
   await page.getByText(t('conversations:search.messages'), { exact: true }).waitFor();
-  await capture(page, 'conversations/search');
+  await captureScreen(page, 'conversations/search');
 
   await page.getByRole('searchbox').fill('gearbox');
   await page.getByText(t('conversations:search.noMatch.title')).waitFor();
-  await capture(page, 'conversations/search-no-match');
+  await captureScreen(page, 'conversations/search-no-match');
   await goOffline();
   await page.getByRole('searchbox').fill('shift');
   await page.getByText(t('conversations:search.offline')).waitFor();
-  await capture(page, 'conversations/search-offline');
+  await captureScreen(page, 'conversations/search-offline');
 });
 
 test('conversations: empty', async ({ openDevice }) => {
   const { page } = await openDevice((await createEmptyPlant()).admin);
   await page.getByText(t('conversations:chats.empty.title')).waitFor();
-  await capture(page, 'conversations/chats-empty');
+  await captureScreen(page, 'conversations/chats-empty');
 });
 
 for (const state of ['loading', 'error']) {
@@ -170,7 +179,7 @@ for (const state of ['loading', 'error']) {
     await signIn(page, admin);
     await enterEcosystem(page, ecosystem.name);
     if (state === 'error') await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
-    await capture(page, `conversations/chats-${state}`);
+    await captureScreen(page, `conversations/chats-${state}`);
 
     await openTab(page, 'Topics');
     if (state === 'error')
@@ -178,7 +187,7 @@ for (const state of ['loading', 'error']) {
         .getByRole('button', { name: t('common:actions.retry') })
         .last()
         .waitFor();
-    await capture(page, `conversations/topics-${state}`);
+    await captureScreen(page, `conversations/topics-${state}`);
   });
 }
 
@@ -196,12 +205,12 @@ test('conversations: unsent messages', async ({ openDevice }) => {
   await sendText(page, '/status');
   await goBack(page);
   await page.getByText(t('conversations:row.notSent')).waitFor({ timeout: 20_000 });
-  await capture(page, 'conversations/chats-unsent');
+  await captureScreen(page, 'conversations/chats-unsent');
 
   await supervisor.api.delete(`/conversations/${chat.id}/members/${operator.id}`);
   await goOnline();
   await page.getByText(t('conversations:undeliverable.message', { count: 1 })).waitFor({ timeout: 20_000 });
-  await capture(page, 'conversations/chats-undeliverable');
+  await captureScreen(page, 'conversations/chats-undeliverable');
   await pressButton(page, t('conversations:undeliverable.show'));
-  await capture(page, 'conversations/undeliverable-menu');
+  await captureScreen(page, 'conversations/undeliverable-menu');
 });

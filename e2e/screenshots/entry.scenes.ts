@@ -1,21 +1,30 @@
-import { capture, createPlant, createServerAdmin, enterEcosystem, expect, signIn, t, test } from '../support';
+import {
+  captureScreen,
+  createPlant,
+  createServerAdmin,
+  enterEcosystem,
+  expect,
+  signIn,
+  t,
+  test,
+} from '../support';
 
 const LONG_NAME = 'Final assembly and end-of-line testing, hall 12 north wing';
 
 test('sign-in and invite code', async ({ openDevice }) => {
   const { page, goOffline } = await openDevice();
   await page.getByRole('button', { name: t('entry:signIn.submit'), exact: true }).waitFor();
-  await capture(page, 'sign-in');
+  await captureScreen(page, 'sign-in');
 
   await goOffline();
   await signIn(page, { id: 'm.okafor', password: 'correct horse' });
   await page.getByText(t('errors.network_error')).waitFor();
-  await capture(page, 'sign-in-unreachable');
+  await captureScreen(page, 'sign-in-unreachable');
 
   await page.getByRole('button', { name: t('entry:signIn.useInviteCode') }).click();
   await page.getByRole('button', { name: t('entry:invite.submit') }).click();
   await page.getByText(t('entry:validation.inviteCodeRequired')).waitFor();
-  await capture(page, 'invite-code');
+  await captureScreen(page, 'invite-code');
 });
 
 test('ecosystem picker without ecosystems', async ({ openDevice }) => {
@@ -24,18 +33,18 @@ test('ecosystem picker without ecosystems', async ({ openDevice }) => {
   const resumeRequests = await delayRequests('GET /ecosystems');
   await signIn(page, admin);
   await page.getByText(t('entry:ecosystems.subtitle')).waitFor();
-  await capture(page, 'ecosystems-loading');
+  await captureScreen(page, 'ecosystems-loading');
 
   await resumeRequests();
   await page.getByText(t('entry:ecosystems.empty')).waitFor();
-  await capture(page, 'ecosystems-empty');
+  await captureScreen(page, 'ecosystems-empty');
 
   await failRequests('POST /ecosystems');
   await page.getByRole('button', { name: t('entry:ecosystems.create') }).click();
   await page.getByLabel(t('entry:ecosystems.name'), { exact: true }).fill('Line 3');
   await page.getByRole('button', { name: t('actions.create'), exact: true }).click();
   await page.getByText(t('errors.unknown')).waitFor();
-  await capture(page, 'new-ecosystem-failed');
+  await captureScreen(page, 'new-ecosystem-failed');
 });
 
 test('ecosystem picker and drawer', async ({ openDevice }) => {
@@ -51,16 +60,16 @@ test('ecosystem picker and drawer', async ({ openDevice }) => {
     unit: '°C',
   });
   await page.getByRole('button', { name: t('entry:ecosystems.criticalCount', { count: 1 }) }).waitFor();
-  await capture(page, 'ecosystems');
+  await captureScreen(page, 'ecosystems');
 
   await enterEcosystem(page, 'Line 3');
   await goOffline();
   await page.getByText(t('navigation:connection.offline')).first().waitFor();
-  await capture(page, 'inbox-offline');
+  await captureScreen(page, 'inbox-offline');
 
   await page.getByRole('button', { name: t('navigation:openMenu') }).click();
   await expect(page.getByRole('button', { name: t('navigation:switchEcosystem') })).toBeInViewport({
     ratio: 1,
   });
-  await capture(page, 'drawer');
+  await captureScreen(page, 'drawer');
 });

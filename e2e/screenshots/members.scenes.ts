@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { goBack, pressButton } from '../conversation-steps';
 import { cancelSheet, chooseOption, pressSheetButton, submitInvite } from '../member-steps';
 import {
-  capture,
+  captureScreen,
   createEmptyPlant,
   createPlant,
   createServerAdmin,
@@ -47,30 +47,30 @@ test('members', async ({ openDevice }) => {
   const { page } = await openDevice((await createStaffedPlant()).admin);
   await openDrawerEntry(page, 'members');
   await page.getByText(t('members:states.codeExpired.label')).waitFor();
-  await capture(page, 'members/list');
+  await captureScreen(page, 'members/list');
   await page.getByRole('searchbox').fill('nobody');
   await page.getByText(t('members:list.noMatch')).waitFor();
-  await capture(page, 'members/no-match');
+  await captureScreen(page, 'members/no-match');
   await pressButton(page, t('members:list.showAll'));
 
   await pressButton(page, 'Ana Ruiz');
-  await capture(page, 'members/detail-invited');
+  await captureScreen(page, 'members/detail-invited');
   await pressButton(page, new RegExp(`^${t('members:profile.title')}`));
-  await capture(page, 'members/edit-profile');
+  await captureScreen(page, 'members/edit-profile');
   await cancelSheet(page);
   await goBack(page);
   await pressButton(page, LONG_NAME);
-  await capture(page, 'members/detail-unreachable');
+  await captureScreen(page, 'members/detail-unreachable');
   await pressButton(page, t('members:remove.title'));
-  await capture(page, 'members/remove');
+  await captureScreen(page, 'members/remove');
   await cancelSheet(page);
   await goBack(page);
   await pressButton(page, t('members:list.you', { name: 'Maya Okafor' }));
   await pressButton(page, new RegExp(`^${t('members:role.title')}`));
-  await capture(page, 'members/role');
+  await captureScreen(page, 'members/role');
   await chooseOption(page, t('common:roles.operator'));
   await page.getByText(t('members:errors.last_admin')).waitFor();
-  await capture(page, 'members/last-admin');
+  await captureScreen(page, 'members/last-admin');
 });
 
 test('inviting', async ({ openDevice }) => {
@@ -80,15 +80,15 @@ test('inviting', async ({ openDevice }) => {
   await openDrawerEntry(page, 'members');
   await pressButton(page, t('members:invite.title'));
   await submitInvite(page, 'Ana Ruiz');
-  await capture(page, 'members/invite');
+  await captureScreen(page, 'members/invite');
   await submitInvite(page, colleague.id);
   await page.getByText('Henrik Larsen').waitFor();
-  await capture(page, 'members/invite-existing');
+  await captureScreen(page, 'members/invite-existing');
   await cancelSheet(page);
   await page.getByLabel(t('members:invite.name')).fill('Ana Ruiz');
   await submitInvite(page, `ana.${admin.id}`);
   await page.getByTestId('invite-code').waitFor();
-  await capture(page, 'members/invite-code');
+  await captureScreen(page, 'members/invite-code');
 });
 
 test('a new ecosystem', async ({ openDevice }) => {
@@ -96,7 +96,7 @@ test('a new ecosystem', async ({ openDevice }) => {
   const { page } = device;
   await openDrawerEntry(page, 'members');
   await page.getByText(t('members:list.alone')).waitFor();
-  await capture(page, 'members/alone');
+  await captureScreen(page, 'members/alone');
   await goBack(page);
   await device.goOffline();
   await openDrawerEntry(page, 'ecosystemSettings');
@@ -104,7 +104,7 @@ test('a new ecosystem', async ({ openDevice }) => {
     .getByRole('button', { name: t('common:actions.retry') })
     .last()
     .waitFor();
-  await capture(page, 'members/ecosystem-settings-offline');
+  await captureScreen(page, 'members/ecosystem-settings-offline');
 });
 
 test('ecosystem settings', async ({ openDevice }) => {
@@ -114,14 +114,14 @@ test('ecosystem settings', async ({ openDevice }) => {
   const { page } = await openDevice(admin);
   await openDrawerEntry(page, 'ecosystemSettings');
   await pressButton(page, t('members:escalation.title'));
-  await capture(page, 'members/escalation');
+  await captureScreen(page, 'members/escalation');
   await chooseOption(page, t('members:escalation.after', { duration: '10' }));
   await page.getByText(t('members:log.actions.auto_escalation_changed', { duration: '10 min' })).waitFor();
-  await capture(page, 'members/ecosystem-settings');
+  await captureScreen(page, 'members/ecosystem-settings');
   await pressButton(page, new RegExp(`^${t('entry:ecosystems.name')}`));
   await page.getByRole('dialog').getByRole('textbox').fill('L3');
   await pressSheetButton(page, t('common:actions.save'));
-  await capture(page, 'members/rename');
+  await captureScreen(page, 'members/rename');
 });
 
 test('loading and failed requests', async ({ openDevice }) => {
@@ -130,13 +130,13 @@ test('loading and failed requests', async ({ openDevice }) => {
   const resumeMemberRequests = await delayRequests('GET /ecosystems/:id/members');
   await failRequests('GET /ecosystems/:id/member-statuses');
   await openDrawerEntry(page, 'members');
-  await capture(page, 'members/list-loading');
+  await captureScreen(page, 'members/list-loading');
   await resumeMemberRequests();
   await page.getByText(t('members:list.statusesFailed')).waitFor();
-  await capture(page, 'members/statuses-failed');
+  await captureScreen(page, 'members/statuses-failed');
   await goBack(page);
 
   await delayRequests('GET /ecosystems/:id/audit-entries');
   await openDrawerEntry(page, 'ecosystemSettings');
-  await capture(page, 'members/ecosystem-settings-loading');
+  await captureScreen(page, 'members/ecosystem-settings-loading');
 });

@@ -1,6 +1,6 @@
 import { goBack, pressButton } from '../conversation-steps';
 import { cancelSheet, chooseOption, openSettings } from '../member-steps';
-import { capture, createApiClient, createPlant, t, test } from '../support';
+import { captureScreen, createApiClient, createPlant, t, test } from '../support';
 
 test('settings', async ({ openDevice }) => {
   const { admin } = await createPlant();
@@ -11,22 +11,22 @@ test('settings', async ({ openDevice }) => {
   });
   const { page } = await openDevice(admin);
   await openSettings(page);
-  await capture(page, 'settings/top');
+  await captureScreen(page, 'settings/top');
   await page.getByText(t('settings:about.appVersion')).scrollIntoViewIfNeeded();
-  await capture(page, 'settings/bottom');
+  await captureScreen(page, 'settings/bottom');
   await pressButton(page, t('settings:devices.title'));
   await page.getByText('Zebra TC58').waitFor();
-  await capture(page, 'settings/devices');
+  await captureScreen(page, 'settings/devices');
   await goBack(page);
   await pressButton(page, t('entry:signOut.confirm'));
-  await capture(page, 'settings/sign-out');
+  await captureScreen(page, 'settings/sign-out');
   await cancelSheet(page);
   await pressButton(page, t('settings:password.title'));
   await page.getByLabel(t('settings:password.current')).fill('not the password');
   await page.getByLabel(t('settings:password.new')).fill('a new password');
   await pressButton(page, t('settings:password.submit'));
   await page.getByText(t('settings:errors.password_incorrect')).waitFor();
-  await capture(page, 'settings/change-password');
+  await captureScreen(page, 'settings/change-password');
 });
 
 test('settings: sheets and loading', async ({ openDevice }) => {
@@ -34,15 +34,15 @@ test('settings: sheets and loading', async ({ openDevice }) => {
   const { page, delayRequests } = await openDevice(operator);
   await openSettings(page);
   await pressButton(page, t('settings:name.title'));
-  await capture(page, 'settings/edit-name');
+  await captureScreen(page, 'settings/edit-name');
   await cancelSheet(page);
   await pressButton(page, new RegExp(`^${t('settings:language.title')}`));
-  await capture(page, 'settings/language');
+  await captureScreen(page, 'settings/language');
   await chooseOption(page, t('settings:language.system'));
 
   await delayRequests('GET /me/sessions');
   await pressButton(page, t('settings:devices.title'));
-  await capture(page, 'settings/devices-loading');
+  await captureScreen(page, 'settings/devices-loading');
 });
 
 test('settings: reset by user ID', async ({ openDevice }) => {
@@ -53,10 +53,10 @@ test('settings: reset by user ID', async ({ openDevice }) => {
   await page.getByLabel(t('members:userId.label')).fill('nobody');
   await pressButton(page, t('members:reset.confirm'));
   await page.getByText(t('members:errors.account_not_found')).waitFor();
-  await capture(page, 'settings/reset-password');
+  await captureScreen(page, 'settings/reset-password');
 
   await page.getByLabel(t('members:userId.label')).fill(operator.id);
   await pressButton(page, t('members:reset.confirm'));
   await page.getByTestId('invite-code').waitFor();
-  await capture(page, 'settings/reset-code');
+  await captureScreen(page, 'settings/reset-code');
 });

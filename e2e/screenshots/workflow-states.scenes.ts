@@ -1,4 +1,4 @@
-import { capture, openDrawerEntry, openTab, t, test } from '../support';
+import { captureScreen, openDrawerEntry, openTab, t, test } from '../support';
 import {
   createWorkflowPlant,
   getButton,
@@ -19,12 +19,12 @@ test('workflows: loading and failed requests', async ({ openDevice }) => {
   await device.failRequests('GET /ecosystems/:id/runs');
   await page.getByRole('tab', { name: t('workflows:tasks.segments.finished') }).click();
   await getButton(page, t('actions.retry')).waitFor();
-  await capture(page, 'workflows/tasks-error');
+  await captureScreen(page, 'workflows/tasks-error');
 
   await device.delayRequests('GET /ecosystems/:id/workflow-templates');
   await openDrawerEntry(page, 'workflowTemplates');
   await getButton(page, t('workflows:templates.new')).waitFor();
-  await capture(page, 'workflows/templates-loading');
+  await captureScreen(page, 'workflows/templates-loading');
 });
 
 test('workflows: refused and late answers', async ({ openDevice }) => {
@@ -38,7 +38,7 @@ test('workflows: refused and late answers', async ({ openDevice }) => {
   const stopFailing = await device.failRequests('PATCH /runs/:id', { status: 400, code: 'invalid_input' });
   await getReadingField(page).fill('7');
   await getButton(page, t('actions.retry')).waitFor();
-  await capture(page, 'workflows/answers-refused');
+  await captureScreen(page, 'workflows/answers-refused');
 
   await device.goOffline();
   stopFailing();
@@ -47,7 +47,7 @@ test('workflows: refused and late answers', async ({ openDevice }) => {
   await supervisor.api.post(`/runs/${run.id}/cancel`);
   await device.goOnline();
   await page.getByText(t('workflows:record.lateAnswers'), { exact: true }).waitFor({ timeout: 30_000 });
-  await capture(page, 'workflows/late-answers');
+  await captureScreen(page, 'workflows/late-answers');
 });
 
 test('workflows: reassignment', async ({ openDevice }) => {
@@ -60,5 +60,5 @@ test('workflows: reassignment', async ({ openDevice }) => {
   await getButton(page, t('workflows:manage.reassign')).click();
   await getButton(page, new RegExp(admin.displayName)).click();
   await page.getByText(t('workflows:manage.reassignMessage')).waitFor();
-  await capture(page, 'workflows/reassign');
+  await captureScreen(page, 'workflows/reassign');
 });

@@ -1,5 +1,5 @@
 import { postMessage } from '../chat-steps';
-import { capture, createPlant, openDrawerEntry, openTab, t, test } from '../support';
+import { captureScreen, createPlant, openDrawerEntry, openTab, t, test } from '../support';
 import {
   addStepPhotos,
   createWorkflowPlant,
@@ -25,35 +25,35 @@ test('workflows: a run, step by step', async ({ openDevice }) => {
   const { page } = device;
   await openFirstTask(page);
   await page.getByText(STEPS.instruction.label).waitFor();
-  await capture(page, 'workflows/step-instruction');
+  await captureScreen(page, 'workflows/step-instruction');
   await tickAll(page, [t('workflows:run.confirm')]);
   await goToNextStep(page);
   await tickAll(page, STEPS.checklist.items.slice(0, 2));
-  await capture(page, 'workflows/step-checklist');
+  await captureScreen(page, 'workflows/step-checklist');
   await tickAll(page, STEPS.checklist.items.slice(2));
   await goToNextStep(page);
   await getReadingField(page).fill('12');
   await page.getByText(t('workflows:sync.saved')).waitFor();
-  await capture(page, 'workflows/step-out-of-range');
+  await captureScreen(page, 'workflows/step-out-of-range');
   await getCommentField(page).fill(FLAGGED_ANSWERS.drop.comment);
   await goToNextStep(page);
   await device.goOffline();
   await addStepPhotos(page, 2);
-  await capture(page, 'workflows/step-photo');
+  await captureScreen(page, 'workflows/step-photo');
   await goToNextStep(page);
   await page.getByRole('radio', { name: 'Clogged filter' }).click();
-  await capture(page, 'workflows/step-choice');
+  await captureScreen(page, 'workflows/step-choice');
   await goToNextStep(page);
   await getButton(page, t('workflows:run.finish')).click({ trial: true });
-  await capture(page, 'workflows/review');
+  await captureScreen(page, 'workflows/review');
   await getButton(page, t('workflows:run.finish')).click();
-  await capture(page, 'workflows/waiting-to-sync');
+  await captureScreen(page, 'workflows/waiting-to-sync');
   await device.goOnline();
   await page.getByText(t('workflows:record.duration')).waitFor({ timeout: 30_000 });
-  await capture(page, 'workflows/record');
+  await captureScreen(page, 'workflows/record');
   await getButton(page, 'Press-07').click();
   await page.getByTestId('run-summary').waitFor();
-  await capture(page, 'workflows/summary');
+  await captureScreen(page, 'workflows/summary');
 });
 
 test('workflows: tasks', async ({ openDevice }) => {
@@ -63,7 +63,7 @@ test('workflows: tasks', async ({ openDevice }) => {
   const { page } = await openDevice(supervisor);
   await openTab(page, 'Tasks');
   await page.getByText(t('workflows:tasks.empty.mine.title')).waitFor();
-  await capture(page, 'workflows/tasks-empty');
+  await captureScreen(page, 'workflows/tasks-empty');
 
   const alarmRun = await assignRun({ alarmId: (await raiseAlarm()).id });
   await operator.api.patch(`/runs/${alarmRun.id}`, {
@@ -81,15 +81,15 @@ test('workflows: tasks', async ({ openDevice }) => {
   await admin.api.delete(`/ecosystems/${ecosystem.id}/members/${leaver.id}`);
   await page.getByRole('tab', { name: t('workflows:tasks.segments.team') }).click();
   await page.getByText(t('workflows:states.unassigned')).waitFor();
-  await capture(page, 'workflows/tasks-team');
+  await captureScreen(page, 'workflows/tasks-team');
 
   await page.getByTestId('run-card').filter({ hasText: 'Oil temperature high' }).click();
   await getButton(page, t('workflows:manage.reassign')).waitFor();
-  await capture(page, 'workflows/team-run');
+  await captureScreen(page, 'workflows/team-run');
   await getButton(page, t('actions.back')).click();
   await getButton(page, t('workflows:newRun.title')).click();
   await getButton(page, 'Press-04').waitFor();
-  await capture(page, 'workflows/new-run');
+  await captureScreen(page, 'workflows/new-run');
 });
 
 test('workflows: templates', async ({ openDevice }) => {
@@ -105,23 +105,23 @@ test('workflows: templates', async ({ openDevice }) => {
   const { page } = await openDevice(admin);
   await openDrawerEntry(page, 'workflowTemplates');
   await page.getByText(template.name).waitFor();
-  await capture(page, 'workflows/templates');
+  await captureScreen(page, 'workflows/templates');
   await page.getByText(template.name).click();
   await getButton(page, t('workflows:editor.publish', { version: 2 })).click();
-  await capture(page, 'workflows/editor');
+  await captureScreen(page, 'workflows/editor');
   await page.getByText(STEPS.reading.label).click();
   await page.getByRole('dialog').waitFor();
-  await capture(page, 'workflows/step-form');
+  await captureScreen(page, 'workflows/step-form');
 });
 
 test('workflows: no templates', async ({ openDevice }) => {
   const { page } = await openDevice((await createPlant()).admin);
   await openDrawerEntry(page, 'workflowTemplates');
   await page.getByText(t('workflows:templates.empty.title')).waitFor();
-  await capture(page, 'workflows/templates-empty');
+  await captureScreen(page, 'workflows/templates-empty');
   await getButton(page, t('workflows:templates.new')).click();
   await page.getByText(t('workflows:editor.noSteps')).waitFor();
-  await capture(page, 'workflows/editor-new');
+  await captureScreen(page, 'workflows/editor-new');
 });
 
 test('workflows: an alarm that returns after its repair', async ({ openDevice }) => {
@@ -136,10 +136,10 @@ test('workflows: an alarm that returns after its repair', async ({ openDevice })
   await page.getByTestId('alarm-list').getByText('Oil temperature high').click();
   await getButton(page, t('alarms:actions.startRun')).click();
   await page.getByText(t('workflows:newRun.linkedHint')).waitFor();
-  await capture(page, 'workflows/new-run-from-alarm');
+  await captureScreen(page, 'workflows/new-run-from-alarm');
   await getButton(page, t('workflows:newRun.start')).click();
   await getReadingField(page).waitFor();
   await getButton(page, t('actions.close')).click();
   await page.getByRole('link', { name: 'Oil overheating check' }).scrollIntoViewIfNeeded();
-  await capture(page, 'workflows/alarm-with-run');
+  await captureScreen(page, 'workflows/alarm-with-run');
 });

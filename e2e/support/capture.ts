@@ -18,7 +18,7 @@ async function waitForStableFrame(page: Page): Promise<void> {
 }
 
 /** Writes `screenshots/<name>-dark.png` and `-light.png`; another width or language adds a suffix. */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForStableFrame(page);

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { createApiClient } from './api-client';
-export { capture } from './capture';
+export { captureScreen } from './capture';
 export {
   enterEcosystem,
   openDrawerEntry,

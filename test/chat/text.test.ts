@@ -15,7 +15,7 @@ const press = createBot({
 });
 const oven = createBot({ id: 'bot-2', name: 'Oven 2', commands: press.commands });
 
-function complete(text: string, bots = [press], caretIndex = text.length) {
+function listCompletions(text: string, bots = [press], caretIndex = text.length) {
   const people = [createMember({ displayName: 'José Álvarez' })];
   return getSuggestions(text, caretIndex, { people, bots, mayHaveBot: true }, 'operator').map(
     ({ completedText }) => completedText,
@@ -55,23 +55,23 @@ test('the segments of any text join to that text', () => {
 });
 
 test("a slash suggests the commands that the user's role allows", () => {
-  expect(complete('/ST')).toEqual(['/status ']);
+  expect(listCompletions('/ST')).toEqual(['/status ']);
 });
 
 test('with several bots a suggestion names its bot', () => {
-  expect(complete('/', [press, oven])).toEqual(['/status@Press-07 ', '/status@Oven 2 ']);
+  expect(listCompletions('/', [press, oven])).toEqual(['/status@Press-07 ', '/status@Oven 2 ']);
 });
 
 test('a mention is found by any word of the name, without accents', () => {
-  expect(complete('Ask @alv')).toEqual(['Ask @José Álvarez ']);
+  expect(listCompletions('Ask @alv')).toEqual(['Ask @José Álvarez ']);
 });
 
 test('a mention in the middle keeps the text after the caret', () => {
-  expect(complete('@pre how hot?', [press], 4)).toEqual(['@Press-07 how hot?']);
+  expect(listCompletions('@pre how hot?', [press], 4)).toEqual(['@Press-07 how hot?']);
 });
 
 test.each(['mail@pre', '@Press-07 ', '/status ', '5 @ '])('"%s" has no suggestions', (text) => {
-  expect(complete(text)).toEqual([]);
+  expect(listCompletions(text)).toEqual([]);
 });
 
 test.each([

@@ -21,7 +21,7 @@ async function connectPublisher(broker, options = {}) {
 
 const waitForSubscription = (broker) => broker.waitForOutput('air/telemetry (QoS 0)');
 
-async function subscribe(broker, settings = {}) {
+async function startMqttSource(broker, settings = {}) {
   const connection = { url: broker.url, ...settings };
   const source = await runSource(createConfig({ source: 'mqtt', connection, tags: TAGS }));
   await waitForSubscription(broker);
@@ -31,7 +31,7 @@ async function subscribe(broker, settings = {}) {
 test('reads a plain value and a JSON path', async () => {
   const broker = await startBroker();
   const publisher = await connectPublisher(broker);
-  const source = await subscribe(broker);
+  const source = await startMqttSource(broker);
 
   publisher.publish('air/pressure', '7.2');
   publisher.publish('air/telemetry', '{"motor":{"current":41.5}}');
@@ -43,7 +43,7 @@ test('a retained message of unknown age is not a reading', async () => {
   const broker = await startBroker();
   const publisher = await connectPublisher(broker);
   await publisher.publishAsync('air/pressure', '9.9', RETAINED);
-  const source = await subscribe(broker);
+  const source = await startMqttSource(broker);
 
   publisher.publish('air/pressure', '7.2');
 
@@ -53,7 +53,7 @@ test('a retained message of unknown age is not a reading', async () => {
 test('clearing a retained message is not read as 0', async () => {
   const broker = await startBroker();
   const publisher = await connectPublisher(broker);
-  const source = await subscribe(broker);
+  const source = await startMqttSource(broker);
 
   publisher.publish('air/pressure', '', RETAINED);
 
@@ -66,7 +66,7 @@ test('a retained value is confirmed repeatedly while its publisher is online', a
   await publisher.publishAsync('air/status', 'online', RETAINED);
   await publisher.publishAsync('air/pressure', '7.2', RETAINED);
 
-  const source = await subscribe(broker, AVAILABILITY);
+  const source = await startMqttSource(broker, AVAILABILITY);
 
   await expect.poll(() => source.listValues('pressure').slice(0, 3)).toEqual([7.2, 7.2, 7.2]);
 });
@@ -76,7 +76,7 @@ test("the publisher's last will makes its values unknown", async () => {
   const publisher = await connectPublisher(broker, { will: { topic: 'air/status', payload: 'offline' } });
   await publisher.publishAsync('air/status', 'online', RETAINED);
   await publisher.publishAsync('air/pressure', '7.2', RETAINED);
-  const source = await subscribe(broker, AVAILABILITY);
+  const source = await startMqttSource(broker, AVAILABILITY);
   await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
 
   publisher.stream.destroy();
@@ -86,7 +86,7 @@ test("the publisher's last will makes its values unknown", async () => {
 
 test('subscribes again after the broker restarts', async () => {
   const broker = await startBroker();
-  const source = await subscribe(broker);
+  const source = await startMqttSource(broker);
   await broker.stop();
   await expect.poll(() => source.disconnectReasons).not.toEqual([]);
 

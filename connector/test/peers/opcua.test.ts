@@ -18,7 +18,7 @@ const ACTIONS = [
   { id: 'read-only', label: 'Read-only', value: 1, write: { nodeId: getNodeId('Temperature') } },
 ];
 
-async function connect({
+async function startOpcUaSource({
   tags = createTags('Temperature'),
   isTrusted = true,
   pollIntervalSeconds = 0.2,
@@ -46,7 +46,7 @@ async function connect({
 }
 
 test('a server is read only after its certificate has been moved to the trusted directory', async () => {
-  const { source, config, trustedDirectory } = await connect({ isTrusted: false });
+  const { source, config, trustedDirectory } = await startOpcUaSource({ isTrusted: false });
   await expect.poll(() => source.disconnectReasons.at(-1)).toContain(trustedDirectory);
   expect(source.samples).toEqual([]);
 
@@ -58,7 +58,7 @@ test('a server is read only after its certificate has been moved to the trusted 
 });
 
 test('reads each data type, and names a node that does not exist', async () => {
-  const { source } = await connect({
+  const { source } = await startOpcUaSource({
     tags: createTags('Temperature', 'Count', 'DoorOpen', 'Batch', 'Missing'),
   });
 
@@ -72,7 +72,7 @@ test('reads each data type, and names a node that does not exist', async () => {
 });
 
 test('a change arrives through the subscription, between two polls', async () => {
-  const { device, source } = await connect({ pollIntervalSeconds: 60 });
+  const { device, source } = await startOpcUaSource({ pollIntervalSeconds: 60 });
 
   device.setValue('Temperature', 191.5, 'Good');
 
@@ -80,7 +80,7 @@ test('a change arrives through the subscription, between two polls', async () =>
 });
 
 test('a value with a bad status is a failure', async () => {
-  const { device, source } = await connect();
+  const { device, source } = await startOpcUaSource();
 
   device.setValue('Temperature', 0, 'BadSensorFailure');
 
@@ -88,7 +88,7 @@ test('a value with a bad status is a failure', async () => {
 });
 
 test('only the write that is valid and in time reaches the server', async () => {
-  const { device, source } = await connect();
+  const { device, source } = await startOpcUaSource();
 
   await expect(source.write('set', 100, performance.now())).rejects.toMatchObject({ reason: 'expired' });
   await expect(source.write('set', 100.05)).rejects.toMatchObject({ reason: 'invalidValue' });
@@ -98,13 +98,13 @@ test('only the write that is valid and in time reaches the server', async () => 
 });
 
 test('a write to a read-only variable is reported as refused', async () => {
-  const { source } = await connect();
+  const { source } = await startOpcUaSource();
 
   await expect(source.write('read-only', 1)).rejects.toMatchObject({ reason: 'rejectedByMachine' });
 });
 
 test('a frozen server is reported', async () => {
-  const { device, source } = await connect();
+  const { device, source } = await startOpcUaSource();
   source.disconnectReasons.length = 0;
 
   device.child.kill('SIGSTOP');
@@ -114,7 +114,7 @@ test('a frozen server is reported', async () => {
 });
 
 test('finds its nodes after a restart that changes the namespace index', async () => {
-  const { device, deviceSettings, source } = await connect();
+  const { device, deviceSettings, source } = await startOpcUaSource();
   await device.stop();
 
   const restartedDevice = await startOpcuaDevice({ ...deviceSettings, extraNamespaceCount: 2 });

@@ -8,7 +8,7 @@ import {
 import { getBody } from '../support/clients.js';
 import { createEcosystemFixture } from '../support/fixtures.js';
 
-function search(user, ecosystemId: string, q: string, before?: string) {
+function requestSearch(user, ecosystemId: string, q: string, before?: string) {
   return getBody(user.get(`/ecosystems/${ecosystemId}/search`).query({ q, before }));
 }
 
@@ -43,7 +43,7 @@ describe('matching', () => {
     ['%', []],
     ['', []],
   ])('%j finds %j', async (q, expectedBodies) => {
-    const { messages } = await search(fixture.operator, fixture.ecosystemId, q);
+    const { messages } = await requestSearch(fixture.operator, fixture.ecosystemId, q);
 
     expect(messages.map(({ body }) => body)).toEqual(expectedBodies);
   });
@@ -54,7 +54,7 @@ test("conversations are found by title, and direct chats by the other person's n
   await createTopic(supervisor, ecosystemId, { title: 'Brandschutz' });
   await createDirectChat(supervisor, ecosystemId, operator);
 
-  const { conversations } = await search(operator, ecosystemId, 'brand');
+  const { conversations } = await requestSearch(operator, ecosystemId, 'brand');
 
   expect(conversations).toMatchObject([{ title: 'Lena Brandt' }, { title: 'Brandschutz' }]);
 });
@@ -65,7 +65,7 @@ test('a reply in a thread is found with its post', async () => {
   const post = await sendMessage(supervisor, topic.id, 'Near miss');
   await sendMessage(supervisor, topic.id, 'Mirror ordered', post.id);
 
-  const { messages } = await search(supervisor, ecosystemId, 'mirror');
+  const { messages } = await requestSearch(supervisor, ecosystemId, 'mirror');
 
   expect(messages).toMatchObject([{ conversationId: topic.id, parentId: post.id }]);
 });
@@ -75,7 +75,10 @@ test('a chat that the user does not belong to is not searched, even for an admin
   const chat = await createChat(operator, ecosystemId, { title: 'Birthday' });
   await sendMessage(operator, chat.id, 'Birthday cake');
 
-  expect(await search(admin, ecosystemId, 'birthday')).toMatchObject({ conversations: [], messages: [] });
+  expect(await requestSearch(admin, ecosystemId, 'birthday')).toMatchObject({
+    conversations: [],
+    messages: [],
+  });
 });
 
 test.each(['own', 'foreign'])('a search in the %s ecosystem finds nothing of a foreign one', async (name) => {
@@ -83,7 +86,7 @@ test.each(['own', 'foreign'])('a search in the %s ecosystem finds nothing of a f
   const topic = await createTopic(fixtures.foreign.admin, fixtures.foreign.ecosystemId, { title: 'Primer' });
   await sendMessage(fixtures.foreign.admin, topic.id, 'Primer recipe');
 
-  const results = await search(fixtures.own.admin, fixtures[name].ecosystemId, 'primer');
+  const results = await requestSearch(fixtures.own.admin, fixtures[name].ecosystemId, 'primer');
 
   expect(results).toMatchObject({ conversations: [], messages: [] });
 });
@@ -92,8 +95,8 @@ test('pages continue without a gap or a repeat', async () => {
   const { ecosystemId, operator, bot } = await createEcosystemFixture();
   for (let index = 1; index <= 22; index++) await sendMessage(operator, bot.conversationId, `Batch ${index}`);
 
-  const firstPage = await search(operator, ecosystemId, 'batch');
-  const secondPage = await search(operator, ecosystemId, 'batch', firstPage.nextCursor);
+  const firstPage = await requestSearch(operator, ecosystemId, 'batch');
+  const secondPage = await requestSearch(operator, ecosystemId, 'batch', firstPage.nextCursor);
 
   expect(firstPage.messages.at(-1).body).toBe('Batch 3');
   expect(secondPage).toMatchObject({
