@@ -1,0 +1,36 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen, services } from '../support';
+import { createMedia } from './messageFactories';
+
+const PHOTO = createMedia('photo');
+const VIDEO = { ...createMedia('clip'), mime: 'video/mp4', thumbnailUrl: null };
+
+test('paging stops at the last item', async () => {
+  await renderScreen('MediaViewer', { items: ['a', 'b'].map(createMedia), initialIndex: 0 });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Next' }));
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Previous' })).toBeEnabled();
+});
+
+test('a single photo has no paging controls', async () => {
+  await renderScreen('MediaViewer', { items: [PHOTO], initialIndex: 0 });
+
+  await screen.findByRole('img', { name: 'Photo' });
+
+  expect(screen.queryByText('1 of 1')).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Next' })).not.toBeOnTheScreen();
+});
+
+test('a video that failed to load can be retried', async () => {
+  services.videoLoader.resolveSource.mockRejectedValueOnce(new Error('Video download failed'));
+  await renderScreen('MediaViewer', { items: [VIDEO], initialIndex: 0 });
+  await screen.findByText('Could not play this video.');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByLabelText('Video')).toBeOnTheScreen();
+});
