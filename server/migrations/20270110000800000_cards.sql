@@ -30,6 +30,8 @@ create table cards (
   updated_at timestamptz not null,
   -- When `card:update` was last published, by any server process.
   published_at timestamptz,
+  -- The revision that clients were last told of. The card's message announces the first one.
+  published_revision integer not null default 1,
   unique (bot_id, key),
   check ((bot_id is null) = (key is null)),
   check ((bot_id is null) = (run_id is not null))

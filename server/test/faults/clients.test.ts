@@ -9,14 +9,17 @@ const CLIENT_COUNT = 1_000;
 /** 16 KB in UTF-8, the largest body. */
 const LARGE_BODY = '🔧'.repeat(4_000);
 
-test('a client that stops reading is disconnected and catches up, while another receives every event', async () => {
+test('a client that stops reading is disconnected and catches up, while others receive every event', async () => {
   const metricsPort = await findFreePort();
   const settings = { METRICS_PORT: `${metricsPort}` };
-  const { servers, operator, bot } = await createDeployment({ serverCount: 1, settings });
+  const { servers, startServer, operator, bot } = await createDeployment({ serverCount: 1, settings });
+  const secondServer = await startServer();
   const proxy = await startTcpProxy(servers[0].port);
   const stalledClient = startAppClient(`http://127.0.0.1:${proxy.port}`, operator.token, bot.conversationId);
   const readingClient = startAppClient(servers[0].url, operator.token, bot.conversationId);
-  await expect.poll(() => [stalledClient.connectionCount, readingClient.connectionCount]).toEqual([1, 1]);
+  const remoteClient = startAppClient(secondServer.url, operator.token, bot.conversationId);
+  const clients = [stalledClient, readingClient, remoteClient];
+  await expect.poll(() => clients.map((client) => client.connectionCount)).toEqual([1, 1, 1]);
 
   proxy.dropPackets();
   let messageCount = 0;
@@ -36,6 +39,7 @@ test('a client that stops reading is disconnected and catches up, while another 
   proxy.recover();
   await expect.poll(() => stalledClient.getSortedBodies().length).toBe(messageCount);
   await expect.poll(() => readingClient.eventBodies.length).toBe(messageCount);
+  await expect.poll(() => remoteClient.eventBodies.length).toBe(messageCount);
 });
 
 test('1,000 clients that reconnect at once all catch up and receive the next message', async () => {

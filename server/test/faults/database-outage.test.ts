@@ -5,6 +5,7 @@ import { startAppClient } from './support/app-client.js';
 import { createDeployment, createInfrastructure, deployServers } from './support/deployment.js';
 import {
   listStoredBodies,
+  makeRemindersDue,
   registerPhone,
   retryUntilAccepted,
   sendCommand,
@@ -32,7 +33,7 @@ test('across a restart and a crash under load, each accepted message is stored o
 });
 
 test('while the database is down the answer is 503, and nobody is signed out', async () => {
-  const { servers, postgres, operator, bot } = await createDeployment({ serverCount: 1 });
+  const { servers, postgres, operator, bot } = await createDeployment();
   const anonymous = createClient(servers[0].url);
 
   await postgres.shutDown();
@@ -48,6 +49,20 @@ test('while the database is down the answer is 503, and nobody is signed out', a
   await expect(operator.connect()).rejects.toMatchObject({ data: { code: 'database_unavailable' } });
   await postgres.start();
   expect((await operator.get('/me')).body.id).toBe(operator.id);
+});
+
+test('a reminder fires after a database restart', async () => {
+  const { postgres, fcm, operator, bot } = await createDeployment();
+  const listTitles = () => fcm.acceptedMessages.map((message) => message.notification.title);
+  await registerPhone(operator, 'phone');
+  await getBody(bot.post('/bot/alarms', { severity: 'critical' }));
+  await expect.poll(listTitles).toContain('Critical · Press-07');
+
+  await postgres.shutDown();
+  await postgres.start();
+  await makeRemindersDue(postgres);
+
+  await expect.poll(listTitles).toContain('Critical · Not acknowledged · Press-07');
 });
 
 test('a job whose completion is lost in a database crash is released, and the server keeps running', async () => {
@@ -69,7 +84,7 @@ test('a database that stops answering gives 503; once it is back, events flow an
   const infrastructure = await createInfrastructure();
   const proxy = await startTcpProxy(infrastructure.postgres.port);
   const settings = { DATABASE_URL: `postgres://shiftwire@127.0.0.1:${proxy.port}/shiftwire` };
-  const { operator, bot } = await deployServers(infrastructure, { serverCount: 1, settings });
+  const { operator, bot } = await deployServers(infrastructure, { settings });
   const connection = await operator.connect();
   await sendCommand(operator, bot);
 

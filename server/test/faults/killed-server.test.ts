@@ -4,7 +4,13 @@ import { expect, test } from 'vitest';
 import { connectSocket, getBody } from '../support/clients.js';
 import { startAppClient } from './support/app-client.js';
 import { createDeployment } from './support/deployment.js';
-import { listStoredBodies, registerPhone, sendCommand, startMessageLoad } from './support/requests.js';
+import {
+  listStoredBodies,
+  makeRemindersDue,
+  registerPhone,
+  sendCommand,
+  startMessageLoad,
+} from './support/requests.js';
 import { listUploadedFiles, startPartialUpload } from './support/uploads.js';
 
 test.each([
@@ -41,6 +47,25 @@ test("a killed server's command deadline fires on the other server", async () =>
   expect(message.commands).toMatchObject([{ status: 'failed', failureReason: 'timeout' }]);
 });
 
+test('a card update that a killed server was throttling is published by the other server', async () => {
+  const { servers, postgres, operator, bot } = await createDeployment();
+  const connection = await connectSocket(servers[1].url, operator.token);
+  await getBody(
+    bot.post('/bot/cards', { key: 'press', title: 'Press', fields: [{ label: 'oil', value: 70 }] }),
+  );
+  // A publication time in the future keeps the update throttled until the server is killed.
+  await postgres.queryRows(`update cards set published_at = now() + interval '1 hour'`);
+  await getBody(bot.post('/bot/readings', { cardKey: 'press', readings: [{ key: 'oil', value: 75 }] }));
+
+  await servers[0].kill();
+  await postgres.queryRows(
+    `update cards set published_at = null, updated_at = updated_at - interval '1 minute';
+     select graphile_worker.add_job('publish_orphaned_card_updates')`,
+  );
+
+  expect((await connection.waitForEvent('card:update')).fields).toMatchObject([{ value: 75 }]);
+});
+
 test('a push job that a killed server holds is sent by the next server', async () => {
   const { servers, fcm, operator, bot } = await createDeployment({ serverCount: 1 });
   await registerPhone(operator, 'phone');
@@ -64,10 +89,7 @@ test('a reminder that falls due while no server runs is sent by the next server'
   await registerPhone(operator, 'phone');
   await getBody(bot.post('/bot/alarms', { severity: 'critical' }));
   await servers[0].kill();
-  await postgres.queryRows(
-    `update alarms set acknowledgement_requested_at = acknowledgement_requested_at - interval '5 minutes';
-     select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`,
-  );
+  await makeRemindersDue(postgres);
 
   await servers[0].restart();
 

@@ -49,7 +49,7 @@ test('an image that was never attached is deleted from S3 with its thumbnail', a
 test.each(['resetConnections', 'dropPackets'])(
   'while the network to S3 fails (%s), uploads answer 503 and alarms work; afterwards media works again',
   async (failure) => {
-    const deployment = await createS3Deployment(1);
+    const deployment = await createS3Deployment(2);
     const { proxy, ecosystemId, operator, bot } = deployment;
     const image = await uploadImage(operator, ecosystemId);
 
@@ -72,7 +72,7 @@ test.each(['resetConnections', 'dropPackets'])(
 );
 
 test('while the media directory cannot be written, uploads answer 503; afterwards they succeed', async () => {
-  const { environment, ecosystemId, operator } = await createDeployment({ serverCount: 1 });
+  const { environment, ecosystemId, operator } = await createDeployment();
   const uploadVideo = () => postMedia(operator, ecosystemId, createVideo(MEGABYTE));
 
   await writeFile(environment.MEDIA_DIRECTORY, 'a file in the place of the directory');
@@ -94,7 +94,7 @@ test('an upload that does not fit into the temporary directory answers 503, so t
 });
 
 test('an aborted upload leaves no file and no row', async () => {
-  const deployment = await createDeployment({ serverCount: 1 });
+  const deployment = await createDeployment();
   const upload = await startPartialUpload(deployment);
 
   upload.destroy();

@@ -4,12 +4,13 @@ import { deleteExpiredReadings } from './reading-queries.js';
 import { finishRuleDelay } from './readings.js';
 import { cardRoutes } from './routes.js';
 import { ruleDelayJob } from './rule-effects.js';
-import { cardUpdateEvent, waitForCardUpdates } from './updates.js';
+import { cardUpdateEvent, publishOrphanedCardUpdates, waitForCardUpdates } from './updates.js';
 
 export const cardFeature: Feature = {
   routes: cardRoutes,
   jobs: [
     defineJobHandler(ruleDelayJob, finishRuleDelay),
+    defineScheduledJob('publish_orphaned_card_updates', '* * * * *', publishOrphanedCardUpdates),
     defineScheduledJob('delete_expired_readings', '23 * * * *', ({ database }) =>
       deleteExpiredReadings(database),
     ),

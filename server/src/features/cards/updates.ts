@@ -6,9 +6,10 @@ import { publishDeferredAlarmUpdates } from '../alarms/deferred-updates.js';
 import { listCardRooms } from './audience.js';
 import { getCard } from './queries.js';
 import { cardSchema } from './schemas.js';
-import { claimCardPublication } from './write-queries.js';
+import { claimCardPublication, listUnpublishedCards } from './write-queries.js';
 
 const UPDATE_INTERVAL_MS = 1_000;
+const ORPHANED_UPDATE_AGE_MS = 5_000;
 
 export const cardUpdateEvent = defineEvent('card:update', cardSchema);
 
@@ -49,6 +50,12 @@ export function scheduleCardUpdate(context: ServerContext, cardId: string): void
   const { changedCardIds, publishers } = context.cardUpdateThrottle;
   changedCardIds.add(cardId);
   if (!publishers.has(cardId)) publishers.set(cardId, publishWhileChanged(context, cardId));
+}
+
+/** Publishes the changes that a killed process had committed but was still throttling. */
+export async function publishOrphanedCardUpdates(context: ServerContext): Promise<void> {
+  const cards = await listUnpublishedCards(context.database, new Date(Date.now() - ORPHANED_UPDATE_AGE_MS));
+  for (const card of cards) scheduleCardUpdate(context, card.id);
 }
 
 export async function waitForCardUpdates(context: ServerContext): Promise<void> {

@@ -89,10 +89,18 @@ export async function updateCardMedia(database: Queryable, cardId: string, media
 /** Returns false if any process has published `card:update` for this card after `notAfter`. */
 export async function claimCardPublication(database: Queryable, cardId: string, notAfter: Date) {
   const rowCount = await database.execute(
-    'update cards set published_at = $2 where id = $1 and (published_at is null or published_at <= $3)',
+    `update cards set published_at = $2, published_revision = revision
+     where id = $1 and (published_at is null or published_at <= $3)`,
     [cardId, new Date(), notAfter],
   );
   return rowCount > 0;
+}
+
+export function listUnpublishedCards(database: Queryable, updatedBefore: Date) {
+  return database.queryRows<{ id: string }>(
+    'select id from cards where revision > published_revision and updated_at < $1',
+    [updatedBefore],
+  );
 }
 
 export interface SummaryCardRow {

@@ -23,7 +23,9 @@ export function startMessageLoad(servers, bot) {
 
   async function sendMessages(firstServerIndex: number) {
     while (isRunning) {
-      const message = { body: randomUUID(), clientId: randomUUID() };
+      // Plain text is stored by one statement, and text that may hold a mention by a transaction.
+      const body = firstServerIndex % 4 < 2 ? randomUUID() : `${randomUUID()} @`;
+      const message = { body, clientId: randomUUID() };
       let serverIndex = firstServerIndex;
       await retryUntilAccepted(() => clients[serverIndex++ % clients.length].post('/bot/messages', message));
       acceptedBodies.push(message.body);
@@ -55,6 +57,14 @@ export async function listStoredBodies(postgres): Promise<string[]> {
 export function sendCommand(user, bot) {
   const message = { conversationId: bot.conversationId, clientId: randomUUID(), body: '/status' };
   return getBody(user.post('/messages', message));
+}
+
+/** Moves open alarms five minutes into the past and makes their timers due. */
+export function makeRemindersDue(postgres) {
+  return postgres.queryRows(
+    `update alarms set acknowledgement_requested_at = acknowledgement_requested_at - interval '5 minutes';
+     select graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) from graphile_worker.jobs`,
+  );
 }
 
 export function registerPhone(user, pushToken: string) {
