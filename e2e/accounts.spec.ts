@@ -1,3 +1,4 @@
+import { activateAccount } from './member-steps';
 import { createPlant, createServerAdmin, expect, signIn, test } from './support';
 
 test('acceptance check 1: a fresh admin sees the empty state and creates "Line 3"', async ({
@@ -22,7 +23,9 @@ test('a wrong password shows "Sign-in failed"', async ({ openDevice }) => {
   await expect(page.getByText('Sign-in failed')).toBeVisible();
 });
 
-test('an invited person activates the account with the code', async ({ openDevice }) => {
+test('an invited person activates the account with a code and user ID in another letter case', async ({
+  openDevice,
+}) => {
   const { ecosystem, admin } = await createPlant();
   const userId = `new.${admin.id}`;
   const { inviteCode } = await admin.api.post(`/ecosystems/${ecosystem.id}/members`, {
@@ -31,11 +34,7 @@ test('an invited person activates the account with the code', async ({ openDevic
   });
   const { page } = await openDevice();
 
-  await page.getByLabel('User ID').fill(` ${userId.toUpperCase()} `);
-  await page.getByRole('button', { name: 'I have an invite code' }).click();
-  await page.getByLabel('Invite code', { exact: true }).fill(inviteCode.toLowerCase());
-  await page.getByLabel('Choose a password').fill('a new password');
-  await page.getByRole('button', { name: 'Activate account' }).click();
+  await activateAccount(page, ` ${userId.toUpperCase()} `, inviteCode.toLowerCase());
 
   await expect(page.getByRole('button', { name: 'Line 3, Operator' })).toBeVisible();
 });

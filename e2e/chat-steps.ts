@@ -28,10 +28,16 @@ export function postMessage(user: TestUser, conversationId: string, body: string
   return user.api.post('/messages', { conversationId, clientId: crypto.randomUUID(), body, ...overrides });
 }
 
-/** Waits for the bot's next command and answers it. */
-export async function answerCommand(bot: TestBot, reply: object): Promise<void> {
+/** Waits for the bot's next command or action, answers it and returns it. */
+export async function answerCommand(bot: TestBot, reply: object) {
   const { items } = await bot.api.post('/bot/commands/poll', { timeoutSeconds: 25 });
   await bot.api.post(`/bot/commands/${items[0].id}/reply`, { status: 'done', ...reply });
+  return items[0];
+}
+
+/** Posts "Batch 1" to "Batch <count>", in order. */
+export async function postNumberedMessages(user: TestUser, conversationId: string, count: number) {
+  for (let number = 1; number <= count; number++) await postMessage(user, conversationId, `Batch ${number}`);
 }
 
 export function longPress(locator: Locator): Promise<void> {

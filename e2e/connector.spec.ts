@@ -1,17 +1,50 @@
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
+
+import getPort from 'get-port';
+import { ServerTCP } from 'modbus-serial';
 
 import { spawnScript, stopProcess } from '../dev/scripts/processes';
 import { openChat, sendText } from './chat-steps';
 import { createPlant, expect, openTab, test } from './support';
 import { getServerUrl } from './support/environment';
 
-/** The simulated press passes its warning limit within a minute of starting. */
-const PRESS_TIMEOUT_MS = 90_000;
+/** A process first compiles its TypeScript source. */
+const PROCESS_START_TIMEOUT_MS = 60_000;
 
-test.describe.configure({ timeout: 2 * PRESS_TIMEOUT_MS });
+const cleanupSteps: (() => unknown)[] = [];
 
-let machinesProcess;
-test.afterEach(() => machinesProcess && stopProcess(machinesProcess));
+test.afterEach(async () => {
+  for (const cleanUp of cleanupSteps.splice(0).reverse()) await cleanUp();
+});
+
+function startScript(scriptPath: string, options) {
+  const child = spawnScript(scriptPath, options);
+  cleanupSteps.push(() => stopProcess(child));
+}
+
+/** Runs the connector in front of a Modbus device whose register 40001 holds `registerValue`. */
+async function connectModbusDevice(bot, registerValue: number, tag: object) {
+  const connection = { host: '127.0.0.1', port: await getPort({ host: '127.0.0.1' }) };
+  const device = new ServerTCP({ getHoldingRegister: () => registerValue }, connection);
+  await once(device, 'initialized');
+  cleanupSteps.push(() => device.close(() => {}));
+
+  const configPath = test.info().outputPath('press.yaml');
+  const config = {
+    server: { url: getServerUrl() },
+    card: { key: 'press', title: 'Press-07 status' },
+    source: 'modbus-tcp',
+    connection,
+    tags: [{ register: 40001, ...tag }],
+  };
+  // JSON is valid YAML.
+  await writeFile(configPath, JSON.stringify(config));
+  startScript('connector/src/main.ts', {
+    scriptArguments: ['run', configPath],
+    env: { SHIFTWIRE_BOT_SECRET: bot.secret, LOG_LEVEL: 'warn' },
+  });
+}
 
 /** Starts the machines of `npm run dev`, whose press is a Modbus device behind the connector. */
 async function startSimulatedPlant() {
@@ -24,7 +57,7 @@ async function startSimulatedPlant() {
   await writeFile(secretsPath, JSON.stringify(secrets));
   // A recent run leaves no history to backfill.
   await writeFile(test.info().outputPath('machines-last-run'), '');
-  machinesProcess = spawnScript('dev/machines/main.ts', {
+  startScript('dev/machines/main.ts', {
     env: { SHIFTWIRE_SERVER_URL: getServerUrl(), SHIFTWIRE_BOT_SECRETS_FILE: secretsPath },
   });
   return plant;
@@ -35,18 +68,20 @@ async function openPressChat(openDevice) {
   const { operator } = await startSimulatedPlant();
   const { page } = await openDevice(operator);
   await openChat(page, 'Press-07');
-  await expect(page.getByText('Running')).toBeVisible({ timeout: PRESS_TIMEOUT_MS });
+  await expect(page.getByText('Running')).toBeVisible({ timeout: PROCESS_START_TIMEOUT_MS });
   return page;
 }
 
-test("the simulated press's register becomes an alarm in the app", async ({ openDevice }) => {
-  const { operator } = await startSimulatedPlant();
+test('a Modbus register over its limit becomes an alarm in the app', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const alarmRules = [{ direction: 'above', threshold: 80, severity: 'critical' }];
+  await connectModbusDevice(bot, 920, { key: 'oil', label: 'Oil temperature', scale: 0.1, alarmRules });
   const { page } = await openDevice(operator);
 
   await openTab(page, 'Alarms');
 
-  await expect(page.getByText('Oil temperature high').filter({ visible: true }).first()).toBeVisible({
-    timeout: PRESS_TIMEOUT_MS,
+  await expect(page.getByTestId('alarm-list')).toContainText(/Oil temperature.*92.*Limit 80/, {
+    timeout: PROCESS_START_TIMEOUT_MS,
   });
 });
 

@@ -1,11 +1,6 @@
-import { postMessage } from './chat-steps';
-import { createConversation, goBack, pressButton, searchFor } from './conversation-steps';
-import { createPlant, expect, openTab, test } from './support';
-
-async function sendText(page, text: string) {
-  await page.getByRole('textbox').last().fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).last().click();
-}
+import { openChat, postMessage, sendText } from './chat-steps';
+import { createConversation, searchFor } from './conversation-steps';
+import { createPlant, expect, getButton, goBack, openTab, pressButton, test } from './support';
 
 test('acceptance check 9: an operator cannot create a topic', async ({ openDevice }) => {
   const { ecosystem, operator } = await createPlant();
@@ -39,7 +34,7 @@ test('acceptance check 10: a search finds nothing of another ecosystem', async (
   expect(await plantB.operator.api.get(searchPath)).toMatchObject({ conversations: [{ title: 'Primer' }] });
 });
 
-test('a new group reaches its people, who can read and leave it', async ({ openDevice }) => {
+test('a new group and its first message reach the chosen person', async ({ openDevice }) => {
   const { supervisor, operator } = await createPlant();
   const { page: creatorPage } = await openDevice(operator);
   const { page: memberPage } = await openDevice(supervisor);
@@ -54,10 +49,21 @@ test('a new group reaches its people, who can read and leave it', async ({ openD
   await sendText(creatorPage, 'Die change is done');
 
   await expect(memberPage.getByRole('button', { name: /Jonas: Die change is done.*1 unread/ })).toBeVisible();
-  await pressButton(memberPage, 'Early shift');
+});
+
+test('a person who leaves a group loses it, and its member count falls', async ({ openDevice }) => {
+  const { ecosystem, supervisor, operator } = await createPlant();
+  const group = { kind: 'chat', title: 'Early shift', memberIds: [supervisor.id] };
+  await createConversation(operator, ecosystem.id, group);
+  const { page: creatorPage } = await openDevice(operator);
+  const { page: memberPage } = await openDevice(supervisor);
+  await openChat(creatorPage, 'Early shift');
+  await openChat(memberPage, 'Early shift');
+
   await pressButton(memberPage, 'Chat info');
   await pressButton(memberPage, 'Leave chat');
   await pressButton(memberPage, /^Leave$/);
+
   await expect(memberPage.getByRole('heading', { name: 'Chats' })).toBeVisible();
   await expect(memberPage.getByText('Early shift')).toHaveCount(0);
   await expect(creatorPage.getByText('1 person')).toBeVisible();
@@ -89,7 +95,8 @@ test('a supervisor opens a topic and answers a post in its thread', async ({ ope
 
   await pressButton(page, /^Reply$/);
   await expect(page.getByRole('heading', { name: 'Thread' })).toBeVisible();
-  await sendText(page, 'A mirror is ordered');
+  await page.getByRole('textbox').fill('A mirror is ordered');
+  await getButton(page, 'Send').click();
   await goBack(page);
 
   await expect(page.getByRole('button', { name: '1 reply' })).toBeVisible();

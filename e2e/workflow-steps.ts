@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { drawGaugePhoto } from '../server/dev/demo/gauge-photo';
-import { createPlant, openTab, t } from './support';
+import { createPlant, getButton, openTab, t } from './support';
 
 export const STEPS = {
   instruction: {
@@ -64,10 +64,6 @@ export async function createWorkflowPlant(steps: object[] = Object.values(STEPS)
         workflowTemplateId: template.id,
       }),
   };
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true }).last();
 }
 
 export function getReadingField(page: Page): Locator {

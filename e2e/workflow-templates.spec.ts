@@ -1,5 +1,5 @@
-import { createEmptyPlant, expect, openDrawerEntry, test } from './support';
-import { createWorkflowPlant, getButton, STEPS } from './workflow-steps';
+import { createEmptyPlant, expect, getButton, openDrawerEntry, test } from './support';
+import { createWorkflowPlant, STEPS } from './workflow-steps';
 
 test('an admin writes a template, reorders its steps and publishes it', async ({ openDevice }) => {
   const { ecosystem, admin } = await createEmptyPlant();

@@ -1,9 +1,8 @@
 import { longPress, openChat, postMessage } from './chat-steps';
-import { expect, listPushes, openTab, runSql, test } from './support';
+import { expect, getButton, listPushes, openTab, runSql, test } from './support';
 import {
   addStepPhotos,
   createWorkflowPlant,
-  getButton,
   getCommentField,
   getReadingField,
   goToNextStep,

@@ -38,8 +38,11 @@ export function spawnServerScript(scriptPath: string, options: ProcessOptions): 
 }
 
 /** Runs a TypeScript file, given relative to the repository, with the root packages. */
-export function spawnScript(scriptPath: string, options: ProcessOptions): ChildProcess {
-  return spawnNode(['--import', 'tsx', scriptPath], repositoryDirectory, options);
+export function spawnScript(
+  scriptPath: string,
+  { scriptArguments = [], ...options }: ProcessOptions & { scriptArguments?: string[] },
+): ChildProcess {
+  return spawnNode(['--import', 'tsx', scriptPath, ...scriptArguments], repositoryDirectory, options);
 }
 
 /** Runs the Expo CLI in offline mode, in which it needs neither the internet nor an Expo account. */

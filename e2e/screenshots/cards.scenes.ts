@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { createPhoto } from '../chat-steps';
-import { captureScreen, createPlant, openDrawerEntry, t, test, type TestBot } from '../support';
-import {
-  fillInput,
-  openBotChat,
-  postPressCard,
-  receiveCommand,
-  RESET_ACTION,
-  SPEED_ACTION,
-} from '../support/cards';
+import { answerCommand, createPhoto } from '../chat-steps';
+import { captureScreen, createPlant, fillInput, openDrawerEntry, t, test, type TestBot } from '../support';
+import { openBotChat, postPressCard, RESET_ACTION, SPEED_ACTION } from '../card-steps';
 
 const MINUTE_MS = 60_000;
 
@@ -72,8 +65,7 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
   await captureScreen(page, 'cards/action-input');
 
   await pressButton(page, t('cards:action.send', { botName: bot.name }));
-  const { id } = await receiveCommand(bot);
-  await bot.api.post(`/bot/commands/${id}/reply`, { status: 'failed', body: 'The guard is open.' });
+  await answerCommand(bot, { status: 'failed', body: 'The guard is open.' });
   await page.getByTestId('recent-actions').getByText('The guard is open.').waitFor();
   await device.goOffline();
   await page.getByText(t('cards:liveness.disconnected')).last().waitFor();

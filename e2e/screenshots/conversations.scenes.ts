@@ -1,12 +1,14 @@
 import { drawGaugePhoto } from '../../server/dev/demo/gauge-photo';
 import { openChat, postMessage, sendText } from '../chat-steps';
-import { createConversation, goBack, pressButton, searchFor } from '../conversation-steps';
+import { createConversation, searchFor } from '../conversation-steps';
 import {
   captureScreen,
   createEmptyPlant,
   createPlant,
   enterEcosystem,
+  goBack,
   openTab,
+  pressButton,
   signIn,
   t,
   test,

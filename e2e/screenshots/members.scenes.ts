@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { goBack, pressButton } from '../conversation-steps';
-import { cancelSheet, chooseOption, pressSheetButton, submitInvite } from '../member-steps';
+import { submitInvite } from '../member-steps';
 import {
+  cancelSheet,
   captureScreen,
+  chooseOption,
   createEmptyPlant,
   createPlant,
   createServerAdmin,
+  goBack,
   openDrawerEntry,
+  pressButton,
+  pressSheetButton,
   runSql,
   t,
   test,

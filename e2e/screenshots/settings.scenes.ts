@@ -1,6 +1,15 @@
-import { goBack, pressButton } from '../conversation-steps';
-import { cancelSheet, chooseOption, openSettings } from '../member-steps';
-import { captureScreen, createApiClient, createPlant, t, test } from '../support';
+import { openSettings } from '../member-steps';
+import {
+  cancelSheet,
+  captureScreen,
+  chooseOption,
+  createApiClient,
+  createPlant,
+  goBack,
+  pressButton,
+  t,
+  test,
+} from '../support';
 
 test('settings', async ({ openDevice }) => {
   const { admin } = await createPlant();

@@ -1,7 +1,6 @@
-import { captureScreen, openDrawerEntry, openTab, t, test } from '../support';
+import { captureScreen, getButton, openDrawerEntry, openTab, t, test } from '../support';
 import {
   createWorkflowPlant,
-  getButton,
   getCommentField,
   getReadingField,
   openFirstTask,

@@ -1,9 +1,8 @@
 import { postMessage } from '../chat-steps';
-import { captureScreen, createPlant, openDrawerEntry, openTab, t, test } from '../support';
+import { captureScreen, createPlant, getButton, openDrawerEntry, openTab, t, test } from '../support';
 import {
   addStepPhotos,
   createWorkflowPlant,
-  getButton,
   getCommentField,
   getReadingField,
   goToNextStep,

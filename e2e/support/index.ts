@@ -3,6 +3,15 @@ export { expect } from '@playwright/test';
 export { createApiClient } from './api-client';
 export { captureScreen } from './capture';
 export {
+  cancelSheet,
+  chooseOption,
+  fillInput,
+  getButton,
+  goBack,
+  pressButton,
+  pressSheetButton,
+} from './controls';
+export {
   enterEcosystem,
   openDrawerEntry,
   openTab,

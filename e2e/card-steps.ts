@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { TestBot } from './plant';
+import { openChat } from './chat-steps';
+import type { TestBot } from './support';
 
 export const RESET_ACTION = { id: 'reset', label: 'Reset counter', command: 'reset' };
 export const SPEED_ACTION = {
@@ -43,23 +44,7 @@ export function postPressCard(bot: TestBot, overrides = {}) {
   });
 }
 
-/** Polls as the bot until it receives a command or action. */
-export async function receiveCommand(bot: TestBot) {
-  const { items } = await bot.api.post('/bot/commands/poll', { timeoutSeconds: 10 });
-  return items[0];
-}
-
 export async function openBotChat(page: Page, bot: TestBot): Promise<void> {
-  await page
-    .getByRole('button', { name: new RegExp(`^${bot.name}`) })
-    .last()
-    .click();
+  await openChat(page, bot.name);
   await page.getByTestId('card').first().waitFor();
-}
-
-/** The click waits until a sheet has come to rest; focusing earlier would scroll the page. */
-export async function fillInput(page: Page, name: string, text: string) {
-  const input = page.getByRole('textbox', { name, exact: true });
-  await input.click();
-  await input.fill(text);
 }
