@@ -14,7 +14,7 @@ function getTimeZone(): string | undefined {
   return getCalendars()[0]?.timeZone ?? undefined;
 }
 
-export function alarmReportQuery(ecosystemId: string, days: number) {
+export function getAlarmReportQuery(ecosystemId: string, days: number) {
   return queryOptions({
     queryKey: ['alarmReport', ecosystemId, days],
     queryFn: ({ signal }) =>

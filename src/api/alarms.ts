@@ -24,7 +24,7 @@ export function getAlarmHistoryKey(ecosystemId: string) {
   return [...ALARMS_KEY, ecosystemId, 'history'] as const;
 }
 
-export function alarmListQuery(ecosystemId: string, stateFilter: AlarmListName) {
+export function getAlarmListQuery(ecosystemId: string, stateFilter: AlarmListName) {
   return queryOptions({
     queryKey: [...ALARMS_KEY, ecosystemId, stateFilter],
     queryFn: async ({ signal }) =>
@@ -40,7 +40,7 @@ export function alarmListQuery(ecosystemId: string, stateFilter: AlarmListName) 
   });
 }
 
-export function alarmHistoryQuery(ecosystemId: string, filter: AlarmHistoryFilter) {
+export function getAlarmHistoryQuery(ecosystemId: string, filter: AlarmHistoryFilter) {
   return infiniteQueryOptions({
     queryKey: [...getAlarmHistoryKey(ecosystemId), filter],
     queryFn: ({ pageParam, signal }) =>
@@ -54,7 +54,7 @@ export function alarmHistoryQuery(ecosystemId: string, filter: AlarmHistoryFilte
   });
 }
 
-export function alarmAssetsQuery(ecosystemId: string) {
+export function getAlarmAssetsQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: [...getAlarmHistoryKey(ecosystemId), 'assets'],
     queryFn: async ({ signal }) =>
@@ -63,14 +63,14 @@ export function alarmAssetsQuery(ecosystemId: string) {
 }
 
 /** The unacknowledged critical alarms of all the user's ecosystems. */
-export function criticalAlarmsQuery() {
+export function getCriticalAlarmsQuery() {
   return queryOptions({
     queryKey: [...ALARMS_KEY, 'critical'],
     queryFn: async ({ signal }) => (await api.get('/me/critical-alarms', { signal })).items,
   });
 }
 
-export function alarmQuery(alarmId: string) {
+export function getAlarmQuery(alarmId: string) {
   return queryOptions({
     queryKey: [...ALARMS_KEY, 'detail', alarmId],
     queryFn: ({ signal }) => api.get('/alarms/{id}', { path: { id: alarmId }, signal }),

@@ -14,7 +14,7 @@ export type GracePeriodHours = 0 | 24;
 export const MAX_BOT_NAME_LENGTH = 60;
 export const MAX_BOT_DESCRIPTION_LENGTH = 200;
 
-export function botsQuery(ecosystemId: string) {
+export function getBotsQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['bots', ecosystemId],
     queryFn: async ({ signal }) =>
@@ -22,7 +22,7 @@ export function botsQuery(ecosystemId: string) {
   });
 }
 
-export function botDiagnosticsQuery(botId: string) {
+export function getBotDiagnosticsQuery(botId: string) {
   return queryOptions({
     queryKey: ['botDiagnostics', botId],
     queryFn: ({ signal }) => api.get('/bots/{id}/diagnostics', { path: { id: botId }, signal }),

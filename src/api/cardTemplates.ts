@@ -19,7 +19,7 @@ export const cardLimits = {
   delaySeconds: 24 * 60 * 60,
 } as const;
 
-export function cardTemplatesQuery(ecosystemId: string) {
+export function getCardTemplatesQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['cardTemplates', ecosystemId],
     queryFn: async ({ signal }) =>

@@ -16,14 +16,14 @@ export type HistoryRange = Schemas['HistoryRange'];
 const SHORT_REFRESH_INTERVAL_MS = 15_000;
 const LONG_REFRESH_INTERVAL_MS = 60_000;
 
-export function cardQuery(cardId: string) {
+export function getCardQuery(cardId: string) {
   return queryOptions({
     queryKey: ['card', cardId],
     queryFn: ({ signal }) => api.get('/cards/{id}', { path: { id: cardId }, signal }),
   });
 }
 
-export function cardActionsQuery(cardId: string) {
+export function getCardActionsQuery(cardId: string) {
   return queryOptions({
     queryKey: ['cardActions', cardId],
     queryFn: async ({ signal }) =>
@@ -31,7 +31,7 @@ export function cardActionsQuery(cardId: string) {
   });
 }
 
-export function sparklinesQuery(cardId: string) {
+export function getSparklinesQuery(cardId: string) {
   return queryOptions({
     queryKey: ['sparklines', cardId],
     queryFn: async ({ signal }) =>
@@ -47,7 +47,7 @@ export interface HistoryWindow {
   around?: string;
 }
 
-export function fieldHistoryQuery(cardId: string, window: HistoryWindow) {
+export function getFieldHistoryQuery(cardId: string, window: HistoryWindow) {
   return queryOptions({
     queryKey: ['fieldHistory', cardId, window],
     queryFn: ({ signal }) => api.get('/cards/{id}/history', { path: { id: cardId }, query: window, signal }),

@@ -30,7 +30,7 @@ export type ConversationChanges = Partial<Pick<Conversation, 'title' | 'descript
 export const CONVERSATION_LISTS_KEY = ['conversations'];
 export const CONVERSATION_MEMBERS_KEY = ['conversationMembers'];
 
-export function conversationsQuery(ecosystemId: string) {
+export function getConversationsQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: [...CONVERSATION_LISTS_KEY, ecosystemId],
     queryFn: async ({ signal }) =>
@@ -38,7 +38,7 @@ export function conversationsQuery(ecosystemId: string) {
   });
 }
 
-export function conversationMembersQuery(conversationId: string) {
+export function getConversationMembersQuery(conversationId: string) {
   return queryOptions({
     queryKey: [...CONVERSATION_MEMBERS_KEY, conversationId],
     queryFn: async ({ signal }) =>
@@ -46,7 +46,7 @@ export function conversationMembersQuery(conversationId: string) {
   });
 }
 
-export function searchQuery(ecosystemId: string, text: string) {
+export function getSearchQuery(ecosystemId: string, text: string) {
   return infiniteQueryOptions({
     ...MEMORY_ONLY,
     staleTime: 0,

@@ -6,7 +6,7 @@ import type { Ecosystem } from './ecosystems';
 export type AuditEntry = Schemas['AuditEntry'];
 export type EcosystemChanges = Partial<Pick<Ecosystem, 'name' | 'autoEscalationSeconds'>>;
 
-export function auditLogQuery(ecosystemId: string) {
+export function getAuditLogQuery(ecosystemId: string) {
   return infiniteQueryOptions({
     queryKey: ['auditLog', ecosystemId],
     queryFn: ({ pageParam, signal }) =>

@@ -8,14 +8,14 @@ export type Role = Member['role'];
 
 export const ECOSYSTEM_NAME_LENGTH = { minimum: 3, maximum: 60 } as const;
 
-export function ecosystemsQuery() {
+export function getEcosystemsQuery() {
   return queryOptions({
     queryKey: ['ecosystems'],
     queryFn: async ({ signal }) => (await api.get('/ecosystems', { signal })).items,
   });
 }
 
-export function membersQuery(ecosystemId: string) {
+export function getMembersQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['members', ecosystemId],
     queryFn: async ({ signal }) =>

@@ -26,7 +26,7 @@ export interface IssuedCode {
   inviteCode: string;
 }
 
-export function memberStatusesQuery(ecosystemId: string) {
+export function getMemberStatusesQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['memberStatuses', ecosystemId],
     queryFn: async ({ signal }) =>

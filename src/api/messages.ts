@@ -13,7 +13,7 @@ export type SendMessageRequest = operations['sendMessage']['requestBody']['conte
 export const MAX_BODY_LENGTH = 4000;
 export const MAX_ATTACHMENT_COUNT = 10;
 
-export function messageQuery(messageId: string) {
+export function getMessageQuery(messageId: string) {
   return queryOptions({
     queryKey: ['message', messageId],
     queryFn: ({ signal }) => api.get('/messages/{id}', { path: { id: messageId }, signal }),

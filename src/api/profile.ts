@@ -10,16 +10,20 @@ export interface PasswordChange {
   newPassword: string;
 }
 
-export const deviceSessionsQuery = queryOptions({
-  queryKey: ['deviceSessions'],
-  queryFn: async ({ signal }) => (await api.get('/me/sessions', { signal })).items,
-  staleTime: 0,
-});
+export function getDeviceSessionsQuery() {
+  return queryOptions({
+    queryKey: ['deviceSessions'],
+    queryFn: async ({ signal }) => (await api.get('/me/sessions', { signal })).items,
+    staleTime: 0,
+  });
+}
 
-export const serverInfoQuery = queryOptions({
-  queryKey: ['serverInfo'],
-  queryFn: ({ signal }) => api.get('/server', { signal }),
-});
+export function getServerInfoQuery() {
+  return queryOptions({
+    queryKey: ['serverInfo'],
+    queryFn: ({ signal }) => api.get('/server', { signal }),
+  });
+}
 
 export function updateProfile(changes: Partial<Pick<User, 'displayName' | 'locale'>>) {
   return api.patch('/me', { body: changes });

@@ -22,10 +22,12 @@ export const pushTargetSchema = z.discriminatedUnion('kind', [
 ]);
 export type PushTarget = z.output<typeof pushTargetSchema>;
 
-export const pushStatusQuery = queryOptions({
-  queryKey: ['pushStatus'],
-  queryFn: ({ signal }) => api.get('/push/status', { signal }),
-});
+export function getPushStatusQuery() {
+  return queryOptions({
+    queryKey: ['pushStatus'],
+    queryFn: ({ signal }) => api.get('/push/status', { signal }),
+  });
+}
 
 export function registerDevice(pushToken: string, platform: Schemas['PushPlatform']) {
   return api.put('/me/device', { body: { pushToken, platform } });

@@ -18,7 +18,7 @@ export interface NewRunRequest {
 }
 
 /** The user's open runs with their steps; for a supervisor, everyone's. */
-export function openRunsQuery(ecosystemId: string) {
+export function getOpenRunsQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['runs', ecosystemId, 'open'],
     queryFn: async ({ signal }) =>
@@ -26,7 +26,7 @@ export function openRunsQuery(ecosystemId: string) {
   });
 }
 
-export function finishedRunsQuery(ecosystemId: string) {
+export function getFinishedRunsQuery(ecosystemId: string) {
   return infiniteQueryOptions({
     queryKey: ['runs', ecosystemId, 'finished'],
     queryFn: ({ pageParam, signal }) =>
@@ -44,11 +44,11 @@ export function fetchRun(runId: string, signal?: AbortSignal) {
   return api.get('/runs/{id}', { path: { id: runId }, signal });
 }
 
-export function runQuery(runId: string) {
+export function getRunQuery(runId: string) {
   return queryOptions({ queryKey: ['run', runId], queryFn: ({ signal }) => fetchRun(runId, signal) });
 }
 
-export function assetsQuery(ecosystemId: string) {
+export function getAssetsQuery(ecosystemId: string) {
   return queryOptions({
     queryKey: ['assets', ecosystemId],
     queryFn: async ({ signal }) =>

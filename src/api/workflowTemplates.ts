@@ -4,7 +4,7 @@ import { api, type Schemas } from './client';
 
 export type WorkflowTemplate = Schemas['WorkflowTemplate'];
 export type Step = Schemas['WorkflowStep'];
-export type TemplateContent = Pick<WorkflowTemplate, 'name' | 'steps'>;
+export type WorkflowTemplateContent = Pick<WorkflowTemplate, 'name' | 'steps'>;
 
 /** The server's limits. */
 export const workflowLimits = {
@@ -18,14 +18,14 @@ export const workflowLimits = {
   textLength: 1000,
 } as const;
 
-export function getTemplatesKey(ecosystemId: string) {
+export function getWorkflowTemplatesKey(ecosystemId: string) {
   return ['workflowTemplates', ecosystemId];
 }
 
 /** `latest` includes drafts and is for admins. `published` is what new runs use, including "Quick task". */
-export function templatesQuery(ecosystemId: string, view: 'latest' | 'published') {
+export function getWorkflowTemplatesQuery(ecosystemId: string, view: 'latest' | 'published') {
   return queryOptions({
-    queryKey: [...getTemplatesKey(ecosystemId), view],
+    queryKey: [...getWorkflowTemplatesKey(ecosystemId), view],
     queryFn: async ({ signal }) => {
       const query = { status: view === 'published' ? view : undefined };
       const path = { id: ecosystemId };
@@ -36,18 +36,21 @@ export function templatesQuery(ecosystemId: string, view: 'latest' | 'published'
   });
 }
 
-export function createTemplate(ecosystemId: string, content: TemplateContent) {
+export function createWorkflowTemplate(ecosystemId: string, content: WorkflowTemplateContent) {
   return api.post('/ecosystems/{id}/workflow-templates', { path: { id: ecosystemId }, body: content });
 }
 
-export function updateTemplate({ id, revision }: WorkflowTemplate, content: TemplateContent) {
+export function updateWorkflowTemplate({ id, revision }: WorkflowTemplate, content: WorkflowTemplateContent) {
   return api.put('/workflow-templates/{id}', { path: { id }, body: { ...content, revision } });
 }
 
-export function publishTemplate({ id, revision }: WorkflowTemplate, content: TemplateContent) {
+export function publishWorkflowTemplate(
+  { id, revision }: WorkflowTemplate,
+  content: WorkflowTemplateContent,
+) {
   return api.post('/workflow-templates/{id}/publish', { path: { id }, body: { ...content, revision } });
 }
 
-export function deleteTemplate({ id }: WorkflowTemplate) {
+export function deleteWorkflowTemplate({ id }: WorkflowTemplate) {
   return api.delete('/workflow-templates/{id}', { path: { id } });
 }

@@ -22,7 +22,7 @@ const signedInElements = areas
 
 const alarmStrip = areas.map(({ AlarmStrip }, index) => AlarmStrip && <AlarmStrip key={index} />);
 
-function clearSessionInterface(): void {
+function resetSessionUi(): void {
   hideToast();
   cancelPendingNavigation();
 }
@@ -34,7 +34,7 @@ interface SignedInNavigatorProps {
 export function SignedInNavigator({ session }: SignedInNavigatorProps) {
   const ecosystem = useSelectedEcosystem();
   const theme = useNavigationTheme();
-  useEffect(() => clearSessionInterface, []);
+  useEffect(() => resetSessionUi, []);
 
   // The key remounts every screen and sheet, so none outlives the ecosystem that it was opened in.
   return (

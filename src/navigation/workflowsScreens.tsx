@@ -1,4 +1,4 @@
-import type { TemplateContent } from '../api/workflowTemplates';
+import type { WorkflowTemplateContent } from '../api/workflowTemplates';
 import { requireRole } from '../components/layout/RoleGuard';
 import { AssignedRunCache } from '../components/workflows/AssignedRunCache';
 import { InterruptedPickRecovery } from '../components/workflows/InterruptedPickRecovery';
@@ -21,7 +21,7 @@ export type WorkflowsRoutes = {
   ReassignRun: { runId: string };
   WorkflowTemplates: undefined;
   WorkflowTemplate: { templateId?: string };
-  WorkflowPreview: TemplateContent;
+  WorkflowPreview: WorkflowTemplateContent;
 };
 
 export const workflowsNavigation: AreaNavigation = {

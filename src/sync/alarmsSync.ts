@@ -1,7 +1,7 @@
 import {
-  alarmListQuery,
-  alarmQuery,
-  criticalAlarmsQuery,
+  getAlarmListQuery,
+  getAlarmQuery,
+  getCriticalAlarmsQuery,
   getAlarmHistoryKey,
   type Alarm,
 } from '../api/alarms';
@@ -28,7 +28,7 @@ function isPlainRepeat(cached: Alarm, alarm: Alarm): boolean {
 }
 
 function updateDetail(alarm: Alarm): void {
-  const { queryKey } = alarmQuery(alarm.id);
+  const { queryKey } = getAlarmQuery(alarm.id);
   updateCachedData(queryKey, (detail) => {
     if (alarm.revision <= detail.revision) return detail;
     // Deferred, because storing the result of this update would clear the invalidation.
@@ -42,11 +42,11 @@ export function cacheAlarm(alarm: Alarm): void {
   if (!acceptRevision(alarm)) return;
 
   for (const listName of ['open', 'shelved'] as const) {
-    updateCachedData(alarmListQuery(alarm.ecosystemId, listName).queryKey, (alarms) =>
+    updateCachedData(getAlarmListQuery(alarm.ecosystemId, listName).queryKey, (alarms) =>
       updateListEntry(alarms, alarm, getAlarmListName(alarm) === listName),
     );
   }
-  updateCachedData(criticalAlarmsQuery().queryKey, (alarms) =>
+  updateCachedData(getCriticalAlarmsQuery().queryKey, (alarms) =>
     updateListEntry(alarms, alarm, isUnacknowledgedCritical(alarm)),
   );
   updateDetail(alarm);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { hasErrorCode, hasErrorStatus, isRetryableError } from '../api/apiError';
-import { cardActionsQuery, postCardAction, type CardAction } from '../api/cards';
+import { getCardActionsQuery, postCardAction, type CardAction } from '../api/cards';
 import { COMMAND_TIMEOUT_MS } from '../api/commands';
 import { queryClient } from '../api/queryClient';
 import { getServerNow } from '../api/serverClock';
@@ -20,7 +20,7 @@ import { upsertByRevision } from './revisions';
 const MAX_CACHED_ACTION_COUNT = 20;
 
 export function cacheCardAction(action: CardAction): void {
-  const { queryKey } = cardActionsQuery(action.cardId);
+  const { queryKey } = getCardActionsQuery(action.cardId);
   // An attempt may end only once its result can be shown, even if the list never loaded.
   if (listActionAttempts().some(({ request }) => request.clientId === action.clientId)) {
     queryClient.setQueryData(queryKey, (actions) => (actions ? undefined : []), { updatedAt: 0 });
@@ -53,22 +53,22 @@ export async function sendCardAction(
   { id: actionId, label }: { id: string; label: string },
   input: CardAction['input'],
 ): Promise<void> {
-  const now = getServerNow();
+  const nowMs = getServerNow();
   const isInFlight = listActionAttempts().some(
     (attempt) =>
       attempt.cardId === cardId &&
       attempt.request.actionId === actionId &&
       attempt.phase !== 'notSent' &&
-      Date.parse(attempt.request.expiresAt) > now,
+      Date.parse(attempt.request.expiresAt) > nowMs,
   );
   if (isInFlight) return;
 
-  const expiresAt = new Date(now + COMMAND_TIMEOUT_MS).toISOString();
+  const expiresAt = new Date(nowMs + COMMAND_TIMEOUT_MS).toISOString();
   const attempt: ActionAttempt = {
     cardId,
     label,
     request: { actionId, clientId: randomUUID(), input, expiresAt },
-    createdAt: new Date(now).toISOString(),
+    createdAt: new Date(nowMs).toISOString(),
     // A request that fails while reconnecting could not be told from one whose response was lost.
     phase: isConnected() ? 'sending' : 'notSent',
   };

@@ -1,4 +1,4 @@
-import { cardQuery, type Card } from '../api/cards';
+import { getCardQuery, type Card } from '../api/cards';
 import { clearActionAttempts } from '../stores/actionAttemptsStore';
 import type { AreaSync } from './areaSync';
 import { updateCachedData } from './cacheUpdates';
@@ -6,7 +6,7 @@ import { cacheCardAction, settleActionAttempts } from './cardActions';
 import { pickNewerRevision } from './revisions';
 
 function cacheCard(card: Card): void {
-  updateCachedData(cardQuery(card.id).queryKey, (cached) =>
+  updateCachedData(getCardQuery(card.id).queryKey, (cached) =>
     pickNewerRevision(cached, { ...cached, ...card }),
   );
 }

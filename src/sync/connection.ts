@@ -49,7 +49,7 @@ export function startConnection(session: Session): () => void {
     if (pingError && socket.connected && socket.id === verifiedSocketId) reconnect();
   }
 
-  async function goLiveAfter(work: Promise<unknown>) {
+  async function setLiveAfter(work: Promise<unknown>) {
     const catchUpId = ++latestCatchUpId;
     useConnectionStore.setState({ isLive: false });
     await work;
@@ -63,7 +63,7 @@ export function startConnection(session: Session): () => void {
   socket.on('connect', () => {
     recordContact();
     setStatus('connected');
-    void goLiveAfter(catchUp());
+    void setLiveAfter(catchUp());
   });
 
   socket.on('disconnect', (reason) => {
@@ -80,7 +80,7 @@ export function startConnection(session: Session): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState !== 'active') return;
     if (!socket.connected) return reconnect();
-    void goLiveAfter(Promise.all([verifyConnection(), catchUp()]));
+    void setLiveAfter(Promise.all([verifyConnection(), catchUp()]));
   });
 
   let previousNetworkType: string | undefined;

@@ -1,6 +1,6 @@
 import {
   CONVERSATION_LISTS_KEY,
-  conversationsQuery,
+  getConversationsQuery,
   fetchConversation,
   type Conversation,
 } from '../api/conversations';
@@ -24,7 +24,7 @@ export function listCachedEcosystemIds(): string[] {
 }
 
 export function findCachedConversation({ id, ecosystemId }: ConversationAddress): Conversation | undefined {
-  const conversations = queryClient.getQueryData(conversationsQuery(ecosystemId).queryKey);
+  const conversations = queryClient.getQueryData(getConversationsQuery(ecosystemId).queryKey);
   return conversations?.find((conversation) => conversation.id === id);
 }
 
@@ -33,7 +33,7 @@ export function updateCachedConversation(
   { id, ecosystemId }: ConversationAddress,
   update: (conversation: Conversation) => Conversation,
 ): void {
-  updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
+  updateCachedData(getConversationsQuery(ecosystemId).queryKey, (conversations) =>
     conversations.map((conversation) => (conversation.id === id ? update(conversation) : conversation)),
   );
 }
@@ -65,7 +65,7 @@ export function cacheConversation(incoming: Conversation): void {
     refreshConversation(incoming.id);
   }
 
-  updateCachedData(conversationsQuery(incoming.ecosystemId).queryKey, (conversations) =>
+  updateCachedData(getConversationsQuery(incoming.ecosystemId).queryKey, (conversations) =>
     conversations.some(({ id }) => id === incoming.id)
       ? conversations.map((item) => (item.id === incoming.id ? mergeConversation(item, incoming) : item))
       : [...conversations, incoming],
@@ -109,7 +109,7 @@ export function refreshConversation(conversationId: string): void {
 export function removeCachedConversation({ id, ecosystemId }: ConversationAddress): void {
   messagesDuringRefresh.delete(id);
   queryClient.removeQueries({ queryKey: getTimelinesKey(id) });
-  updateCachedData(conversationsQuery(ecosystemId).queryKey, (conversations) =>
+  updateCachedData(getConversationsQuery(ecosystemId).queryKey, (conversations) =>
     conversations.filter((conversation) => conversation.id !== id),
   );
 }

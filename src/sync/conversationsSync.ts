@@ -1,7 +1,7 @@
 import {
   CONVERSATION_MEMBERS_KEY,
-  conversationMembersQuery,
-  conversationsQuery,
+  getConversationMembersQuery,
+  getConversationsQuery,
   type ConversationUpdate,
 } from '../api/conversations';
 import { queryClient } from '../api/queryClient';
@@ -24,7 +24,7 @@ function handleUpdate(update: ConversationUpdate): void {
   updateCachedConversation(update, (conversation) =>
     update.revision < conversation.revision ? conversation : { ...conversation, ...update },
   );
-  void queryClient.invalidateQueries({ queryKey: conversationMembersQuery(update.id).queryKey });
+  void queryClient.invalidateQueries({ queryKey: getConversationMembersQuery(update.id).queryKey });
 
   // The event lacks the unread count, which a new conversation needs and archiving changes.
   if (cached?.archived === update.archived) return;
@@ -35,7 +35,7 @@ function handleUpdate(update: ConversationUpdate): void {
 /** A person's name is the title of a direct chat, and their removal changes the size of their groups. */
 function handleMembershipUpdate({ ecosystemId, userId, isRemoved }: SocketEvents['membership:update']): void {
   void queryClient.invalidateQueries({ queryKey: CONVERSATION_MEMBERS_KEY });
-  const { queryKey } = conversationsQuery(ecosystemId);
+  const { queryKey } = getConversationsQuery(ecosystemId);
   if (isRemoved) return void queryClient.invalidateQueries({ queryKey });
 
   const conversations = queryClient.getQueryData(queryKey);

@@ -1,5 +1,5 @@
 import { fetchCurrentUser } from '../api/accounts';
-import { ecosystemsQuery, membersQuery, type Ecosystem, type Member } from '../api/ecosystems';
+import { getEcosystemsQuery, getMembersQuery, type Ecosystem, type Member } from '../api/ecosystems';
 import { queryClient } from '../api/queryClient';
 import type { SocketEvents } from '../api/socket';
 import { runInBackground } from '../services/reportError';
@@ -14,7 +14,7 @@ async function refreshCurrentUser(): Promise<void> {
 }
 
 export function cacheEcosystem(ecosystem: Ecosystem): void {
-  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) =>
+  updateCachedData(getEcosystemsQuery().queryKey, (ecosystems) =>
     ecosystems.some(({ id }) => id === ecosystem.id)
       ? ecosystems.map((cached) => (cached.id === ecosystem.id ? ecosystem : cached))
       : [...ecosystems, ecosystem],
@@ -37,10 +37,12 @@ function applyToEcosystems(
 
 /** Applies a `membership:update` event, or the result of inviting, changing or removing a member. */
 export function cacheMembership(update: MembershipUpdate): void {
-  updateCachedData(membersQuery(update.ecosystemId).queryKey, (members) => applyToMembers(members, update));
+  updateCachedData(getMembersQuery(update.ecosystemId).queryKey, (members) =>
+    applyToMembers(members, update),
+  );
   if (update.userId !== getSession()?.user.id) return;
 
-  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) => applyToEcosystems(ecosystems, update));
+  updateCachedData(getEcosystemsQuery().queryKey, (ecosystems) => applyToEcosystems(ecosystems, update));
   // The user's own role decides what every other query returns.
   void queryClient.invalidateQueries();
   runInBackground(refreshCurrentUser(), 'Refreshing the current user');
@@ -48,7 +50,7 @@ export function cacheMembership(update: MembershipUpdate): void {
 
 // Only the picker shows these counts; it refetches while it is open and they are outdated.
 export function markCountsOutdated(): void {
-  void queryClient.invalidateQueries({ queryKey: ecosystemsQuery().queryKey, refetchType: 'none' });
+  void queryClient.invalidateQueries({ queryKey: getEcosystemsQuery().queryKey, refetchType: 'none' });
 }
 
 export const ecosystemsSync: AreaSync = {

@@ -1,14 +1,14 @@
-import { ecosystemsQuery } from '../api/ecosystems';
-import { auditLogQuery } from '../api/ecosystemSettings';
-import { memberStatusesQuery } from '../api/members';
+import { getEcosystemsQuery } from '../api/ecosystems';
+import { getAuditLogQuery } from '../api/ecosystemSettings';
+import { getMemberStatusesQuery } from '../api/members';
 import { queryClient } from '../api/queryClient';
 import type { SocketEvents } from '../api/socket';
 import type { AreaSync } from './areaSync';
 import { updateCachedData } from './cacheUpdates';
 
 export function refreshAdminData(ecosystemId: string): void {
-  void queryClient.invalidateQueries({ queryKey: auditLogQuery(ecosystemId).queryKey });
-  void queryClient.invalidateQueries({ queryKey: memberStatusesQuery(ecosystemId).queryKey });
+  void queryClient.invalidateQueries({ queryKey: getAuditLogQuery(ecosystemId).queryKey });
+  void queryClient.invalidateQueries({ queryKey: getMemberStatusesQuery(ecosystemId).queryKey });
 }
 
 export function cacheEcosystemSettings({
@@ -16,7 +16,7 @@ export function cacheEcosystemSettings({
   name,
   autoEscalationSeconds,
 }: SocketEvents['ecosystem:update']): void {
-  updateCachedData(ecosystemsQuery().queryKey, (ecosystems) =>
+  updateCachedData(getEcosystemsQuery().queryKey, (ecosystems) =>
     ecosystems.map((cached) => (cached.id === id ? { ...cached, name, autoEscalationSeconds } : cached)),
   );
   refreshAdminData(id);

@@ -9,7 +9,7 @@ let hasRequestedPermission = false;
 let removeTokenListener: (() => void) | undefined;
 
 /** Asks at most once per launch or sign-in, because closing the dialog counts as a return to the foreground. */
-async function obtainPermission(): Promise<boolean> {
+async function requestPermissionOnce(): Promise<boolean> {
   const { push } = getServices();
   await push.createChannels(i18n.t('channels', { ns: 'push', returnObjects: true }));
   const permission = await push.getPermission();
@@ -22,7 +22,7 @@ async function obtainPermission(): Promise<boolean> {
 /** Tells the server where pushes reach this phone, or that they do not. */
 async function updateRegistration(): Promise<void> {
   const { push } = getServices();
-  const isGranted = await obtainPermission();
+  const isGranted = await requestPermissionOnce();
   usePushStore.setState({ isPermissionDenied: !isGranted });
   if (!isGranted) return unregisterDevice();
 

@@ -1,4 +1,4 @@
-import { createChartLayout, placeLimitLabels } from '../../src/utils/cards/chartLayout';
+import { createChartLayout, positionLimitLabels } from '../../src/utils/cards/chartLayout';
 import { getFieldScale, selectCompactFields } from '../../src/utils/cards/fields';
 import { buildSeries } from '../../src/utils/cards/series';
 import { buildReadingsRequest, getSampleValue } from '../../src/utils/cardTemplates/samples';
@@ -63,7 +63,7 @@ test("a chart's axis holds every spike and limit", () => {
 });
 
 test('the labels of two close limits go above and below their lines', () => {
-  expect(placeLimitLabels([{ y: 56 }, { y: 50 }]).map(({ top }) => top)).toEqual([33, 57]);
+  expect(positionLimitLabels([{ y: 56 }, { y: 50 }]).map(({ top }) => top)).toEqual([33, 57]);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
-import { useHeldAlarms } from '../../hooks/alarms/useHeldAlarms';
+import { useFrozenAlarmOrder } from '../../hooks/alarms/useFrozenAlarmOrder';
 import { spacing } from '../../theme';
 import { AlarmCard } from './AlarmCard';
 
@@ -27,7 +27,7 @@ function renderAlarm({ item }: ListRenderItemInfo<Alarm>) {
 }
 
 export function AlarmList({ alarms, emptyState, ...flashListProps }: AlarmListProps) {
-  const { displayedAlarms, listProps } = useHeldAlarms(alarms);
+  const { displayedAlarms, listProps } = useFrozenAlarmOrder(alarms);
   if (displayedAlarms.length === 0) return emptyState;
 
   return (

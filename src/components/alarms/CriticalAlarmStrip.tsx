@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
-import { ecosystemsQuery } from '../../api/ecosystems';
+import { getEcosystemsQuery } from '../../api/ecosystems';
 import { openAlarm } from '../../hooks/alarms/alarmActions';
 import { useCriticalAlarms } from '../../hooks/alarms/useAlarmLists';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
@@ -25,7 +25,7 @@ export function CriticalAlarmStrip({ isOnScreen }: CriticalAlarmStripProps) {
   const currentEcosystem = useCurrentEcosystem();
   const [alarm, ...otherAlarms] = (useCriticalAlarms() ?? []).filter((listed) => !isOnScreen?.(listed));
   const { data: otherEcosystemName } = useQuery({
-    ...ecosystemsQuery(),
+    ...getEcosystemsQuery(),
     select: (ecosystems) =>
       ecosystems.find(({ id }) => id === alarm?.ecosystemId && id !== currentEcosystem.id)?.name,
     enabled: false,

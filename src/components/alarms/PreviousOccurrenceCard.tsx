@@ -6,8 +6,7 @@ import type { PreviousOccurrence } from '../../api/alarms';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
-import { SectionLabel, Surface, Text } from '../ui';
-import { IconCaption } from '../workflows/IconCaption';
+import { IconCaption, SectionLabel, Surface, Text } from '../ui';
 
 interface PreviousOccurrenceCardProps {
   occurrence: PreviousOccurrence;

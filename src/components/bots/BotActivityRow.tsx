@@ -28,7 +28,7 @@ function describeActivity({ kind, subject, refusal }: BotActivity, t: TFunction<
 export function BotActivityRow({ activity, showsDetails = false }: BotActivityRowProps) {
   const { t } = useTranslation('bots');
   const { formatListTime, formatDateTime, formatValue } = useFormatter();
-  const now = useNow(millisecondsInMinute);
+  const nowMs = useNow(millisecondsInMinute);
   const { refusal, count, lastOccurredAt } = activity;
 
   return (
@@ -42,7 +42,7 @@ export function BotActivityRow({ activity, showsDetails = false }: BotActivityRo
           {describeActivity(activity, t)}
         </Text>
         <Text variant="caption" tone="tertiary">
-          {formatListTime(lastOccurredAt, now)}
+          {formatListTime(lastOccurredAt, nowMs)}
         </Text>
       </View>
       {showsDetails && refusal && (
@@ -54,7 +54,7 @@ export function BotActivityRow({ activity, showsDetails = false }: BotActivityRo
         <Text variant="caption" tone="tertiary">
           {t('activity.repetitions', {
             total: formatValue(count),
-            time: formatDateTime(lastOccurredAt, now),
+            time: formatDateTime(lastOccurredAt, nowMs),
           })}
         </Text>
       )}

@@ -15,12 +15,12 @@ interface BotStatisticsProps {
 export function BotStatistics({ lastSeenAt, typicalReplyMs, isStale }: BotStatisticsProps) {
   const { t } = useTranslation('bots');
   const { getDurationParts, formatValue } = useFormatter();
-  const now = useNow();
+  const nowMs = useNow();
   const tone = isStale ? 'tertiary' : 'primary';
 
   function getLastSeenParts() {
     if (lastSeenAt === null) return { value: formatValue(null) };
-    const { value, unit } = getDurationParts(now - Date.parse(lastSeenAt));
+    const { value, unit } = getDurationParts(nowMs - Date.parse(lastSeenAt));
     return { value, unit: t('detail.unitAgo', { unit }) };
   }
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Bot } from '../../api/bots';
 import { useSetHeartbeatTimeout } from '../../hooks/bots/useBotMutations';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useFormatter } from '../../utils/formatter';
-import { ListRow, OptionSheet, showToast } from '../ui';
+import { ListRow, OptionSheet, showErrorToast } from '../ui';
 
 const TIMEOUT_OPTIONS_SECONDS = [
   null,
@@ -32,7 +31,7 @@ export function HeartbeatRow({ bot }: HeartbeatRowProps) {
 
   function saveTimeout(timeoutSeconds: number | null) {
     update.mutate(timeoutSeconds, {
-      onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }),
+      onError: showErrorToast,
     });
   }
 

@@ -6,9 +6,15 @@ import { cardLimits } from '../../api/cardTemplates';
 import { INPUT_TYPES, useActionForm } from '../../hooks/cardTemplates/useActionForm';
 import { createKey } from '../../utils/cardTemplates/createKey';
 import { ROLES } from '../../utils/roles';
-import { ConfirmSheet, ControlledNumberField, ControlledTextField, Surface, SwitchRow } from '../ui';
-import { ControlledSegments } from './ControlledSegments';
-import { FormRow } from './FormRow';
+import {
+  ConfirmSheet,
+  ControlledNumberField,
+  ControlledSegments,
+  ControlledTextField,
+  FormRow,
+  Surface,
+  SwitchRow,
+} from '../ui';
 
 interface ActionDefinitionSheetProps {
   action: CardActionDefinition | undefined;

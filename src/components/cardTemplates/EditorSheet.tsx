@@ -1,11 +1,11 @@
 import type { EditorTarget } from '../../hooks/cardTemplates/useEditorRows';
-import type { TemplateEditorState } from '../../hooks/cardTemplates/useTemplateEditor';
+import type { CardTemplateEditorState } from '../../hooks/cardTemplates/useCardTemplateEditor';
 import { replaceItem } from '../../utils/cardTemplates/replaceItem';
 import { ActionDefinitionSheet } from './ActionDefinitionSheet';
 import { FieldSheet } from './FieldSheet';
 
 interface EditorSheetProps {
-  editor: TemplateEditorState;
+  editor: CardTemplateEditorState;
   target: EditorTarget;
   onClose: () => void;
 }

@@ -6,9 +6,14 @@ import { DISPLAY_TYPES, useFieldForm } from '../../hooks/cardTemplates/useFieldF
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { createSampleField, createSampleHistory } from '../../utils/cardTemplates/samples';
 import { FieldReadout } from '../cards/FieldReadout';
-import { ConfirmSheet, ControlledNumberField, ControlledTextField, Surface } from '../ui';
-import { ControlledSegments } from './ControlledSegments';
-import { FormRow } from './FormRow';
+import {
+  ConfirmSheet,
+  ControlledNumberField,
+  ControlledSegments,
+  ControlledTextField,
+  FormRow,
+  Surface,
+} from '../ui';
 import { RuleList } from './RuleList';
 
 interface FieldSheetProps {

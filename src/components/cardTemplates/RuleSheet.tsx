@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { AlarmRule } from '../../api/cards';
 import { cardLimits } from '../../api/cardTemplates';
 import { RULE_DIRECTIONS, RULE_SEVERITIES, useRuleForm } from '../../hooks/cardTemplates/useRuleForm';
-import { ConfirmSheet, ControlledNumberField, ControlledTextField } from '../ui';
+import { ConfirmSheet, ControlledNumberField, ControlledSegments, ControlledTextField } from '../ui';
 import { PublishedTemplateField } from '../workflows/PublishedTemplateField';
-import { ControlledSegments } from './ControlledSegments';
 
 interface RuleSheetProps {
   ecosystemId: string;

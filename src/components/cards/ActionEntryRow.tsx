@@ -9,13 +9,13 @@ import { Button, Icon, Text, type IconName } from '../ui';
 
 interface ActionEntryRowProps {
   entry: ActionEntry;
-  now: number;
+  nowMs: number;
   onRetry?: () => void;
 }
 
 const MAX_REPLY_LINE_COUNT = 4;
 
-const outcomeLooks: Record<ActionOutcome, { icon: IconName; tone: TextTone }> = {
+const outcomeAppearances: Record<ActionOutcome, { icon: IconName; tone: TextTone }> = {
   pending: { icon: 'time-outline', tone: 'secondary' },
   done: { icon: 'checkmark-circle', tone: 'ok' },
   failed: { icon: 'close-circle', tone: 'critical' },
@@ -24,11 +24,11 @@ const outcomeLooks: Record<ActionOutcome, { icon: IconName; tone: TextTone }> = 
   notSent: { icon: 'alert-circle', tone: 'critical' },
 };
 
-export function ActionEntryRow({ entry, now, onRetry }: ActionEntryRowProps) {
+export function ActionEntryRow({ entry, nowMs, onRetry }: ActionEntryRowProps) {
   const { t } = useTranslation(['cards', 'common']);
   const { formatValue, formatDateTime } = useFormatter();
   const { label, input, outcome, userName, reply, error } = entry;
-  const { icon, tone } = outcomeLooks[outcome];
+  const { icon, tone } = outcomeAppearances[outcome];
   const title = input === null ? label : `${label}: ${formatValue(input)}`;
   const lateNotice = reply?.isLate && t(`action.lateReply.${reply.status}`);
   const details = [
@@ -55,7 +55,7 @@ export function ActionEntryRow({ entry, now, onRetry }: ActionEntryRowProps) {
           )}
           {userName !== null && (
             <Text variant="caption" tone="tertiary">
-              {`${userName} · ${formatDateTime(entry.createdAt, now)}`}
+              {`${userName} · ${formatDateTime(entry.createdAt, nowMs)}`}
             </Text>
           )}
         </View>

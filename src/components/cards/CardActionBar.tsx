@@ -9,13 +9,13 @@ import { ActionSheet } from './ActionSheet';
 interface CardActionBarProps {
   state: CardActionsState;
   botName: string | null;
-  now: number;
+  nowMs: number;
   size: ButtonProps['size'];
   style?: StyleProp<ViewStyle>;
 }
 
 /** The latest results above a card's buttons, and the sheet for an action's input or confirmation. */
-export function CardActionBar({ state, botName, now, size, style }: CardActionBarProps) {
+export function CardActionBar({ state, botName, nowMs, size, style }: CardActionBarProps) {
   const { actions, notices, prompt } = state;
   if (actions.length === 0 && notices.length === 0) return null;
 
@@ -27,7 +27,7 @@ export function CardActionBar({ state, botName, now, size, style }: CardActionBa
             <ActionEntryRow
               key={entry.clientId}
               entry={entry}
-              now={now}
+              nowMs={nowMs}
               onRetry={state.getRetryHandler(entry)}
             />
           ))}

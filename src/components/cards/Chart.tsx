@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,6 @@ export interface ChartProps {
   markedTime?: number;
 }
 
-const MINUTE_MS = 60_000;
 /** An average has endless decimals; without `decimalPlaces` it keeps this many significant digits. */
 const AVERAGE_PRECISION = 4;
 
@@ -33,7 +33,7 @@ export function Chart({ series, limits, tone, unit, decimalPlaces, markedTime }:
   const { t } = useTranslation('cards');
   const { formatNumber, formatValue, formatDateTime } = useFormatter();
   const color = useTheme().colors.text[tone];
-  const now = useNow(MINUTE_MS);
+  const nowMs = useNow(millisecondsInMinute);
   const { width, onLayout } = useLayoutWidth();
   const { gesture, scrubX } = useScrubGesture();
   const layout = useMemo(
@@ -77,7 +77,7 @@ export function Chart({ series, limits, tone, unit, decimalPlaces, markedTime }:
             color={color}
             unit={unit}
             markedTime={markedTime}
-            endsNow={series.to > now - MINUTE_MS}
+            endsNow={series.to > nowMs - millisecondsInMinute}
           />
         )}
         {cursorPoint && (
@@ -91,7 +91,7 @@ export function Chart({ series, limits, tone, unit, decimalPlaces, markedTime }:
               ...(cursorPoint.min < cursorPoint.max
                 ? [t('action.range', formatRange(cursorPoint.min, cursorPoint.max))]
                 : []),
-              formatDateTime(cursorPoint.time, now),
+              formatDateTime(cursorPoint.time, nowMs),
             ]}
           />
         )}

@@ -8,7 +8,7 @@ import {
   CHART_HEIGHT,
   CHART_LABEL_HEIGHT,
   listTimeTicks,
-  placeLimitLabels,
+  positionLimitLabels,
   type ChartLayout,
 } from '../../utils/cards/chartLayout';
 import type { Series } from '../../utils/cards/series';
@@ -78,7 +78,7 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
           {formatNumber(value)}
         </ChartLabel>
       ))}
-      {placeLimitLabels(limits).map(({ threshold, top }) => (
+      {positionLimitLabels(limits).map(({ threshold, top }) => (
         <ChartLabel key={threshold} tone="secondary" style={{ top, left: box.left + spacing.xxs }}>
           {t('chart.limit', { value: formatValue(threshold, { unit }) })}
         </ChartLabel>

@@ -25,11 +25,11 @@ interface CompactCardProps {
 export function CompactCard({ card, onLongPress }: CompactCardProps) {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const now = useNow();
-  const liveness = useLiveness(card, now);
+  const nowMs = useNow();
+  const liveness = useLiveness(card, nowMs);
   const sparklines = useSparklines(card);
-  const getStaleAge = useStaleAge(card.staleAfterSeconds, now);
-  const actionsState = useCardActions(card, liveness === 'botRevoked', now);
+  const getStaleAge = useStaleAge(card.staleAfterSeconds, nowMs);
+  const actionsState = useCardActions(card, liveness === 'botRevoked', nowMs);
   const fields = selectCompactFields(card.fields);
   const hiddenFieldCount = card.fields.length - fields.length;
 
@@ -68,7 +68,7 @@ export function CompactCard({ card, onLongPress }: CompactCardProps) {
       <CardActionBar
         state={actionsState}
         botName={card.botName}
-        now={now}
+        nowMs={nowMs}
         size="regular"
         style={styles.actions}
       />

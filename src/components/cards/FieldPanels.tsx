@@ -12,12 +12,12 @@ import { FieldPanel } from './FieldPanel';
 interface FieldPanelsProps {
   card: Card;
   range: HistoryRange;
-  now: number;
+  nowMs: number;
 }
 
-export function FieldPanels({ card, range, now }: FieldPanelsProps) {
+export function FieldPanels({ card, range, nowMs }: FieldPanelsProps) {
   const sparklines = useSparklines(card);
-  const getStaleAge = useStaleAge(card.staleAfterSeconds, now);
+  const getStaleAge = useStaleAge(card.staleAfterSeconds, nowMs);
   const getCellStyle = useFieldCells();
   const [openKeys, setOpenKeys] = useState(() => selectInitialChartKeys(card.fields));
 

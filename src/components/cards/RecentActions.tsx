@@ -9,10 +9,10 @@ import { ActionEntryRow } from './ActionEntryRow';
 
 interface RecentActionsProps {
   state: CardActionsState;
-  now: number;
+  nowMs: number;
 }
 
-export function RecentActions({ state: { entries, query }, now }: RecentActionsProps) {
+export function RecentActions({ state: { entries, query }, nowMs }: RecentActionsProps) {
   const { t } = useTranslation(['cards', 'common']);
   const listedEntries = entries.filter(({ userName, mayHaveRun }) => userName !== null || mayHaveRun);
   const retry = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
@@ -21,7 +21,7 @@ export function RecentActions({ state: { entries, query }, now }: RecentActionsP
     <View testID="recent-actions" style={styles.section}>
       <SectionLabel>{t('recentActions.title')}</SectionLabel>
       {listedEntries.map((entry) => (
-        <ActionEntryRow key={entry.clientId} entry={entry} now={now} />
+        <ActionEntryRow key={entry.clientId} entry={entry} nowMs={nowMs} />
       ))}
       {query.data && listedEntries.length === 0 && (
         <Text variant="small" tone="secondary">

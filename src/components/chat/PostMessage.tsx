@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -7,8 +8,6 @@ import { createThemedStyles, opacities, radii, sizes, spacing } from '../../them
 import { useFormatter } from '../../utils/formatter';
 import { Chip, Icon, Text } from '../ui';
 import { WideMessage } from './WideMessage';
-
-const MINUTE_MS = 60_000;
 
 interface PostMessageProps {
   message: Message;
@@ -21,7 +20,7 @@ function ThreadLink({ message, hasNewReplies, onOpenThread }: Required<PostMessa
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { formatListTime } = useFormatter();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow(millisecondsInMinute);
   const { replyCount, lastReplyAt } = message;
   const tone = replyCount > 0 ? 'accent' : 'secondary';
 

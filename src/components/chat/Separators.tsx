@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,12 +7,10 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Text } from '../ui';
 
-const MINUTE_MS = 60_000;
-
 export function DaySeparator({ time }: { time: string }) {
   const styles = useStyles();
   const { formatDay } = useFormatter();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow(millisecondsInMinute);
   return (
     <Text role="heading" variant="caption" tone="tertiary" align="center" style={styles.day}>
       {formatDay(time, nowMs)}

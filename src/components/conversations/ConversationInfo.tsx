@@ -4,18 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  conversationMembersQuery,
+  getConversationMembersQuery,
   type Conversation,
   type ConversationMember,
 } from '../../api/conversations';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Avatar, Divider, ListRow, ListSkeleton, QueryBoundary } from '../ui';
+import { Avatar, Divider, ListRow, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
 import { InfoActions } from './InfoActions';
 import { InfoBots } from './InfoBots';
 import { InfoMedia } from './InfoMedia';
 import { InfoSummary } from './InfoSummary';
-import { ListSectionLabel } from './ListSectionLabel';
 import { PersonMenu } from './PersonMenu';
 
 interface ConversationInfoProps {
@@ -29,7 +28,7 @@ export function ConversationInfo({ conversation, canManage }: ConversationInfoPr
   const userId = useCurrentUser().id;
   const conversationId = conversation.id;
   const listsPeople = !conversation.isOpen && !conversation.isDirect;
-  const people = useQuery({ ...conversationMembersQuery(conversationId), enabled: listsPeople });
+  const people = useQuery({ ...getConversationMembersQuery(conversationId), enabled: listsPeople });
   const [selectedPerson, setSelectedPerson] = useState<ConversationMember | null>(null);
 
   const header = (
@@ -75,11 +74,7 @@ export function ConversationInfo({ conversation, canManage }: ConversationInfoPr
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          listsPeople ? (
-            <QueryBoundary query={people} skeleton={<ListSkeleton rowCount={3} />}>
-              {() => null}
-            </QueryBoundary>
-          ) : null
+          listsPeople ? <QueryBoundary query={people} skeleton={<ListSkeleton rowCount={3} />} /> : null
         }
         ListFooterComponent={<InfoActions conversation={conversation} />}
       />

@@ -36,7 +36,7 @@ export function InboxRow({
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const { formatListTime } = useFormatter();
-  const now = useNow(DAY_CHANGE_RESOLUTION_MS);
+  const nowMs = useNow(DAY_CHANGE_RESOLUTION_MS);
   const isUnread = unreadCount > 0;
 
   return (
@@ -61,7 +61,7 @@ export function InboxRow({
             )}
           </View>
           <Text variant="caption" tone={isUnread ? 'accent' : 'tertiary'}>
-            {formatListTime(time, now)}
+            {formatListTime(time, nowMs)}
           </Text>
         </View>
         <View style={styles.line}>

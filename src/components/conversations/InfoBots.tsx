@@ -7,11 +7,9 @@ import { useBots } from '../../hooks/bots/useBots';
 import { useAddMembers } from '../../hooks/conversations/useConversationMutations';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useIsLive } from '../../hooks/useConnection';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { refreshConversation } from '../../sync/conversationCache';
-import { Avatar, IconButton, ListRow, MenuSheet, showToast } from '../ui';
+import { Avatar, IconButton, ListRow, ListSectionLabel, MenuSheet, showErrorToast } from '../ui';
 import { ConfirmChangeSheet } from './ConfirmChangeSheet';
-import { ListSectionLabel } from './ListSectionLabel';
 
 export function InfoBots({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation(['conversations', 'common']);
@@ -32,10 +30,7 @@ export function InfoBots({ conversation }: { conversation: Conversation }) {
   }
 
   function addBot({ id }: Bot) {
-    addition.mutate(
-      { botIds: [id] },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }) },
-    );
+    addition.mutate({ botIds: [id] }, { onError: showErrorToast });
   }
 
   async function removeBot({ id }: Bot) {

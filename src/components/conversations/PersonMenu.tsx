@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  conversationMembersQuery,
+  getConversationMembersQuery,
   removeConversationMember,
   type ConversationMember,
 } from '../../api/conversations';
@@ -26,7 +26,7 @@ export function PersonMenu({ conversationId, person, canRemove, onClose }: Perso
 
   async function removePerson(userId: string) {
     await removeConversationMember(conversationId, userId);
-    updateCachedData(conversationMembersQuery(conversationId).queryKey, (people) =>
+    updateCachedData(getConversationMembersQuery(conversationId).queryKey, (people) =>
       people.filter((other) => other.userId !== userId),
     );
   }

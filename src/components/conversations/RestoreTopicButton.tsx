@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateConversation } from '../../hooks/conversations/useConversationMutations';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { Button, showToast } from '../ui';
+import { Button, showErrorToast } from '../ui';
 
 /** Renders nothing for an operator. */
 export function RestoreTopicButton({ conversationId }: { conversationId: string }) {
@@ -12,10 +11,7 @@ export function RestoreTopicButton({ conversationId }: { conversationId: string 
   if (!useHasRole('supervisor')) return null;
 
   function restoreTopic() {
-    update.mutate(
-      { archived: false },
-      { onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }) },
-    );
+    update.mutate({ archived: false }, { onError: showErrorToast });
   }
 
   return (

@@ -7,9 +7,8 @@ import { useSearch, type SearchRow } from '../../hooks/conversations/useSearch';
 import { useIsOffline } from '../../hooks/useConnection';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
-import { Banner, EmptyState, ListSkeleton, QueryBoundary } from '../ui';
+import { Banner, EmptyState, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
 import { ConversationRow } from './ConversationRow';
-import { ListSectionLabel } from './ListSectionLabel';
 import { MessageResultRow } from './MessageResultRow';
 import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
 
@@ -29,7 +28,7 @@ export function SearchResults({ typedText }: { typedText: string }) {
       />
     );
   }
-  if (!conversations.data) return <QueryBoundary query={conversations}>{() => null}</QueryBoundary>;
+  if (!conversations.data) return <QueryBoundary query={conversations} />;
   if (rows.length === 0 && results.isSuccess && !results.isPlaceholderData) {
     const message = t('search.noMatch.message', { text: searchText });
     return (

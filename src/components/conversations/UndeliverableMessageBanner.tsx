@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Conversation } from '../../api/conversations';
-import { ecosystemsQuery } from '../../api/ecosystems';
+import { getEcosystemsQuery } from '../../api/ecosystems';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useSendQueueStore, type QueuedMessage } from '../../stores/sendQueueStore';
 import { spacing } from '../../theme';
@@ -17,7 +17,7 @@ export function UndeliverableMessageBanner({ conversations }: { conversations: r
   const { t } = useTranslation('conversations');
   const currentEcosystemId = useCurrentEcosystem().id;
   const { data: ecosystemIds } = useQuery({
-    ...ecosystemsQuery(),
+    ...getEcosystemsQuery(),
     enabled: false,
     select: (ecosystems) => ecosystems.map(({ id }) => id),
   });

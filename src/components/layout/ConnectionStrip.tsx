@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import { Banner } from '../ui';
 
 /** Most reconnections end sooner than this, and a strip that flashes would move the screen for nothing. */
 const RECONNECTING_DELAY_MS = 1_500;
-const MINUTE_MS = 60_000;
 
 function ReconnectingStrip() {
   const { t } = useTranslation('navigation');
@@ -31,7 +31,7 @@ interface ConnectionStripProps {
 function OfflineStrip({ offlineMessage }: ConnectionStripProps) {
   const { t } = useTranslation('navigation');
   const { formatDateTime } = useFormatter();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow(millisecondsInMinute);
   const lastUpdatedAtMs = useConnectionStore((state) => state.lastUpdatedAtMs);
 
   const message =

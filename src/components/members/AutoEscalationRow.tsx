@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { saveEcosystemSettings, useAutoEscalationSeconds } from '../../hooks/members/useEcosystemSettings';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useFormatter } from '../../utils/formatter';
-import { ListRow, OptionSheet, showToast } from '../ui';
+import { ListRow, OptionSheet, showErrorToast } from '../ui';
 
 const DELAY_OPTIONS_SECONDS = [null, ...[2, 5, 10, 15, 30, 60].map((minutes) => minutes * secondsInMinute)];
 
@@ -20,7 +19,7 @@ export function AutoEscalationRow() {
   const change = useMutation({
     mutationFn: (autoEscalationSeconds: number | null) =>
       saveEcosystemSettings(ecosystemId, { autoEscalationSeconds }),
-    onError: (error) => showToast(getErrorMessage(error), { tone: 'critical' }),
+    onError: showErrorToast,
   });
 
   function formatDelay(seconds: number | null): string {

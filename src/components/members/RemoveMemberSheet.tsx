@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '../../api/ecosystems';
-import { endMembership } from '../../hooks/members/memberActions';
+import { deleteMembership } from '../../hooks/members/memberActions';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { showToast } from '../ui';
@@ -20,7 +20,7 @@ export function RemoveMemberSheet({ member, onRemoved, onClose }: RemoveMemberSh
   const othersMessage = member.isInvitePending ? t('remove.pendingMessage') : t('remove.message');
 
   async function removeMember() {
-    await endMembership(member);
+    await deleteMembership(member);
     if (isCurrentUser) return;
     showToast(t('remove.done', { name }), { tone: 'ok' });
     onRemoved();

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 
-import { serverInfoQuery } from '../../api/profile';
+import { getServerInfoQuery } from '../../api/profile';
 import { useSession } from '../../hooks/session/useSession';
 import { MISSING_VALUE } from '../../utils/numberFormatter';
 import { ListRow, SectionLabel, Surface } from '../ui';
@@ -10,7 +10,7 @@ import { ListRow, SectionLabel, Surface } from '../ui';
 export function AboutSection() {
   const { t } = useTranslation('settings');
   const { serverAddress } = useSession();
-  const { data: serverInfo } = useQuery(serverInfoQuery);
+  const { data: serverInfo } = useQuery(getServerInfoQuery());
 
   return (
     <>

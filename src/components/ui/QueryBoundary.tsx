@@ -13,7 +13,8 @@ interface QueryBoundaryProps<Data> {
   /** The result of `useQuery` or `useInfiniteQuery`. */
   query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch: () => unknown };
   skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
+  /** Omit it where the caller renders the data itself, to show only the loading and error states. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Renders `children` once there is data. Cached data outlasts a failed refetch, unless that was a 403 or 404. */
@@ -35,7 +36,7 @@ export function QueryBoundary<Data>({
       />
     );
   }
-  if (data !== undefined) return children(data);
+  if (data !== undefined) return children?.(data);
   // A paused query resumes by itself, and its refetch would not settle until then.
   if (fetchStatus === 'paused') return <ErrorState isOffline />;
   if (isNetworkError(error)) {

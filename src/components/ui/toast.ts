@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { StatusTone } from '../../theme';
 
 export interface ToastOptions {
@@ -18,6 +19,10 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 export function showToast(message: string, options: ToastOptions = {}): void {
   useToastStore.setState({ toast: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { tone: 'critical' });
 }
 
 export function hideToast(): void {

@@ -5,7 +5,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Step } from '../../api/workflowTemplates';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { createThemedStyles, spacing } from '../../theme';
-import { findAnswerProblem, isOutOfRange, type StepAnswer } from '../../utils/workflows/answers';
+import { findAnswerError, isOutOfRange, type StepAnswer } from '../../utils/workflows/answers';
 import { Icon, statusIcons, Text } from '../ui';
 
 interface AnswerRowProps {
@@ -22,7 +22,7 @@ export function AnswerRow({ step, answer, children, style }: AnswerRowProps) {
   const styles = useStyles();
   const { describeAnswer, getRange } = useWorkflowTexts();
   const isFlagged = isOutOfRange(step, answer);
-  const validTone = findAnswerProblem(step, answer) ? 'neutral' : 'ok';
+  const validTone = findAnswerError(step, answer) ? 'neutral' : 'ok';
   const tone = isFlagged ? 'critical' : validTone;
   const comment = answer.comment.trim();
 

@@ -1,8 +1,8 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { ecosystemsQuery } from '../../api/ecosystems';
-import { openRunsQuery, type Run } from '../../api/runs';
+import { getEcosystemsQuery } from '../../api/ecosystems';
+import { getOpenRunsQuery, type Run } from '../../api/runs';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { cacheRunDetail } from '../../sync/workflows/runCache';
 
@@ -13,8 +13,11 @@ function combineRuns(results: { data: Run[] | undefined }[]): Run[] {
 /** Caches the user's open runs in all ecosystems, so that each can be opened offline for the first time. */
 export function AssignedRunCache() {
   const userId = useCurrentUser().id;
-  const { data: ecosystems = [] } = useQuery(ecosystemsQuery());
-  const runs = useQueries({ queries: ecosystems.map(({ id }) => openRunsQuery(id)), combine: combineRuns });
+  const { data: ecosystems = [] } = useQuery(getEcosystemsQuery());
+  const runs = useQueries({
+    queries: ecosystems.map(({ id }) => getOpenRunsQuery(id)),
+    combine: combineRuns,
+  });
 
   useEffect(() => {
     runs.filter(({ assigneeId }) => assigneeId === userId).forEach(cacheRunDetail);

@@ -6,10 +6,9 @@ import type { Step } from '../../api/workflowTemplates';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
-import { getTickedItems, type StepAnswer } from '../../utils/workflows/answers';
-import { Text } from '../ui';
+import { getCheckedItems, type StepAnswer } from '../../utils/workflows/answers';
+import { IconCaption, Text } from '../ui';
 import { AnswerRow } from './AnswerRow';
-import { IconCaption } from './IconCaption';
 import { PhotoGrid } from './PhotoGrid';
 
 interface RecordedAnswerProps {
@@ -22,7 +21,7 @@ interface RecordedAnswerProps {
 export function RecordedAnswer({ step, answer, author }: RecordedAnswerProps) {
   const { formatDateTime } = useFormatter();
   const nowMs = useNow(millisecondsInMinute);
-  const tickedItems = getTickedItems(answer);
+  const checkedItems = getCheckedItems(answer);
 
   return (
     <AnswerRow step={step} answer={answer} style={styles.row}>
@@ -30,7 +29,7 @@ export function RecordedAnswer({ step, answer, author }: RecordedAnswerProps) {
         step.items.map((item) => (
           <IconCaption
             key={item}
-            icon={tickedItems.includes(item) ? 'checkbox-outline' : 'square-outline'}
+            icon={checkedItems.includes(item) ? 'checkbox-outline' : 'square-outline'}
             text={item}
           />
         ))}

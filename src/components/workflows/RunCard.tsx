@@ -11,8 +11,7 @@ import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { countFlaggedSteps, isRunOpen } from '../../utils/workflows/runs';
-import { Chip, statusIcons, Surface, Text } from '../ui';
-import { IconCaption } from './IconCaption';
+import { Chip, IconCaption, statusIcons, Surface, Text } from '../ui';
 import { RunStateChip } from './RunStateChip';
 import { StepProgress } from './StepProgress';
 

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { EMPTY_ANSWER, toStepAnswer } from '../../utils/workflows/answers';
 import { ScreenScrollView, SectionLabel, Surface, Text } from '../ui';
 import { RecordedAnswer } from './RecordedAnswer';
-import { RunFacts } from './RunFacts';
+import { RunMetadata } from './RunMetadata';
 import { RunRequest } from './RunRequest';
 import { RunStateChip } from './RunStateChip';
 import { SyncStatus } from './SyncStatus';
@@ -36,7 +36,7 @@ export function RunRecord({ run }: { run: Run }) {
       </View>
       <SyncStatus run={run} />
       <RunRequest run={run} />
-      <RunFacts run={run} />
+      <RunMetadata run={run} />
       <View style={styles.section}>
         <SectionLabel>{t('record.steps')}</SectionLabel>
         <Surface isPadded={false}>

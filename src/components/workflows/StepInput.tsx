@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Step } from '../../api/workflowTemplates';
 import type { StepEditor } from '../../hooks/workflows/useRunEditor';
-import { getTickedItems, type StepAnswer } from '../../utils/workflows/answers';
+import { getCheckedItems, type StepAnswer } from '../../utils/workflows/answers';
 import { PhotoInput } from './PhotoInput';
 import { ReadingInput } from './ReadingInput';
-import { TickRow } from './TickRow';
+import { CheckableRow } from './CheckableRow';
 
 interface StepInputProps {
   step: Step;
@@ -17,18 +17,18 @@ interface StepInputProps {
 export function StepInput({ step, answer, editor }: StepInputProps) {
   const { t } = useTranslation('workflows');
   const setValue = (value: StepAnswer['value']) => editor.changeAnswer(step.id, { value });
-  const tickedItems = getTickedItems(answer);
+  const checkedItems = getCheckedItems(answer);
 
   function toggleItem(item: string) {
     setValue(
-      tickedItems.includes(item) ? tickedItems.filter((other) => other !== item) : [...tickedItems, item],
+      checkedItems.includes(item) ? checkedItems.filter((other) => other !== item) : [...checkedItems, item],
     );
   }
 
   switch (step.type) {
     case 'instruction':
       return (
-        <TickRow
+        <CheckableRow
           role="checkbox"
           label={t('run.confirm')}
           isChecked={answer.value === true}
@@ -37,11 +37,11 @@ export function StepInput({ step, answer, editor }: StepInputProps) {
       );
     case 'checklist':
       return step.items.map((item) => (
-        <TickRow
+        <CheckableRow
           key={item}
           role="checkbox"
           label={item}
-          isChecked={tickedItems.includes(item)}
+          isChecked={checkedItems.includes(item)}
           onPress={() => toggleItem(item)}
         />
       ));
@@ -57,7 +57,7 @@ export function StepInput({ step, answer, editor }: StepInputProps) {
       return <PhotoInput stepId={step.id} photos={answer.photos} editor={editor} />;
     case 'choice':
       return step.options.map((option) => (
-        <TickRow
+        <CheckableRow
           key={option}
           role="radio"
           label={option}

@@ -5,7 +5,7 @@ import type { Step } from '../../api/workflowTemplates';
 import type { StepEditor } from '../../hooks/workflows/useRunEditor';
 import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
-import { findAnswerProblem } from '../../utils/workflows/answers';
+import { findAnswerError } from '../../utils/workflows/answers';
 import { BottomBar, Button, Text } from '../ui';
 import { FinishButton } from './FinishButton';
 
@@ -26,7 +26,7 @@ export function StepNavigationBar({
   const { t } = useTranslation(['workflows', 'common']);
   const { stepIndex } = editor;
   const step = steps[stepIndex];
-  const problem = step && findAnswerProblem(step, editor.answers[step.id]);
+  const problem = step && findAnswerError(step, editor.answers[step.id]);
 
   function showStep(index: number) {
     Keyboard.dismiss();

@@ -7,8 +7,7 @@ import { showSaveFailure } from '../../hooks/workflows/useRunEditor';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { retryDelivery } from '../../sync/workflows/draftWorker';
 import { needsUpload } from '../../utils/workflows/answers';
-import { Banner } from '../ui';
-import { IconCaption } from './IconCaption';
+import { Banner, IconCaption } from '../ui';
 
 /** Says where the user's answers are: on the server, or so far only on this phone. */
 export function SyncStatus({ run }: { run: Run }) {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { workflowLimits, type WorkflowTemplate } from '../../api/workflowTemplates';
-import type { TemplateEditorState } from '../../hooks/workflows/useTemplateEditor';
+import type { WorkflowTemplateEditorState } from '../../hooks/workflows/useWorkflowTemplateEditor';
 import { spacing } from '../../theme';
 import { IconButton, Text, TextField } from '../ui';
 import { TemplateStatus } from './TemplateStatus';
 
 interface TemplateHeadingProps {
   template: WorkflowTemplate | undefined;
-  editor: TemplateEditorState;
+  editor: WorkflowTemplateEditorState;
 }
 
 export function TemplateHeading({ template, editor }: TemplateHeadingProps) {

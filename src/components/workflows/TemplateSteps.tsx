@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
-import type { TemplateEditorState } from '../../hooks/workflows/useTemplateEditor';
+import type { WorkflowTemplateEditorState } from '../../hooks/workflows/useWorkflowTemplateEditor';
 import { spacing } from '../../theme';
 import { createStep, STEP_TYPES } from '../../utils/workflows/steps';
 import { Banner, Button, MenuSheet, ReorderableList, showToast, type MenuItem } from '../ui';
@@ -13,7 +13,7 @@ import { StepSheet } from './StepSheet';
 import { TemplateStepRow } from './TemplateStepRow';
 
 interface TemplateStepsProps {
-  editor: TemplateEditorState;
+  editor: WorkflowTemplateEditorState;
   header: ReactElement;
   /** Shown under "Add step". */
   footer: ReactNode;

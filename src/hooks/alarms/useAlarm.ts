@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { alarmListQuery, alarmQuery, type Alarm, type AlarmListName } from '../../api/alarms';
+import { getAlarmListQuery, getAlarmQuery, type Alarm, type AlarmListName } from '../../api/alarms';
 import { pickNewerRevision } from '../../sync/revisions';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
 function useListedAlarm(listName: AlarmListName, alarmId: string): Alarm | undefined {
   return useQuery({
-    ...alarmListQuery(useCurrentEcosystem().id, listName),
+    ...getAlarmListQuery(useCurrentEcosystem().id, listName),
     select: (alarms) => alarms.find(({ id }) => id === alarmId),
     enabled: false,
   }).data;
@@ -14,7 +14,7 @@ function useListedAlarm(listName: AlarmListName, alarmId: string): Alarm | undef
 
 /** The cached lists supply the alarm while its detail is missing or outdated, as it can be offline. */
 export function useAlarm(alarmId: string) {
-  const detailQuery = useQuery(alarmQuery(alarmId));
+  const detailQuery = useQuery(getAlarmQuery(alarmId));
   const copies = [
     useListedAlarm('shelved', alarmId),
     useListedAlarm('open', alarmId),

@@ -1,10 +1,10 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import {
-  alarmAssetsQuery,
-  alarmHistoryQuery,
-  alarmListQuery,
-  criticalAlarmsQuery,
+  getAlarmAssetsQuery,
+  getAlarmHistoryQuery,
+  getAlarmListQuery,
+  getCriticalAlarmsQuery,
   type Alarm,
   type AlarmHistoryFilter,
   type AlarmListName,
@@ -25,12 +25,12 @@ function countAlarms(alarms: Alarm[]) {
 }
 
 export function useAlarmList(listName: AlarmListName) {
-  return useQuery({ ...alarmListQuery(useCurrentEcosystem().id, listName), select: sortAlarms });
+  return useQuery({ ...getAlarmListQuery(useCurrentEcosystem().id, listName), select: sortAlarms });
 }
 
 export function useAlarmCount(listName: AlarmListName) {
   const { data } = useQuery({
-    ...alarmListQuery(useCurrentEcosystem().id, listName),
+    ...getAlarmListQuery(useCurrentEcosystem().id, listName),
     ...RETRY_UNTIL_LOADED,
     select: countAlarms,
   });
@@ -39,15 +39,15 @@ export function useAlarmCount(listName: AlarmListName) {
 
 export function useAlarmHistory(filter: AlarmHistoryFilter) {
   return useInfiniteQuery({
-    ...alarmHistoryQuery(useCurrentEcosystem().id, filter),
+    ...getAlarmHistoryQuery(useCurrentEcosystem().id, filter),
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
 
 export function useAlarmAssets() {
-  return useQuery(alarmAssetsQuery(useCurrentEcosystem().id));
+  return useQuery(getAlarmAssetsQuery(useCurrentEcosystem().id));
 }
 
 export function useCriticalAlarms() {
-  return useQuery({ ...criticalAlarmsQuery(), ...RETRY_UNTIL_LOADED, select: sortAlarms }).data;
+  return useQuery({ ...getCriticalAlarmsQuery(), ...RETRY_UNTIL_LOADED, select: sortAlarms }).data;
 }

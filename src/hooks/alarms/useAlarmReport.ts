@@ -2,10 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
 import { useTranslation } from 'react-i18next';
 
-import { alarmReportQuery, downloadAlarmCsv } from '../../api/alarmReport';
+import { getAlarmReportQuery, downloadAlarmCsv } from '../../api/alarmReport';
 import { getServerNow } from '../../api/serverClock';
-import { showToast } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../components/ui';
 import { isLanguage } from '../../i18n/languages';
 import { reportError } from '../../services/reportError';
 import { getServices } from '../../services/services';
@@ -14,7 +13,7 @@ import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 export function useAlarmReport(dayCount: number) {
   const { t, i18n } = useTranslation('alarms');
   const ecosystem = useCurrentEcosystem();
-  const reportQuery = useQuery(alarmReportQuery(ecosystem.id, dayCount));
+  const reportQuery = useQuery(getAlarmReportQuery(ecosystem.id, dayCount));
 
   async function shareCsv() {
     const date = formatISO(getServerNow(), { representation: 'date' });
@@ -24,7 +23,7 @@ export function useAlarmReport(dayCount: number) {
       await getServices().fileSharing.shareCsv(t('report.fileName', { date, dayCount }), content);
     } catch (error) {
       reportError(error, 'Sharing the alarm report');
-      showToast(getErrorMessage(error), { tone: 'critical' });
+      showErrorToast(error);
     }
   }
 

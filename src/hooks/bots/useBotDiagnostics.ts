@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { botDiagnosticsQuery } from '../../api/bots';
+import { getBotDiagnosticsQuery } from '../../api/bots';
 import { useIsLive } from '../useConnection';
 
 const REFRESH_INTERVAL_MS = 3_000;
@@ -11,7 +11,7 @@ export function useBotDiagnostics(botId: string) {
   const isFocused = useIsFocused();
   const isLive = useIsLive();
   return useQuery({
-    ...botDiagnosticsQuery(botId),
+    ...getBotDiagnosticsQuery(botId),
     staleTime: 0,
     refetchInterval: isFocused && isLive ? REFRESH_INTERVAL_MS : false,
   });

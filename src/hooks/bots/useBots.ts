@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { botsQuery } from '../../api/bots';
+import { getBotsQuery } from '../../api/bots';
 
 /** All bots of the ecosystem, revoked ones included, kept current by `bot:status`. */
 export function useBots(ecosystemId: string) {
-  return useQuery(botsQuery(ecosystemId));
+  return useQuery(getBotsQuery(ecosystemId));
 }

@@ -8,7 +8,7 @@ import { cardLimits } from '../../api/cardTemplates';
 import { createKey } from '../../utils/cardTemplates/createKey';
 import { useFormatter } from '../../utils/formatter';
 import { ROLES } from '../../utils/roles';
-import { useInputSchemas } from './useInputSchemas';
+import { useInputSchemas } from '../useInputSchemas';
 
 export const INPUT_TYPES = ['none', 'number', 'choice'] as const;
 

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   attachCardTemplate,
-  cardTemplatesQuery,
+  getCardTemplatesQuery,
   deleteCardTemplate,
   detachCardTemplate,
   type CardTemplate,
@@ -12,13 +12,13 @@ import { upsertByRevision } from '../../sync/revisions';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
 export function cacheCardTemplate(template: CardTemplate): void {
-  updateCachedData(cardTemplatesQuery(template.ecosystemId).queryKey, (templates) =>
+  updateCachedData(getCardTemplatesQuery(template.ecosystemId).queryKey, (templates) =>
     upsertByRevision(templates, template).sort((first, second) => first.name.localeCompare(second.name)),
   );
 }
 
 export function useCardTemplates() {
-  return useQuery(cardTemplatesQuery(useCurrentEcosystem().id));
+  return useQuery(getCardTemplatesQuery(useCurrentEcosystem().id));
 }
 
 export function useAttachTemplate(templateId: string) {
@@ -40,7 +40,7 @@ export function useDeleteTemplate({ id: templateId, ecosystemId }: CardTemplate,
     mutationFn: () => deleteCardTemplate(templateId),
     onSuccess: () => {
       onDeleted();
-      updateCachedData(cardTemplatesQuery(ecosystemId).queryKey, (templates) =>
+      updateCachedData(getCardTemplatesQuery(ecosystemId).queryKey, (templates) =>
         templates.filter(({ id }) => id !== templateId),
       );
     },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { CardActionDefinition, CardFieldDefinition } from '../../api/cards';
-import type { TemplateEditorState } from './useTemplateEditor';
+import type { CardTemplateEditorState } from './useCardTemplateEditor';
 
 export type EditorSection = 'fields' | 'actions';
 
@@ -17,7 +17,10 @@ export interface EditorRow {
 }
 
 /** The fields or actions of a draft as rows of one list, and the function that stores their new order. */
-export function useEditorRows({ draft, setFields, setActions }: TemplateEditorState, section: EditorSection) {
+export function useEditorRows(
+  { draft, setFields, setActions }: CardTemplateEditorState,
+  section: EditorSection,
+) {
   const { t } = useTranslation(['cardTemplates', 'common']);
 
   function toFieldRow(field: CardFieldDefinition): EditorRow {

@@ -7,7 +7,7 @@ import type { AlarmRule, CardFieldDefinition } from '../../api/cards';
 import { cardLimits } from '../../api/cardTemplates';
 import { createKey } from '../../utils/cardTemplates/createKey';
 import { useFormatter } from '../../utils/formatter';
-import { useInputSchemas } from './useInputSchemas';
+import { useInputSchemas } from '../useInputSchemas';
 
 export const DISPLAY_TYPES = ['value', 'gauge', 'trend', 'progress'] as const;
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { AlarmRule } from '../../api/cards';
 import { cardLimits } from '../../api/cardTemplates';
 import { useFormatter } from '../../utils/formatter';
-import { useInputSchemas } from './useInputSchemas';
+import { useInputSchemas } from '../useInputSchemas';
 
 export const RULE_DIRECTIONS = ['above', 'below'] as const;
 export const RULE_SEVERITIES = ['info', 'warning', 'critical'] as const;

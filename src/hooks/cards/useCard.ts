@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { cardQuery } from '../../api/cards';
+import { getCardQuery } from '../../api/cards';
 
 /** A card, kept current by `card:update`. */
 export function useCard(cardId: string) {
-  return useQuery(cardQuery(cardId));
+  return useQuery(getCardQuery(cardId));
 }

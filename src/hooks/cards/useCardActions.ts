@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import {
-  cardActionsQuery,
+  getCardActionsQuery,
   type CardAction,
   type CardActionDefinition,
   type CardWithAccess,
@@ -19,15 +19,15 @@ const SETTLE_INTERVAL_MS = 3_000;
 export type CardActionsState = ReturnType<typeof useCardActions>;
 
 /** The actions that the user may run on `card`, their recent results, and the one that awaits input. */
-export function useCardActions(card: CardWithAccess, isReadOnly: boolean, now: number) {
+export function useCardActions(card: CardWithAccess, isReadOnly: boolean, nowMs: number) {
   const { role } = useCurrentEcosystem();
-  const query = useQuery({ ...cardActionsQuery(card.id), enabled: card.actions.length > 0 });
+  const query = useQuery({ ...getCardActionsQuery(card.id), enabled: card.actions.length > 0 });
   const attempts = useActionAttemptsStore((state) => state.attempts).filter(
     ({ cardId }) => cardId === card.id,
   );
   const [prompt, setPrompt] = useState<{ actionId: string; input: CardAction['input'] } | null>(null);
 
-  const entries = buildActionEntries(query.data ?? [], attempts, now);
+  const entries = buildActionEntries(query.data ?? [], attempts, nowMs);
   const actions = card.actions.filter(
     ({ minRole }) => card.canRunActions && !isReadOnly && includesRole(role, minRole),
   );
@@ -60,7 +60,7 @@ export function useCardActions(card: CardWithAccess, isReadOnly: boolean, now: n
   return {
     actions,
     entries,
-    notices: selectNotices(entries, now),
+    notices: selectNotices(entries, nowMs),
     query,
     isPending: (action: CardActionDefinition) =>
       entries.some(({ actionId, outcome }) => actionId === action.id && outcome === 'pending'),

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { fieldHistoryQuery, type CardField, type HistoryWindow } from '../../api/cards';
+import { getFieldHistoryQuery, type CardField, type HistoryWindow } from '../../api/cards';
 import { buildSeries, getLiveValue } from '../../utils/cards/series';
 
 /** A field's history, extended by the current value of `liveField`. Another range shows while one loads. */
@@ -11,7 +11,7 @@ export function useFieldSeries(
   liveField?: CardField,
   staleAfterSeconds = 0,
 ) {
-  const query = useQuery({ ...fieldHistoryQuery(cardId, window), placeholderData: keepPreviousData });
+  const query = useQuery({ ...getFieldHistoryQuery(cardId, window), placeholderData: keepPreviousData });
   const history = query.data;
   const series = useMemo(
     () => history && buildSeries(history, liveField && getLiveValue(liveField, staleAfterSeconds)),

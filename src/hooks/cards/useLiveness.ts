@@ -3,7 +3,7 @@ import { getLiveness, type Liveness } from '../../utils/cards/liveness';
 import { useBots } from '../bots/useBots';
 import { useIsLive } from '../useConnection';
 
-export function useLiveness(card: Card, now: number): Liveness {
+export function useLiveness(card: Card, nowMs: number): Liveness {
   const bot = useBots(card.ecosystemId).data?.find(({ id }) => id === card.botId);
-  return getLiveness({ card, bot, isAppLive: useIsLive(), now });
+  return getLiveness({ card, bot, isAppLive: useIsLive(), nowMs });
 }

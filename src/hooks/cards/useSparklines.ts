@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { sparklinesQuery, type Card, type FieldHistory } from '../../api/cards';
+import { getSparklinesQuery, type Card, type FieldHistory } from '../../api/cards';
 
 export function useSparklines(card: Card): FieldHistory[] | undefined {
   const enabled = card.fields.some(({ displayType }) => displayType === 'trend');
-  return useQuery({ ...sparklinesQuery(card.id), enabled }).data;
+  return useQuery({ ...getSparklinesQuery(card.id), enabled }).data;
 }

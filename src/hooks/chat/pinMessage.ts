@@ -1,10 +1,7 @@
 import { setMessagePinned, type Message } from '../../api/messages';
-import { showToast } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../components/ui';
 import { cacheMessage } from '../../sync/chat/messageCache';
 
 export function pinMessage({ id }: Message, pinned: boolean): void {
-  setMessagePinned(id, pinned).then(cacheMessage, (error: unknown) =>
-    showToast(getErrorMessage(error), { tone: 'critical' }),
-  );
+  setMessagePinned(id, pinned).then(cacheMessage, showErrorToast);
 }

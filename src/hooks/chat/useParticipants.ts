@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { conversationMembersQuery, type Conversation } from '../../api/conversations';
+import { getConversationMembersQuery, type Conversation } from '../../api/conversations';
 import { useBots } from '../bots/useBots';
 import { useCurrentUser } from '../session/useSession';
 
 /** The conversation's other people and active bots, as far as they have loaded. */
 export function useParticipants(conversation: Conversation) {
   const userId = useCurrentUser().id;
-  const members = useQuery(conversationMembersQuery(conversation.id)).data;
+  const members = useQuery(getConversationMembersQuery(conversation.id)).data;
   const allBots = useBots(conversation.ecosystemId).data;
   const { botIds, memberCount } = conversation;
 

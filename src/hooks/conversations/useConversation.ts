@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { conversationsQuery, fetchConversation } from '../../api/conversations';
+import { getConversationsQuery, fetchConversation } from '../../api/conversations';
 import { cacheConversation } from '../../sync/conversationCache';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
@@ -10,7 +10,7 @@ import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
  */
 export function useConversation(conversationId: string) {
   const list = useQuery({
-    ...conversationsQuery(useCurrentEcosystem().id),
+    ...getConversationsQuery(useCurrentEcosystem().id),
     select: (conversations) => conversations.find(({ id }) => id === conversationId) ?? null,
   });
   const isUnlisted = list.data === null;

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import {
   addConversationMembers,
-  conversationMembersQuery,
+  getConversationMembersQuery,
   createConversation,
   updateConversation,
   type ConversationChanges,
@@ -44,7 +44,7 @@ export function useAddMembers(conversationId: string) {
     mutationFn: (selection: MemberSelection) => addConversationMembers(conversationId, selection),
     onSuccess: (conversation) => {
       cacheConversation(conversation);
-      void queryClient.invalidateQueries({ queryKey: conversationMembersQuery(conversationId).queryKey });
+      void queryClient.invalidateQueries({ queryKey: getConversationMembersQuery(conversationId).queryKey });
     },
   });
 }

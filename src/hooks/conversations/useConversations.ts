@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { conversationsQuery, type Conversation, type ConversationKind } from '../../api/conversations';
+import { getConversationsQuery, type Conversation, type ConversationKind } from '../../api/conversations';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
 export function getActivityTime(conversation: Conversation): string {
@@ -19,12 +19,12 @@ export function sortByActivity(conversations: readonly Conversation[]): Conversa
  * result is compared by index, so reordering there would copy every item and render every row.
  */
 export function useConversations(ecosystemId: string) {
-  return useQuery(conversationsQuery(ecosystemId));
+  return useQuery(getConversationsQuery(ecosystemId));
 }
 
 export function useUnreadCount(kind: ConversationKind): number {
   const { data: unreadCount = 0 } = useQuery({
-    ...conversationsQuery(useCurrentEcosystem().id),
+    ...getConversationsQuery(useCurrentEcosystem().id),
     select: (conversations) =>
       conversations
         .filter((conversation) => conversation.kind === kind)

@@ -1,13 +1,12 @@
-import { conversationsQuery, createConversation } from '../../api/conversations';
+import { getConversationsQuery, createConversation } from '../../api/conversations';
 import { queryClient } from '../../api/queryClient';
-import { showToast } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../components/ui';
 import { cacheConversation } from '../../sync/conversationCache';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useAppNavigation } from '../useAppNavigation';
 
 async function findOrCreateDirectChat(ecosystemId: string, userId: string) {
-  const conversations = queryClient.getQueryData(conversationsQuery(ecosystemId).queryKey);
+  const conversations = queryClient.getQueryData(getConversationsQuery(ecosystemId).queryKey);
   const cached = conversations?.find(({ directUserId }) => directUserId === userId);
   if (cached) return cached;
 
@@ -24,6 +23,6 @@ export function useOpenDirectChat(method: 'push' | 'replace' = 'push') {
   return (userId: string) =>
     findOrCreateDirectChat(ecosystemId, userId).then(
       (chat) => navigation[method]('Chat', { conversationId: chat.id }),
-      (error: unknown) => showToast(getErrorMessage(error), { tone: 'critical' }),
+      showErrorToast,
     );
 }

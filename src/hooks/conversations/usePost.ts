@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { messageQuery } from '../../api/messages';
+import { getMessageQuery } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
 import { timelineQuery } from '../../api/timelines';
 
@@ -9,7 +9,7 @@ const POST_FILTERS = ['posts', 'pinned'] as const;
 /** The post that starts a thread. It begins as the topic's cached copy, so a thread also opens offline. */
 export function usePost(conversationId: string, postId: string) {
   return useQuery({
-    ...messageQuery(postId),
+    ...getMessageQuery(postId),
     initialData: () =>
       POST_FILTERS.flatMap(
         (filter) =>

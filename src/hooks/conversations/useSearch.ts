@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
-import { searchQuery, type Conversation } from '../../api/conversations';
+import { getSearchQuery, type Conversation } from '../../api/conversations';
 import type { Message } from '../../api/messages';
 import { matchesSearch, splitSearchWords } from '../../utils/textSearch';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
@@ -46,7 +46,7 @@ export function useSearch(typedText: string) {
   const hasSearchWords = splitSearchWords(searchText).length > 0;
   const conversations = useConversations(ecosystemId);
   const results = useInfiniteQuery({
-    ...searchQuery(ecosystemId, searchText),
+    ...getSearchQuery(ecosystemId, searchText),
     enabled: hasSearchWords,
     placeholderData: keepPreviousData,
   });

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { createEcosystem, ecosystemsQuery } from '../../api/ecosystems';
+import { createEcosystem, getEcosystemsQuery } from '../../api/ecosystems';
 import { cacheEcosystem } from '../../sync/ecosystemsSync';
 import { useIsLive } from '../useConnection';
 
@@ -12,7 +12,7 @@ export function useEcosystemList() {
   const isLive = useIsLive();
 
   return useQuery({
-    ...ecosystemsQuery(),
+    ...getEcosystemsQuery(),
     refetchOnMount: 'always',
     refetchInterval: ({ state }) =>
       isLive &&

@@ -22,7 +22,7 @@ export async function saveMember(member: Member, changes: MemberChanges): Promis
   cacheMembership({ ...(await updateMember(member, changes)), isRemoved: false });
 }
 
-export async function endMembership(member: Member): Promise<void> {
+export async function deleteMembership(member: Member): Promise<void> {
   cacheMembership({ ...(await removeMember(member)), isRemoved: true });
 }
 

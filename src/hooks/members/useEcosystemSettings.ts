@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { ecosystemsQuery } from '../../api/ecosystems';
-import { auditLogQuery, updateEcosystem, type EcosystemChanges } from '../../api/ecosystemSettings';
+import { getEcosystemsQuery } from '../../api/ecosystems';
+import { getAuditLogQuery, updateEcosystem, type EcosystemChanges } from '../../api/ecosystemSettings';
 import { cacheEcosystemSettings } from '../../sync/membersSync';
 
 export async function saveEcosystemSettings(ecosystemId: string, changes: EcosystemChanges): Promise<void> {
@@ -9,13 +9,13 @@ export async function saveEcosystemSettings(ecosystemId: string, changes: Ecosys
 }
 
 export function useAutoEscalationSeconds(ecosystemId: string): number | null {
-  const { data: ecosystems } = useQuery(ecosystemsQuery());
+  const { data: ecosystems } = useQuery(getEcosystemsQuery());
   return ecosystems?.find(({ id }) => id === ecosystemId)?.autoEscalationSeconds ?? null;
 }
 
 export function useAuditLog(ecosystemId: string) {
   return useInfiniteQuery({
-    ...auditLogQuery(ecosystemId),
+    ...getAuditLogQuery(ecosystemId),
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }

@@ -3,15 +3,15 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useMemo } from 'react';
 
 import type { Member } from '../../api/ecosystems';
-import { memberStatusesQuery } from '../../api/members';
-import { pushStatusQuery } from '../../api/push';
+import { getMemberStatusesQuery } from '../../api/members';
+import { getPushStatusQuery } from '../../api/push';
 import { getMemberState } from '../../utils/members/memberState';
 import { useNow } from '../useNow';
 
 /** What only admins know about the members: unused codes, and whether alarms reach their phones. */
 export function useMemberStates(ecosystemId: string) {
-  const { data, isError, refetch } = useQuery(memberStatusesQuery(ecosystemId));
-  const { data: pushStatus } = useQuery(pushStatusQuery);
+  const { data, isError, refetch } = useQuery(getMemberStatusesQuery(ecosystemId));
+  const { data: pushStatus } = useQuery(getPushStatusQuery());
   const nowMs = useNow(millisecondsInMinute);
   const hasPushProvider = pushStatus?.platforms.length !== 0;
 

@@ -2,14 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { sendTestAlarm, updateNotificationSettings } from '../../api/push';
-import { showToast } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast, showToast } from '../../components/ui';
 import { setCurrentUser } from '../../stores/sessionStore';
 import { useCurrentUser } from '../session/useSession';
-
-function showFailure(error: unknown): void {
-  showToast(getErrorMessage(error), { tone: 'critical' });
-}
 
 export function useNotificationSettings() {
   const { t } = useTranslation('push');
@@ -18,12 +13,12 @@ export function useNotificationSettings() {
     mutationFn: updateNotificationSettings,
     scope: { id: 'notificationSettings' },
     onSuccess: setCurrentUser,
-    onError: showFailure,
+    onError: showErrorToast,
   });
   const testAlarm = useMutation({
     mutationFn: sendTestAlarm,
     onSuccess: () => showToast(t('testAlarm.sent'), { tone: 'ok' }),
-    onError: showFailure,
+    onError: showErrorToast,
   });
 
   return {

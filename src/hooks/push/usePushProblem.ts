@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { pushStatusQuery } from '../../api/push';
+import { getPushStatusQuery } from '../../api/push';
 import { getServices } from '../../services/services';
 import { usePushStore } from '../../stores/pushStore';
 
@@ -8,7 +8,7 @@ export type PushProblem = 'serverWithoutPush' | 'permissionDenied' | 'tokenUnava
 
 /** Returns why alarms cannot reach this phone while the app is closed, or null if no reason is known. */
 export function usePushProblem(): PushProblem | null {
-  const { data: status } = useQuery(pushStatusQuery);
+  const { data: status } = useQuery(getPushStatusQuery());
   const { isPermissionDenied, isTokenUnavailable } = usePushStore();
 
   if (isPermissionDenied) return 'permissionDenied';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { membersQuery } from '../../api/ecosystems';
+import { getMembersQuery } from '../../api/ecosystems';
 
 export function useMembers(ecosystemId: string) {
-  return useQuery(membersQuery(ecosystemId));
+  return useQuery(getMembersQuery(ecosystemId));
 }

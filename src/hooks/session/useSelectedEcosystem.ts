@@ -1,7 +1,7 @@
 import { useQuery, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { ecosystemsQuery, type Ecosystem } from '../../api/ecosystems';
+import { getEcosystemsQuery, type Ecosystem } from '../../api/ecosystems';
 import { queryClient } from '../../api/queryClient';
 import { showToast } from '../../components/ui';
 import { i18n } from '../../i18n';
@@ -27,7 +27,7 @@ export function useSelectedEcosystem(): CurrentEcosystem | null {
   const ecosystemId = useSessionStore((state) => state.selectedEcosystemId);
   const isLive = useIsLive();
   const { data: ecosystem, isError } = useQuery({
-    ...ecosystemsQuery(),
+    ...getEcosystemsQuery(),
     select: (ecosystems) => findEcosystem(ecosystems, ecosystemId),
   });
 

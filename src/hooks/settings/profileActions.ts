@@ -1,6 +1,6 @@
 import {
   changePassword,
-  deviceSessionsQuery,
+  getDeviceSessionsQuery,
   endDeviceSession,
   updateProfile,
   type PasswordChange,
@@ -15,7 +15,9 @@ export async function saveProfile(changes: Parameters<typeof updateProfile>[0]):
 
 export async function savePassword(change: PasswordChange): Promise<void> {
   await changePassword(change);
-  updateCachedData(deviceSessionsQuery.queryKey, (sessions) => sessions.filter(({ isCurrent }) => isCurrent));
+  updateCachedData(getDeviceSessionsQuery().queryKey, (sessions) =>
+    sessions.filter(({ isCurrent }) => isCurrent),
+  );
 }
 
 export async function signOutDevice(sessionId: string): Promise<void> {
@@ -25,5 +27,7 @@ export async function signOutDevice(sessionId: string): Promise<void> {
     // The device has already signed out.
     if (!hasErrorStatus(error, 404)) throw error;
   }
-  updateCachedData(deviceSessionsQuery.queryKey, (sessions) => sessions.filter(({ id }) => id !== sessionId));
+  updateCachedData(getDeviceSessionsQuery().queryKey, (sessions) =>
+    sessions.filter(({ id }) => id !== sessionId),
+  );
 }

@@ -11,7 +11,7 @@ import { hasErrorCode } from '../../api/apiError';
 import type { Message } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
 import { createRun, type Run } from '../../api/runs';
-import { getTemplatesKey, type WorkflowTemplate } from '../../api/workflowTemplates';
+import { getWorkflowTemplatesKey, type WorkflowTemplate } from '../../api/workflowTemplates';
 import { cacheRun } from '../../sync/workflows/runCache';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
@@ -74,7 +74,7 @@ export function useNewRunForm(
     onSuccess: cacheRun,
     onError(error) {
       if (!hasErrorCode(error, 'workflow_template_unpublished')) return;
-      void queryClient.invalidateQueries({ queryKey: getTemplatesKey(ecosystemId) });
+      void queryClient.invalidateQueries({ queryKey: getWorkflowTemplatesKey(ecosystemId) });
     },
   });
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { alarmQuery } from '../../api/alarms';
-import { messageQuery } from '../../api/messages';
-import { assetsQuery } from '../../api/runs';
+import { getAlarmQuery } from '../../api/alarms';
+import { getMessageQuery } from '../../api/messages';
+import { getAssetsQuery } from '../../api/runs';
 import { matchesSearch } from '../../utils/textSearch';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { usePublishedTemplates } from './useTemplates';
@@ -12,8 +12,8 @@ const MAX_SUGGESTION_COUNT = 8;
 /** Loads the templates and what the run starts from, as one query for a `QueryBoundary`. */
 export function useNewRunSource(alarmId: string | undefined, messageId: string | undefined) {
   const templates = usePublishedTemplates(useCurrentEcosystem().id);
-  const alarm = useQuery({ ...alarmQuery(alarmId ?? ''), enabled: alarmId !== undefined });
-  const message = useQuery({ ...messageQuery(messageId ?? ''), enabled: messageId !== undefined });
+  const alarm = useQuery({ ...getAlarmQuery(alarmId ?? ''), enabled: alarmId !== undefined });
+  const message = useQuery({ ...getMessageQuery(messageId ?? ''), enabled: messageId !== undefined });
 
   const { error, fetchStatus, refetch } =
     [alarm, message].find((query) => query.isEnabled && !query.data) ?? templates;
@@ -30,7 +30,7 @@ export function useNewRunSource(alarmId: string | undefined, messageId: string |
 }
 
 export function useAssetSuggestions(typedText: string): string[] {
-  const { data: assets = [] } = useQuery(assetsQuery(useCurrentEcosystem().id));
+  const { data: assets = [] } = useQuery(getAssetsQuery(useCurrentEcosystem().id));
   if (assets.includes(typedText.trim())) return [];
   return assets.filter((asset) => matchesSearch(asset, typedText)).slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { queryClient } from '../../api/queryClient';
-import { openRunsQuery, runQuery, type Run } from '../../api/runs';
+import { getOpenRunsQuery, getRunQuery, type Run } from '../../api/runs';
 import { useRunDraftStore } from '../../stores/runDraftStore';
 import { findFirstInvalidStepIndex, mergeAnswers } from '../../utils/workflows/answers';
 import { canAnswerRun } from '../../utils/workflows/runs';
@@ -10,9 +10,9 @@ import { useCurrentUser } from '../session/useSession';
 
 /** Until the run has loaded, and offline, an open one comes from the cached list. */
 export function useRun(runId: string) {
-  const listKey = openRunsQuery(useCurrentEcosystem().id).queryKey;
+  const listKey = getOpenRunsQuery(useCurrentEcosystem().id).queryKey;
   return useQuery({
-    ...runQuery(runId),
+    ...getRunQuery(runId),
     initialData: () => queryClient.getQueryData(listKey)?.find(({ id }) => id === runId),
     initialDataUpdatedAt: 0,
   });

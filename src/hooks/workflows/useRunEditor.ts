@@ -33,7 +33,7 @@ export function showSaveFailure(error: unknown): void {
   showToast(i18n.t('workflows:run.saveFailed'), { tone: 'critical' });
 }
 
-function watchSave(save: Promise<void>): void {
+function reportSaveFailure(save: Promise<void>): void {
   save.catch(showSaveFailure);
 }
 
@@ -54,17 +54,17 @@ export function useRunEditor(run: Run): StepEditor {
   const storedStepIndex = draft?.stepIndex;
 
   useEffect(() => {
-    if (storedStepIndex === undefined) watchSave(openDraft(run));
-    else if (storedStepIndex !== stepIndex) watchSave(editDraft(run, { stepIndex }));
+    if (storedStepIndex === undefined) reportSaveFailure(openDraft(run));
+    else if (storedStepIndex !== stepIndex) reportSaveFailure(editDraft(run, { stepIndex }));
   }, [run, storedStepIndex, stepIndex]);
 
   return {
     answers,
     stepIndex,
-    showStep: (index) => watchSave(editDraft(run, { stepIndex: index })),
-    changeAnswer: (stepId, changes) => watchSave(editAnswer(run, stepId, changes)),
+    showStep: (index) => reportSaveFailure(editDraft(run, { stepIndex: index })),
+    changeAnswer: (stepId, changes) => reportSaveFailure(editAnswer(run, stepId, changes)),
     addPhotos: (stepId, pickPhotos) => pickAndAddPhotos(run, stepId, pickPhotos).catch(showSaveFailure),
-    removePhoto: (stepId, photo) => watchSave(removePhoto(run, stepId, photo)),
-    finish: () => watchSave(finishDraft(run)),
+    removePhoto: (stepId, photo) => reportSaveFailure(removePhoto(run, stepId, photo)),
+    finish: () => reportSaveFailure(finishDraft(run)),
   };
 }

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { finishedRunsQuery, openRunsQuery, type Run } from '../../api/runs';
+import { getFinishedRunsQuery, getOpenRunsQuery, type Run } from '../../api/runs';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useCurrentUser } from '../session/useSession';
 
@@ -18,7 +18,7 @@ function compareRuns(first: Run, second: Run): number {
 export function useOpenRuns(scope: OpenRunScope) {
   const userId = useCurrentUser().id;
   return useQuery({
-    ...openRunsQuery(useCurrentEcosystem().id),
+    ...getOpenRunsQuery(useCurrentEcosystem().id),
     select: (runs) =>
       runs.filter((run) => (run.assigneeId === userId) === (scope === 'mine')).sort(compareRuns),
   });
@@ -30,7 +30,7 @@ export function useOpenRunCount(scope: OpenRunScope): number {
 
 export function useFinishedRuns() {
   return useInfiniteQuery({
-    ...finishedRunsQuery(useCurrentEcosystem().id),
+    ...getFinishedRunsQuery(useCurrentEcosystem().id),
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 }

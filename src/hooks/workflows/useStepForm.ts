@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
 import { useFormatter } from '../../utils/formatter';
-import { useInputSchemas } from '../cardTemplates/useInputSchemas';
+import { useInputSchemas } from '../useInputSchemas';
 
 const { entryCount, labelLength } = workflowLimits;
 

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { templatesQuery } from '../../api/workflowTemplates';
+import { getWorkflowTemplatesQuery } from '../../api/workflowTemplates';
 
 export function usePublishedTemplates(ecosystemId: string) {
-  return useQuery(templatesQuery(ecosystemId, 'published'));
+  return useQuery(getWorkflowTemplatesQuery(ecosystemId, 'published'));
 }
 
 export function useLatestTemplates(ecosystemId: string) {
-  return useQuery(templatesQuery(ecosystemId, 'latest'));
+  return useQuery(getWorkflowTemplatesQuery(ecosystemId, 'latest'));
 }

@@ -4,7 +4,7 @@ import type { Run } from '../../api/runs';
 import type { Step, WorkflowTemplate } from '../../api/workflowTemplates';
 import { useFormatter } from '../../utils/formatter';
 import { MISSING_VALUE } from '../../utils/numberFormatter';
-import { getTickedItems, type StepAnswer } from '../../utils/workflows/answers';
+import { getCheckedItems, type StepAnswer } from '../../utils/workflows/answers';
 
 export function useWorkflowTexts() {
   const { t } = useTranslation('workflows');
@@ -27,7 +27,7 @@ export function useWorkflowTexts() {
       case 'instruction':
         return value === true ? t('answer.done') : MISSING_VALUE;
       case 'checklist':
-        return t('answer.ticked', { ticked: getTickedItems(answer).length, total: step.items.length });
+        return t('answer.ticked', { ticked: getCheckedItems(answer).length, total: step.items.length });
       case 'numeric':
         return typeof value === 'number' ? formatReading(value, step.unit) : MISSING_VALUE;
       case 'photo':

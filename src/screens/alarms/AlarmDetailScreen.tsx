@@ -21,9 +21,7 @@ export function AlarmDetailScreen({ route, navigation }: ScreenProps<'AlarmDetai
   if (!alarm) {
     return (
       <AppScreen title={t('detail.title')} hidesAlarmStrip>
-        <QueryBoundary query={detailQuery} skeleton={<CardSkeleton />}>
-          {() => null}
-        </QueryBoundary>
+        <QueryBoundary query={detailQuery} skeleton={<CardSkeleton />} />
       </AppScreen>
     );
   }

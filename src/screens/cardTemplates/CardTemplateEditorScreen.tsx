@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TemplateEditor } from '../../components/cardTemplates/TemplateEditor';
+import { CardTemplateEditor } from '../../components/cardTemplates/CardTemplateEditor';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
 import { Banner, BottomBar, Button, hideToast } from '../../components/ui';
 import { useCardTemplates } from '../../hooks/cardTemplates/useCardTemplates';
-import { useTemplateEditor } from '../../hooks/cardTemplates/useTemplateEditor';
+import { useCardTemplateEditor } from '../../hooks/cardTemplates/useCardTemplateEditor';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -15,7 +15,7 @@ export function CardTemplateEditorScreen({ navigation, route }: ScreenProps<'Car
   const { data: templates } = useCardTemplates();
   // Kept from the first render, so that a refetch cannot replace the draft.
   const [template] = useState(() => templates?.find(({ id }) => id === route.params.templateId));
-  const editor = useTemplateEditor(template, ({ id: templateId }) => {
+  const editor = useCardTemplateEditor(template, ({ id: templateId }) => {
     hideToast();
     if (template) navigation.goBack();
     else navigation.replace('CardTemplate', { templateId });
@@ -37,7 +37,7 @@ export function CardTemplateEditorScreen({ navigation, route }: ScreenProps<'Car
         </BottomBar>
       }
     >
-      <TemplateEditor editor={editor} />
+      <CardTemplateEditor editor={editor} />
       <DiscardSheet {...editor.discardSheetProps} />
     </AppScreen>
   );

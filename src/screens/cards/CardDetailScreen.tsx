@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorStatus } from '../../api/apiError';
+import { CardDetail } from '../../components/cards/CardDetail';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { CardSkeleton, QueryBoundary } from '../../components/ui';
 import { useCard } from '../../hooks/cards/useCard';
 import type { ScreenProps } from '../../navigation/routes';
-import { CardDetail } from './CardDetail';
 
 export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>) {
   const { t } = useTranslation('cards');
@@ -15,9 +15,7 @@ export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>) {
     return <CardDetail key={query.data.id} card={query.data} />;
   return (
     <AppScreen title={t('title')}>
-      <QueryBoundary query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<CardSkeleton />} />
     </AppScreen>
   );
 }

@@ -46,9 +46,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
     return <LoadedChat conversation={query.data} messageId={messageId} />;
   return (
     <AppScreen title={t('header.fallbackTitle')}>
-      <QueryBoundary query={query} skeleton={<StreamSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<StreamSkeleton />} />
     </AppScreen>
   );
 }

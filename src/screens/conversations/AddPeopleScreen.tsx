@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { conversationMembersQuery } from '../../api/conversations';
+import { getConversationMembersQuery } from '../../api/conversations';
 import { PeoplePicker } from '../../components/conversations/PeoplePicker';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { Banner, BottomBar, Button, QueryBoundary, Text } from '../../components/ui';
@@ -14,7 +14,7 @@ export function AddPeopleScreen({ route, navigation }: ScreenProps<'AddPeople'>)
   const { t } = useTranslation('conversations');
   const { conversationId } = route.params;
   const currentIds = useQuery({
-    ...conversationMembersQuery(conversationId),
+    ...getConversationMembersQuery(conversationId),
     select: (people) => people.map(({ userId }) => userId),
   });
   const { selectedIds, togglePerson } = usePeopleSelection();

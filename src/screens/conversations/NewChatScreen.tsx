@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSectionLabel } from '../../components/conversations/ListSectionLabel';
 import { PeoplePicker } from '../../components/conversations/PeoplePicker';
 import { AppScreen } from '../../components/layout/AppScreen';
-import { Avatar, ListRow } from '../../components/ui';
+import { Avatar, ListRow, ListSectionLabel } from '../../components/ui';
 import { useOpenDirectChat } from '../../hooks/conversations/useOpenDirectChat';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import type { ScreenProps } from '../../navigation/routes';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { messageQuery, type Message } from '../../api/messages';
+import { getMessageQuery, type Message } from '../../api/messages';
 import { ConversationView } from '../../components/chat/ConversationView';
 import { StreamSkeleton } from '../../components/chat/StreamSkeleton';
 import { ArchivedNotice } from '../../components/conversations/ArchivedNotice';
@@ -31,7 +31,7 @@ export function TopicScreen({ route, navigation }: ScreenProps<'Topic'>) {
   const openInfo = () => navigation.navigate('ChatInfo', { conversationId });
 
   // A push names only the message. If that is a reply, its thread opens above the topic.
-  const target = useQuery({ ...messageQuery(messageId ?? ''), enabled: messageId !== undefined });
+  const target = useQuery({ ...getMessageQuery(messageId ?? ''), enabled: messageId !== undefined });
   const targetReply = target.data?.parentId ? target.data : undefined;
   useEffect(() => {
     if (!targetReply) return;

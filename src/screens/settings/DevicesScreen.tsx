@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { deviceSessionsQuery, type DeviceSession } from '../../api/profile';
+import { getDeviceSessionsQuery, type DeviceSession } from '../../api/profile';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DeviceRow } from '../../components/settings/DeviceRow';
 import {
@@ -41,7 +41,7 @@ function DeviceList({ sessions }: { sessions: readonly DeviceSession[] }) {
 
 export function DevicesScreen() {
   const { t } = useTranslation('settings');
-  const query = useQuery(deviceSessionsQuery);
+  const query = useQuery(getDeviceSessionsQuery());
 
   return (
     <AppScreen title={t('devices.title')}>

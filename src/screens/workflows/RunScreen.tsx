@@ -93,9 +93,7 @@ export function RunScreen({ route }: ScreenProps<'Run'>) {
   if (query.data && !hasErrorStatus(query.error, 404)) return <LoadedRun run={query.data} />;
   return (
     <AppScreen title={t('run.title')}>
-      <QueryBoundary query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<CardSkeleton />} />
     </AppScreen>
   );
 }

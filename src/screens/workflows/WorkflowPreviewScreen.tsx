@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconCaption } from '../../components/workflows/IconCaption';
+import { IconCaption } from '../../components/ui';
 import { StepperScreen } from '../../components/workflows/StepperScreen';
 import { usePreviewEditor } from '../../hooks/workflows/usePreviewEditor';
 import type { ScreenProps } from '../../navigation/routes';

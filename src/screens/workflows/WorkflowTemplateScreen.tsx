@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppScreen } from '../../components/layout/AppScreen';
 import { CardSkeleton, QueryBoundary } from '../../components/ui';
-import { TemplateEditor } from '../../components/workflows/TemplateEditor';
+import { WorkflowTemplateEditor } from '../../components/workflows/WorkflowTemplateEditor';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useLatestTemplates } from '../../hooks/workflows/useTemplates';
 import type { ScreenProps } from '../../navigation/routes';
@@ -15,7 +15,7 @@ export function WorkflowTemplateScreen({ route, navigation }: ScreenProps<'Workf
   // Without a stored template the editor holds a new one, so edits outlive another admin's deletion.
   if (!templateId || query.data) {
     return (
-      <TemplateEditor
+      <WorkflowTemplateEditor
         template={query.data?.find(({ id }) => id === templateId)}
         onCreated={(id) => navigation.setParams({ templateId: id })}
       />
@@ -23,9 +23,7 @@ export function WorkflowTemplateScreen({ route, navigation }: ScreenProps<'Workf
   }
   return (
     <AppScreen title={t('editor.title')}>
-      <QueryBoundary query={query} skeleton={<CardSkeleton />}>
-        {() => null}
-      </QueryBoundary>
+      <QueryBoundary query={query} skeleton={<CardSkeleton />} />
     </AppScreen>
   );
 }

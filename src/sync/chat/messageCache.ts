@@ -1,4 +1,4 @@
-import { messageQuery, type Message } from '../../api/messages';
+import { getMessageQuery, type Message } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
 import {
   fetchTimelinePage,
@@ -19,7 +19,7 @@ import { pickNewerRevision } from '../revisions';
 
 /** Applies a new or changed message to every cached timeline of its conversation. */
 export function cacheMessage(message: Message): void {
-  updateCachedData(messageQuery(message.id).queryKey, (cached) => pickNewerRevision(cached, message));
+  updateCachedData(getMessageQuery(message.id).queryKey, (cached) => pickNewerRevision(cached, message));
 
   for (const query of queryClient
     .getQueryCache()

@@ -54,7 +54,7 @@ function listPhotos(answers: RunDraft['answers']): StepPhoto[] {
 }
 
 /** The server deletes uploads that stay unattached, so the phone's copy is uploaded again. */
-function forgetUpload(runId: string, mediaId: unknown) {
+function clearUploadedMediaId(runId: string, mediaId: unknown) {
   return updateAnswers(runId, (answer) => ({
     ...answer,
     photos: answer.photos.map((photo) =>
@@ -74,7 +74,7 @@ async function sendAnswers(runId: string, entries: [string, LocalAnswer][]): Pro
     cacheRun(run);
   } catch (error) {
     if (!hasErrorCode(error, 'media_not_found')) throw error;
-    await forgetUpload(runId, error.details.mediaId);
+    await clearUploadedMediaId(runId, error.details.mediaId);
   }
 }
 

@@ -1,5 +1,5 @@
 import { queryClient } from '../../api/queryClient';
-import { runQuery, type Run } from '../../api/runs';
+import { getRunQuery, type Run } from '../../api/runs';
 import { getServerNow } from '../../api/serverClock';
 import { workflowLimits } from '../../api/workflowTemplates';
 import { ensureRunDraft, findRunDraft, updateRunDraft, type RunDraft } from '../../stores/runDraftStore';
@@ -61,7 +61,7 @@ export async function addPhotos(run: Run, stepId: string, pickedMedia: PickedMed
 export async function recoverInterruptedPick({ runId, pickerStepId }: RunDraft): Promise<void> {
   if (pickerStepId === null) return;
   await updateRunDraft(runId, () => ({ pickerStepId: null }));
-  const run = await queryClient.ensureQueryData(runQuery(runId));
+  const run = await queryClient.ensureQueryData(getRunQuery(runId));
   const maxCount = workflowLimits.photoCount - getCurrentAnswer(run, pickerStepId).photos.length;
   await addPhotos(run, pickerStepId, await takeInterruptedPick(maxCount));
 }

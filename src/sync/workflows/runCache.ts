@@ -1,5 +1,5 @@
 import { queryClient } from '../../api/queryClient';
-import { finishedRunsQuery, openRunsQuery, runQuery, type Run } from '../../api/runs';
+import { getFinishedRunsQuery, getOpenRunsQuery, getRunQuery, type Run } from '../../api/runs';
 import { runInBackground } from '../../services/reportError';
 import { deleteRunDraft, findRunDraft, hasUnsentWork } from '../../stores/runDraftStore';
 import { getSession } from '../../stores/sessionStore';
@@ -21,7 +21,7 @@ async function releaseDraft(runId: string): Promise<void> {
 
 /** Gives the run a cache entry of its own, so that it opens offline. */
 export function cacheRunDetail(run: Run): void {
-  const { queryKey } = runQuery(run.id);
+  const { queryKey } = getRunQuery(run.id);
   if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, run);
   updateCachedData(queryKey, (cached) => pickNewerRevision(cached, run));
 }
@@ -31,14 +31,14 @@ export function cacheRun(run: Run): void {
   const userId = getSession()?.user.id;
   if (!userId || !acceptRevision(run)) return;
 
-  updateCachedData(openRunsQuery(run.ecosystemId).queryKey, (runs) =>
+  updateCachedData(getOpenRunsQuery(run.ecosystemId).queryKey, (runs) =>
     isRunOpen(run) ? upsertByRevision(runs, run) : removeByRevision(runs, run),
   );
   if (run.assigneeId === userId) cacheRunDetail(run);
-  else updateCachedData(runQuery(run.id).queryKey, (cached) => pickNewerRevision(cached, run));
+  else updateCachedData(getRunQuery(run.id).queryKey, (cached) => pickNewerRevision(cached, run));
 
   if (!isRunOpen(run)) {
-    void queryClient.invalidateQueries({ queryKey: finishedRunsQuery(run.ecosystemId).queryKey });
+    void queryClient.invalidateQueries({ queryKey: getFinishedRunsQuery(run.ecosystemId).queryKey });
   }
   if (!canAnswerRun(run, userId)) runInBackground(releaseDraft(run.id), 'Deleting the draft of a run');
 }

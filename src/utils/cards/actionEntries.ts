@@ -21,47 +21,47 @@ export interface ActionEntry extends Pick<
   error?: unknown;
 }
 
-function getOpenOutcome(expiresAt: string, now: number): ActionOutcome {
-  return now > Date.parse(expiresAt) + RESULT_GRACE_MS ? 'unconfirmed' : 'pending';
+function getOpenOutcome(expiresAt: string, nowMs: number): ActionOutcome {
+  return nowMs > Date.parse(expiresAt) + RESULT_GRACE_MS ? 'unconfirmed' : 'pending';
 }
 
-function getStoredOutcome({ status, failureReason, expiresAt }: CardAction, now: number): ActionOutcome {
-  if (status === 'sent') return getOpenOutcome(expiresAt, now);
+function getStoredOutcome({ status, failureReason, expiresAt }: CardAction, nowMs: number): ActionOutcome {
+  if (status === 'sent') return getOpenOutcome(expiresAt, nowMs);
   return failureReason === 'timeout' ? 'noResponse' : status;
 }
 
-function toStoredEntry(action: CardAction, now: number): ActionEntry {
-  const outcome = getStoredOutcome(action, now);
+function toStoredEntry(action: CardAction, nowMs: number): ActionEntry {
+  const outcome = getStoredOutcome(action, nowMs);
   const isUnanswered = outcome === 'noResponse' && action.wasDelivered && action.reply === null;
   return { ...action, outcome, mayHaveRun: isUnanswered || outcome === 'unconfirmed' };
 }
 
 function toAttemptEntry(
   { request, label, createdAt, phase, error }: ActionAttempt,
-  now: number,
+  nowMs: number,
 ): ActionEntry {
-  const outcome = phase === 'sending' ? getOpenOutcome(request.expiresAt, now) : phase;
+  const outcome = phase === 'sending' ? getOpenOutcome(request.expiresAt, nowMs) : phase;
   const mayHaveRun = outcome === 'unconfirmed';
   return { ...request, label, createdAt, outcome, userName: null, mayHaveRun, reply: null, error };
 }
 
 /** Newest first. */
-export function buildActionEntries(actions: CardAction[], attempts: ActionAttempt[], now: number) {
+export function buildActionEntries(actions: CardAction[], attempts: ActionAttempt[], nowMs: number) {
   const storedClientIds = new Set(actions.map(({ clientId }) => clientId));
   return [
     ...attempts
       .filter(({ request }) => !storedClientIds.has(request.clientId))
-      .map((attempt) => toAttemptEntry(attempt, now)),
-    ...actions.map((action) => toStoredEntry(action, now)),
+      .map((attempt) => toAttemptEntry(attempt, nowMs)),
+    ...actions.map((action) => toStoredEntry(action, nowMs)),
   ].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
 }
 
 /** The latest entry of each action while it is news. A failure stays longer than a success. */
-export function selectNotices(entries: ActionEntry[], now: number): ActionEntry[] {
+export function selectNotices(entries: ActionEntry[], nowMs: number): ActionEntry[] {
   return entries
     .filter((entry) => entries.find(({ actionId }) => actionId === entry.actionId) === entry)
     .filter(
       ({ outcome, createdAt }) =>
-        now - Date.parse(createdAt) < (outcome === 'done' ? SUCCESS_NOTICE_MS : FAILURE_NOTICE_MS),
+        nowMs - Date.parse(createdAt) < (outcome === 'done' ? SUCCESS_NOTICE_MS : FAILURE_NOTICE_MS),
     );
 }

@@ -73,7 +73,9 @@ export function listTimeTicks({ from, to }: Series, box: PlotBox): { time: numbe
 }
 
 /** Puts each label above its line, below it where that space is taken, or leaves it out. */
-export function placeLimitLabels<Limit extends { y: number }>(limits: Limit[]): (Limit & { top: number })[] {
+export function positionLimitLabels<Limit extends { y: number }>(
+  limits: Limit[],
+): (Limit & { top: number })[] {
   const labels: (Limit & { top: number })[] = [];
   let freeFromY = -Infinity;
   for (const limit of [...limits].sort((first, second) => first.y - second.y)) {

@@ -8,20 +8,20 @@ interface LivenessInput {
   /** Undefined until the bots have loaded. */
   bot: { status: string; isOnline: boolean } | undefined;
   isAppLive: boolean;
-  now: number;
+  nowMs: number;
 }
 
 export function isUnanswered({ status, reportedAt }: CardField): boolean {
   return status === 'unknown' && reportedAt !== null;
 }
 
-export function isStale(field: CardField, staleAfterSeconds: number, now: number): boolean {
+export function isStale(field: CardField, staleAfterSeconds: number, nowMs: number): boolean {
   if (field.measuredAt === null) return false;
-  return isUnanswered(field) || now - Date.parse(field.measuredAt) > staleAfterSeconds * 1000;
+  return isUnanswered(field) || nowMs - Date.parse(field.measuredAt) > staleAfterSeconds * 1000;
 }
 
 /** Names the first broken link on the way from the machine to this phone, starting at the phone. */
-export function getLiveness({ card, bot, isAppLive, now }: LivenessInput): Liveness {
+export function getLiveness({ card, bot, isAppLive, nowMs }: LivenessInput): Liveness {
   if (card.botId === null) return 'static';
   if (card.isReadOnly || bot?.status === 'revoked') return 'botRevoked';
   if (!isAppLive) return 'disconnected';
@@ -31,5 +31,5 @@ export function getLiveness({ card, bot, isAppLive, now }: LivenessInput): Liven
   const readFields = card.fields.filter((field) => field.measuredAt !== null || isUnanswered(field));
   if (readFields.length === 0) return 'static';
   if (readFields.every(isUnanswered)) return 'machineSilent';
-  return readFields.every((field) => isStale(field, card.staleAfterSeconds, now)) ? 'stale' : 'live';
+  return readFields.every((field) => isStale(field, card.staleAfterSeconds, nowMs)) ? 'stale' : 'live';
 }

@@ -28,7 +28,7 @@ export interface LocalAnswer extends StepAnswer {
 
 export type StepAnswers = Record<string, StepAnswer>;
 
-export type AnswerProblem =
+export type AnswerError =
   'unconfirmed' | 'unticked' | 'noReading' | 'noComment' | 'noPhoto' | 'refusedPhoto' | 'noChoice';
 
 export const EMPTY_ANSWER: StepAnswer = { value: null, comment: '', photos: [] };
@@ -66,7 +66,7 @@ export function needsUpload({ mediaId, isRefused }: StepPhoto): boolean {
   return mediaId === null && !isRefused;
 }
 
-export function getTickedItems({ value }: StepAnswer): string[] {
+export function getCheckedItems({ value }: StepAnswer): string[] {
   return Array.isArray(value) ? value : [];
 }
 
@@ -75,12 +75,12 @@ export function isOutOfRange({ min, max }: Step, { value }: Pick<StepAnswer, 'va
 }
 
 /** Returns null if the answer lets the run go on. */
-export function findAnswerProblem(step: Step, answer = EMPTY_ANSWER): AnswerProblem | null {
+export function findAnswerError(step: Step, answer = EMPTY_ANSWER): AnswerError | null {
   switch (step.type) {
     case 'instruction':
       return answer.value === true ? null : 'unconfirmed';
     case 'checklist':
-      return step.items.every((item) => getTickedItems(answer).includes(item)) ? null : 'unticked';
+      return step.items.every((item) => getCheckedItems(answer).includes(item)) ? null : 'unticked';
     case 'numeric':
       if (answer.value === null) return 'noReading';
       return isOutOfRange(step, answer) && answer.comment.trim() === '' ? 'noComment' : null;
@@ -94,6 +94,6 @@ export function findAnswerProblem(step: Step, answer = EMPTY_ANSWER): AnswerProb
 
 /** Returns the step count if every step has a valid answer. */
 export function findFirstInvalidStepIndex(steps: Step[], answers: StepAnswers): number {
-  const index = steps.findIndex((step) => findAnswerProblem(step, answers[step.id]) !== null);
+  const index = steps.findIndex((step) => findAnswerError(step, answers[step.id]) !== null);
   return index < 0 ? steps.length : index;
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { CardWithAccess, HistoryRange } from '../../api/cards';
-import { CardActionBar } from '../../components/cards/CardActionBar';
-import { FieldPanels } from '../../components/cards/FieldPanels';
-import { RecentActions } from '../../components/cards/RecentActions';
-import { AppScreen } from '../../components/layout/AppScreen';
-import { getTileAspectRatio } from '../../components/media/getAspectRatio';
-import { MediaTile } from '../../components/media/MediaTile';
-import { Banner, BottomBar, EmptyState, ScreenScrollView, SegmentedControl, Text } from '../../components/ui';
+import { CardActionBar } from './CardActionBar';
+import { FieldPanels } from './FieldPanels';
+import { RecentActions } from './RecentActions';
+import { AppScreen } from '../layout/AppScreen';
+import { getTileAspectRatio } from '../media/getAspectRatio';
+import { MediaTile } from '../media/MediaTile';
+import { Banner, BottomBar, EmptyState, ScreenScrollView, SegmentedControl, Text } from '../ui';
 import { useCardActions } from '../../hooks/cards/useCardActions';
 import { useLiveness } from '../../hooks/cards/useLiveness';
 import { useNow } from '../../hooks/useNow';
@@ -32,12 +32,12 @@ export function CardDetail({ card }: CardDetailProps) {
   const { t } = useTranslation('cards');
   const { formatAgo } = useFormatter();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const now = useNow();
-  const liveness = useLiveness(card, now);
-  const actionsState = useCardActions(card, liveness === 'botRevoked', now);
+  const nowMs = useNow();
+  const liveness = useLiveness(card, nowMs);
+  const actionsState = useCardActions(card, liveness === 'botRevoked', nowMs);
   const [range, setRange] = useState<HistoryRange>('1h');
 
-  const age = formatAgo(card.updatedAt, now);
+  const age = formatAgo(card.updatedAt, nowMs);
   const isInterrupted = liveness === 'botOffline' || liveness === 'machineSilent' || liveness === 'stale';
   const isExplained = isInterrupted || liveness === 'waiting' || liveness === 'botRevoked';
   const subtitle = liveness === 'static' ? t('updated', { age }) : t(`liveness.${liveness}`);
@@ -52,7 +52,7 @@ export function CardDetail({ card }: CardDetailProps) {
         keyboardShouldPersistTaps="handled"
         style={{ maxHeight: windowHeight * MAX_FOOTER_HEIGHT_FRACTION }}
       >
-        <CardActionBar state={actionsState} botName={card.botName} now={now} size="large" />
+        <CardActionBar state={actionsState} botName={card.botName} nowMs={nowMs} size="large" />
       </ScrollView>
     </BottomBar>
   );
@@ -80,7 +80,7 @@ export function CardDetail({ card }: CardDetailProps) {
             message={t(`explanation.${liveness}`, { botName: card.botName })}
           />
         )}
-        {card.fields.length > 0 && <FieldPanels card={card} range={range} now={now} />}
+        {card.fields.length > 0 && <FieldPanels card={card} range={range} nowMs={nowMs} />}
         {card.media && (
           <MediaTile
             media={card.media}
@@ -93,7 +93,7 @@ export function CardDetail({ card }: CardDetailProps) {
             message={t(card.canRunActions ? 'action.needsRole' : 'action.needsChat')}
           />
         )}
-        {card.actions.length > 0 && <RecentActions state={actionsState} now={now} />}
+        {card.actions.length > 0 && <RecentActions state={actionsState} nowMs={nowMs} />}
         {card.fields.length === 0 && card.actions.length === 0 && !card.media && (
           <EmptyState icon="speedometer-outline" title={t('empty')} />
         )}

@@ -1,7 +1,8 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { createThemedStyles, sizes } from '../../theme';
-import { Field, SegmentedControl } from '../ui';
+import { Field } from './Field';
+import { SegmentedControl } from './SegmentedControl';
 
 interface ControlledSegmentsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useFormatter } from '../../utils/formatter';
+import { useFormatter } from '../utils/formatter';
 
 /** Schemas that read typed text, with their messages in the current language. */
 export function useInputSchemas() {

@@ -5,7 +5,7 @@ import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme
 import { playHaptic } from '../../utils/haptics';
 import { Icon, Surface, Text } from '../ui';
 
-interface TickRowProps {
+interface CheckableRowProps {
   role: 'checkbox' | 'radio';
   label: string;
   isChecked: boolean;
@@ -15,7 +15,7 @@ interface TickRowProps {
 const ROW_HEIGHT = 64;
 
 /** A checklist item or an option. The whole card is the target, for a gloved hand. */
-export function TickRow({ role, label, isChecked, onPress }: TickRowProps) {
+export function CheckableRow({ role, label, isChecked, onPress }: CheckableRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
 

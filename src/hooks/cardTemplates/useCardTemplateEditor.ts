@@ -16,15 +16,15 @@ import {
 import { createKey } from '../../utils/cardTemplates/createKey';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useDiscardGuard } from '../useDiscardGuard';
+import { useInputSchemas } from '../useInputSchemas';
 import { cacheCardTemplate, useCardTemplates } from './useCardTemplates';
-import { useInputSchemas } from './useInputSchemas';
 
 const EMPTY_CONTENT: CardTemplateContent = { name: '', fields: [], actions: [], staleAfterSeconds: 120 };
 
-export type TemplateEditorState = ReturnType<typeof useTemplateEditor>;
+export type CardTemplateEditorState = ReturnType<typeof useCardTemplateEditor>;
 
 /** The draft of a new or existing template. Nothing reaches the server before `save`. */
-export function useTemplateEditor(
+export function useCardTemplateEditor(
   template: CardTemplate | undefined,
   onSaved: (saved: CardTemplate) => void,
 ) {

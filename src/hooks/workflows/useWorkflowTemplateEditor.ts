@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
 import { queryClient } from '../../api/queryClient';
 import {
-  createTemplate,
-  deleteTemplate,
-  getTemplatesKey,
-  publishTemplate,
-  templatesQuery,
-  updateTemplate,
+  createWorkflowTemplate,
+  deleteWorkflowTemplate,
+  getWorkflowTemplatesKey,
+  publishWorkflowTemplate,
+  getWorkflowTemplatesQuery,
+  updateWorkflowTemplate,
   type Step,
-  type TemplateContent,
+  type WorkflowTemplateContent,
   type WorkflowTemplate,
 } from '../../api/workflowTemplates';
 import { showToast } from '../../components/ui';
@@ -24,13 +24,13 @@ import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
 type SaveKind = 'draft' | 'publication';
 
-interface Edit extends TemplateContent {
+interface Edit extends WorkflowTemplateContent {
   /** The revision on which the edit is based. */
   revision: number | undefined;
 }
 
 /** `template` is the stored one, and undefined until a new template is first saved. */
-export function useTemplateEditor(
+export function useWorkflowTemplateEditor(
   template: WorkflowTemplate | undefined,
   onCreated: (templateId: string) => void,
 ) {
@@ -46,20 +46,22 @@ export function useTemplateEditor(
   const { name, steps, revision } = edit ?? stored;
 
   function updateLists(update: (templates: WorkflowTemplate[]) => WorkflowTemplate[]) {
-    updateCachedData(templatesQuery(ecosystemId, 'latest').queryKey, update);
-    void queryClient.invalidateQueries({ queryKey: getTemplatesKey(ecosystemId) });
+    updateCachedData(getWorkflowTemplatesQuery(ecosystemId, 'latest').queryKey, update);
+    void queryClient.invalidateQueries({ queryKey: getWorkflowTemplatesKey(ecosystemId) });
   }
 
   async function saveContent(kind: SaveKind): Promise<WorkflowTemplate> {
     const content = { name, steps };
     if (template) {
       const base = { ...template, revision: revision ?? template.revision };
-      return kind === 'draft' ? updateTemplate(base, content) : publishTemplate(base, content);
+      return kind === 'draft'
+        ? updateWorkflowTemplate(base, content)
+        : publishWorkflowTemplate(base, content);
     }
-    const created = await createTemplate(ecosystemId, content);
+    const created = await createWorkflowTemplate(ecosystemId, content);
     updateLists((templates) => upsertByRevision(templates, created));
     onCreated(created.id);
-    return kind === 'draft' ? created : publishTemplate(created, content);
+    return kind === 'draft' ? created : publishWorkflowTemplate(created, content);
   }
 
   const saving = useMutation({
@@ -78,13 +80,13 @@ export function useTemplateEditor(
     async onError(error) {
       if (!hasErrorCode(error, 'workflow_template_changed')) return;
       // The user has been told, so the next save may replace the other admin's changes.
-      await queryClient.invalidateQueries({ queryKey: getTemplatesKey(ecosystemId) });
+      await queryClient.invalidateQueries({ queryKey: getWorkflowTemplatesKey(ecosystemId) });
       setEdit((current) => current && { ...current, revision: undefined });
     },
   });
 
   const deletion = useMutation({
-    mutationFn: deleteTemplate,
+    mutationFn: deleteWorkflowTemplate,
     onSuccess(_result, deleted) {
       // The content stays on screen while the screen slides out.
       setEdit(edit ?? stored);
@@ -92,7 +94,7 @@ export function useTemplateEditor(
     },
   });
 
-  function findPublicationProblem(): string | undefined {
+  function findPublicationError(): string | undefined {
     if (steps.length === 0) return t('editor.stepsRequired');
     return steps.flatMap((step, index) => {
       const property = findMissingProperty(step);
@@ -104,17 +106,17 @@ export function useTemplateEditor(
 
   function save(kind: SaveKind) {
     setAttemptedKind(kind);
-    if (name.trim() !== '' && (kind === 'draft' || !findPublicationProblem())) saving.mutate(kind);
+    if (name.trim() !== '' && (kind === 'draft' || !findPublicationError())) saving.mutate(kind);
   }
 
-  const publicationProblem = attemptedKind === 'publication' ? findPublicationProblem() : undefined;
+  const publicationError = attemptedKind === 'publication' ? findPublicationError() : undefined;
   return {
     name,
     steps,
     isDirty:
       edit !== null && (name !== stored.name || JSON.stringify(steps) !== JSON.stringify(stored.steps)),
     nameError: attemptedKind && name.trim() === '' ? t('editor.nameRequired') : undefined,
-    problem: publicationProblem ?? (saving.error ? getErrorMessage(saving.error) : undefined),
+    problem: publicationError ?? (saving.error ? getErrorMessage(saving.error) : undefined),
     pendingKind: saving.isPending ? saving.variables : null,
     setName: (text: string) => setEdit((current) => ({ ...(current ?? stored), name: text })),
     updateSteps: (update: (current: Step[]) => Step[]) =>
@@ -124,4 +126,4 @@ export function useTemplateEditor(
   };
 }
 
-export type TemplateEditorState = ReturnType<typeof useTemplateEditor>;
+export type WorkflowTemplateEditorState = ReturnType<typeof useWorkflowTemplateEditor>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkflowTemplate } from '../../api/workflowTemplates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useTemplateEditor } from '../../hooks/workflows/useTemplateEditor';
+import { useWorkflowTemplateEditor } from '../../hooks/workflows/useWorkflowTemplateEditor';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { AppScreen } from '../layout/AppScreen';
 import { DiscardSheet } from '../layout/DiscardSheet';
@@ -12,16 +12,16 @@ import { Banner, BottomBar, Button, ConfirmSheet, type HeaderAction } from '../u
 import { TemplateHeading } from './TemplateHeading';
 import { TemplateSteps } from './TemplateSteps';
 
-interface TemplateEditorProps {
+interface WorkflowTemplateEditorProps {
   /** Undefined until a new template is first saved. */
   template: WorkflowTemplate | undefined;
   onCreated: (templateId: string) => void;
 }
 
-export function TemplateEditor({ template, onCreated }: TemplateEditorProps) {
+export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplateEditorProps) {
   const { t } = useTranslation(['workflows', 'common']);
   const navigation = useAppNavigation();
-  const editor = useTemplateEditor(template, onCreated);
+  const editor = useWorkflowTemplateEditor(template, onCreated);
   const { name, steps, isDirty, pendingKind, problem, deletion } = editor;
   const guard = useDiscardGuard(isDirty);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);

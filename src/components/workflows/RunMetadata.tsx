@@ -11,7 +11,14 @@ import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Divider, ListRow, Surface, Text } from '../ui';
 
-function useFacts({ answers, assigneeName, startedAt, completedAt, cancelledAt, cancelledByName }: Run) {
+function useMetadataEntries({
+  answers,
+  assigneeName,
+  startedAt,
+  completedAt,
+  cancelledAt,
+  cancelledByName,
+}: Run) {
   const { t } = useTranslation('workflows');
   const { formatDateTime, formatAge } = useFormatter();
   const nowMs = useNow(millisecondsInMinute);
@@ -21,30 +28,30 @@ function useFacts({ answers, assigneeName, startedAt, completedAt, cancelledAt, 
     .sort()
     .at(-1);
 
-  const facts: [label: string, value: string | null][] = [
+  const entries: [label: string, value: string | null][] = [
     [t('record.assignee'), assigneeName ?? t('record.nobody')],
     [t('record.started'), startedAt && formatDateTime(startedAt, nowMs)],
     [t('record.completed'), completedAt && formatDateTime(completedAt, nowMs)],
     [t('record.duration'), startedAt && completedAt && formatAge(startedAt, lastAnsweredAt ?? completedAt)],
     [t('record.cancelled'), cancelledAt && `${cancelledByName} · ${formatDateTime(cancelledAt, nowMs)}`],
   ];
-  return facts.filter(([, value]) => value !== null);
+  return entries.filter(([, value]) => value !== null);
 }
 
 /** Who and when, with links to the run's alarm and conversation. */
-export function RunFacts({ run }: { run: Run }) {
+export function RunMetadata({ run }: { run: Run }) {
   const { t } = useTranslation('workflows');
   const navigation = useAppNavigation();
   const openConversation = useOpenConversation();
-  const facts = useFacts(run);
+  const entries = useMetadataEntries(run);
   const conversation = useConversations(run.ecosystemId).data?.find(({ id }) => id === run.conversationId);
   const { alarmId } = run;
 
   return (
     <Surface isPadded={false}>
-      <View style={styles.facts}>
-        {facts.map(([label, value]) => (
-          <View key={label} accessible style={styles.fact}>
+      <View style={styles.entries}>
+        {entries.map(([label, value]) => (
+          <View key={label} accessible style={styles.entry}>
             <Text variant="caption" tone="tertiary">
               {label}
             </Text>
@@ -72,6 +79,6 @@ export function RunFacts({ run }: { run: Run }) {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.lg },
-  fact: { flexGrow: 1, flexBasis: '40%' },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.lg },
+  entry: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -9,7 +9,7 @@ import {
   type EditorSection,
   type EditorTarget,
 } from '../../hooks/cardTemplates/useEditorRows';
-import type { TemplateEditorState } from '../../hooks/cardTemplates/useTemplateEditor';
+import type { CardTemplateEditorState } from '../../hooks/cardTemplates/useCardTemplateEditor';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import {
@@ -28,8 +28,8 @@ import { displayTypeIcons } from './displayTypeIcons';
 import { EditorSheet } from './EditorSheet';
 import { TemplatePreview } from './TemplatePreview';
 
-interface TemplateEditorProps {
-  editor: TemplateEditorState;
+interface CardTemplateEditorProps {
+  editor: CardTemplateEditorState;
 }
 
 const SECTIONS = ['fields', 'actions'] as const;
@@ -42,7 +42,7 @@ function getRowIcon({ target }: EditorRow): IconName {
     : 'flash-outline';
 }
 
-export function TemplateEditor({ editor }: TemplateEditorProps) {
+export function CardTemplateEditor({ editor }: CardTemplateEditorProps) {
   const { t } = useTranslation(['cardTemplates', 'common']);
   const { formatDuration } = useFormatter();
   const { draft, control } = editor;

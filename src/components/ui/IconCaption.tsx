@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Icon, Text, type IconName } from '../ui';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface IconCaptionProps {
   icon: IconName;

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { SectionLabel } from '../ui';
+import { SectionLabel } from './SectionLabel';
 
 /** A section label between edge-to-edge rows. */
 export function ListSectionLabel({ children }: { children: string }) {
