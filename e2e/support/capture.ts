@@ -6,6 +6,7 @@ import { repositoryDirectory } from '../../dev/scripts/processes';
 import { display } from './display';
 
 const MAX_FRAME_COUNT = 6;
+const outputDirectory = path.join(repositoryDirectory, 'screenshots', display.directoryName);
 
 /** Waits until two screenshots in a row are equal. A skeleton or spinner never settles, hence the limit. */
 async function waitForStableFrame(page: Page): Promise<void> {
@@ -17,12 +18,11 @@ async function waitForStableFrame(page: Page): Promise<void> {
   }
 }
 
-/** Writes `screenshots/<name>-dark.png` and `-light.png`; another width or language adds a suffix. */
+/** Writes `<name>-dark.png` and `<name>-light.png` to the display's directory under `screenshots/`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForStableFrame(page);
-    const fileName = `${name}-${colorScheme}${display.fileNameSuffix}.png`;
-    await page.screenshot({ path: path.join(repositoryDirectory, 'screenshots', fileName) });
+    await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
   }
 }

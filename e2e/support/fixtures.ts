@@ -4,6 +4,7 @@ import which from 'which';
 import { SetupError } from '../../dev/scripts/setupError';
 import { enterEcosystem, launchApp, signIn, type Device } from './device';
 import { display } from './display';
+import { emulateFontScale } from './font-scale';
 import type { TestUser } from './plant';
 
 interface Fixtures {
@@ -41,6 +42,7 @@ export const test = baseTest.extend<Fixtures>({
         permissions: ['clipboard-read', 'clipboard-write'],
       });
       contexts.push(context);
+      if (display.fontScale !== 1) await emulateFontScale(context, display.fontScale);
       context.on('weberror', (webError) =>
         uncaughtErrors.push(webError.error().stack ?? webError.error().message),
       );
