@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Role } from '../../src/api/ecosystems';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { pressButton } from '../screenSteps';
 import {
   CREATED_AT,
   ErrorResponse,
@@ -20,14 +21,10 @@ async function renderDetail(detail = createAlarmDetail(), role: Role = 'supervis
   await screen.findByText('Timeline');
 }
 
-async function pressLastButton(name: string) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).slice(-1)[0]!);
-}
-
 async function openShelveSheet() {
   await renderDetail(createAlarmDetail({ severity: 'warning' }));
-  await pressLastButton('More actions');
-  await pressLastButton('Shelve');
+  await pressButton('More actions');
+  await pressButton('Shelve');
   return screen.findByLabelText('Reason');
 }
 
@@ -95,7 +92,7 @@ test('offline, an alarm that was only listed still opens', async () => {
   expect(await screen.findByText('Critical · Active')).toBeOnTheScreen();
 });
 
-test('offline, an outdated detail gives way to the newer alarm in the list', async () => {
+test('offline, an outdated detail is replaced by the newer alarm in the list', async () => {
   await renderDetail();
   await act(async () => navigationRef.goBack());
   serveAlarmLists({ open: [createAlarm(ACKNOWLEDGED)] });
@@ -113,7 +110,7 @@ test('shelving sends the duration and the reason', async () => {
   await userEvent.paste(await openShelveSheet(), 'Sensor ordered');
   await userEvent.press(screen.getByRole('tab', { name: '8 h' }));
 
-  await pressLastButton('Shelve');
+  await pressButton('Shelve');
 
   await waitFor(() =>
     expect(server.getRequests('POST /alarms/:id/shelve')).toMatchObject([
@@ -126,7 +123,7 @@ test('a refused action keeps the typed reason', async () => {
   server.handle('POST /alarms/:id/shelve', new ErrorResponse(409, 'alarm_not_shelvable'));
   await userEvent.paste(await openShelveSheet(), 'Sensor ordered');
 
-  await pressLastButton('Shelve');
+  await pressButton('Shelve');
 
   expect(await screen.findByText('A critical alarm cannot be shelved.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Sensor ordered');

@@ -44,7 +44,7 @@ test('acknowledging from a stale screen says "Already resolved" and refreshes th
   expect(await screen.findByText('No active alarms')).toBeOnTheScreen();
 });
 
-test('a second person sees who took the alarm', async () => {
+test('a second person sees who acknowledged the alarm', async () => {
   const details = { acknowledgedByName: 'Lena Brandt' };
   server.handle('POST /alarms/:id/ack', new ErrorResponse(409, 'alarm_already_acknowledged', details));
 
@@ -53,7 +53,7 @@ test('a second person sees who took the alarm', async () => {
   expect(await screen.findByText('Already acknowledged by Lena Brandt')).toBeOnTheScreen();
 });
 
-test('"No active alarms" is withdrawn while offline', async () => {
+test('"No active alarms" is hidden while offline', async () => {
   await renderInboxTab('Alarms');
   await screen.findByText('No active alarms');
 
@@ -74,12 +74,12 @@ test('a late, older event does not bring a resolved alarm back', async () => {
   expect(screen.getAllByTestId('alarm-card')).toHaveLength(1);
 });
 
-test('a new alarm enters the list only after the finger has left it', async () => {
+test('a new alarm enters the list only after the touch has ended', async () => {
   await renderOpenAlarm();
   fireEvent(screen.getByTestId('alarm-list'), 'touchStart');
 
   server.emit('alarm:new', createAlarm({ id: 'alarm-2', asset: 'Oven' }));
-  await screen.findByRole('tab', { name: 'Open 2' });
+  await screen.findByText('Open 2');
   expect(screen.queryByText('Oven')).toBeNull();
 
   fireEvent(screen.getByTestId('alarm-list'), 'touchEnd');

@@ -2,6 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createConversation } from '../conversations/conversationFactories';
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
+import { pressText } from '../screenSteps';
 import { ErrorResponse, renderScreen, server } from '../support';
 import { createBot, createBotActivity, createBotDiagnostics, SECRET } from './botFactories';
 
@@ -20,10 +22,6 @@ async function renderBotDetail(diagnostics: object = createBotDiagnostics()) {
   server.handle('GET /ecosystems/:id/bots', { items: [createBot()] });
   server.handle('GET /bots/:id/diagnostics', diagnostics);
   await renderScreen('BotDetail', { botId: 'bot-1' }, { role: 'admin' });
-}
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 test('newer successes do not hide the reason for a refusal', async () => {
@@ -60,7 +58,7 @@ test.each([
 ])('a %s of the bot opens from its list of chats', async (kind, routeName) => {
   const conversation = createConversation({ id: 'conversation-2', kind, title: 'Night shift' });
   server.handle('GET /ecosystems/:id/conversations', { items: [conversation] });
-  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
   await renderBotDetail(createBotDiagnostics({ conversations: [conversation] }));
   fireEvent.press(await screen.findByRole('button', { name: /^Chats/, disabled: false }));
 

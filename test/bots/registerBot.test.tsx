@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { queryClient } from '../../src/api/queryClient';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { readStoredData } from '../storedData';
 import { changeAppState, ErrorResponse, openScreen, renderScreen, server } from '../support';
 import { createBot, SECRET } from './botFactories';
 
@@ -22,10 +22,6 @@ async function registerBot() {
   server.handle('POST /ecosystems/:id/bots', { bot: newBot, secret: SECRET });
   await submitName(' Press-07 ');
   await screen.findByText(SECRET);
-}
-
-async function dumpStorage() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 test('a blank name is refused before any request', async () => {
@@ -48,12 +44,12 @@ test('the secret enters no cache, no navigation state and no storage', async () 
   await registerBot();
 
   await changeAppState('background');
-  await waitFor(async () => expect(await dumpStorage()).toContain('Press-07'));
+  await waitFor(async () => expect(await readStoredData()).toContain('Press-07'));
 
   const cacheEntries = [...queryClient.getQueryCache().getAll(), ...queryClient.getMutationCache().getAll()];
   expect(JSON.stringify(cacheEntries.map(({ state }) => state))).not.toContain(SECRET);
   expect(JSON.stringify(navigationRef.getRootState())).not.toContain(SECRET);
-  expect(await dumpStorage()).not.toContain(SECRET);
+  expect(await readStoredData()).not.toContain(SECRET);
 });
 
 test('the test request holds the server address and the secret', async () => {

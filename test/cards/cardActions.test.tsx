@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { recordServerTime, resetServerClock } from '../../src/api/serverClock';
+import { getServerNow, recordServerTime } from '../../src/api/serverClock';
 import { clearActionAttempts } from '../../src/stores/actionAttemptsStore';
 import { useConnectionStore } from '../../src/stores/connectionStore';
 import { settleActionAttempts } from '../../src/sync/cardActions';
+import { pressButton } from '../screenSteps';
 import { DROP_RESPONSE, ErrorResponse, goOffline, goOnline, server } from '../support';
 import { createActionDefinition, createCardAction } from './cardFactories';
 import { renderCardDetail } from './renderCardDetail';
@@ -16,29 +17,22 @@ const SET_SPEED = createActionDefinition({
   input: { type: 'number', min: 10, max: 60, unit: 'strokes/min' },
 });
 
-beforeEach(() => {
-  clearActionAttempts();
-  resetServerClock();
-});
+beforeEach(() => clearActionAttempts());
 
 function acceptActions(overrides = {}) {
   server.handle(POST_ACTION, ({ body }) => createCardAction({ ...body, ...overrides }));
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function findNotice(text: RegExp) {
   return within(await screen.findByTestId('action-notices')).findByText(text);
 }
 
-async function settleAfterDeadline() {
+async function settleAttemptsAfterDeadline() {
   recordServerTime(Date.now() + 16_000, 0);
   await act(settleActionAttempts);
 }
 
-test('a double tap sends one request, with the action ID and a deadline 15 s away', async () => {
+test('a double tap sends one request, with the action ID', async () => {
   acceptActions();
   await renderCardDetail({ actions: [RESET] });
   const button = screen.getByRole('button', { name: 'Reset counter' });
@@ -49,9 +43,22 @@ test('a double tap sends one request, with the action ID and a deadline 15 s awa
   });
 
   await findNotice(/Lena Brandt/);
-  const requests = server.getRequests(POST_ACTION);
-  expect(requests).toMatchObject([{ body: { actionId: 'reset', input: null } }]);
-  expect((Date.parse(requests[0].body.expiresAt) - Date.now()) / 1000).toBeCloseTo(15, -1);
+  expect(server.getRequests(POST_ACTION)).toMatchObject([{ body: { actionId: 'reset', input: null } }]);
+});
+
+test('an action expires 15 s after its tap', async () => {
+  acceptActions();
+  await renderCardDetail({ actions: [RESET] });
+  const button = screen.getByRole('button', { name: 'Reset counter' });
+
+  const beforeTapMs = getServerNow();
+  fireEvent.press(button);
+  const afterTapMs = getServerNow();
+
+  await findNotice(/Lena Brandt/);
+  const expiresAtMs = Date.parse(server.getRequests(POST_ACTION)[0].body.expiresAt);
+  expect(expiresAtMs).toBeGreaterThanOrEqual(beforeTapMs + 15_000);
+  expect(expiresAtMs).toBeLessThanOrEqual(afterTapMs + 15_000);
 });
 
 test("a colleague's action keeps the button busy until its result arrives", async () => {
@@ -137,7 +144,7 @@ test('an action whose response was lost may have run, until its clientId finds t
   await findNotice(/It may have run/);
 
   acceptActions({ status: 'done' });
-  await settleAfterDeadline();
+  await settleAttemptsAfterDeadline();
 
   const [firstRequest, secondRequest] = server.getRequests(POST_ACTION);
   expect(await findNotice(/^Done$/)).toBeOnTheScreen();
@@ -151,7 +158,7 @@ test('a lost action that the server never received becomes "Not sent"', async ()
   await findNotice(/It may have run/);
 
   server.handle(POST_ACTION, new ErrorResponse(409, 'command_expired'));
-  await settleAfterDeadline();
+  await settleAttemptsAfterDeadline();
 
   expect(await findNotice(/^Not sent$/)).toBeOnTheScreen();
 });

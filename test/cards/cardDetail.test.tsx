@@ -5,9 +5,9 @@ import { ErrorResponse, goOffline, renderScreen, server } from '../support';
 import { createCard, createField, getTimestamp } from './cardFactories';
 import { renderCardDetail } from './renderCardDetail';
 
-const FIVE_MINUTES_AGO = getTimestamp(-310_000);
+const THREE_HOURS_AGO = getTimestamp(-3.1 * 3_600_000);
 
-test('card:update changes a value in place, and an older revision is ignored', async () => {
+test('of two card:update events, the higher revision is shown', async () => {
   await renderCardDetail();
 
   server.emit(
@@ -22,21 +22,21 @@ test('card:update changes a value in place, and an older revision is ignored', a
 });
 
 test('a stale value shows its age', async () => {
-  await renderCardDetail({ fields: [createField({ measuredAt: FIVE_MINUTES_AGO })] });
+  await renderCardDetail({ fields: [createField({ measuredAt: THREE_HOURS_AGO })] });
 
-  expect(screen.getByLabelText('Oil temperature, 72 °C, 5 min ago')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Oil temperature, 72 °C, 3 h ago')).toBeOnTheScreen();
   expect(screen.getByText('No new values')).toBeOnTheScreen();
 });
 
 test('a machine that stops answering behind a running bot keeps its value with its true age', async () => {
-  await renderCardDetail({ fields: [createField({ status: 'unknown', measuredAt: FIVE_MINUTES_AGO })] });
+  await renderCardDetail({ fields: [createField({ status: 'unknown', measuredAt: THREE_HOURS_AGO })] });
 
   expect(screen.getByText('Machine not answering')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Oil temperature, 72 °C, 5 min ago')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Oil temperature, 72 °C, 3 h ago')).toBeOnTheScreen();
 });
 
 test('a value that came with the card never turns stale', async () => {
-  await renderCardDetail({ fields: [createField({ measuredAt: null, reportedAt: FIVE_MINUTES_AGO })] });
+  await renderCardDetail({ fields: [createField({ measuredAt: null, reportedAt: THREE_HOURS_AGO })] });
 
   expect(screen.getByLabelText('Oil temperature, 72 °C')).toBeOnTheScreen();
 });
@@ -49,16 +49,16 @@ test('a card is not called live while the phone is offline', async () => {
   expect(screen.getByText('Not live')).toBeOnTheScreen();
 });
 
-test('an unknown display type shows as a value, and null as a dash', async () => {
-  const fields = [
-    { ...createField(), displayType: 'radar' },
-    createField({ key: 'flow', label: 'Flow', value: null }),
-  ];
-
-  await renderCardDetail({ fields });
+test('an unknown display type shows as a value', async () => {
+  await renderCardDetail({ fields: [{ ...createField(), displayType: 'radar' }] });
 
   expect(screen.getByText('72 °C')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Flow, –')).toBeOnTheScreen();
+});
+
+test('a null value shows as a dash', async () => {
+  await renderCardDetail({ fields: [createField({ value: null })] });
+
+  expect(screen.getByLabelText('Oil temperature, –')).toBeOnTheScreen();
 });
 
 test('tapping a number charts it over the chosen period', async () => {

@@ -1,18 +1,11 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../screenSteps';
 import { ErrorResponse, renderScreen, server } from '../support';
 import { createCardTemplate, createField } from './cardFactories';
 
 const LIST_TEMPLATES = 'GET /ecosystems/:id/card-templates';
 const UPDATE_TEMPLATE = 'PUT /card-templates/:id';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openEditor(template = createCardTemplate()) {
   server.handle(LIST_TEMPLATES, { items: [template] });

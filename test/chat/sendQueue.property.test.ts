@@ -45,12 +45,15 @@ const stepArbitrary = fc.oneof(
 const createError = (code: string, status: number | null) => new ApiError({ code, status, message: code });
 const waitForNetwork = () => new Promise((resolve) => setTimeout(resolve, LATENCY_MS / 2));
 
-/** Each request meets the next fault. A request that has left the phone arrives even if the app is killed. */
+/** Each request consumes the next fault. A request that has left the phone arrives even if the app is killed. */
 function simulateServer(faults: string[], sourceUrisByName: Map<string, string>): Message[] {
   const messages: Message[] = [];
   const mediaIds = new Set<string>();
 
-  async function exchange<Result>(signal: AbortSignal | undefined, handle: (fault?: string) => Result) {
+  async function simulateRequest<Result>(
+    signal: AbortSignal | undefined,
+    handle: (fault?: string) => Result,
+  ) {
     const fault = faults.shift();
     await waitForNetwork();
     if (fault === 'requestLost') throw createError(NETWORK_ERROR_CODE, null);
@@ -65,12 +68,12 @@ function simulateServer(faults: string[], sourceUrisByName: Map<string, string>)
 
   jest.mocked(uploadMedia).mockImplementation((_ecosystemId, { fileName }, options) => {
     const mediaId = sourceUrisByName.get(fileName) ?? 'deleted file';
-    return exchange(options?.signal, () => mediaIds.add(mediaId) && createMedia(mediaId));
+    return simulateRequest(options?.signal, () => mediaIds.add(mediaId) && createMedia(mediaId));
   });
   jest
     .mocked(postMessage)
     .mockImplementation(({ attachmentIds = [], conversationId, clientId, body }, signal) =>
-      exchange(signal, (fault) => {
+      simulateRequest(signal, (fault) => {
         const stored = messages.find((message) => message.clientId === clientId);
         if (stored) return stored;
         if (body?.endsWith('refused')) throw createError('forbidden', 403);
@@ -119,7 +122,7 @@ test('under any failures and restarts, each accepted message arrives once, compl
         const body = `${index} ${step.isRefused ? 'refused' : 'accepted'}`;
         const uris = Array.from(
           { length: step.attachmentCount },
-          (_, position) => `photo-${index}-${position}`,
+          (_, attachmentIndex) => `photo-${index}-${attachmentIndex}`,
         );
         const attachments = uris.map((uri) => ({ uri, mime: 'image/jpeg', width: 1, height: 1 }));
         const destination = {

@@ -108,7 +108,7 @@ test('a message that cannot be stored stays in the field and is not sent', async
   expect(getPostedRequests()).toEqual([]);
 });
 
-test("a queue waits through another person's shift for its owner's next sign-in", async () => {
+test("a queued message is sent at its author's next sign-in, not at another user's", async () => {
   await renderChat();
   await goOffline();
   await sendText('From Maya');

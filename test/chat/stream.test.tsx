@@ -143,4 +143,5 @@ test("the composer is lifted by the keyboard's height", async () => {
   await renderChat();
 
   expect(screen.getByTestId('keyboard-spacer')).toHaveAnimatedStyle({ height: 290 });
+  jest.mocked(useReanimatedKeyboardAnimation).mockReturnValue(keyboard);
 });

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
 import { createMember, ErrorResponse, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
@@ -11,7 +12,7 @@ const TOMAS = createMember({ userId: 't.silva', displayName: 'Tomás Silva' });
 async function renderAddPeople() {
   server.handle('GET /ecosystems/:id/conversations', { items: [createConversation()] });
   server.handle('GET /ecosystems/:id/members', { items: [USER, LENA, TOMAS] });
-  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
   server.handle('GET /conversations/:id/members', { items: [USER, LENA] });
   await renderScreen('ChatInfo', { conversationId: 'conversation-1' });
   await userEvent.press(await screen.findByText('Add people'));

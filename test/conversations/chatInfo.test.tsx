@@ -1,21 +1,19 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ui } from '../../src/i18n/locales/en/ui';
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
+import { pressButton } from '../screenSteps';
 import { createMember, ECOSYSTEM_ID, ErrorResponse, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
 async function renderInfo(overrides = {}, options = {}) {
   server.handle('GET /ecosystems/:id/conversations', { items: [createConversation(overrides)] });
-  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
   server.handle('GET /conversations/:id/members', {
     items: [createMember(), createMember({ userId: 'l.brandt', displayName: 'Lena Brandt' })],
   });
   await renderScreen('ChatInfo', { conversationId: 'conversation-1' }, options);
   await screen.findByText('Photos and videos');
-}
-
-function pressButton(name: string) {
-  return screen.findByRole('button', { name }).then((button) => userEvent.press(button));
 }
 
 test('the creator renames the chat', async () => {
@@ -52,7 +50,7 @@ test('a removed person leaves the list', async () => {
   await userEvent.press(await screen.findByText('Lena Brandt'));
   await pressButton('Remove');
   await screen.findByText('Remove Lena Brandt?');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1)!);
+  await pressButton('Remove');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: /Lena Brandt/ })).not.toBeOnTheScreen());
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as serverClock from '../../src/api/serverClock';
 import * as inboxRowModule from '../../src/components/conversations/InboxRow';
 import { createMedia, createMessage } from '../chat/messageFactories';
 import { ECOSYSTEM_ID, ErrorResponse, renderInboxTab, server, USER_ID } from '../support';
@@ -38,6 +39,8 @@ test('a new message updates the preview and the unread count', async () => {
 });
 
 test('a message renders only the row of its conversation', async () => {
+  // A row also renders when the clock passes a quarter hour.
+  const readClock = jest.spyOn(serverClock, 'getServerNow').mockReturnValue(Date.now());
   const renderRow = jest.spyOn(inboxRowModule, 'InboxRow');
   const other = createConversation({ id: 'other', title: 'Quality', lastMessage: createMessage(1) });
   await renderChats([other, createConversation()]);
@@ -48,6 +51,7 @@ test('a message renders only the row of its conversation', async () => {
   await screen.findByText('Jonas: Done');
   expect(renderRow.mock.calls.map(([props]) => props.conversation.title)).toEqual(['Early shift']);
   renderRow.mockRestore();
+  readClock.mockRestore();
 });
 
 test('a conversation that the user is added to appears', async () => {

@@ -1,12 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
 import { createMember, ErrorResponse, renderInboxTab, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
 const CREATE_ROUTE = 'POST /ecosystems/:id/conversations';
 
 beforeEach(() => {
-  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
   server.handle('GET /ecosystems/:id/members', {
     items: [
       createMember(),

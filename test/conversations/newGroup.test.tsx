@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
 import { createMember, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
@@ -7,7 +8,7 @@ const CREATE_ROUTE = 'POST /ecosystems/:id/conversations';
 
 async function renderNamedGroup() {
   server.handle(CREATE_ROUTE, createConversation());
-  server.handle('GET /conversations/:id/messages', { items: [], olderCursor: null, newerCursor: null });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
   server.handle('GET /ecosystems/:id/members', {
     items: [createMember(), createMember({ userId: 'l.brandt', displayName: 'Lena Brandt' })],
   });

@@ -1,11 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createMedia, createMessage } from '../chat/messageFactories';
+import { createMedia, createMessage, EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
 import { ErrorResponse, renderScreen, server } from '../support';
 
 const MESSAGES_ROUTE = 'GET /conversations/:id/messages';
 const VIDEO = { ...createMedia('clip'), mime: 'video/mp4', thumbnailUrl: null };
-const EMPTY_PAGE = { items: [], olderCursor: null, newerCursor: null };
 const PHOTO_MESSAGE = createMessage(1, { attachments: [createMedia('photo')] });
 
 function renderSharedMedia() {
@@ -13,7 +12,7 @@ function renderSharedMedia() {
 }
 
 test('a chat without attachments shows the empty state', async () => {
-  server.handle(MESSAGES_ROUTE, EMPTY_PAGE);
+  server.handle(MESSAGES_ROUTE, EMPTY_MESSAGE_PAGE);
 
   await renderSharedMedia();
 
@@ -22,7 +21,7 @@ test('a chat without attachments shows the empty state', async () => {
 
 test('a tile opens the viewer with the attachments of all messages, newest first', async () => {
   const videoMessage = createMessage(2, { attachments: [VIDEO] });
-  server.handle(MESSAGES_ROUTE, { ...EMPTY_PAGE, items: [PHOTO_MESSAGE, videoMessage] });
+  server.handle(MESSAGES_ROUTE, { ...EMPTY_MESSAGE_PAGE, items: [PHOTO_MESSAGE, videoMessage] });
   await renderSharedMedia();
 
   await userEvent.press(await screen.findByRole('button', { name: 'Open photo' }));
@@ -34,7 +33,7 @@ test('a failed load can be retried', async () => {
   server.handle(MESSAGES_ROUTE, new ErrorResponse(400, 'invalid_input'));
   await renderSharedMedia();
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
-  server.handle(MESSAGES_ROUTE, { ...EMPTY_PAGE, items: [PHOTO_MESSAGE] });
+  server.handle(MESSAGES_ROUTE, { ...EMPTY_MESSAGE_PAGE, items: [PHOTO_MESSAGE] });
 
   await userEvent.press(retryButton);
 

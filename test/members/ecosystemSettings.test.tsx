@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressText } from '../screenSteps';
 import { CREATED_AT, createEcosystem, ErrorResponse, renderScreen, server } from '../support';
-import { pressText, typeText } from './memberSteps';
 
 async function renderSettings(entry?: object) {
   const defaults = {
@@ -39,7 +39,7 @@ test('a failed rename keeps the typed name', async () => {
   await renderSettings();
 
   await pressText('Name');
-  await typeText('Name', 'Press shop');
+  await enterText('Name', 'Press shop');
   await pressText('Save');
 
   expect(await screen.findByText(/^The server is temporarily unavailable/)).toBeOnTheScreen();

@@ -2,15 +2,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { enterText, pressText } from '../screenSteps';
 import { ErrorResponse, renderScreen, server, SERVER_ADDRESS } from '../support';
-import { ana, jonas, pressText, typeText } from './memberSteps';
+import { ana, jonas } from './memberSteps';
 
 const LOOK_UP_ROUTE = 'GET /ecosystems/:id/invitee';
 const INVITE_ROUTE = 'POST /ecosystems/:id/members';
 
 async function submitInvite(userId: string) {
   await renderScreen('InviteMember', undefined, { role: 'admin' });
-  await typeText('User ID or e-mail', userId);
+  await enterText('User ID or e-mail', userId);
   await pressText('Invite');
 }
 

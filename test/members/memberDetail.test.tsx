@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressText } from '../screenSteps';
 import { createUser, ErrorResponse, renderScreen, server } from '../support';
-import { ana, jonas, maya, pressText, serveMembers, typeText } from './memberSteps';
+import { ana, jonas, maya, serveMembers } from './memberSteps';
 
 const MEMBER_ROUTE = '/ecosystems/:id/members/:userId';
 
@@ -25,7 +26,7 @@ test('an emptied profile is cleared', async () => {
   await renderMember(jonas);
 
   await pressText('Profile');
-  await typeText('Job profile (optional)', '  ');
+  await enterText('Job profile (optional)', '  ');
   await pressText('Save');
 
   expect(await screen.findByText('None')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressText } from '../screenSteps';
 import { ErrorResponse, renderScreen, server } from '../support';
-import { ana, maya, pressText, serveMembers, typeText } from './memberSteps';
+import { ana, maya, serveMembers } from './memberSteps';
 
 async function renderMembers(options = {}) {
   serveMembers(options);
@@ -35,7 +36,7 @@ test('a failed status request is stated, so that nobody appears reachable', asyn
 test('the search ignores case and accents', async () => {
   await renderMembers();
 
-  await typeText('Search name, user ID or profile', ' RUIZ ');
+  await enterText('Search name, user ID or profile', ' RUIZ ');
 
   await waitFor(() => expect(screen.queryByText('Jonas Weber')).toBeNull());
   expect(screen.getByText('Ana Ruíz')).toBeOnTheScreen();

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createMember, server } from '../support';
 
 export const maya = createMember({ role: 'admin' });
@@ -16,13 +14,4 @@ export function serveMembers({ members = [maya, jonas, ana], platforms = ['ios',
       { userId: ana.userId, isReachable: false, inviteExpiresAt: '2999-01-01T00:00:00.000Z' },
     ],
   });
-}
-
-/** Of several matches, the last belongs to the topmost screen or sheet. */
-export async function pressText(text: string) {
-  fireEvent.press((await screen.findAllByText(text)).at(-1)!);
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1)!, text);
 }

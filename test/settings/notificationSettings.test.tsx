@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressText } from '../members/memberSteps';
+import { pressText } from '../screenSteps';
 import { createUser, ErrorResponse, renderScreen, server } from '../support';
 
 const getWarningSwitch = () => screen.getByRole('switch', { name: /Warnings/ });

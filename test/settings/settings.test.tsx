@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressText, typeText } from '../members/memberSteps';
+import { enterText, pressText } from '../screenSteps';
 import { CREATED_AT, createUser, ErrorResponse, goOffline, goOnline, renderScreen, server } from '../support';
 
 beforeEach(() => server.handle('PATCH /me', ({ body }) => createUser(body)));
@@ -21,7 +21,7 @@ test('a changed name is trimmed and saved', async () => {
   await renderScreen('Settings');
 
   await pressText('Change name');
-  await typeText('Display name', ' Maya Vogel ');
+  await enterText('Display name', ' Maya Vogel ');
   await pressText('Save');
 
   expect(await screen.findByRole('heading', { name: 'Maya Vogel' })).toBeOnTheScreen();
@@ -50,8 +50,8 @@ test('a wrong current password is shown beside its field and signs nobody out', 
   server.handle('POST /me/password', new ErrorResponse(403, 'password_incorrect'));
   await renderScreen('ChangePassword');
 
-  await typeText('Current password', 'guess');
-  await typeText('New password', 'a new password');
+  await enterText('Current password', 'guess');
+  await enterText('New password', 'a new password');
   await pressText('Save password');
 
   expect(await screen.findByText('This is not your current password.')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('a server admin resets an account by its user ID and gets the code', async 
   await renderScreen('Settings', undefined, { user: createUser({ isServerAdmin: true }) });
 
   await pressText('Reset someone’s password');
-  await typeText('User ID or e-mail', 'ana+line3@plant.example');
+  await enterText('User ID or e-mail', 'ana+line3@plant.example');
   await pressText('Reset and sign out');
 
   expect(await screen.findByText('ABCD-EFGH-JKMN')).toBeOnTheScreen();

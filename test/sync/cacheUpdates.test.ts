@@ -54,7 +54,7 @@ test('a slow response does not bring back an item that an event removed', async 
   expect(queryClient.getQueryData(itemsQuery.queryKey)).toEqual([]);
 });
 
-test('a response that is newer than the event wins', async () => {
+test('a response with a higher revision than the event is kept', async () => {
   const finishFetch = startSlowFetch();
 
   applyEvent({ id: 'a', revision: 2 });

@@ -110,7 +110,7 @@ test('a token that outlived a reinstall is deleted and signs nobody in', async (
   expect(await services.tokenStorage.getItem('sessionToken')).toBeNull();
 });
 
-test('a request that meets a 401 fails like a network error, so a queue keeps its item', async () => {
+test('a request that receives a 401 fails like a network error, so a queue keeps its item', async () => {
   await renderApp();
   server.handle('GET /me', new ErrorResponse(401, 'unauthorized'));
 

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
@@ -7,6 +6,7 @@ import { signOut } from '../../src/sync/sessionLifecycle';
 import { getPostedRequests, openChat, renderChat, sendText, typeText } from '../chat/chatSteps';
 import { createMessage } from '../chat/messageFactories';
 import { signIn } from '../entry/signInSteps';
+import { readStoredData } from '../storedData';
 import {
   changeAppState,
   createUser,
@@ -29,10 +29,6 @@ async function switchToNextUser() {
   server.handle('GET /me', user);
   await signIn({ userId: user.id });
   await waitUntilLive();
-}
-
-async function readStoredData() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
 function listAuthorizations(route: string) {

@@ -6,6 +6,8 @@ import { getFormatter, useFormatter } from '../../src/utils/formatter';
 // Without an offset these timestamps are local time, so the tests hold in every time zone.
 const NOW = '2027-01-10T15:00:00';
 
+afterEach(() => act(() => i18n.changeLanguage('en')));
+
 test.each([
   [1284.5, undefined, 'en', '1,284.5'],
   [1284.5, 2, 'de', '1.284,50'],

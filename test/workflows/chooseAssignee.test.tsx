@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton } from '../screenSteps';
 import { createMember, renderScreen, server } from '../support';
-import { pressButton } from './runSteps';
 import { createRun, createTemplate } from './workflowFactories';
 
 const CREATE_ROUTE = 'POST /ecosystems/:id/runs';

@@ -4,6 +4,7 @@ import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { listRunDrafts } from '../../src/stores/runDraftStore';
 import { getSession } from '../../src/stores/sessionStore';
 import { signOut, startSession } from '../../src/sync/sessionLifecycle';
+import { pressButton } from '../screenSteps';
 import {
   CREATED_AT,
   DROP_RESPONSE,
@@ -16,7 +17,7 @@ import {
   server,
   services,
 } from '../support';
-import { finishRun, getSentAnswers, pressButton, renderRun, serveRun, typeReading } from './runSteps';
+import { finishRun, getSentAnswers, renderRun, serveRun, typeReading } from './runSteps';
 import { PHOTO_STEP, READING_STEP } from './workflowFactories';
 
 jest.mock('expo-image-picker', () => ({
@@ -110,11 +111,11 @@ test('a refused photo reopens its step instead of completing the run', async () 
 });
 
 test('a photo that the server has deleted is uploaded again', async () => {
-  const { change } = await renderRun({ steps: [PHOTO_STEP] });
+  const { updateRun } = await renderRun({ steps: [PHOTO_STEP] });
   server.handle('PATCH /runs/:id', ({ body }) =>
     body.answers.filter.value[0] === 'media-1'
       ? new ErrorResponse(404, 'media_not_found', { mediaId: 'media-1' })
-      : change({}),
+      : updateRun({}),
   );
 
   await takePhotos(1);
@@ -123,9 +124,9 @@ test('a photo that the server has deleted is uploaded again', async () => {
 });
 
 test('an answer is sent again after a lost response', async () => {
-  const { change } = await renderRun();
+  const { updateRun } = await renderRun();
   server.handle('PATCH /runs/:id', () =>
-    server.getRequests('PATCH /runs/:id').length === 1 ? DROP_RESPONSE : change({}),
+    server.getRequests('PATCH /runs/:id').length === 1 ? DROP_RESPONSE : updateRun({}),
   );
 
   typeReading('7');
@@ -135,11 +136,11 @@ test('an answer is sent again after a lost response', async () => {
 });
 
 test('answers to a run that was cancelled meanwhile are still delivered', async () => {
-  const { change } = await renderRun();
+  const { updateRun } = await renderRun();
   await goOffline();
   typeReading('7');
   await finishRun();
-  change({ state: 'cancelled', cancelledAt: CREATED_AT });
+  updateRun({ state: 'cancelled', cancelledAt: CREATED_AT });
   server.handle('POST /runs/:id/complete', new ErrorResponse(409, 'run_cancelled'));
 
   await goOnline();

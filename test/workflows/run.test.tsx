@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listRunDrafts } from '../../src/stores/runDraftStore';
+import { pressButton } from '../screenSteps';
 import { CREATED_AT, ErrorResponse, server } from '../support';
-import { finishRun, getSentAnswers, pressButton, renderRun, typeReading } from './runSteps';
+import { finishRun, getSentAnswers, renderRun, typeReading } from './runSteps';
 import { CHECKLIST_STEP, READING_STEP } from './workflowFactories';
 
 const getNextButton = () => screen.getByRole('button', { name: 'Next' });
@@ -44,10 +45,17 @@ test('an ambiguous reading blocks Next', async () => {
   expect(getNextButton()).toBeDisabled();
 });
 
-test('a checklist says what is missing, and keeps its ticks after Back', async () => {
+test('a partly ticked checklist says what is missing', async () => {
+  await renderRun({ steps: [CHECKLIST_STEP, READING_STEP] });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Fan turns' }));
+
+  expect(screen.getByText('Tick every item to continue')).toBeOnTheScreen();
+});
+
+test('a checklist keeps its ticks after Back', async () => {
   await renderRun({ steps: [CHECKLIST_STEP, READING_STEP] });
   fireEvent.press(screen.getByRole('checkbox', { name: 'Fan turns' }));
-  expect(screen.getByText('Tick every item to continue')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('checkbox', { name: 'Fins clean' }));
 
   await pressButton('Next');
@@ -111,11 +119,11 @@ test('a completed run leaves no draft on the phone', async () => {
 });
 
 test('a run that is cancelled while it is open shows its record', async () => {
-  const { change } = await renderRun();
+  const { updateRun } = await renderRun();
 
   server.emit(
     'run:update',
-    change({ state: 'cancelled', cancelledAt: CREATED_AT, cancelledByName: 'Lena Brandt' }),
+    updateRun({ state: 'cancelled', cancelledAt: CREATED_AT, cancelledByName: 'Lena Brandt' }),
   );
 
   expect(await screen.findByText(/^Lena Brandt · /)).toBeOnTheScreen();

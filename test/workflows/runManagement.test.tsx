@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../screenSteps';
 import { createMember, ErrorResponse, renderScreen, server } from '../support';
-import { pressButton, serveRun } from './runSteps';
+import { serveRun } from './runSteps';
 
 async function renderReassignScreen() {
-  const served = serveRun({ assigneeId: 'j.weber', assigneeName: 'Jonas Weber' });
+  const runServer = serveRun({ assigneeId: 'j.weber', assigneeName: 'Jonas Weber' });
   server.handle('GET /ecosystems/:id/members', {
     items: [
       createMember({ userId: 'j.weber', displayName: 'Jonas Weber' }),
@@ -14,18 +15,20 @@ async function renderReassignScreen() {
   await renderScreen('Run', { runId: 'run-1' }, { role: 'supervisor' });
   await pressButton('Reassign');
   await screen.findByRole('button', { name: /Tomás Herrera/ });
-  return served;
+  return runServer;
 }
 
 async function confirmReassignment() {
   await pressButton(/Tomás Herrera/);
   await screen.findByText('Reassign to Tomás Herrera?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Reassign' }).at(-1)!);
+  await pressButton('Reassign');
 }
 
 test('a reassigned run shows its new assignee', async () => {
-  const { change } = await renderReassignScreen();
-  server.handle('POST /runs/:id/reassign', ({ body }) => change({ ...body, assigneeName: 'Tomás Herrera' }));
+  const { updateRun } = await renderReassignScreen();
+  server.handle('POST /runs/:id/reassign', ({ body }) =>
+    updateRun({ ...body, assigneeName: 'Tomás Herrera' }),
+  );
 
   await confirmReassignment();
 
@@ -52,13 +55,13 @@ test('a refused reassignment names its cause', async () => {
 });
 
 test("a supervisor views and cancels another member's run without starting it", async () => {
-  const { change } = serveRun({ state: 'assigned', assigneeId: 'j.weber' });
-  server.handle('POST /runs/:id/cancel', () => change({ state: 'cancelled' }));
+  const { updateRun } = serveRun({ state: 'assigned', assigneeId: 'j.weber' });
+  server.handle('POST /runs/:id/cancel', () => updateRun({ state: 'cancelled' }));
   await renderScreen('Run', { runId: 'run-1' }, { role: 'supervisor' });
 
   await pressButton('Cancel task');
   await screen.findByText('Cancel this task?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel task' }).at(-1)!);
+  await pressButton('Cancel task');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   expect(server.getRequests('POST /runs/:id/start')).toEqual([]);

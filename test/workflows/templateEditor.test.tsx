@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../screenSteps';
 import { ErrorResponse, renderScreen, server } from '../support';
-import { pressButton } from './runSteps';
 import { CHECKLIST_STEP, createTemplate } from './workflowFactories';
 
 async function renderEditor(template = createTemplate()) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../screenSteps';
 import { renderScreen, server } from '../support';
-import { pressButton } from './runSteps';
 import { CHECKLIST_STEP, createTemplate } from './workflowFactories';
 
 const LIST_ROUTE = 'GET /ecosystems/:id/workflow-templates';
