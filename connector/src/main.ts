@@ -12,7 +12,8 @@ const DEFAULT_CHECK_TIMEOUT_SECONDS = 15;
 
 function parseSeconds(text: string): number {
   const seconds = Number(text);
-  if (!(seconds > 0 && seconds <= 3600)) throw new InvalidArgumentError('Expected 1 to 3600 seconds.');
+  if (!(seconds > 0 && seconds <= 3600))
+    throw new InvalidArgumentError('Expected more than 0 and at most 3600 seconds.');
   return seconds;
 }
 

@@ -60,7 +60,7 @@ test.each([
   expect(responder.answerQuestion(question)).toEqual(responder.answerCommand(commandName, argument));
 });
 
-test('an unknown value is called unknown, whatever came before', () => {
+test('an unknown value is reported as unknown despite earlier readings', () => {
   const answer = createResponder({ values: {}, earlierOilValues: [82] }).answerQuestion('how hot?');
 
   expect(answer.body).toBe('Oil temperature is unknown: the machine is not reporting it.');

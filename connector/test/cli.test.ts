@@ -1,12 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { startCli, writeConfigFile } from './support/connector-process.js';
-
-async function runCli(cliArguments, env = {}) {
-  const cli = startCli(cliArguments, env);
-  return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
-}
+import { runCli, writeConfigFile } from './support/connector-process.js';
 
 async function checkCsvFile(content) {
   const configPath = writeConfigFile({

@@ -7,8 +7,8 @@ import { createConfig, createConfigText, createTemporaryDirectory } from './supp
 
 const EXAMPLES_DIRECTORY = path.join(import.meta.dirname, '../examples');
 const RESET = { id: 'reset', label: 'Reset', value: 0, write: { register: 40003 } };
-const withTag = (settings) => ({ tags: [{ key: 'oil', register: 40001, ...settings }] });
-const withAction = (settings) => ({ actions: [{ ...RESET, ...settings }] });
+const createTagOverrides = (settings) => ({ tags: [{ key: 'oil', register: 40001, ...settings }] });
+const createActionOverrides = (settings) => ({ actions: [{ ...RESET, ...settings }] });
 
 test.each(readdirSync(EXAMPLES_DIRECTORY).filter((name) => name.endsWith('.yaml')))(
   'the example %s is valid',
@@ -19,7 +19,7 @@ test.each(readdirSync(EXAMPLES_DIRECTORY).filter((name) => name.endsWith('.yaml'
   },
 );
 
-test('a mistake is reported with its line, its path and what was expected', () => {
+test('an invalid setting is reported with its line, its path and what was expected', () => {
   const text = createConfigText().replace('register: 40001', 'register: 40001\n    scale: 0,1');
 
   expect(() => parseConfig(text, 'press.yaml')).toThrow(
@@ -32,7 +32,7 @@ test('a syntax error is reported with its line', () => {
 });
 
 test.each([
-  ['a misspelled setting', withTag({ scael: 0.1 }), 'tags[0].scael: unknown setting'],
+  ['a misspelled setting', createTagOverrides({ scael: 0.1 }), 'tags[0].scael: unknown setting'],
   ['an unknown source', { source: 'modbus' }, "source: Invalid discriminator value. Expected 'modbus-tcp'"],
   [
     'plain HTTP to another host',
@@ -42,17 +42,33 @@ test.each([
   ['a host that only starts like loopback', { server: { url: 'http://127.0.0.1.invalid' } }, 'server.url'],
   ['a secret in the file', { server: { url: 'https://a.invalid', secret: 'x' } }, 'server.secret: unknown'],
   ['a card without title or template', { card: { key: 'press' } }, 'card: expected exactly one of'],
-  ['a zero-based address', withTag({ register: 100 }), 'holding register address 0 is 40001'],
-  ['register 40000', withTag({ register: 40000 }), 'tags[0].register: expected a register number'],
-  ['a bit of a float', withTag({ bit: 1, dataType: 'float32' }), 'tags[0].bit: expected dataType uint16'],
-  ['a gauge without max', withTag({ displayType: 'gauge' }), 'tags[0].max: expected a number'],
-  ['a repeated key', { tags: [...withTag().tags, ...withTag().tags] }, 'tags[1].key: expected a unique'],
-  ['an action without a value', withAction({ value: undefined }), 'actions[0]: expected exactly one of'],
-  ['a write to an input', withAction({ write: { register: 30001 } }), 'inputs are read-only'],
-  ['a write to an invalid register', withAction({ write: { register: 40000 } }), 'actions[0].write.register'],
+  ['a zero-based address', createTagOverrides({ register: 100 }), 'holding register address 0 is 40001'],
+  ['register 40000', createTagOverrides({ register: 40000 }), 'tags[0].register: expected a register number'],
+  [
+    'a bit of a float',
+    createTagOverrides({ bit: 1, dataType: 'float32' }),
+    'tags[0].bit: expected dataType uint16',
+  ],
+  ['a gauge without max', createTagOverrides({ displayType: 'gauge' }), 'tags[0].max: expected a number'],
+  [
+    'a repeated key',
+    { tags: [...createTagOverrides().tags, ...createTagOverrides().tags] },
+    'tags[1].key: expected a unique',
+  ],
+  [
+    'an action without a value',
+    createActionOverrides({ value: undefined }),
+    'actions[0]: expected exactly one of',
+  ],
+  ['a write to an input', createActionOverrides({ write: { register: 30001 } }), 'inputs are read-only'],
+  [
+    'a write to an invalid register',
+    createActionOverrides({ write: { register: 40000 } }),
+    'actions[0].write.register',
+  ],
   [
     'a range that overflows its register',
-    withAction({ value: undefined, range: { min: 0, max: 70000 } }),
+    createActionOverrides({ value: undefined, range: { min: 0, max: 70000 } }),
     'actions[0].write.dataType: expected a type that holds 70000',
   ],
   [
@@ -67,7 +83,7 @@ test.each([
   ],
   [
     'an action on a read-only source',
-    { source: 'serial', connection: { path: 'COM1' }, tags: [{ key: 'a' }], ...withAction() },
+    { source: 'serial', connection: { path: 'COM1' }, tags: [{ key: 'a' }], ...createActionOverrides() },
     'only Modbus and OPC UA sources can write',
   ],
   [
@@ -99,14 +115,17 @@ test('a secret pasted in place of its variable name is not repeated in the messa
 
 test('a file saved by Notepad, with a byte-order mark and CRLF, is read', async () => {
   const filePath = path.join(createTemporaryDirectory(), 'press.yaml');
-  await writeFile(filePath, `\ufeff${createConfigText(withTag({ unit: '°C' })).replaceAll('\n', '\r\n')}`);
+  await writeFile(
+    filePath,
+    `\ufeff${createConfigText(createTagOverrides({ unit: '°C' })).replaceAll('\n', '\r\n')}`,
+  );
 
   expect((await loadConfig(filePath)).tags[0].unit).toBe('°C');
 });
 
-test('a file in a legacy encoding is refused instead of garbling its labels', async () => {
+test('a file in a legacy encoding is refused instead of being decoded as UTF-8', async () => {
   const filePath = path.join(createTemporaryDirectory(), 'press.yaml');
-  await writeFile(filePath, createConfigText(withTag({ unit: '°C' })), 'latin1');
+  await writeFile(filePath, createConfigText(createTagOverrides({ unit: '°C' })), 'latin1');
 
   await expect(loadConfig(filePath)).rejects.toThrow('expected a file saved as UTF-8');
 });

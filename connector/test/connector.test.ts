@@ -43,10 +43,10 @@ test('readings survive an outage of the server and a crash of the connector, wit
   appendLine('71,ok\n95,ok\n72,ok');
   await expect.poll(() => readBuffer(configPath)).toContain('"value":72');
   await connector.stop('SIGKILL');
-  appendLine('73,ok');
-  const restartTime = Date.now();
 
   await plant.startServer();
+  appendLine('73,ok');
+  const restartTime = Date.now();
   startConnector(plant, configPath);
 
   await expect.poll(() => readBuffer(configPath)).toBe('');
@@ -56,7 +56,7 @@ test('readings survive an outage of the server and a crash of the connector, wit
   expect(await plant.getField('oil')).toMatchObject({ value: 73 });
 });
 
-test('a value that the server refuses does not hold back the other tags', async () => {
+test('a value that the server refuses does not block the other tags', async () => {
   const plant = await startPlant();
   const { appendLine } = await connectCsvMachine(plant, {
     tags: [OIL_TAG, { ...NOTE_TAG, displayType: 'trend' }],
@@ -99,7 +99,7 @@ test('readings wait while the secret is refused, and arrive under its replacemen
   expect(connector.lines.join()).not.toContain(plant.secret);
 });
 
-test('a field that an admin removes from the template does not hold back the other tags', async () => {
+test('a field that an admin removes from the template does not block the other tags', async () => {
   const plant = await startPlant();
   const oilField = { key: 'oil', label: 'Oil' };
   const definition = {

@@ -42,7 +42,7 @@ test.each([
 ])('reads %s', async (_name, content, settings = {}) => {
   const source = await followFile(content, settings);
 
-  expect(source.getLatest()).toEqual({ oil: 81.5, parts: 12 });
+  expect(source.getLatestValues()).toEqual({ oil: 81.5, parts: 12 });
 });
 
 test.each([
@@ -62,7 +62,7 @@ test.each([
 ])('an unexpected %s decimal comma is not misread', async (_name, content, expectedMessage) => {
   const source = await followFile(content);
 
-  expect(source.getLatest().oil).toContain(expectedMessage);
+  expect(source.getLatestValues().oil).toContain(expectedMessage);
 });
 
 test('of the existing rows only the last is read, with the age of the file', async () => {
@@ -82,7 +82,7 @@ test('every appended row is read', async () => {
 
 test('a cell that is only partly written is not read', async () => {
   const source = await followFile(`${HEADER}06:00,70,12`);
-  expect(source.getLatest().parts).toContain('connection.readUnterminatedLine');
+  expect(source.getLatestValues().parts).toContain('connection.readUnterminatedLine');
 
   await appendFile(source.filePath, '84\n');
 
@@ -115,7 +115,7 @@ test('a rotated file is followed under its name', async () => {
   await rename(source.filePath, `${source.filePath}.1`);
   await writeFile(source.filePath, `${HEADER}06:01,71,2\n`);
 
-  await expect.poll(source.getLatest).toEqual({ oil: 71, parts: 2 });
+  await expect.poll(source.getLatestValues).toEqual({ oil: 71, parts: 2 });
 });
 
 test('rows do not depend on where the bytes are divided', () => {

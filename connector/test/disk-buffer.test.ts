@@ -70,7 +70,7 @@ test('a reading appended during a delivery is kept', async () => {
   expect((await drainBuffer(buffer)).values).toEqual([71]);
 });
 
-test('a line cut short by a power failure costs only that reading', async () => {
+test('a line truncated by a power failure loses only that reading', async () => {
   const directory = createTemporaryDirectory();
   await (await openBuffer(directory)).append(createReadings(70, null));
   await appendFile(path.join(directory, '1.jsonl'), '\n{"key":"oil","value":7');
@@ -78,7 +78,7 @@ test('a line cut short by a power failure costs only that reading', async () => 
   expect((await drainBuffer(await openBuffer(directory))).values).toEqual([70, null]);
 });
 
-test('a full buffer drops its oldest readings and says so', async () => {
+test('a full buffer drops its oldest readings and calls onOverflow', async () => {
   const onOverflow = vi.fn();
   const buffer = await openBuffer(undefined, onOverflow);
 

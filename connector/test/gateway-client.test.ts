@@ -80,7 +80,7 @@ test.each([
   expect(requests.map((request) => request.body.readings.length)).toEqual(expectedCounts);
 });
 
-test('a command that expired on its way is answered as failed and not handled', async () => {
+test('a command that expired in transit is answered as failed and not handled', async () => {
   const page = respondWith(200, { items: [{ id: 'late', kind: 'action', expiresInMs: 50 }] });
   const { client, requests, signal } = await startScriptedServer((response) =>
     setTimeout(page, 100, response),

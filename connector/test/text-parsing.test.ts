@@ -72,7 +72,7 @@ describe('serial lines', () => {
     fc.assert(property, { seed: 1 });
   });
 
-  test('a line that was under way when the port opened is dropped', () => {
+  test('a line that began before the port opened is dropped', () => {
     expect(createLineSplitter()('3.5\n23.5\n')).toEqual(['23.5']);
   });
 
@@ -99,7 +99,7 @@ describe('serial lines', () => {
     ['T=81,5', 'T=([\\d.]+)'],
     ['81,5 C', '([\\d.]+) C'],
     ['-5 C', '(\\d+) C'],
-  ])('"%s" is not cut short by the pattern %s', (line, pattern) => {
+  ])('"%s" is not truncated by the pattern %s', (line, pattern) => {
     expect(readLine(line, pattern)).toEqual([
       { tagKey: 'a', failureReason: expect.stringContaining('longer number') },
     ]);

@@ -21,7 +21,7 @@ interface ActionDependencies {
 }
 
 /**
- * The only caller of `Source.write`. The file has the last word on what may be written and by whom, since
+ * The only caller of `Source.write`. The configuration file decides what may be written and by whom, since
  * a card template on the server can offer other actions and wider ranges.
  */
 export async function runAction(

@@ -3,7 +3,7 @@ import type { Config } from '../config/config-schema.js';
 import type { Tag } from '../config/tag-schema.js';
 import type { CardInput } from '../gateway/index.js';
 
-/** Describes the card without values. Values travel only as readings, which carry their age. */
+/** Describes the card without values. Values are sent only as readings, which carry their age. */
 export function createCardInput({ card, tags, actions }: Config): CardInput & { key: string } {
   if (card.templateKey) return card;
   return { ...card, fields: tags.map(createField), actions: actions.map(createAction) };

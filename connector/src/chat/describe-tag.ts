@@ -19,7 +19,7 @@ function formatValue(tag: Tag, value: TagValue, language: Language): string {
   return tag.unit ? `${digits} ${escapeMarkdown(tag.unit)}` : digits;
 }
 
-/** Wording only: the server decides whether there is an alarm. Of several limits passed, the last counts. */
+/** Wording only: the server decides whether there is an alarm. Of several passed limits, the nearest counts. */
 export function describeLimit(tag: Tag, value: TagValue | null, language: Language): string | null {
   if (typeof value !== 'number') return null;
   const [passedRule] = (tag.alarmRules ?? [])

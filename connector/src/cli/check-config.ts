@@ -12,7 +12,7 @@ interface TagCheck {
 }
 
 /** Reads each tag once. It neither writes to the machine nor contacts the server. */
-export async function readTagsOnce(tags: Tag[], source: Source, timeoutMs: number): Promise<TagCheck[]> {
+async function readTagsOnce(tags: Tag[], source: Source, timeoutMs: number): Promise<TagCheck[]> {
   const states = new Map<string, TagState>();
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);

@@ -1,2 +1,2 @@
-/** A mistake in the configuration file or the environment. Restarting does not fix it. */
+/** An invalid configuration file or environment variable. Restarting does not fix it. */
 export class ConfigError extends Error {}

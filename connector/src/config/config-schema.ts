@@ -38,8 +38,9 @@ const baseSchema = z.strictObject({
   }),
 });
 
-const listTags = <Schema extends z.ZodType>(schema: Schema) => z.array(schema).min(1).max(MAX_TAG_COUNT);
-const listActions = <Schema extends z.ZodType>(schema: Schema) =>
+const createTagListSchema = <Schema extends z.ZodType>(schema: Schema) =>
+  z.array(schema).min(1).max(MAX_TAG_COUNT);
+const createActionListSchema = <Schema extends z.ZodType>(schema: Schema) =>
   z.array(schema).max(MAX_ACTION_COUNT).default([]);
 const noActionsSchema = z
   .tuple([], 'expected no actions; only Modbus and OPC UA sources can write')
@@ -49,37 +50,37 @@ export const configSchema = z.discriminatedUnion('source', [
   baseSchema.extend({
     source: z.literal('modbus-tcp'),
     connection: modbusTcpConnectionSchema,
-    tags: listTags(modbusTagSchema),
-    actions: listActions(modbusActionSchema),
+    tags: createTagListSchema(modbusTagSchema),
+    actions: createActionListSchema(modbusActionSchema),
   }),
   baseSchema.extend({
     source: z.literal('modbus-rtu'),
     connection: modbusRtuConnectionSchema,
-    tags: listTags(modbusTagSchema),
-    actions: listActions(modbusActionSchema),
+    tags: createTagListSchema(modbusTagSchema),
+    actions: createActionListSchema(modbusActionSchema),
   }),
   baseSchema.extend({
     source: z.literal('opcua'),
     connection: opcuaConnectionSchema,
-    tags: listTags(opcuaTagSchema),
-    actions: listActions(opcuaActionSchema),
+    tags: createTagListSchema(opcuaTagSchema),
+    actions: createActionListSchema(opcuaActionSchema),
   }),
   baseSchema.extend({
     source: z.literal('mqtt'),
     connection: mqttConnectionSchema,
-    tags: listTags(mqttTagSchema),
+    tags: createTagListSchema(mqttTagSchema),
     actions: noActionsSchema,
   }),
   baseSchema.extend({
     source: z.literal('serial'),
     connection: serialConnectionSchema,
-    tags: listTags(serialTagSchema),
+    tags: createTagListSchema(serialTagSchema),
     actions: noActionsSchema,
   }),
   baseSchema.extend({
     source: z.literal('csv'),
     connection: csvConnectionSchema,
-    tags: listTags(csvTagSchema),
+    tags: createTagListSchema(csvTagSchema),
     actions: noActionsSchema,
   }),
 ]);

@@ -52,7 +52,7 @@ function expandIssue(issue: z.core.$ZodIssue): ConfigIssue[] {
   return issue.keys.map((key) => ({ path: [...issue.path, key], message: 'unknown setting' }));
 }
 
-/** A missing setting has no position, so its nearest existing parent stands in. */
+/** A missing setting has no position, so that of its nearest existing parent is used. */
 function findOffset(document: Document, issuePath: PropertyKey[]): number {
   const node = document.getIn(issuePath, true);
   if (isNode(node) && node.range) return node.range[0];

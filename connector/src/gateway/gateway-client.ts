@@ -35,28 +35,28 @@ export function createGatewayClient({
   retryCount = DEFAULT_RETRY_COUNT,
 }: GatewayOptions) {
   if (!isAllowedServerUrl(serverUrl)) throw new Error('serverUrl must be https, or http on loopback');
-  if (!hasBotSecretFormat(secret)) throw new Error('secret has characters that no bot secret has');
+  if (!hasBotSecretFormat(secret)) throw new Error('secret must hold only letters, digits, "_" and "-"');
   const api = createClient<paths>({
     baseUrl: new URL(serverUrl).href,
     headers: { Authorization: `Bearer ${secret.trim()}` },
     redirect: 'manual',
   });
-  const send = createRequestSender(retryCount, signal);
+  const sendRequest = createRequestSender(retryCount, signal);
 
   return {
-    getBot: async () => requireBody(await send((signal) => api.GET('/bot/me', { signal }))),
+    getBot: async () => requireBody(await sendRequest((signal) => api.GET('/bot/me', { signal }))),
 
     async declareCommands(commands: CommandDeclaration[]): Promise<void> {
-      await send((signal) => api.PUT('/bot/commands', { body: { commands }, signal }));
+      await sendRequest((signal) => api.PUT('/bot/commands', { body: { commands }, signal }));
     },
 
     async postMessage(message: MessageInput) {
       const body = { clientId: randomUUID(), ...message };
-      return requireBody(await send((signal) => api.POST('/bot/messages', { body, signal })));
+      return requireBody(await sendRequest((signal) => api.POST('/bot/messages', { body, signal })));
     },
 
     postCard: async (body: CardInput & { key: string }) =>
-      requireBody(await send((signal) => api.POST('/bot/cards', { body, signal }))),
+      requireBody(await sendRequest((signal) => api.POST('/bot/cards', { body, signal }))),
 
     /** Sends any number of readings. Time spent waiting for a retry is added to their ages. */
     async postReadings(cardKey: string, readings: ReadingInput[]): Promise<void> {
@@ -66,7 +66,7 @@ export function createGatewayClient({
         ageMs: Math.round(Number(reading.ageMs ?? 0) + performance.now() - startedAtMs),
       });
       for (const batch of splitReadings(readings)) {
-        await send((signal) =>
+        await sendRequest((signal) =>
           api.POST('/bot/readings', { body: { cardKey, readings: batch.map(addElapsedTime) }, signal }),
         );
       }
@@ -74,14 +74,14 @@ export function createGatewayClient({
 
     async postAlarm(alarm: AlarmInput) {
       const body = { clientId: randomUUID(), ...alarm };
-      return send((signal) => api.POST('/bot/alarms', { body, signal }));
+      return sendRequest((signal) => api.POST('/bot/alarms', { body, signal }));
     },
 
     async uploadMedia(file: File) {
       const form = new FormData();
       form.set('file', file);
       const request = { body: { file: file.name }, bodySerializer: () => form };
-      return requireBody(await send((signal) => api.POST('/bot/media', { ...request, signal })));
+      return requireBody(await sendRequest((signal) => api.POST('/bot/media', { ...request, signal })));
     },
 
     /**
@@ -90,7 +90,7 @@ export function createGatewayClient({
      */
     async pollCommands(timeoutSeconds: number) {
       let startedAtMs = 0;
-      const page = await send((signal) => {
+      const page = await sendRequest((signal) => {
         startedAtMs = performance.now();
         return api.POST('/bot/commands/poll', { body: { timeoutSeconds }, signal });
       });
@@ -101,7 +101,7 @@ export function createGatewayClient({
     },
 
     async replyToCommand(id: string, body: CommandReply): Promise<void> {
-      await send((signal) =>
+      await sendRequest((signal) =>
         api.POST('/bot/commands/{id}/reply', { params: { path: { id } }, body, signal }),
       );
     },

@@ -33,14 +33,14 @@ export function createReadingUploader({ buffer, logger, sendReadings }: Uploader
    * The server dates a reading as arrival time minus age, so a slow request makes its readings look newer.
    * Readings observed during that request are dated at its end, which keeps them the newer ones.
    */
-  function keepOrder(reading: Reading): Reading {
+  function adjustObservationTime(reading: Reading): Reading {
     if (reading.observedAtMs < lastRequest.startedAtMs) return reading;
     return { ...reading, observedAtMs: Math.max(reading.observedAtMs, lastRequest.finishedAtMs) };
   }
 
   async function sendLiveReadings(readings: Reading[]): Promise<void> {
     const startedAtMs = performance.now();
-    await sendReadings(readings.map(keepOrder));
+    await sendReadings(readings.map(adjustObservationTime));
     lastRequest = { startedAtMs, finishedAtMs: performance.now() };
   }
 

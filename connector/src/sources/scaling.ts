@@ -7,15 +7,15 @@ interface Scaling {
 const SIGNIFICANT_DIGIT_COUNT = 12;
 const FLOAT32_SIGNIFICANT_DIGIT_COUNT = 7;
 
-const removeNoise = (value: number) => Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+const roundToSignificantDigits = (value: number) => Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 
 export function applyScaling(rawValue: number, { scale, offset }: Scaling): number {
   if (scale === 1 && offset === 0) return rawValue;
-  return removeNoise(removeNoise(rawValue * scale) + offset);
+  return roundToSignificantDigits(roundToSignificantDigits(rawValue * scale) + offset);
 }
 
 export function removeScaling(value: number, { scale, offset }: Scaling): number {
-  return removeNoise((value - offset) / scale);
+  return roundToSignificantDigits((value - offset) / scale);
 }
 
 /** Returns 80.1 for the 32-bit float that widens to 80.0999984741211. */

@@ -28,7 +28,7 @@ async function connectPress() {
   return { plant, device, connector, configPath, setOil };
 }
 
-test('a register that crosses its threshold raises an alarm, and resolves it on its way back', async () => {
+test('a register that crosses its threshold raises an alarm, and resolves it when it returns to normal', async () => {
   const { plant, setOil } = await connectPress();
 
   setOil(92);

@@ -1,7 +1,7 @@
 import mqtt from 'mqtt';
 import { expect, onTestFinished, test } from 'vitest';
 import { createConfig } from '../support/config.js';
-import { startCli, writeConfigFile } from '../support/connector-process.js';
+import { runCli, writeConfigFile } from '../support/connector-process.js';
 import { runSource } from '../support/run-source.js';
 import { startBroker } from './peers.js';
 
@@ -36,7 +36,7 @@ test('reads a plain value and a JSON path', async () => {
   publisher.publish('air/pressure', '7.2');
   publisher.publish('air/telemetry', '{"motor":{"current":41.5}}');
 
-  await expect.poll(source.getLatest).toEqual({ pressure: 7.2, current: 41.5 });
+  await expect.poll(source.getLatestValues).toEqual({ pressure: 7.2, current: 41.5 });
 });
 
 test('a retained message of unknown age is not a reading', async () => {
@@ -57,7 +57,7 @@ test('clearing a retained message is not read as 0', async () => {
 
   publisher.publish('air/pressure', '', RETAINED);
 
-  await expect.poll(source.getLatest).toEqual({ pressure: 'the value is empty' });
+  await expect.poll(source.getLatestValues).toEqual({ pressure: 'the value is empty' });
 });
 
 test('a retained value is confirmed repeatedly while its publisher is online', async () => {
@@ -77,11 +77,11 @@ test("the publisher's last will makes its values unknown", async () => {
   await publisher.publishAsync('air/status', 'online', RETAINED);
   await publisher.publishAsync('air/pressure', '7.2', RETAINED);
   const source = await startMqttSource(broker, AVAILABILITY);
-  await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
+  await expect.poll(source.getLatestValues).toEqual({ pressure: 7.2 });
 
   publisher.stream.destroy();
 
-  await expect.poll(() => source.getLatest().pressure).toBe('the device is reported offline');
+  await expect.poll(() => source.getLatestValues().pressure).toBe('the device is reported offline');
 });
 
 test('subscribes again after the broker restarts', async () => {
@@ -94,7 +94,7 @@ test('subscribes again after the broker restarts', async () => {
   await waitForSubscription(restartedBroker);
   (await connectPublisher(restartedBroker)).publish('air/pressure', '7.2');
 
-  await expect.poll(source.getLatest).toEqual({ pressure: 7.2 });
+  await expect.poll(source.getLatestValues).toEqual({ pressure: 7.2 });
 });
 
 async function checkWithPassword(password) {
@@ -105,8 +105,7 @@ async function checkWithPassword(password) {
   const credentials = { username: 'connector', passwordVariable: 'MQTT_PASSWORD' };
   const connection = { url: broker.url, credentials, ...AVAILABILITY };
   const configPath = writeConfigFile({ source: 'mqtt', connection, tags: [TAGS[0]] });
-  const cli = startCli(['check-config', configPath], { MQTT_PASSWORD: password });
-  return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
+  return runCli(['check-config', configPath], { MQTT_PASSWORD: password });
 }
 
 test('check-config signs in with the password from the environment', async () => {

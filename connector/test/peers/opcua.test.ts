@@ -18,10 +18,11 @@ const ACTIONS = [
   { id: 'read-only', label: 'Read-only', value: 1, write: { nodeId: getNodeId('Temperature') } },
 ];
 
-async function startOpcUaSource({
+async function startOpcuaSource({
   tags = createTags('Temperature'),
   isTrusted = true,
   pollIntervalSeconds = 0.2,
+  requestTimeoutSeconds = 30,
 } = {}) {
   const deviceSettings = { port: await findFreePort(), directory: createTemporaryDirectory() };
   const device = await startOpcuaDevice(deviceSettings);
@@ -30,6 +31,7 @@ async function startOpcUaSource({
     credentials: { username: 'operator', passwordVariable: 'OPCUA_PASSWORD' },
     samplingIntervalSeconds: 0.1,
     pollIntervalSeconds,
+    requestTimeoutSeconds,
   };
   const config = createConfig({ source: 'opcua', connection, tags, actions: ACTIONS });
   const trustedDirectory = path.join(config.dataDirectory, 'pki/trusted/certs');
@@ -46,7 +48,7 @@ async function startOpcUaSource({
 }
 
 test('a server is read only after its certificate has been moved to the trusted directory', async () => {
-  const { source, config, trustedDirectory } = await startOpcUaSource({ isTrusted: false });
+  const { source, config, trustedDirectory } = await startOpcuaSource({ isTrusted: false });
   await expect.poll(() => source.disconnectReasons.at(-1)).toContain(trustedDirectory);
   expect(source.samples).toEqual([]);
 
@@ -54,15 +56,15 @@ test('a server is read only after its certificate has been moved to the trusted 
   const [fileName] = await readdir(rejectedDirectory);
   await rename(path.join(rejectedDirectory, fileName), path.join(trustedDirectory, fileName));
 
-  await expect.poll(source.getLatest).toEqual({ Temperature: 180.1 });
+  await expect.poll(source.getLatestValues).toEqual({ Temperature: 180.1 });
 });
 
 test('reads each data type, and names a node that does not exist', async () => {
-  const { source } = await startOpcUaSource({
+  const { source } = await startOpcuaSource({
     tags: createTags('Temperature', 'Count', 'DoorOpen', 'Batch', 'Missing'),
   });
 
-  await expect.poll(source.getLatest).toEqual({
+  await expect.poll(source.getLatestValues).toEqual({
     Temperature: 180.1,
     Count: -5_000_000_000,
     DoorOpen: false,
@@ -72,23 +74,23 @@ test('reads each data type, and names a node that does not exist', async () => {
 });
 
 test('a change arrives through the subscription, between two polls', async () => {
-  const { device, source } = await startOpcUaSource({ pollIntervalSeconds: 60 });
+  const { device, source } = await startOpcuaSource({ pollIntervalSeconds: 60 });
 
   device.setValue('Temperature', 191.5, 'Good');
 
-  await expect.poll(source.getLatest).toEqual({ Temperature: 191.5 });
+  await expect.poll(source.getLatestValues).toEqual({ Temperature: 191.5 });
 });
 
 test('a value with a bad status is a failure', async () => {
-  const { device, source } = await startOpcUaSource();
+  const { device, source } = await startOpcuaSource();
 
   device.setValue('Temperature', 0, 'BadSensorFailure');
 
-  await expect.poll(source.getLatest).toEqual({ Temperature: 'the server reports BadSensorFailure' });
+  await expect.poll(source.getLatestValues).toEqual({ Temperature: 'the server reports BadSensorFailure' });
 });
 
 test('only the write that is valid and in time reaches the server', async () => {
-  const { device, source } = await startOpcUaSource();
+  const { device, source } = await startOpcuaSource();
 
   await expect(source.write('set', 100, performance.now())).rejects.toMatchObject({ reason: 'expired' });
   await expect(source.write('set', 100.05)).rejects.toMatchObject({ reason: 'invalidValue' });
@@ -98,13 +100,13 @@ test('only the write that is valid and in time reaches the server', async () => 
 });
 
 test('a write to a read-only variable is reported as refused', async () => {
-  const { source } = await startOpcUaSource();
+  const { source } = await startOpcuaSource();
 
   await expect(source.write('read-only', 1)).rejects.toMatchObject({ reason: 'rejectedByMachine' });
 });
 
 test('a frozen server is reported', async () => {
-  const { device, source } = await startOpcUaSource();
+  const { device, source } = await startOpcuaSource({ requestTimeoutSeconds: 5 });
   source.disconnectReasons.length = 0;
 
   device.child.kill('SIGSTOP');
@@ -114,11 +116,11 @@ test('a frozen server is reported', async () => {
 });
 
 test('finds its nodes after a restart that changes the namespace index', async () => {
-  const { device, deviceSettings, source } = await startOpcUaSource();
+  const { device, deviceSettings, source } = await startOpcuaSource();
   await device.stop();
 
   const restartedDevice = await startOpcuaDevice({ ...deviceSettings, extraNamespaceCount: 2 });
   restartedDevice.setValue('Temperature', 150, 'Good');
 
-  await expect.poll(source.getLatest).toEqual({ Temperature: 150 });
+  await expect.poll(source.getLatestValues).toEqual({ Temperature: 150 });
 });

@@ -34,19 +34,19 @@ test('reads several tags from one line', async () => {
     { decimalMark: ',' },
   );
 
-  await expect.poll(source.getLatest).toEqual({ weight: -12.45, stability: 'ST' });
+  await expect.poll(source.getLatestValues).toEqual({ weight: -12.45, stability: 'ST' });
 });
 
 test('reads again after the cable was unplugged', async () => {
   const pair = await startSerialPair();
   await startTransmitter(pair.devicePath, '23.5\r\n');
   const source = await readPort(pair.connectorPath, [{ key: 'weight' }]);
-  await expect.poll(source.getLatest).toEqual({ weight: 23.5 });
+  await expect.poll(source.getLatestValues).toEqual({ weight: 23.5 });
   await pair.stop();
   await expect.poll(() => source.disconnectReasons).not.toEqual([]);
 
   await startSerialPair(pair.directory);
   await startTransmitter(pair.devicePath, '24.5\r\n');
 
-  await expect.poll(source.getLatest).toEqual({ weight: 24.5 });
+  await expect.poll(source.getLatestValues).toEqual({ weight: 24.5 });
 });

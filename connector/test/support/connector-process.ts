@@ -5,15 +5,20 @@ import { startProcess } from './processes.js';
 
 const CONNECTOR_DIRECTORY = path.join(import.meta.dirname, '../..');
 
-export function writeConfigFile(overrides, directory = createTemporaryDirectory()) {
-  const configPath = path.join(directory, 'machine.yaml');
+export function writeConfigFile(overrides) {
+  const configPath = path.join(createTemporaryDirectory(), 'machine.yaml');
   writeFileSync(configPath, createConfigText(overrides));
   return configPath;
 }
 
-export function startCli(cliArguments, env = {}) {
+function startCli(cliArguments, env = {}) {
   const nodeArguments = ['--import', 'tsx', 'src/main.ts', ...cliArguments];
   return startProcess(process.execPath, nodeArguments, { cwd: CONNECTOR_DIRECTORY, env });
+}
+
+export async function runCli(cliArguments, env = {}) {
+  const cli = startCli(cliArguments, env);
+  return { exitCode: await cli.exitCode, output: cli.lines.join('\n') };
 }
 
 export function startConnector(plant, configPath) {

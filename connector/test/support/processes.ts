@@ -1,17 +1,17 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { randomInt } from 'node:crypto';
 import { createInterface } from 'node:readline';
+import getPort, { portNumbers } from 'get-port';
 import { onTestFinished, vi } from 'vitest';
 
 const OUTPUT_TIMEOUT_MS = 60_000;
 
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
+/**
+ * Returns a port below the system's ephemeral range. A port within it can be assigned to another process
+ * before the server under test listens on it, or while that server restarts.
+ */
+export function findFreePort() {
+  return getPort({ host: '127.0.0.1', port: portNumbers(randomInt(20_000, 30_000), 32_000) });
 }
 
 /** Starts a process that ends with the test. */

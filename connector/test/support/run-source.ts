@@ -24,7 +24,7 @@ export async function runSource(config, environment = {}) {
     listValues: (tagKey) =>
       samples.filter((sample) => sample.tagKey === tagKey && 'value' in sample).map((sample) => sample.value),
     /** Maps each tag to its latest value or failure reason. */
-    getLatest: () =>
+    getLatestValues: () =>
       Object.fromEntries(samples.map((sample) => [sample.tagKey, sample.failureReason ?? sample.value])),
     write: (actionId, value, deadlineMs = Infinity) => source.write({ actionId, value, deadlineMs }),
   };

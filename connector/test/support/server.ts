@@ -74,7 +74,7 @@ export async function startPlant() {
     sendMessage: (body) =>
       post('/messages', { conversationId: bot.conversationId, clientId: randomUUID(), body }),
 
-    /** Returns the card action once the bot has answered it or its time is up. */
+    /** Returns the card action once the bot has answered it or it has timed out. */
     async runAction(actionId, input = undefined) {
       const route = `/cards/${(await getCard()).id}/actions`;
       const { id } = await post(route, { actionId, input, clientId: randomUUID() });

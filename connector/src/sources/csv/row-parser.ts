@@ -22,13 +22,15 @@ export function createRowClassifier(connection: CsvConnection, tags: CsvTag[]) {
   const titleRows: string[][] = [];
   let header: string[] | null = null;
 
-  const countKnownColumns = (cells: string[]) => {
+  const countConfiguredColumns = (cells: string[]) => {
     const names = cells.map(normalizeName);
     return columnNames.filter((name) => names.includes(name)).length;
   };
 
   function createHeaderError(): Error {
-    const [closestRow = []] = titleRows.toSorted((a, b) => countKnownColumns(b) - countKnownColumns(a));
+    const [closestRow = []] = titleRows.toSorted(
+      (a, b) => countConfiguredColumns(b) - countConfiguredColumns(a),
+    );
     const missingColumns = tags
       .map((tag) => tag.column)
       .filter((column) => !closestRow.map(normalizeName).includes(normalizeName(column)));
@@ -50,7 +52,7 @@ export function createRowClassifier(connection: CsvConnection, tags: CsvTag[]) {
   return {
     /** A header may be repeated, also with its columns in another order. */
     classifyRow(cells: string[]): DataRow | 'header' | 'ignored' {
-      if (countKnownColumns(cells) === columnNames.length) {
+      if (countConfiguredColumns(cells) === columnNames.length) {
         setHeader(cells);
         return 'header';
       }

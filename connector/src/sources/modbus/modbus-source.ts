@@ -49,7 +49,7 @@ export function createModbusSource(config: ModbusConfig): Source {
         return block.tags.map((tag) => ({ tagKey: tag.key, failureReason: getErrorMessage(error) }));
       }
     }
-    // One refused address must not hide the tags beside it.
+    // One refused address must not fail the other tags of its block.
     const samples: Sample[] = [];
     for (const tagBlock of block.tags.flatMap((tag) => planReadBlocks([tag]))) {
       samples.push(...(await readSamples(tagBlock)));

@@ -30,9 +30,9 @@ export function createOpcuaSource(config: SourceConfig<'opcua'>, environment: No
         password: readSecret(credentials.passwordVariable, environment),
       }
     : { type: UserTokenType.Anonymous };
-  let active: { session: ClientSession; namespaces: string[] } | null = null;
+  let activeConnection: { session: ClientSession; namespaces: string[] } | null = null;
 
-  /** The subscription reports changes. The periodic read confirms unchanged values and detects a dead server. */
+  /** The subscription reports changes. The periodic read confirms unchanged values and detects an unresponsive server. */
   async function monitorTags(session: ClientSession, onSample: SampleListener, signal: AbortSignal) {
     const namespaces = await session.readNamespaceArray();
     const items = config.tags.map((tag) => ({
@@ -58,14 +58,14 @@ export function createOpcuaSource(config: SourceConfig<'opcua'>, environment: No
     };
     monitoredItems.on('changed', (_item, dataValue, index) => reportValue(dataValue, index));
 
-    active = { session, namespaces };
+    activeConnection = { session, namespaces };
     try {
       while (!signal.aborted) {
         (await session.read(items)).forEach(reportValue);
         await sleep(pollIntervalSeconds * 1000, signal);
       }
     } finally {
-      active = null;
+      activeConnection = null;
       monitoredItems.removeAllListeners('changed');
     }
   }
@@ -80,8 +80,8 @@ export function createOpcuaSource(config: SourceConfig<'opcua'>, environment: No
       const target = config.actions.find((action) => action.id === request.actionId)?.write;
       if (!target)
         throw new WriteRefusedError('invalidValue', `Action ${request.actionId} is not configured`);
-      if (!active) throw new WriteRefusedError('notConnected', 'No session is open');
-      const { session, namespaces } = active;
+      if (!activeConnection) throw new WriteRefusedError('notConnected', 'No session is open');
+      const { session, namespaces } = activeConnection;
       const nodeId = coerceNodeId(resolveNamespace(target.nodeId, namespaces));
       const dataType = await session.getBuiltInDataType(nodeId).catch((error: unknown) => {
         throw new WriteRefusedError('rejectedByMachine', `Cannot read the type of ${nodeId}`, {
