@@ -1,7 +1,10 @@
 import {
+  cancelSheet,
   captureScreen,
   createEmptyPlant,
   createPlant,
+  getButton,
+  goBack,
   openDrawerEntry,
   openTab,
   runSql,
@@ -12,17 +15,8 @@ import {
 const OIL_ALARM = { severity: 'critical', title: 'Oil temperature high', threshold: 80, unit: '°C' };
 const OIL_LINK = { cardKey: 'press', fieldKey: 'oil' };
 
-function pressButton(page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 function selectSegment(page, segment: string) {
   return page.getByRole('tab', { name: t(`alarms:segments.${segment}`) }).click();
-}
-
-async function closeSheet(page) {
-  await pressButton(page, t('actions.cancel'));
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 function backdateAlarm(alarm, minuteCount: number) {
@@ -105,24 +99,26 @@ test('alarms: lists and detail', async ({ openDevice }) => {
   await list.getByText('Oil temperature high').click();
   await page.getByText(t('alarms:timeline.title'), { exact: true }).waitFor();
   await captureScreen(page, 'alarms/detail');
+  await page.getByText('Running').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'alarms/detail-end');
 
-  await pressButton(page, t('alarms:actions.more'));
+  await getButton(page, t('alarms:actions.more')).click();
   await captureScreen(page, 'alarms/menu');
-  await closeSheet(page);
-  await pressButton(page, t('actions.back'));
+  await cancelSheet(page);
+  await goBack(page);
 
   await list.getByText('Zone 2 temperature low').click();
   await page.getByText(t('alarms:timeline.acknowledged', { name: 'Jonas Weber' })).waitFor();
   await captureScreen(page, 'alarms/detail-acknowledged');
 
-  await pressButton(page, t('alarms:actions.more'));
-  await pressButton(page, t('alarms:actions.shelve'));
+  await getButton(page, t('alarms:actions.more')).click();
+  await getButton(page, t('alarms:actions.shelve')).click();
   await page.getByLabel(t('alarms:fields.reason'), { exact: true }).waitFor();
-  await pressButton(page, t('alarms:sheets.shelve.confirm'));
+  await getButton(page, t('alarms:sheets.shelve.confirm')).click();
   await page.getByText(t('alarms:fields.missing.reason')).waitFor();
   await captureScreen(page, 'alarms/shelve');
-  await closeSheet(page);
-  await pressButton(page, t('actions.back'));
+  await cancelSheet(page);
+  await goBack(page);
 
   await selectSegment(page, 'shelved');
   await list.getByText('Door sensor').waitFor();
@@ -157,7 +153,7 @@ test('alarms: empty, offline, loading and error', async ({ openDevice }) => {
 
   await selectSegment(page, 'history');
   const resumeRequests = await delayRequests('GET /ecosystems/:id/alarms');
-  await pressButton(page, t('alarms:history.allSeverities'));
+  await getButton(page, t('alarms:history.allSeverities')).click();
   await page.getByRole('radio', { name: t('severities.critical') }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'alarms/loading');
@@ -166,7 +162,7 @@ test('alarms: empty, offline, loading and error', async ({ openDevice }) => {
   await captureScreen(page, 'alarms/no-match');
 
   await failRequests('GET /ecosystems/:id/alarms', { status: 400, code: 'invalid_input' });
-  await pressButton(page, t('alarms:history.allAssets'));
+  await getButton(page, t('alarms:history.allAssets')).click();
   await page.getByRole('radio', { name: 'Press-07' }).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'alarms/error');
@@ -205,7 +201,7 @@ test('alarms: long content', async ({ openDevice }) => {
   await captureScreen(page, 'alarms/detail-long');
 
   await goOffline();
-  await pressButton(page, t('alarms:actions.acknowledge'));
+  await getButton(page, t('alarms:actions.acknowledge')).click();
   await page.getByText(t('alarms:offline.acknowledge')).waitFor();
   await captureScreen(page, 'alarms/detail-offline');
 });
@@ -237,4 +233,6 @@ test('alarms: report', async ({ openDevice }) => {
     await page.getByText(t('alarms:report.perDay')).waitFor();
     await captureScreen(page, `alarms/report-${dayCount}-days`);
   }
+  await page.getByText('Conveyor 2 · Belt slip').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'alarms/report-end');
 });

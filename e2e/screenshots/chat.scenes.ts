@@ -74,7 +74,7 @@ test('chat: command and queue states', async ({ openDevice }) => {
   await page.getByText(t('chat:status.waiting', { name: bot.name })).waitFor();
   const endRefusals = await device.failRequests('POST /messages', { status: 403, code: 'forbidden' });
   await sendText(page, '/stop');
-  await page.getByText(t('chat:status.notSent')).waitFor();
+  await getStream(page).getByText(t('chat:status.notSent')).waitFor();
   endRefusals();
   await captureScreen(page, 'chat/commands');
 

@@ -1,4 +1,4 @@
-import { captureScreen, getButton, openDrawerEntry, openTab, t, test } from '../support';
+import { captureScreen, createPlant, getButton, goBack, openDrawerEntry, openTab, t, test } from '../support';
 import {
   createWorkflowPlant,
   getCommentField,
@@ -60,4 +60,30 @@ test('workflows: reassignment', async ({ openDevice }) => {
   await getButton(page, new RegExp(admin.displayName)).click();
   await page.getByText(t('workflows:manage.reassignMessage')).waitFor();
   await captureScreen(page, 'workflows/reassign');
+});
+
+test('workflows: nothing to show, and offline', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  await bot.api.post('/bot/alarms', { severity: 'warning', title: 'Belt slip' });
+  const { page, goOffline } = await openDevice(operator);
+  await openTab(page, 'Alarms');
+  await page.getByTestId('alarm-list').getByText('Belt slip').click();
+  await getButton(page, t('alarms:actions.startRun')).click();
+  await page.getByText(t('workflows:newRun.noTemplates.title')).waitFor();
+  await captureScreen(page, 'workflows/new-run-no-templates');
+  await getButton(page, t('actions.close')).click();
+  await goBack(page);
+
+  await openTab(page, 'Tasks');
+  await page.getByRole('tab', { name: t('workflows:tasks.segments.finished') }).click();
+  await page.getByText(t('workflows:tasks.empty.finished.title')).waitFor();
+  await captureScreen(page, 'workflows/tasks-finished-empty');
+
+  await goOffline();
+  await page.getByRole('tab', { name: t('workflows:tasks.segments.mine') }).click();
+  await page.getByText(t('workflows:tasks.empty.outdated.title')).waitFor();
+  await captureScreen(page, 'workflows/tasks-offline');
+  await getButton(page, t('workflows:newRun.title')).click();
+  await getButton(page, t('workflows:newRun.start')).click();
+  await captureScreen(page, 'workflows/new-run-errors');
 });
