@@ -24,6 +24,8 @@ export interface Colors {
   inverse: string;
   /** Solid fill of the critical count badge; pair it with the `onCritical` text tone. */
   criticalFill: string;
+  /** Behind a checkbox's mark, which is always white and lacks contrast on `accent`. */
+  checkboxFill: string;
   /** Translucent layer behind sheets and the drawer, and over thumbnails. */
   scrim: string;
   /** Background of the full-screen media viewer; pair it with the `onMedia` text tone. */
@@ -63,6 +65,7 @@ export const darkColors: Colors = {
   raised: '#363636',
   border: '#3A3A3A',
   inverse: '#F5F5F0',
+  checkboxFill: '#C4751F',
   text: {
     ...sharedTextColors,
     primary: '#EDEDE9',
@@ -86,6 +89,7 @@ export const lightColors: Colors = {
   raised: '#ECECE7',
   border: '#E3E3DE',
   inverse: brandColors.ink,
+  checkboxFill: '#9A5410',
   text: {
     ...sharedTextColors,
     primary: brandColors.ink,

@@ -4,6 +4,8 @@ import type { Language } from '../i18n/languages';
 import { formatNumberInput, numberSeparators, parseNumberInput, type NumberInputError } from './numberInput';
 
 export const MISSING_VALUE = '–';
+/** A no-break space, which keeps a unit on the line of its number. */
+export const UNIT_SEPARATOR = '\u00A0';
 
 export type ParsedNumber =
   { isValid: true; value: number } | { isValid: false; error: NumberInputError; hint: string };
@@ -67,7 +69,7 @@ export function createNumberFormatter(language: Language, t: TFunction<'ui'>) {
     if (typeof value === 'boolean') return t(value ? 'value.yes' : 'value.no');
     const text =
       typeof value === 'string' ? value.trim() || MISSING_VALUE : formatNumber(value, decimalPlaces);
-    return unit && text !== MISSING_VALUE ? `${text} ${unit}` : text;
+    return unit && text !== MISSING_VALUE ? text + UNIT_SEPARATOR + unit : text;
   }
 
   /** `parseNumberInput` with the hint to show beside the field. */

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
 import { openAlarm, performAlarmAction } from '../../hooks/alarms/alarmActions';
@@ -14,6 +14,8 @@ import { AlarmStatusLine } from './AlarmStatusLine';
 
 /** A longer value is set smaller, to stay on one line with its unit. */
 const MAX_LARGE_VALUE_LENGTH = 9;
+/** With less room for the asset and the title, the value moves below them. */
+const MIN_NAMES_WIDTH = 120;
 
 interface AlarmCardProps {
   alarm: Alarm;
@@ -24,6 +26,7 @@ interface AlarmCardProps {
 export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCardProps) {
   const { t } = useTranslation('alarms');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { getTitle, getValue, getLimit, getName } = useAlarmTexts();
   const status = useAlarmStatus(alarm);
   const isOpen = getAlarmListName(alarm) === 'open';
@@ -39,7 +42,7 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
       >
         <AlarmBand alarm={alarm} />
         <View style={styles.body}>
-          <View style={styles.names}>
+          <View style={[styles.names, { flexBasis: MIN_NAMES_WIDTH * fontScale }]}>
             <Text variant="heading" numberOfLines={2}>
               {alarm.asset}
             </Text>
@@ -92,14 +95,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { opacity: opacities.pressed },
   body: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  names: { flex: 1 },
-  values: { maxWidth: '60%' },
+  names: { flexGrow: 1, flexShrink: 1 },
+  values: { maxWidth: '100%', marginLeft: 'auto' },
   recurrence: { alignSelf: 'flex-start', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   footer: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   // As high as the button that it replaces, so that an acknowledgement moves no other row.

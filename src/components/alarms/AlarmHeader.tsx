@@ -17,6 +17,8 @@ import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
 const MAX_TITLE_ASSET_LENGTH = 16;
 const MAX_DISPLAY_VALUE_LENGTH = 4;
 const MAX_TITLE_VALUE_LENGTH = 7;
+/** With less room for the asset and the title, the value moves below them. */
+const MIN_NAMES_WIDTH = 160;
 
 function getValueVariant(value: string): TextVariant {
   if (value.length <= MAX_DISPLAY_VALUE_LENGTH) return 'display';
@@ -91,7 +93,7 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
             })}
           </Text>
           {limit && (
-            <Text {...textProps} variant="small">
+            <Text {...textProps} variant="small" style={styles.limit}>
               {limit}
             </Text>
           )}
@@ -109,13 +111,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
-  mainRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  names: { flex: 1 },
-  value: { maxWidth: '60%' },
-  captionRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  mainRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAMES_WIDTH },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
+  // Reversed, so that a limit that wraps stays directly under the value.
+  captionRow: { flexDirection: 'row', flexWrap: 'wrap-reverse', columnGap: spacing.md },
+  limit: { marginLeft: 'auto' },
 });

@@ -21,7 +21,7 @@ const TEXT_PROPS = { tone: 'onCritical', maxFontSizeMultiplier: maxFontScales.la
 /** The newest unacknowledged critical alarm of any of the user's ecosystems. */
 export function CriticalAlarmStrip({ isOnScreen }: CriticalAlarmStripProps) {
   const { t } = useTranslation('alarms');
-  const { getSummary } = useAlarmTexts();
+  const { getName, getValue, getSummary } = useAlarmTexts();
   const currentEcosystem = useCurrentEcosystem();
   const [alarm, ...otherAlarms] = (useCriticalAlarms() ?? []).filter((listed) => !isOnScreen?.(listed));
   const { data: otherEcosystemName } = useQuery({
@@ -32,7 +32,7 @@ export function CriticalAlarmStrip({ isOnScreen }: CriticalAlarmStripProps) {
   });
   if (!alarm) return null;
 
-  const summary = getSummary(alarm);
+  const [summary, value] = [getSummary(alarm), getValue(alarm)];
   const captions = [
     otherEcosystemName && t('strip.ecosystem', { name: otherEcosystemName }),
     otherAlarms.length > 0 && t('strip.more', { count: otherAlarms.length }),
@@ -49,7 +49,7 @@ export function CriticalAlarmStrip({ isOnScreen }: CriticalAlarmStripProps) {
         <Icon name={statusIcons.critical} tone="onCritical" />
         <View style={styles.texts}>
           <Text {...TEXT_PROPS} variant="small" weight="medium" numberOfLines={1}>
-            {summary}
+            {getName(alarm)}
           </Text>
           {captions.length > 0 && (
             <Text {...TEXT_PROPS} variant="caption" numberOfLines={1}>
@@ -57,6 +57,11 @@ export function CriticalAlarmStrip({ isOnScreen }: CriticalAlarmStripProps) {
             </Text>
           )}
         </View>
+        {value && (
+          <Text {...TEXT_PROPS} variant="small" weight="semibold" numberOfLines={1} style={styles.value}>
+            {value}
+          </Text>
+        )}
         <Icon name="chevron-forward" tone="onCritical" />
       </SeverityGradient>
     </Pressable>
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
+  value: { maxWidth: '40%' },
   pressed: { opacity: opacities.pressed },
 });

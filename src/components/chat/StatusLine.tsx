@@ -33,26 +33,24 @@ export function StatusLine({
 
   const content = (
     <View aria-live="polite" style={[styles.lines, alignment]}>
-      <View style={[styles.line, styles.wrapping, align === 'right' && styles.justifiedRight]}>
-        <View style={styles.line}>
-          {icon ? (
-            <Icon name={icon} size="xs" tone={tone} />
-          ) : (
-            <ActivityIndicator aria-hidden color={colors.text[tone]} style={styles.spinner} />
-          )}
-          <Text variant="caption" tone={tone} align={align} style={styles.text}>
-            {text}
-          </Text>
-        </View>
-        {onRetry && (
-          <Text variant="caption" weight="semibold" tone={tone}>
-            {`· ${t('actions.retry')}`}
-          </Text>
+      <View style={styles.line}>
+        {icon ? (
+          <Icon name={icon} size="xs" tone={tone} />
+        ) : (
+          <ActivityIndicator aria-hidden color={colors.text[tone]} style={styles.spinner} />
         )}
+        <Text variant="caption" tone={tone} align={align} style={styles.text}>
+          {text}
+        </Text>
       </View>
       {detail && (
-        <Text variant="caption" tone={tone} align={align}>
+        <Text variant="caption" tone={tone} align={align} style={styles.detail}>
           {detail}
+        </Text>
+      )}
+      {onRetry && (
+        <Text variant="caption" weight="semibold" tone={tone} style={styles.retry}>
+          {t('actions.retry')}
         </Text>
       )}
     </View>
@@ -73,12 +71,12 @@ export function StatusLine({
 }
 
 const styles = StyleSheet.create({
-  lines: { maxWidth: '100%' },
-  alignedRight: { alignItems: 'flex-end' },
+  lines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
+  alignedRight: { justifyContent: 'flex-end' },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
-  wrapping: { flexWrap: 'wrap' },
-  justifiedRight: { justifyContent: 'flex-end' },
+  detail: { width: '100%' },
+  retry: { textDecorationLine: 'underline' },
   spinner: { width: sizes.icon.xs, height: sizes.icon.xs, transform: [{ scale: 0.6 }] },
   // The target reaches into the gaps around the line, so that it is large without spreading the messages.
   button: {

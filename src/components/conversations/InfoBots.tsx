@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Bot } from '../../api/bots';
 import { removeConversationBot, type Conversation } from '../../api/conversations';
@@ -8,6 +9,7 @@ import { useAddMembers } from '../../hooks/conversations/useConversationMutation
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useIsLive } from '../../hooks/useConnection';
 import { refreshConversation } from '../../sync/conversationCache';
+import { spacing } from '../../theme';
 import { Avatar, IconButton, ListRow, ListSectionLabel, MenuSheet, showErrorToast } from '../ui';
 import { ConfirmChangeSheet } from './ConfirmChangeSheet';
 
@@ -55,6 +57,7 @@ export function InfoBots({ conversation }: { conversation: Conversation }) {
                 tone="secondary"
                 label={t('remove.label', { name: bot.name })}
                 onPress={() => setBotToRemove(bot)}
+                style={styles.removeButton}
               />
             )
           }
@@ -94,3 +97,6 @@ export function InfoBots({ conversation }: { conversation: Conversation }) {
     </>
   );
 }
+
+// Aligns the icon with the chevrons of the other rows.
+const styles = StyleSheet.create({ removeButton: { marginRight: -spacing.md } });

@@ -37,7 +37,13 @@ export function AnswerRow({ step, answer, children, style }: AnswerRowProps) {
           <Text variant="small" tone="secondary" style={styles.label}>
             {step.label}
           </Text>
-          <Text variant="small" weight="semibold" tone={isFlagged ? 'critical' : 'primary'}>
+          <Text
+            variant="small"
+            weight="semibold"
+            tone={isFlagged ? 'critical' : 'primary'}
+            align="right"
+            style={styles.answer}
+          >
             {describeAnswer(step, answer)}
           </Text>
         </View>
@@ -57,6 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   flaggedRow: { backgroundColor: colors.tint.critical },
   content: { flex: 1, gap: spacing.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
-  label: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  answer: { maxWidth: '100%', marginLeft: 'auto' },
 }));

@@ -35,7 +35,7 @@ export function CheckableRow({ role, label, isChecked, onPress }: CheckableRowPr
         <View aria-hidden style={styles.indicator}>
           <Checkbox
             value={isChecked}
-            color={isChecked ? colors.accent : colors.text.tertiary}
+            color={isChecked ? colors.checkboxFill : colors.text.tertiary}
             style={styles.checkbox}
           />
         </View>

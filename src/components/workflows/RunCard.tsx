@@ -55,7 +55,16 @@ export function RunCard({ run }: { run: Run }) {
         {subtitle !== '' && <Text variant="small">{subtitle}</Text>}
         <RunOrigin run={run} />
       </View>
-      {isRunOpen(run) && stepCount > 1 && <StepProgress stepCount={stepCount} doneCount={validStepCount} />}
+      {isRunOpen(run) && stepCount > 1 && (
+        <View style={styles.progressRow}>
+          <View style={styles.fill}>
+            <StepProgress stepCount={stepCount} doneCount={validStepCount} />
+          </View>
+          <Text variant="caption" tone="secondary">
+            {t('tasks.progress', { done: validStepCount, total: stepCount })}
+          </Text>
+        </View>
+      )}
       <View style={styles.stateRow}>
         <RunStateChip run={run} />
         {flaggedCount > 0 && (
@@ -64,11 +73,6 @@ export function RunCard({ run }: { run: Run }) {
             tone="critical"
             icon={statusIcons.critical}
           />
-        )}
-        {isRunOpen(run) && stepCount > 1 && (
-          <Text variant="small" tone="secondary" style={styles.progress}>
-            {t('tasks.progress', { done: validStepCount, total: stepCount })}
-          </Text>
         )}
       </View>
     </Surface>
@@ -81,5 +85,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   time: { marginTop: spacing.xs },
   stateRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  progress: { marginLeft: 'auto' },
+  progressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

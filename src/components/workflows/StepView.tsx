@@ -64,4 +64,7 @@ export function StepView({ step, stepCount, editor }: StepViewProps) {
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm }, commentButton: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  commentButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});

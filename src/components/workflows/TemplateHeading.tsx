@@ -50,6 +50,6 @@ export function TemplateHeading({ template, editor }: TemplateHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, paddingBottom: spacing.lg },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   title: { flex: 1 },
 });

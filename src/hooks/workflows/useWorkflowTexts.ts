@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Run } from '../../api/runs';
 import type { Step, WorkflowTemplate } from '../../api/workflowTemplates';
 import { useFormatter } from '../../utils/formatter';
-import { MISSING_VALUE } from '../../utils/numberFormatter';
+import { MISSING_VALUE, UNIT_SEPARATOR } from '../../utils/numberFormatter';
 import { getCheckedItems, type StepAnswer } from '../../utils/workflows/answers';
 
 export function useWorkflowTexts() {
@@ -12,7 +12,7 @@ export function useWorkflowTexts() {
 
   /** Unrounded, because a rounded reading could look as if it were inside its range. */
   function formatReading(value: number, unit: string | null): string {
-    return [formatNumberInput(value), unit].filter(Boolean).join(' ');
+    return [formatNumberInput(value), unit].filter(Boolean).join(UNIT_SEPARATOR);
   }
 
   function getRange({ min, max, unit }: Step): string | null {

@@ -22,7 +22,7 @@ export function ChatInfoScreen({ route }: ScreenProps<'ChatInfo'>) {
   const kind = conversation?.kind ?? 'chat';
   const canManage = conversation?.isDirect === false && (isSupervisor || conversation.createdBy === userId);
   const editAction = {
-    icon: 'pencil-outline',
+    icon: 'create-outline',
     label: t(`info.edit.${kind}`),
     onPress: () => setIsEditing(true),
   } as const;

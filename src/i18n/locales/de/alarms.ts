@@ -27,10 +27,10 @@ export const alarms: typeof english = {
   status: {
     acknowledged: 'Quittiert von {{name}}',
     shelved: 'Pausiert bis {{time}}: {{reason}}',
-    resolved: 'Behoben · Dauer {{duration}}',
-    fixed: 'Behoben von {{name}} · Dauer {{duration}}',
-    closed: 'Geschlossen von {{name}} · Dauer {{duration}}',
-    clearedUnacknowledged: 'Unquittiert beendet · Dauer {{duration}}',
+    resolved: 'Behoben ({{duration}})',
+    fixed: 'Behoben von {{name}} ({{duration}})',
+    closed: 'Geschlossen von {{name}} ({{duration}})',
+    clearedUnacknowledged: 'Unquittiert beendet ({{duration}})',
   },
   actions: {
     acknowledge: 'Quittieren',
@@ -61,8 +61,8 @@ export const alarms: typeof english = {
     shelvedCount_one: '{{count}} Alarm ist pausiert.',
     shelvedCount_other: '{{count}} Alarme sind pausiert.',
     lastResolved: 'Der letzte Alarm wurde {{ago}} behoben.',
-    unknown: 'Alarme können nicht geprüft werden',
-    unknownHint: 'Beim letzten Abgleich gab es keine. Neue erscheinen, sobald der Server antwortet.',
+    unknown: 'Alarmstatus unbekannt',
+    unknownHint: 'Beim letzten Abgleich gab es keine Alarme. Neue erscheinen, sobald der Server antwortet.',
     shelved: 'Keine pausierten Alarme',
     shelvedHint:
       'Schichtleiter können eine bekannte Warnung bis zu 8 Stunden pausieren. So lange steht sie hier.',
@@ -109,7 +109,7 @@ export const alarms: typeof english = {
     lastValue: '{{event}}, zuletzt {{value}}',
     acknowledged: '{{name}} hat quittiert',
     escalated: '{{name}} hat eskaliert',
-    shelved: '{{name}} hat pausiert',
+    shelved: '{{name}} hat den Alarm pausiert',
     unshelved: '{{name}} hat die Pause beendet',
     commented: '{{name}} hat kommentiert',
     run_started: '{{name}} hat einen Workflow gestartet',
@@ -156,7 +156,7 @@ export const alarms: typeof english = {
     optionalComment: 'Kommentar (optional)',
     comment: 'Kommentar',
     reason: 'Grund',
-    duration: 'Für wie lange',
+    duration: 'Dauer',
     tooLong: 'Verwenden Sie höchstens {{maximum}} Zeichen.',
     missing: {
       comment: 'Geben Sie einen Kommentar ein.',

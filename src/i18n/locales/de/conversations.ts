@@ -44,7 +44,7 @@ export const conversations: typeof english = {
   },
   people: {
     search: 'Personen suchen',
-    empty: { title: 'Niemand weiter zur Auswahl', message: 'Ein Admin kann weitere Personen einladen.' },
+    empty: { title: 'Keine weiteren Personen', message: 'Ein Admin kann weitere Personen einladen.' },
     noMatch: { title: 'Niemand gefunden', message: 'Prüfen Sie den Namen oder entfernen Sie den Filter.' },
   },
   form: {
@@ -53,7 +53,7 @@ export const conversations: typeof english = {
     description: 'Beschreibung (optional)',
     titleLength: 'Geben Sie 1 bis {{maximum}} Zeichen ein.',
     descriptionLength: 'Geben Sie höchstens {{maximum}} Zeichen ein.',
-    audience: 'Wer nimmt teil',
+    audience: 'Wer nimmt teil?',
     everyoneHint: 'Auch wer später dazukommt',
     chosenPeople: 'Ausgewählte Personen',
     chosenPeopleHint: 'Niemand sonst kann mitlesen',
@@ -69,7 +69,7 @@ export const conversations: typeof english = {
     self: '{{name}} (Sie)',
     formerMember: 'Nicht mehr in {{ecosystem}}',
     addPeople: 'Personen hinzufügen',
-    addPeopleHint: 'Neue Personen können auch ältere Nachrichten lesen.',
+    addPeopleHint: 'Neue Personen sehen auch ältere Nachrichten.',
     addCount_one: '{{count}} Person hinzufügen',
     addCount_other: '{{count}} Personen hinzufügen',
     message: 'Nachricht senden',
@@ -90,14 +90,14 @@ export const conversations: typeof english = {
   },
   leave: {
     action: { chat: 'Chat verlassen', topic: 'Thema verlassen' },
-    title: '{{title}} verlassen?',
+    title: '„{{title}}“ verlassen?',
     message: 'Sie verlieren den Zugriff auf die Nachrichten, bis Sie wieder hinzugefügt werden.',
     lastPersonMessage: 'Sie sind die letzte Person hier. Niemand kann diese Nachrichten danach noch lesen.',
     confirm: 'Verlassen',
   },
   archive: {
     action: 'Thema archivieren',
-    title: '{{title}} archivieren?',
+    title: '„{{title}}“ archivieren?',
     message: 'Niemand kann schreiben, bis es wiederhergestellt wird. Lesen und Suchen bleiben möglich.',
     confirm: 'Archivieren',
     restore: 'Thema wiederherstellen',

@@ -30,7 +30,7 @@ export const workflows: typeof english = {
     atLeast: 'mindestens {{min}}',
     atMost: 'höchstens {{max}}',
     expected: 'Normalbereich: {{range}}',
-    outside: 'Außerhalb des Bereichs von {{range}}',
+    outside: 'Nicht im Normalbereich ({{range}})',
   },
   answer: {
     done: 'Erledigt',
@@ -39,7 +39,7 @@ export const workflows: typeof english = {
     photos_other: '{{count}} Fotos',
   },
   summary: {
-    open: 'Ganzes Protokoll',
+    open: 'Zum Protokoll',
     moreSteps_one: '{{count}} weiterer Schritt',
     moreSteps_other: '{{count}} weitere Schritte',
   },
@@ -100,10 +100,10 @@ export const workflows: typeof english = {
     assignee: 'Zuständig',
     you: '{{name}} (Sie)',
     alarmHint:
-      'Der Start quittiert den Alarm. Der Abschluss behebt ihn und sendet eine Zusammenfassung an {{chat}}.',
+      'Mit dem Start quittieren Sie den Alarm. Nach dem Abschluss gilt er als behoben, und im Chat {{chat}} erscheint eine Zusammenfassung.',
     start: 'Starten',
     assign: 'Aufgabe zuweisen',
-    assigned: '{{name}} zugewiesen',
+    assigned: 'Zugewiesen an {{name}}',
     openExisting: 'Workflow öffnen',
   },
   run: {
@@ -128,7 +128,8 @@ export const workflows: typeof english = {
     backToReview: 'Zum Überblick',
     reviewTitle: 'Antworten prüfen',
     reviewHint: 'Tippen Sie auf einen Schritt, um ihn zu ändern.',
-    reviewAlarmHint: 'Tippen Sie auf einen Schritt, um ihn zu ändern. Der Abschluss behebt den Alarm.',
+    reviewAlarmHint:
+      'Tippen Sie auf einen Schritt, um ihn zu ändern. Nach dem Abschluss gilt der Alarm als behoben.',
     finish: 'Abschließen',
     saveFailed:
       'Speichern auf dem Telefon fehlgeschlagen. Geben Sie Speicher frei und versuchen Sie es erneut.',
@@ -168,8 +169,8 @@ export const workflows: typeof english = {
   manage: {
     menu: 'Optionen zur Aufgabe',
     reassign: 'Neu zuweisen',
-    reassigned: '{{name}} zugewiesen',
-    reassignTitle: '{{name}} zuweisen?',
+    reassigned: 'Zugewiesen an {{name}}',
+    reassignTitle: 'An {{name}} übergeben?',
     reassignMessage: 'Die bisherigen Antworten bleiben erhalten.',
     cancel: 'Aufgabe abbrechen',
     keep: 'Aufgabe behalten',
@@ -207,8 +208,8 @@ export const workflows: typeof english = {
     options_other: '{{count}} Optionen',
     missing: {
       label: 'Titel fehlt',
-      items: 'Braucht mindestens einen Punkt',
-      options: 'Braucht mindestens zwei Optionen',
+      items: 'Mindestens ein Punkt nötig',
+      options: 'Mindestens zwei Optionen nötig',
     },
     typeHints: {
       instruction: 'Lesen und bestätigen',
