@@ -1,6 +1,5 @@
 import { Client, escapeIdentifier, type QueryResultRow } from 'pg';
 
-import { getRunQuery } from '../../src/api/runs';
 import { SetupError } from './setupError';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
@@ -42,28 +41,28 @@ export async function runQuery<Row extends QueryResultRow>(
 }
 
 export async function hasDatabase(databaseName: string): Promise<boolean> {
-  const rows = await getRunQuery(maintenanceDatabaseUrl, 'select 1 from pg_database where datname = $1', [
+  const rows = await runQuery(maintenanceDatabaseUrl, 'select 1 from pg_database where datname = $1', [
     databaseName,
   ]);
   return rows.length > 0;
 }
 
 export async function createDatabase(databaseName: string): Promise<void> {
-  await getRunQuery(
+  await runQuery(
     maintenanceDatabaseUrl,
     `create database ${escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
   );
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await getRunQuery(
+  await runQuery(
     maintenanceDatabaseUrl,
     `drop database if exists ${escapeIdentifier(databaseName)} with (force)`,
   );
 }
 
 export async function renameDatabase(currentName: string, newName: string): Promise<void> {
-  await getRunQuery(
+  await runQuery(
     maintenanceDatabaseUrl,
     `alter database ${escapeIdentifier(currentName)} rename to ${escapeIdentifier(newName)}`,
   );
