@@ -1,6 +1,8 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, type QueryKey } from '@tanstack/react-query';
 
+import { sortAlarms } from '../utils/alarmRules';
 import { api, type Schemas } from './client';
+import { queryClient } from './queryClient';
 
 export type Alarm = Schemas['Alarm'];
 export type AlarmDetail = Schemas['AlarmDetail'];
@@ -24,9 +26,16 @@ export function getAlarmHistoryKey(ecosystemId: string) {
   return [...ALARMS_KEY, ecosystemId, 'history'] as const;
 }
 
+/** Storage cuts off the end of a long list, so the most important alarms must come first. */
+function createListMeta(queryKey: QueryKey) {
+  return { getStoredData: () => sortAlarms(queryClient.getQueryData<Alarm[]>(queryKey) ?? []) };
+}
+
 export function getAlarmListQuery(ecosystemId: string, stateFilter: AlarmListName) {
+  const queryKey = [...ALARMS_KEY, ecosystemId, stateFilter];
   return queryOptions({
-    queryKey: [...ALARMS_KEY, ecosystemId, stateFilter],
+    queryKey,
+    meta: createListMeta(queryKey),
     queryFn: async ({ signal }) =>
       (
         await api.get('/ecosystems/{id}/alarms', {
@@ -64,8 +73,10 @@ export function getAlarmAssetsQuery(ecosystemId: string) {
 
 /** The unacknowledged critical alarms of all the user's ecosystems. */
 export function getCriticalAlarmsQuery() {
+  const queryKey = [...ALARMS_KEY, 'critical'];
   return queryOptions({
-    queryKey: [...ALARMS_KEY, 'critical'],
+    queryKey,
+    meta: createListMeta(queryKey),
     queryFn: async ({ signal }) => (await api.get('/me/critical-alarms', { signal })).items,
   });
 }

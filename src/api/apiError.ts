@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const NETWORK_ERROR_CODE = 'network_error';
 /** The code of a response that does not come from a Shiftwire server. */
 export const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
@@ -40,6 +42,17 @@ export function hasErrorStatus(error: unknown, status: number): error is ApiErro
 /** True when the server did not answer. The request may still have reached it. */
 export function isNetworkError(error: unknown): error is ApiError {
   return hasErrorCode(error, NETWORK_ERROR_CODE);
+}
+
+/** React Native puts the platform's description of a failed connection into `responseText`. */
+const connectionFailureSchema = z.object({ request: z.object({ responseText: z.string() }) });
+/** Android describes the failure in English, iOS in the phone's language. */
+const CERTIFICATE_FAILURE_PATTERN = /[cz]ertifi|chain validation|\b(SSL|TLS)\b/i;
+
+export function isCertificateError(error: unknown): boolean {
+  if (!isNetworkError(error)) return false;
+  const description = connectionFailureSchema.safeParse(error.cause).data?.request.responseText ?? '';
+  return CERTIFICATE_FAILURE_PATTERN.test(description);
 }
 
 /** True for failures that the same request can overcome later: no response, 429 and 5xx. */

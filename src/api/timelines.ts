@@ -4,6 +4,7 @@ import {
   applyMessages,
   EPOCH,
   keepNewestMessages,
+  startsAfter,
   timelineScopeSchema,
   type Timeline,
   type TimelineScope,
@@ -80,7 +81,7 @@ export function getTimelineScope(queryKey: QueryKey): TimelineScope {
 }
 
 /** A refetch is the catch-up: it keeps the loaded messages and fetches only the changes. */
-export function timelineQuery(scope: TimelineScope) {
+export function getTimelineQuery(scope: TimelineScope) {
   const queryKey = [...getTimelinesKey(scope.conversationId), scope];
   const getCached = () => queryClient.getQueryData<Timeline>(queryKey);
 
@@ -105,4 +106,17 @@ export function timelineQuery(scope: TimelineScope) {
     structuralSharing: false,
     ...(scope.anchorId ? MEMORY_ONLY : { meta: { getStoredData } }),
   });
+}
+
+/**
+ * If the first message after `unreadAfter` is older than the newest range, loads a range around it and returns
+ * its ID, which is that range's `anchorId`.
+ */
+export async function loadFirstUnreadRange(scope: TimelineScope, unreadAfter: string) {
+  if (!startsAfter(await queryClient.fetchQuery(getTimelineQuery(scope)), unreadAfter)) return undefined;
+
+  const { items } = await fetchTimelinePage(scope, { after: unreadAfter, limit: 1 });
+  const anchorId = items[0]?.id;
+  await queryClient.fetchQuery(getTimelineQuery({ ...scope, anchorId }));
+  return anchorId;
 }

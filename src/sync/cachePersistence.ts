@@ -16,6 +16,8 @@ const WRITE_DELAY_MS = 500;
 const MAX_PERSISTED_PAGE_COUNT = 2;
 // Android cannot read an entry above about 2 MB, and a character takes up to 3 bytes.
 const STORAGE_LIMITS = { maxEntryLength: 600_000, maxTotalLength: 4_000_000 };
+/** In characters. It leaves room for the query's key and state. */
+const MAX_LIST_LENGTH = STORAGE_LIMITS.maxEntryLength - 1_000;
 
 const infiniteDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
@@ -28,11 +30,24 @@ function keepFirstPages(data: unknown): unknown {
   };
 }
 
+/** Returns the leading items whose JSON fits into one entry. */
+function keepFirstItems(items: readonly unknown[]): unknown[] {
+  let totalLength = 0;
+  const excessIndex = items.findIndex(
+    (item) => (totalLength += JSON.stringify(item).length + 1) > MAX_LIST_LENGTH,
+  );
+  return items.slice(0, excessIndex < 0 ? undefined : excessIndex);
+}
+
+function limitData(data: unknown): unknown {
+  return Array.isArray(data) ? keepFirstItems(data) : keepFirstPages(data);
+}
+
 function serializeQuery({ state, ...query }: PersistedQuery): string {
   const getStoredData = queryClient.getQueryCache().get(query.queryHash)?.meta?.getStoredData;
   return JSON.stringify({
     ...query,
-    state: { data: getStoredData?.() ?? keepFirstPages(state.data), dataUpdatedAt: state.dataUpdatedAt },
+    state: { data: limitData(getStoredData?.() ?? state.data), dataUpdatedAt: state.dataUpdatedAt },
   });
 }
 

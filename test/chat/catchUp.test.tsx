@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/api/queryClient';
-import { timelineQuery } from '../../src/api/timelines';
+import { getTimelineQuery } from '../../src/api/timelines';
 import { loadNewerMessages, loadOlderMessages } from '../../src/sync/chat/messageCache';
 import type { TimelineScope } from '../../src/utils/chat/timeline';
 import { changeAppState, goOffline, goOnline, restartApp, server } from '../support';
@@ -20,7 +20,7 @@ const LATEST: TimelineScope = { conversationId: CONVERSATION_ID };
 beforeAll(stubListLayout);
 
 function getCachedMessages(scope = LATEST) {
-  return queryClient.getQueryData(timelineQuery(scope).queryKey)?.messages ?? [];
+  return queryClient.getQueryData(getTimelineQuery(scope).queryKey)?.messages ?? [];
 }
 
 async function getStoredTimelines() {
@@ -48,13 +48,13 @@ test('an old post that was pinned while offline joins the pins', async () => {
   const { messages } = await renderChat({
     messages: [createMessage(1), createMessage(2, { pinned: true, revision: 2 })],
   });
-  await queryClient.fetchQuery(timelineQuery(pins));
+  await queryClient.fetchQuery(getTimelineQuery(pins));
   await goOffline();
   messages[0] = createMessage(1, { pinned: true, revision: 2 });
 
   await goOnline();
 
-  expect((await queryClient.fetchQuery(timelineQuery(pins))).messages).toEqual(messages);
+  expect((await queryClient.fetchQuery(getTimelineQuery(pins))).messages).toEqual(messages);
 });
 
 test('a live event does not move the cursor past a message that was missed', async () => {
@@ -93,7 +93,7 @@ test('after a long absence the chat starts again at the newest page, without a g
 test('a range around an old message ignores new events until it has reached the end', async () => {
   const anchored = { ...LATEST, anchorId: 'message-1' };
   const { messages } = await renderChat({ messages: createMessages(80) });
-  await queryClient.fetchQuery(timelineQuery(anchored));
+  await queryClient.fetchQuery(getTimelineQuery(anchored));
   messages.push(createMessage(81));
   server.emit('message:new', createMessage(81));
   await waitFor(() => expect(getCachedMessages().at(-1)?.id).toBe('message-81'));

@@ -88,7 +88,7 @@ export async function renderChat({ messages = [], bots = [], messageId, ...optio
 
   await renderApp(options);
   await openChat(messageId);
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   if (bots.length > 0) await screen.findByText(/bots? o(n|ff)line/);
   return messageServer;
 }

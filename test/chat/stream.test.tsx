@@ -110,6 +110,28 @@ test('unread messages get the new-messages line and are marked as read', async (
   expect(screen.getByText('New messages')).toBeOnTheScreen();
 });
 
+const renderChatWithManyUnread = () =>
+  renderChat({
+    messages: createMessages(500),
+    conversation: { lastReadAt: getMessageTime(200), unreadCount: 100 },
+  });
+
+test('a chat opens at its first unread message, also when that is older than the newest page', async () => {
+  await renderChatWithManyUnread();
+
+  expect(await screen.findByText('New messages')).toBeOnTheScreen();
+  expect(screen.getByText('Message 201')).toBeOnTheScreen();
+  expect(getReadMarks()).not.toContain(getMessageTime(500));
+});
+
+test('jumping from the first unread message to the latest marks the chat as read', async () => {
+  await renderChatWithManyUnread();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Jump to latest' }));
+
+  await waitFor(() => expect(getReadMarks().at(-1)).toBe(getMessageTime(500)));
+});
+
 test('a message that arrives in the background is marked as read only on return', async () => {
   await renderChat();
   await changeAppState('background');

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '../../src/api/queryClient';
-import { timelineQuery } from '../../src/api/timelines';
+import { getTimelineQuery } from '../../src/api/timelines';
 import { useSendQueueStore } from '../../src/stores/sendQueueStore';
 import { getSession } from '../../src/stores/sessionStore';
 import { enqueueMessage } from '../../src/sync/chat/sendQueue';
@@ -20,7 +20,7 @@ async function renderChats(messages = []) {
 }
 
 function waitUntilCached(messageCount: number) {
-  const { queryKey } = timelineQuery({ conversationId: CONVERSATION_ID });
+  const { queryKey } = getTimelineQuery({ conversationId: CONVERSATION_ID });
   return waitFor(() => expect(queryClient.getQueryData(queryKey)?.messages).toHaveLength(messageCount));
 }
 

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
+import { getAlarmListQuery } from '../../src/api/alarms';
 import { MEMORY_ONLY, queryClient } from '../../src/api/queryClient';
 import { createBoundedStorage } from '../../src/sync/boundedStorage';
 import { startCachePersistence } from '../../src/sync/cachePersistence';
+import { createAlarm } from '../alarms/alarmFactories';
 import { createUser } from '../support/factories';
 
 const session = { serverAddress: 'https://plant.example', token: 'token-1', user: createUser() };
@@ -37,6 +39,26 @@ test('an infinite query is stored with its first two pages', async () => {
   );
 
   expect(queryClient.getQueryData(['paged'])).toEqual({ pages: ['a', 'b'], pageParams: [1, 2] });
+});
+
+test('a list that exceeds the entry size is stored with the items that fit', async () => {
+  const items = ['a', 'b', 'c'].map((letter) => letter.repeat(250_000));
+
+  await relaunchAfter(() => queryClient.setQueryData(['list'], items));
+
+  expect(queryClient.getQueryData(['list'])).toHaveLength(2);
+});
+
+test('of 2,000 open alarms, the stored ones include the critical alarm that arrived last', async () => {
+  const warnings = Array.from({ length: 1_999 }, (_, index) =>
+    createAlarm({ id: `warning-${index}`, severity: 'warning' }),
+  );
+  const alarms = [...warnings, createAlarm({ id: 'critical', severity: 'critical' })];
+  const options = getAlarmListQuery('ecosystem-1', 'open');
+
+  await relaunchAfter(() => queryClient.fetchQuery({ ...options, queryFn: () => alarms }));
+
+  expect(queryClient.getQueryData(options.queryKey)?.[0]?.id).toBe('critical');
 });
 
 test('the same user ID on another server has its own cache', async () => {

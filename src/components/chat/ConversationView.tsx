@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -45,7 +45,9 @@ export function ConversationView(props: ConversationViewProps) {
     [conversationId, threadId, filter],
   );
   const participants = useParticipants(conversation);
-  const { focus, showMessage, showLatest } = useStreamFocus(scope, messageId);
+  // The read mark at opening, so that the new-messages line stays where it was.
+  const [unreadAfter] = useState(conversation.unreadCount > 0 ? conversation.lastReadAt : null);
+  const { focus, isLocatingUnread, showMessage, showLatest } = useStreamFocus(scope, unreadAfter, messageId);
   const sendMessage = useSendMessage({ ecosystemId, conversationId, threadId: threadId ?? null }, showLatest);
   const draftKey = getDraftKey(conversationId, threadId);
 
@@ -87,6 +89,8 @@ export function ConversationView(props: ConversationViewProps) {
           conversation={conversation}
           scope={scope}
           focus={focus}
+          unreadAfter={unreadAfter}
+          isLocatingUnread={isLocatingUnread}
           header={header}
           emptyState={emptyState}
           onOpenThread={onOpenThread}

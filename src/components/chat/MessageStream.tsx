@@ -9,7 +9,7 @@ import type { StreamFocus } from '../../hooks/chat/useStreamFocus';
 import { useStreamRows } from '../../hooks/chat/useStreamRows';
 import { useTimeline } from '../../hooks/chat/useTimeline';
 import { trimTimeline } from '../../sync/chat/messageCache';
-import type { TimelineScope } from '../../utils/chat/timeline';
+import { startsAfter, type TimelineScope } from '../../utils/chat/timeline';
 import { QueryBoundary } from '../ui';
 import { MessageList } from './MessageList';
 import { PageLoaderRow } from './PageLoaderRow';
@@ -19,26 +19,36 @@ interface MessageStreamProps {
   conversation: Conversation;
   scope: TimelineScope;
   focus: StreamFocus;
+  unreadAfter: string | null;
+  /** True until it is known whether the first unread message needs a range of its own. */
+  isLocatingUnread: boolean;
   header?: ReactElement;
   emptyState: ReactElement;
   onOpenThread?: (post: Message) => void;
   onShowLatest: () => void;
 }
 
-export function MessageStream({ conversation, scope, emptyState, ...listProps }: MessageStreamProps) {
+export function MessageStream(props: MessageStreamProps) {
+  const { conversation, scope, unreadAfter, isLocatingUnread, emptyState, ...listProps } = props;
   const { anchorId } = listProps.focus;
   const { query, older, newer } = useTimeline({ ...scope, anchorId });
-  const { unreadAfter, reportSeen } = useReadTracking(conversation, query.data);
+  const { reportSeen } = useReadTracking(conversation, query.data);
   const rows = useStreamRows(scope, query.data, unreadAfter);
   const [wasStaleAtMount] = useState(query.isStale);
   // A cached stream may lack its unread messages. Once they arrive, the list opens again at the first of them.
   const isAwaitingUnread =
     unreadAfter !== null &&
+    anchorId === undefined &&
     wasStaleAtMount &&
     !query.isFetchedAfterMount &&
     (query.data?.messages.at(-1)?.createdAt ?? '') < (conversation.lastMessage?.createdAt ?? '');
   // Queued messages show even where the history could not be loaded.
   const hasContent = query.data !== undefined || (query.isError && rows.length > 0);
+
+  // Showing the newest range meanwhile would mark everything as read.
+  if (isLocatingUnread && unreadAfter !== null && query.data && startsAfter(query.data, unreadAfter)) {
+    return <StreamSkeleton />;
+  }
 
   // A thread's post stays readable when its replies cannot be loaded.
   if (!hasContent && listProps.header && isRetryableError(query.error)) {

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, hasErrorStatus, isNetworkError, UNEXPECTED_RESPONSE_CODE } from '../../api/apiError';
+import {
+  hasErrorCode,
+  hasErrorStatus,
+  isCertificateError,
+  isNetworkError,
+  UNEXPECTED_RESPONSE_CODE,
+} from '../../api/apiError';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { EntryNotice } from './EntryNotice';
 
@@ -15,7 +21,7 @@ export function AuthenticationFailure({ error, refusal }: AuthenticationFailureP
 
   function describeFailure() {
     const unreachableTitle = t('common:errors.network_error');
-    // The platforms report an untrusted certificate like any other failed connection.
+    if (isCertificateError(error)) return { title: unreachableTitle, hint: t('signIn.certificateHint') };
     if (isNetworkError(error)) return { title: unreachableTitle, hint: t('signIn.unreachableHint') };
     if (hasErrorStatus(error, 401) || hasErrorStatus(error, 403)) return refusal;
     if (hasErrorCode(error, UNEXPECTED_RESPONSE_CODE) || hasErrorStatus(error, 404)) {

@@ -15,7 +15,6 @@ function subscribeToAppState(listener: () => void): () => void {
 
 /** Moves the read mark to the newest message seen, while the screen is really in front of the user. */
 export function useReadTracking(conversation: Conversation, timeline: Timeline | undefined) {
-  const [unreadAfter] = useState(conversation.unreadCount > 0 ? conversation.lastReadAt : null);
   const [seenUntil, setSeenUntil] = useState<string | null>(null);
   const markRead = useMarkRead(conversation.id);
   const isFocused = useIsFocused();
@@ -27,6 +26,5 @@ export function useReadTracking(conversation: Conversation, timeline: Timeline |
     if (readUntil && isFocused && isInForeground) markRead(readUntil);
   }, [readUntil, isFocused, isInForeground, markRead]);
 
-  /** `unreadAfter` is the read mark at opening, so that the new-messages line stays where it was. */
-  return { unreadAfter, reportSeen: setSeenUntil };
+  return { reportSeen: setSeenUntil };
 }

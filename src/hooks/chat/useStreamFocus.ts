@@ -1,46 +1,63 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { queryClient } from '../../api/queryClient';
-import { timelineQuery } from '../../api/timelines';
-import { showToast } from '../../components/ui';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { loadFirstUnreadRange, getTimelineQuery } from '../../api/timelines';
+import { showErrorToast } from '../../components/ui';
+import { runInBackground } from '../../services/reportError';
+import { isOffline } from '../../stores/connectionStore';
 import type { TimelineScope } from '../../utils/chat/timeline';
 
 /** Where a stream should scroll. Each request is a new object, also for the same message. */
 export interface StreamFocus {
-  /** Absent for the newest message. */
+  /** Absent for the newest or the first unread message. */
   messageId?: string;
   /** Set while the stream shows a range around an old message. */
   anchorId?: string;
+  isFirstUnread?: boolean;
 }
 
 function isLoaded(scope: TimelineScope, messageId: string): boolean {
-  const timeline = queryClient.getQueryData(timelineQuery(scope).queryKey);
+  const timeline = queryClient.getQueryData(getTimelineQuery(scope).queryKey);
   return timeline?.messages.some(({ id }) => id === messageId) ?? false;
 }
 
-function getFocus(scope: TimelineScope, messageId: string | undefined): StreamFocus {
-  return messageId && !isLoaded(scope, messageId) ? { messageId, anchorId: messageId } : { messageId };
+function getMessageFocus(scope: TimelineScope, messageId: string): StreamFocus {
+  return isLoaded(scope, messageId) ? { messageId } : { messageId, anchorId: messageId };
 }
 
-/** `scope` must be memoized. */
-export function useStreamFocus(scope: TimelineScope, initialMessageId?: string) {
-  const [focus, setFocus] = useState(() => getFocus(scope, initialMessageId));
+/** Starts at `initialMessageId`, or else at the first message after `unreadAfter`. `scope` must be memoized. */
+export function useStreamFocus(scope: TimelineScope, unreadAfter: string | null, initialMessageId?: string) {
+  const [focus, setFocus] = useState<StreamFocus>(() =>
+    initialMessageId ? getMessageFocus(scope, initialMessageId) : { isFirstUnread: unreadAfter !== null },
+  );
+  const [isLookupDone, setIsLookupDone] = useState(isOffline);
   const { anchorId } = focus;
+  const isLocatingUnread = focus.isFirstUnread === true && !isLookupDone;
+
+  useEffect(() => {
+    if (!isLocatingUnread || unreadAfter === null) return;
+    const lookup = loadFirstUnreadRange(scope, unreadAfter)
+      .then((unreadId) =>
+        setFocus((current) =>
+          unreadId && current.isFirstUnread ? { isFirstUnread: true, anchorId: unreadId } : current,
+        ),
+      )
+      .finally(() => setIsLookupDone(true));
+    runInBackground(lookup, 'Loading the first unread message');
+  }, [isLocatingUnread, scope, unreadAfter]);
 
   const showMessage = useCallback(
     (messageId: string) => {
       if (isLoaded({ ...scope, anchorId }, messageId)) return setFocus({ messageId, anchorId });
-      const nextFocus = getFocus(scope, messageId);
+      const nextFocus = getMessageFocus(scope, messageId);
       // Loading first leaves the stream where it is if that fails.
-      queryClient.ensureQueryData(timelineQuery({ ...scope, anchorId: nextFocus.anchorId })).then(
-        () => setFocus(nextFocus),
-        (error: unknown) => showToast(getErrorMessage(error), { tone: 'critical' }),
-      );
+      queryClient
+        .ensureQueryData(getTimelineQuery({ ...scope, anchorId: nextFocus.anchorId }))
+        .then(() => setFocus(nextFocus), showErrorToast);
     },
     [scope, anchorId],
   );
   const showLatest = useCallback(() => setFocus({}), []);
 
-  return { focus, showMessage, showLatest };
+  return { focus, isLocatingUnread, showMessage, showLatest };
 }

@@ -16,10 +16,10 @@ function findMessageIndex(rows: readonly StreamRow[], messageId: string | undefi
 }
 
 /** One row earlier than the focused or first unread message, for context. Undefined opens at the end. */
-function getInitialIndex(rows: readonly StreamRow[], { messageId }: StreamFocus): number | undefined {
-  const index = messageId
-    ? findMessageIndex(rows, messageId)
-    : rows.findIndex((row) => row.kind === 'unread');
+function getInitialIndex(rows: readonly StreamRow[], focus: StreamFocus): number | undefined {
+  const index = focus.isFirstUnread
+    ? rows.findIndex((row) => row.kind === 'unread')
+    : findMessageIndex(rows, focus.messageId);
   return index < 0 ? undefined : Math.max(index - 1, 0);
 }
 

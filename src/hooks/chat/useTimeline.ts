@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import { timelineQuery } from '../../api/timelines';
+import { getTimelineQuery } from '../../api/timelines';
 import { loadNewerMessages, loadOlderMessages, trimTimeline } from '../../sync/chat/messageCache';
 import type { TimelineScope } from '../../utils/chat/timeline';
 
@@ -23,7 +23,7 @@ export function useTimeline({ conversationId, filter, threadId, anchorId }: Time
     () => ({ conversationId, filter, threadId, anchorId }),
     [conversationId, filter, threadId, anchorId],
   );
-  const query = useQuery(timelineQuery(scope));
+  const query = useQuery(getTimelineQuery(scope));
   const older = usePageLoader(query.data?.hasOlder ?? false, () => loadOlderMessages(scope));
   const newer = usePageLoader(query.data?.hasNewer ?? false, () => loadNewerMessages(scope));
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getMessageQuery } from '../../api/messages';
 import { queryClient } from '../../api/queryClient';
-import { timelineQuery } from '../../api/timelines';
+import { getTimelineQuery } from '../../api/timelines';
 
 const POST_FILTERS = ['posts', 'pinned'] as const;
 
@@ -13,7 +13,7 @@ export function usePost(conversationId: string, postId: string) {
     initialData: () =>
       POST_FILTERS.flatMap(
         (filter) =>
-          queryClient.getQueryData(timelineQuery({ conversationId, filter }).queryKey)?.messages ?? [],
+          queryClient.getQueryData(getTimelineQuery({ conversationId, filter }).queryKey)?.messages ?? [],
       ).find(({ id }) => id === postId),
     initialDataUpdatedAt: 0,
   });

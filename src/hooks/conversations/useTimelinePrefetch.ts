@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { Conversation } from '../../api/conversations';
 import { queryClient } from '../../api/queryClient';
-import { timelineQuery } from '../../api/timelines';
+import { getTimelineQuery } from '../../api/timelines';
 import { getLastMessageTime } from '../../sync/conversationCache';
 import { useIsLive } from '../useConnection';
 import { sortByActivity } from './useConversations';
@@ -13,7 +13,7 @@ const MAX_PREFETCH_COUNT = 15;
 /** A timeline that is cached and not invalidated is kept current by events. */
 async function prefetchTimeline(conversation: Conversation): Promise<void> {
   const filter = conversation.kind === 'topic' ? 'posts' : undefined;
-  const options = timelineQuery({ conversationId: conversation.id, filter });
+  const options = getTimelineQuery({ conversationId: conversation.id, filter });
   const state = queryClient.getQueryState(options.queryKey);
   const isCurrent =
     state?.data && (!state.isInvalidated || state.data.syncedUntil >= getLastMessageTime(conversation));

@@ -5,7 +5,7 @@ import {
   getTimelineScope,
   getTimelinesKey,
   RETAINED_MESSAGE_COUNT,
-  timelineQuery,
+  getTimelineQuery,
 } from '../../api/timelines';
 import {
   applyMessages,
@@ -25,27 +25,27 @@ export function cacheMessage(message: Message): void {
     .getQueryCache()
     .findAll({ queryKey: getTimelinesKey(message.conversationId) })) {
     const maxCount = query.getObserversCount() > 0 ? Infinity : RETAINED_MESSAGE_COUNT;
-    updateCachedData(timelineQuery(getTimelineScope(query.queryKey)).queryKey, (timeline) =>
+    updateCachedData(getTimelineQuery(getTimelineScope(query.queryKey)).queryKey, (timeline) =>
       keepNewestMessages(applyMessages(timeline, [message]), maxCount),
     );
   }
 }
 
 export function trimTimeline(scope: TimelineScope): void {
-  updateCachedData(timelineQuery(scope).queryKey, (timeline) =>
+  updateCachedData(getTimelineQuery(scope).queryKey, (timeline) =>
     keepNewestMessages(timeline, RETAINED_MESSAGE_COUNT),
   );
 }
 
 function getCachedTimeline(scope: TimelineScope): Timeline | undefined {
-  return queryClient.getQueryData(timelineQuery(scope).queryKey);
+  return queryClient.getQueryData(getTimelineQuery(scope).queryKey);
 }
 
 export async function loadOlderMessages(scope: TimelineScope): Promise<void> {
   const before = getCachedTimeline(scope)?.messages[0]?.createdAt;
   const page = await fetchTimelinePage(scope, { before });
   // A page fits only where it was requested: the timeline may have been trimmed or replaced since.
-  updateCachedData(timelineQuery(scope).queryKey, (timeline) =>
+  updateCachedData(getTimelineQuery(scope).queryKey, (timeline) =>
     timeline.messages[0]?.createdAt === before
       ? { ...mergeMessages(timeline, page.items), hasOlder: page.olderCursor !== null }
       : timeline,
@@ -53,7 +53,7 @@ export async function loadOlderMessages(scope: TimelineScope): Promise<void> {
 }
 
 export async function loadNewerMessages(scope: TimelineScope): Promise<void> {
-  const { queryKey } = timelineQuery(scope);
+  const { queryKey } = getTimelineQuery(scope);
   const after = getCachedTimeline(scope)?.syncedUntil;
   const page = await fetchTimelinePage(scope, { after });
   const syncedUntil = page.items.at(-1)?.createdAt;

@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Message } from '../../api/messages';
 import type { QueuedMessage } from '../../stores/sendQueueStore';
+import { startsAfter } from './timeline';
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;
 
@@ -54,8 +55,7 @@ function continuesGroup(previous: MessageRow, message: Message, layout: MessageL
 }
 
 function findFirstUnreadIndex({ messages, userId, unreadAfter, hasOlder }: StreamInput): number {
-  const [oldest] = messages;
-  if (unreadAfter === null || (hasOlder && oldest && oldest.createdAt > unreadAfter)) return -1;
+  if (unreadAfter === null || startsAfter({ messages, hasOlder }, unreadAfter)) return -1;
   return messages.findIndex((message) => message.createdAt > unreadAfter && !isOwnMessage(message, userId));
 }
 

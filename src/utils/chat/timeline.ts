@@ -43,6 +43,14 @@ function isInRange({ createdAt }: Message, { messages, syncedUntil, hasOlder, ha
   return !hasNewer || createdAt <= syncedUntil;
 }
 
+/** True if messages that follow `time` may be missing before the oldest loaded one. */
+export function startsAfter(
+  { messages, hasOlder }: { messages: readonly Message[]; hasOlder: boolean },
+  time: string,
+): boolean {
+  return hasOlder && (messages[0]?.createdAt ?? EPOCH) > time;
+}
+
 /** Adds `incoming` in order and keeps the higher revision of each. Unchanged messages keep their identity. */
 export function mergeMessages(timeline: Timeline, incoming: readonly Message[]): Timeline {
   const messagesById = new Map(timeline.messages.map((message) => [message.id, message]));

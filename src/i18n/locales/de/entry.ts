@@ -26,8 +26,9 @@ export const entry: typeof english = {
     submit: 'Anmelden',
     useInviteCode: 'Ich habe einen Einladungscode',
     failedHint: 'Prüfen Sie Benutzer-ID und Passwort.',
-    unreachableHint:
-      'Prüfen Sie die Adresse und Ihr Netzwerk. Nutzt der Server ein Firmenzertifikat, muss es auf diesem Telefon installiert sein.',
+    unreachableHint: 'Prüfen Sie die Adresse und Ihr Netzwerk.',
+    certificateHint:
+      'Dieses Telefon vertraut dem Zertifikat des Servers nicht. Ist es ein Firmenzertifikat, lassen Sie es von Ihrem Admin installieren.',
     wrongServerHint: 'Unter dieser Adresse antwortet kein Shiftwire-Server. Fragen Sie Ihren Admin.',
     expired: 'Sie wurden abgemeldet',
     expiredHint: 'Melden Sie sich erneut an. Nicht gesendete Nachrichten und Antworten bleiben erhalten.',

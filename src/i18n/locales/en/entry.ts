@@ -24,8 +24,9 @@ export const entry = {
     submit: 'Sign in',
     useInviteCode: 'I have an invite code',
     failedHint: 'Check your user ID and password.',
-    unreachableHint:
-      'Check the address and your network. If the server uses a company certificate, it must be installed on this phone.',
+    unreachableHint: 'Check the address and your network.',
+    certificateHint:
+      "This phone does not trust the server's certificate. If it is a company certificate, ask your admin to install it.",
     wrongServerHint: 'No Shiftwire server answers at this address. Check it with your admin.',
     expired: 'You were signed out',
     expiredHint: 'Sign in again. Your unsent messages and answers are kept.',

@@ -26,8 +26,9 @@ export const entry: typeof english = {
     submit: 'Iniciar sesión',
     useInviteCode: 'Tengo un código de invitación',
     failedHint: 'Compruebe su ID de usuario y su contraseña.',
-    unreachableHint:
-      'Compruebe la dirección y su red. Si el servidor usa un certificado de la empresa, debe estar instalado en este teléfono.',
+    unreachableHint: 'Compruebe la dirección y su red.',
+    certificateHint:
+      'Este teléfono no confía en el certificado del servidor. Si es un certificado de la empresa, pida a su administrador que lo instale.',
     wrongServerHint:
       'Ningún servidor de Shiftwire responde en esta dirección. Consúltela con su administrador.',
     expired: 'Se ha cerrado su sesión',
