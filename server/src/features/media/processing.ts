@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { ApiError } from '../../http/errors.js';
 import { createSizeError, MAX_BYTES, MAX_IMAGE_MEGAPIXELS } from './limits.js';
 import type { ReceivedFile } from './multipart.js';
+import { eraseVideoMetadata } from './video-metadata.js';
 
 const IMAGE_FORMATS_BY_MIME = new Map<string, 'jpeg' | 'png' | 'webp' | 'gif'>([
   ['image/jpeg', 'jpeg'],
@@ -55,10 +56,13 @@ async function encodeImage(file: ReceivedFile, format: 'jpeg' | 'png' | 'webp' |
   return { path, size, thumbnailPath, dimensions: { width, height: pageHeight ?? height } };
 }
 
-/** Detects the type from the content. An image is turned upright and gets a thumbnail; a video stays as it is. */
+/** Detects the type from the content and removes the metadata. An image is turned upright and gets a thumbnail. */
 export async function processFile(file: ReceivedFile): Promise<ProcessedFile> {
   const mime = (await fileTypeFromFile(file.path))?.mime ?? 'unknown';
-  if (VIDEO_MIMES.includes(mime)) return { path: file.path, size: file.size, mime };
+  if (VIDEO_MIMES.includes(mime)) {
+    await eraseVideoMetadata(file.path, mime);
+    return { path: file.path, size: file.size, mime };
+  }
 
   const format = IMAGE_FORMATS_BY_MIME.get(mime);
   if (!format) {
