@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+/** Leaves room for the largest video, which would otherwise be retried forever. */
+const MIN_UPLOAD_LIMIT_MEGABYTES = 256;
+/** The counter is a 32-bit number of kilobytes. */
+const MAX_UPLOAD_LIMIT_MEGABYTES = 1_000_000;
+
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const proxyAddressSchema = z.union([
@@ -53,6 +58,13 @@ const settingsSchema = z.object({
   APNS_HOST: z.string().default('api.push.apple.com'),
   APNS_CRITICAL_ALERTS: z.stringbool().default(false),
   BOT_RATE_LIMIT_PER_SECOND: z.coerce.number().int().positive().default(100),
+  USER_WRITE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  UPLOAD_LIMIT_MEGABYTES_PER_DAY: z.coerce
+    .number()
+    .int()
+    .min(MIN_UPLOAD_LIMIT_MEGABYTES)
+    .max(MAX_UPLOAD_LIMIT_MEGABYTES)
+    .default(5_120),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -28,7 +28,7 @@ export interface QueuedMessage {
   deadlineMs: number;
   /** `sending` and `unconfirmed` mean that the server may have the message. */
   state: 'waiting' | 'sending' | 'unconfirmed' | 'failed';
-  /** The server's refusal, in state `failed`. */
+  /** The server's refusal: in state `failed`, or while the upload limit delays the message. */
   error: { code: string; status: number | null } | null;
 }
 

@@ -55,7 +55,11 @@ export function createNotFoundError(entityName: string, id: string): ApiError {
   return new ApiError('not_found', `${entityName} ${JSON.stringify(id)} was not found`);
 }
 
+export function getRetryAfterSeconds(retryAfterMs: number): number {
+  return Math.max(1, Math.ceil(retryAfterMs / 1000));
+}
+
 export function createRateLimitError(limitDescription: string, retryAfterMs: number): ApiError {
-  const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / 1000));
-  return new ApiError('rate_limited', `Rate limit exceeded: ${limitDescription}`, { retryAfterSeconds });
+  const details = { retryAfterSeconds: getRetryAfterSeconds(retryAfterMs) };
+  return new ApiError('rate_limited', `Rate limit exceeded: ${limitDescription}`, details);
 }

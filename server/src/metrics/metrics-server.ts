@@ -1,17 +1,14 @@
 import { createServer, type Server as HttpServer } from 'node:http';
 import express from 'express';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import { closeHttpServer, listenOnPort } from '../http/http-server.js';
+import { getRoutePath } from '../http/route-path.js';
 import type { SocketServer } from '../realtime/socket-server.js';
 import { registerJobMetrics } from './job-metrics.js';
 
 /** The last bucket holds long polls, which last up to 25 s. */
 const DURATION_BUCKETS_SECONDS = [0.005, 0.025, 0.1, 0.25, 1, 5, 30];
-
-/** Express adds the matched route to the request. */
-const routedRequestSchema = z.object({ route: z.object({ path: z.string() }) });
 
 function registerRequestMetrics(registry: Registry, apiServer: HttpServer): void {
   const histogram = new Histogram({
@@ -25,7 +22,7 @@ function registerRequestMetrics(registry: Registry, apiServer: HttpServer): void
     const stopTimer = histogram.startTimer();
     response.once('finish', () => {
       // The requested path would create one time series per ID.
-      const route = routedRequestSchema.safeParse(request).data?.route.path ?? 'unmatched';
+      const route = getRoutePath(request);
       stopTimer({ method: request.method, route, status: response.statusCode });
     });
   });

@@ -19,6 +19,7 @@ export async function startTestServer(environment = {}, options: Partial<ServerO
     DATABASE_URL: getDatabaseUrl(databaseName),
     PORT: '0',
     MEDIA_DIRECTORY: mediaDirectory,
+    USER_WRITE_LIMIT_PER_MINUTE: '1000000',
     ...environment,
   });
   const logLines: string[] = [];

@@ -39,7 +39,7 @@ function QueueStatus({ queued }: QueuedMessageProps) {
   if (queued.isCommand && queued.state === 'unconfirmed') {
     return <StatusLine icon="help-circle-outline" tone="warning" text={t('status.mayHaveRun')} />;
   }
-  return <StatusLine icon="time-outline" text={t('status.pending')} />;
+  return <StatusLine icon="time-outline" text={t('status.pending')} detail={getRefusalReason(queued)} />;
 }
 
 export function QueuedMessageView({ queued }: QueuedMessageProps) {

@@ -56,6 +56,7 @@ async function uploadAttachment(
     setUploadProgress(local.fileName, null),
   );
   await updateQueuedMessage(clientId, ({ attachments }) => ({
+    error: null,
     attachments: attachments.map((entry) =>
       entry.local.fileName === local.fileName ? { local, uploaded } : entry,
     ),
@@ -96,6 +97,8 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
   reportError(error, 'Sending a queued message');
   await updateQueuedMessage(clientId, ({ state }) => ({
     state: state === 'sending' ? 'unconfirmed' : state,
+    // This wait can last for hours, so the message shows its reason.
+    error: hasErrorCode(error, 'upload_limit_reached') ? { code: 'upload_limit_reached', status: 429 } : null,
   }));
   return { kind: 'retry', error };
 }

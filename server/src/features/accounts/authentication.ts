@@ -3,6 +3,7 @@ import { type AccessRule, getBearerToken } from '../../http/access.js';
 import { ApiError } from '../../http/errors.js';
 import { hashSecret } from '../../secrets.js';
 import { findSession, markSessionUsed, type Session } from './session-queries.js';
+import { enforceWriteLimit } from './write-limit.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 30 * 24 * 3_600_000;
 /** Limits the writes that reads cause. */
@@ -27,7 +28,11 @@ export async function authenticateSession(context: ServerContext, token: string 
 
 export const requireUser: AccessRule<UserCaller> = {
   name: 'user',
-  resolveCaller: (context, request) => authenticateSession(context, getBearerToken(request)),
+  async resolveCaller(context, request) {
+    const caller = await authenticateSession(context, getBearerToken(request));
+    await enforceWriteLimit(context.userWriteLimiter, caller.userId, request);
+    return caller;
+  },
 };
 
 export const requireServerAdmin: AccessRule<UserCaller> = {

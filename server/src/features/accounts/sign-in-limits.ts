@@ -1,6 +1,7 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { type RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../../database/database.js';
 import { translateConnectionError } from '../../database/errors.js';
+import { createSharedRateLimiter } from '../../database/rate-limiter.js';
 import { createRateLimitError } from '../../http/errors.js';
 import { hashSecret } from '../../secrets.js';
 
@@ -21,15 +22,7 @@ export interface SignInAttempt {
 
 export function createSignInLimiters(database: Database): SignInLimiters {
   const createLimiter = (keyPrefix: string, points: number) =>
-    new RateLimiterPostgres({
-      storeClient: database.pool,
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      duration: WINDOW_SECONDS,
-      keyPrefix,
-      points,
-    });
+    createSharedRateLimiter(database, { keyPrefix, points, duration: WINDOW_SECONDS });
   return {
     account: createLimiter('account', MAX_FAILURES_PER_ACCOUNT),
     address: createLimiter('address', MAX_FAILURES_PER_ADDRESS),

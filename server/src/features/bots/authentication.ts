@@ -2,12 +2,13 @@ import type { Request } from 'express';
 import type { ServerContext } from '../../context.js';
 import { type AccessRule, getBearerToken } from '../../http/access.js';
 import { ApiError, createRateLimitError } from '../../http/errors.js';
+import { getRoutePath } from '../../http/route-path.js';
 import { hashSecret } from '../../secrets.js';
 import { recordBotActivity } from './activity.js';
 import type { BotRefusal } from './activity-schemas.js';
 import { recordBotContact } from './presence.js';
 import type { SecretOwner } from './queries.js';
-import { describeRefusal, getRoutePath } from './refusal.js';
+import { describeRefusal } from './refusal.js';
 import type { BotIdentity } from './schemas.js';
 
 export type BotCaller = BotIdentity;

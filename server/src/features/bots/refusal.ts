@@ -1,6 +1,7 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 import type { ApiError, ErrorCode } from '../../http/errors.js';
+import { getRoutePath } from '../../http/route-path.js';
 import type { BotRefusal } from './activity-schemas.js';
 
 type RefusalReason = BotRefusal['reason'];
@@ -10,16 +11,11 @@ const REASONS_BY_ERROR_CODE: Partial<Record<ErrorCode, RefusalReason>> = {
   payload_too_large: 'body_too_large',
   unsupported_media_type: 'unsupported_type',
   rate_limited: 'rate_limited',
+  upload_limit_reached: 'rate_limited',
   not_found: 'not_found',
 };
 
 const issuesSchema = z.array(z.object({ path: z.string(), message: z.string() })).catch([]);
-const routeSchema = z.object({ path: z.string() });
-
-/** Returns the path pattern of the matched route, which holds nothing that the bot chose. */
-export function getRoutePath(request: Request): string {
-  return routeSchema.parse(request.route).path;
-}
 
 function classifyIssueMessage(message: string): RefusalReason {
   if (message.endsWith('received undefined')) return 'parameter_missing';

@@ -20,19 +20,22 @@ function translateMultipartError(error: unknown): never {
   throw createInputError('file', 'expected a complete multipart body with exactly one part, named "file"');
 }
 
+/** Returns the largest size that the request's file can have, or refuses the request by its headers. */
+export function getDeclaredByteCount(request: Request): number {
+  if (!request.is('multipart/form-data')) {
+    throw new ApiError('unsupported_media_type', 'Content-Type: send "multipart/form-data"');
+  }
+  const byteCount = Number(request.get('Content-Length') ?? MAX_BYTES.video);
+  if (byteCount > MAX_BYTES.video + MULTIPART_OVERHEAD_BYTES) throw createSizeError('video');
+  return byteCount;
+}
+
 /** Streams the request's `file` part into `directory`. */
 export async function receiveFile(
   request: Request,
   response: Response,
   directory: string,
 ): Promise<ReceivedFile> {
-  if (!request.is('multipart/form-data')) {
-    throw new ApiError('unsupported_media_type', 'Content-Type: send "multipart/form-data"');
-  }
-  if (Number(request.get('Content-Length')) > MAX_BYTES.video + MULTIPART_OVERHEAD_BYTES) {
-    throw createSizeError('video');
-  }
-
   const limits = { fileSize: MAX_BYTES.video, files: 1, fields: 0 };
   const parseMultipart = multer({ dest: directory, limits, defParamCharset: 'utf8' }).single('file');
   await promisify(parseMultipart)(request, response).catch(translateMultipartError);

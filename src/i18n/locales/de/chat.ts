@@ -122,6 +122,8 @@ export const chat: typeof english = {
     media_not_found: 'Ein Foto oder Video ist nicht mehr auf dem Server.',
     media_too_large: 'Ein Foto oder Video ist zu groß.',
     media_unsupported: 'Dieses Foto- oder Videoformat wird nicht unterstützt.',
+    upload_limit_reached:
+      'Sie haben Ihr Tageslimit für Fotos und Videos erreicht. Das Senden wird innerhalb von 24 Stunden automatisch fortgesetzt.',
     media_store_unavailable: 'Der Server kann gerade keine Dateien speichern.',
     file_missing: 'Ein Foto oder Video ist nicht mehr auf diesem Telefon.',
   },

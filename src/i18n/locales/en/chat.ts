@@ -118,6 +118,8 @@ export const chat = {
     media_not_found: 'A photo or video is no longer on the server.',
     media_too_large: 'A photo or video is too large.',
     media_unsupported: 'This kind of photo or video is not supported.',
+    upload_limit_reached:
+      'You have reached your daily limit for photos and videos. Sending continues automatically within 24 hours.',
     media_store_unavailable: 'The server cannot store files right now.',
     file_missing: 'A photo or video is no longer on this phone.',
   },

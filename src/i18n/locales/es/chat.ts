@@ -120,6 +120,8 @@ export const chat: typeof english = {
     media_not_found: 'Una foto o un vídeo ya no está en el servidor.',
     media_too_large: 'Una foto o un vídeo es demasiado grande.',
     media_unsupported: 'Este tipo de foto o vídeo no es compatible.',
+    upload_limit_reached:
+      'Ha alcanzado su límite diario de fotos y vídeos. El envío continuará automáticamente en un plazo de 24 horas.',
     media_store_unavailable: 'El servidor no puede guardar archivos ahora.',
     file_missing: 'Una foto o un vídeo ya no está en este teléfono.',
   },
