@@ -19,7 +19,7 @@ test('the curl examples of docs/bots.md raise and resolve an alarm and answer a 
   const env = {
     PATH: process.env.PATH,
     SHIFTWIRE_URL: testServer.url,
-    SHIFTWIRE_SECRET: bot.secret,
+    SHIFTWIRE_BOT_SECRET: bot.secret,
     COMMAND_ID: message.commands[0].id,
   };
 
