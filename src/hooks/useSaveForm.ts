@@ -28,8 +28,8 @@ export function useSaveForm<Values extends FieldValues>({
     }
   }
 
-  function submit() {
-    if (!isSubmitting) void handleSubmit(saveValues)();
+  async function submit() {
+    if (!isSubmitting) await handleSubmit(saveValues)();
   }
 
   return { control, setFocus, isDirty, isSubmitting, error: errors.root?.message, submit };

@@ -18,10 +18,13 @@ export function splitSearchWords(text: string): string[] {
   return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
+export function matchesPrefixes(words: readonly string[], prefixes: readonly string[]): boolean {
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
 /** True if each word of `searchText` starts a word of `text`. */
 export function matchesSearch(text: string, searchText: string): boolean {
-  const words = splitSearchWords(text);
-  return splitSearchWords(searchText).every((prefix) => words.some((word) => word.startsWith(prefix)));
+  return matchesPrefixes(splitSearchWords(text), splitSearchWords(searchText));
 }
 
 /** Returns the ranges of the words of `text` that a word of `searchText` starts. */

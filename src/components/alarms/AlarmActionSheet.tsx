@@ -6,6 +6,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { MAX_ALARM_COMMENT_LENGTH, type AlarmAction } from '../../api/alarms';
 import { attemptAlarmAction } from '../../hooks/alarms/alarmActions';
 import { useFormatter } from '../../utils/formatter';
+import { getTrimmedLength } from '../../utils/getTrimmedLength';
 import { ConfirmSheet, ControlledTextField, Field, SegmentedControl } from '../ui';
 
 export type AlarmSheetKind = Exclude<AlarmAction['kind'], 'unshelve'>;
@@ -37,7 +38,7 @@ export function AlarmActionSheet({ alarmId, kind, onClose }: AlarmActionSheetPro
   const fieldKind = fieldKinds[kind];
 
   function validateComment(comment: string) {
-    const length = Array.from(comment.trim()).length;
+    const length = getTrimmedLength(comment);
     if (length > MAX_ALARM_COMMENT_LENGTH) return t('fields.tooLong', { maximum: MAX_ALARM_COMMENT_LENGTH });
     return length > 0 || fieldKind === 'optionalComment' || t(`fields.missing.${fieldKind}`);
   }

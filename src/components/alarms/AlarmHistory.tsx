@@ -3,21 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AlarmHistoryFilter } from '../../api/alarms';
+import { loadNextPage } from '../../api/pagination';
 import { useAlarmHistory } from '../../hooks/alarms/useAlarmLists';
-import { spacing } from '../../theme';
-import { Banner, CardSkeleton, EmptyState, QueryBoundary } from '../ui';
+import { CardSkeleton, EmptyState, NextPageFooter, QueryBoundary } from '../ui';
 import { AlarmHistoryFilters } from './AlarmHistoryFilters';
 import { AlarmList } from './AlarmList';
 
 export function AlarmHistory() {
-  const { t } = useTranslation(['alarms', 'common']);
+  const { t } = useTranslation('alarms');
   const [filter, setFilter] = useState<AlarmHistoryFilter>({});
   const query = useAlarmHistory(filter);
   const isFiltered = Boolean(filter.severity ?? filter.asset);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -28,17 +24,6 @@ export function AlarmHistory() {
   ) : (
     <EmptyState icon="time-outline" title={t('history.empty')} message={t('history.emptyHint')} />
   );
-
-  const footer =
-    query.isFetchNextPageError && !query.isFetching ? (
-      <Banner
-        message={t('history.pageFailed')}
-        action={{ label: t('common:actions.retry'), onPress: loadNextPage }}
-        style={styles.failure}
-      />
-    ) : (
-      <CardSkeleton cardCount={1} style={styles.skeleton} />
-    );
 
   return (
     <>
@@ -54,8 +39,14 @@ export function AlarmHistory() {
           <AlarmList
             alarms={alarms}
             emptyState={emptyState}
-            onEndReached={loadNextPage}
-            ListFooterComponent={query.hasNextPage ? footer : null}
+            onEndReached={() => loadNextPage(query)}
+            ListFooterComponent={
+              <NextPageFooter
+                query={query}
+                skeleton={<CardSkeleton cardCount={1} style={styles.skeleton} />}
+                errorMessage={t('history.pageFailed')}
+              />
+            }
           />
         )}
       </QueryBoundary>
@@ -65,5 +56,4 @@ export function AlarmHistory() {
 
 const styles = StyleSheet.create({
   skeleton: { paddingTop: 0 },
-  failure: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BotConversation, BotDiagnostics } from '../../api/bots';
-import { ListRow } from '../ui';
-import { BotRowSheet } from './BotRowSheet';
+import { ListRow, ListSheet } from '../ui';
 
 interface BotChatsSheetProps {
   diagnostics: BotDiagnostics;
@@ -11,11 +10,17 @@ interface BotChatsSheetProps {
 }
 
 export function BotChatsSheet({ diagnostics, onOpen, onClose }: BotChatsSheetProps) {
-  const { t } = useTranslation('bots');
+  const { t } = useTranslation(['bots', 'common']);
   const { conversations, hiddenConversationCount } = diagnostics;
 
   return (
-    <BotRowSheet title={t('chats.title')} description={t('chats.hint')} onClose={onClose}>
+    <ListSheet
+      isVisible
+      closeLabel={t('common:actions.close')}
+      title={t('chats.title')}
+      description={t('chats.hint')}
+      onClose={onClose}
+    >
       {conversations.map((conversation) => (
         <ListRow
           key={conversation.id}
@@ -31,6 +36,6 @@ export function BotChatsSheet({ diagnostics, onOpen, onClose }: BotChatsSheetPro
           title={t('chats.hidden', { count: hiddenConversationCount })}
         />
       )}
-    </BotRowSheet>
+    </ListSheet>
   );
 }

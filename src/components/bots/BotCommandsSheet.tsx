@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Bot } from '../../api/bots';
-import { Chip, ListRow } from '../ui';
-import { BotRowSheet } from './BotRowSheet';
+import { Chip, ListRow, ListSheet } from '../ui';
 
 interface BotCommandsSheetProps {
   commands: Bot['commands'];
@@ -13,7 +12,9 @@ export function BotCommandsSheet({ commands, onClose }: BotCommandsSheetProps) {
   const { t } = useTranslation(['bots', 'common']);
 
   return (
-    <BotRowSheet
+    <ListSheet
+      isVisible
+      closeLabel={t('common:actions.close')}
       title={t('commands.title')}
       description={t(commands.length > 0 ? 'commands.hint' : 'commands.empty')}
       onClose={onClose}
@@ -29,6 +30,6 @@ export function BotCommandsSheet({ commands, onClose }: BotCommandsSheetProps) {
           }
         />
       ))}
-    </BotRowSheet>
+    </ListSheet>
   );
 }

@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_BOT_DESCRIPTION_LENGTH, MAX_BOT_NAME_LENGTH, type BotFields } from '../../api/bots';
+import { getTrimmedLength } from '../../utils/getTrimmedLength';
 import { ControlledTextField } from '../ui';
 
 interface BotFormFieldsProps {
@@ -12,7 +13,7 @@ export function BotFormFields({ control }: BotFormFieldsProps) {
   const { t } = useTranslation('bots');
 
   function validateLength(text: string, maximum: number) {
-    return Array.from(text.trim()).length <= maximum || t('form.tooLong', { maximum });
+    return getTrimmedLength(text) <= maximum || t('form.tooLong', { maximum });
   }
 
   function validateName(name: string) {

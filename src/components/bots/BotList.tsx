@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { Bot } from '../../api/bots';
-import { spacing } from '../../theme';
-import { EmptyState, SearchField } from '../ui';
+import { matchesSearch } from '../../utils/textSearch';
+import { EmptyState, FilterBar, FilteredList } from '../ui';
 import { BotRow } from './BotRow';
 
 const MIN_BOT_COUNT_FOR_SEARCH = 8;
@@ -26,9 +24,8 @@ function compareBots(first: Bot, second: Bot): number {
 export function BotList({ bots, isAppOffline, onOpen }: BotListProps) {
   const { t } = useTranslation('bots');
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
   const matchingBots = bots
-    .filter(({ name, description }) => `${name} ${description}`.toLowerCase().includes(searchTerm))
+    .filter(({ name, description }) => matchesSearch(`${name} ${description}`, searchText))
     .sort(compareBots);
 
   if (bots.length === 0) {
@@ -37,29 +34,21 @@ export function BotList({ bots, isAppOffline, onOpen }: BotListProps) {
   return (
     <>
       {bots.length >= MIN_BOT_COUNT_FOR_SEARCH && (
-        <SearchField
-          label={t('list.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.search}
+        <FilterBar
+          searchLabel={t('list.search')}
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
         />
       )}
       {matchingBots.length === 0 ? (
         <EmptyState icon="search-outline" title={t('list.noMatch')} message={t('list.noMatchHint')} />
       ) : (
-        <FlashList
+        <FilteredList
           data={matchingBots}
           keyExtractor={(bot) => bot.id}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <BotRow bot={item} isAppOffline={isAppOffline} onOpen={onOpen} />}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter, marginTop: spacing.md, marginBottom: spacing.xs },
-});

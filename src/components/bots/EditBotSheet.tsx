@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Bot } from '../../api/bots';
-import { useEditBotForm } from '../../hooks/bots/useBotMutations';
-import { ConfirmSheet } from '../ui';
+import { updateBot, type Bot } from '../../api/bots';
+import { useBotForm } from '../../hooks/bots/useBotForm';
+import { cacheBot } from '../../sync/botsSync';
+import { FormSheet } from '../layout/FormSheet';
 import { BotFormFields } from './BotFormFields';
 
 interface EditBotSheetProps {
@@ -11,21 +12,15 @@ interface EditBotSheetProps {
 }
 
 export function EditBotSheet({ bot, onClose }: EditBotSheetProps) {
-  const { t } = useTranslation(['bots', 'common']);
-  const form = useEditBotForm(bot.id, bot, onClose);
+  const { t } = useTranslation('bots');
+  const form = useBotForm({ name: bot.name, description: bot.description }, async (fields) => {
+    cacheBot(await updateBot(bot.id, fields));
+    onClose();
+  });
 
   return (
-    <ConfirmSheet
-      isVisible
-      onClose={onClose}
-      isDismissible={!form.isDirty}
-      title={t('detail.edit')}
-      confirmLabel={t('common:actions.save')}
-      isBusy={form.isSubmitting}
-      error={form.error}
-      onConfirm={form.submit}
-    >
+    <FormSheet form={form} title={t('detail.edit')} onClose={onClose}>
       <BotFormFields control={form.control} />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Bot } from '../../api/bots';
-import { useSetHeartbeatTimeout } from '../../hooks/bots/useBotMutations';
+import { updateBot, type Bot } from '../../api/bots';
+import { cacheBot } from '../../sync/botsSync';
 import { useFormatter } from '../../utils/formatter';
 import { ListRow, OptionSheet, showErrorToast } from '../ui';
 
@@ -21,18 +22,16 @@ export function HeartbeatRow({ bot }: HeartbeatRowProps) {
   const { t } = useTranslation('bots');
   const { formatDuration } = useFormatter();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const update = useSetHeartbeatTimeout(bot.id);
+  const update = useMutation({
+    mutationFn: (heartbeatTimeoutSeconds: number | null) => updateBot(bot.id, { heartbeatTimeoutSeconds }),
+    onSuccess: cacheBot,
+    onError: showErrorToast,
+  });
 
   function formatTimeout(timeoutSeconds: number | null): string {
     return timeoutSeconds === null
       ? t('heartbeat.off')
       : formatDuration(timeoutSeconds * millisecondsInSecond);
-  }
-
-  function saveTimeout(timeoutSeconds: number | null) {
-    update.mutate(timeoutSeconds, {
-      onError: showErrorToast,
-    });
   }
 
   return (
@@ -51,7 +50,7 @@ export function HeartbeatRow({ bot }: HeartbeatRowProps) {
         description={t('heartbeat.hint')}
         options={TIMEOUT_OPTIONS_SECONDS.map((value) => ({ value, label: formatTimeout(value) }))}
         value={bot.heartbeatTimeoutSeconds}
-        onChange={saveTimeout}
+        onChange={update.mutate}
       />
     </>
   );

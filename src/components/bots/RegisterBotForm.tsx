@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BotWithSecret } from '../../api/bots';
-import { useRegisterBotForm } from '../../hooks/bots/useBotMutations';
+import { registerBot, type BotWithSecret } from '../../api/bots';
+import { useBotForm } from '../../hooks/bots/useBotForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { cacheBot } from '../../sync/botsSync';
 import { AppScreen } from '../layout/AppScreen';
 import { DiscardSheet } from '../layout/DiscardSheet';
-import { Banner, BottomBar, Button, ScreenScrollView } from '../ui';
+import { Banner, ScreenScrollView, SubmitBar } from '../ui';
 import { BotFormFields } from './BotFormFields';
 
 interface RegisterBotFormProps {
@@ -15,7 +16,11 @@ interface RegisterBotFormProps {
 
 export function RegisterBotForm({ ecosystemId, onRegistered }: RegisterBotFormProps) {
   const { t } = useTranslation('bots');
-  const form = useRegisterBotForm(ecosystemId, onRegistered);
+  const form = useBotForm({ name: '', description: '' }, async (fields) => {
+    const result = await registerBot(ecosystemId, fields);
+    cacheBot(result.bot);
+    onRegistered(result);
+  });
   const { sheetProps } = useDiscardGuard(form.isDirty);
 
   return (
@@ -23,10 +28,12 @@ export function RegisterBotForm({ ecosystemId, onRegistered }: RegisterBotFormPr
       title={t('register.title')}
       dismissIcon="close"
       footer={
-        <BottomBar>
-          {form.error ? <Banner tone="critical" message={form.error} /> : null}
-          <Button label={t('register.submit')} onPress={form.submit} />
-        </BottomBar>
+        <SubmitBar
+          error={form.error}
+          label={t('register.submit')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <ScreenScrollView>

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { GracePeriodHours } from '../../api/bots';
-import { useReplaceBotSecret, type ReplacedSecret } from '../../hooks/bots/useBotMutations';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { Banner, ConfirmSheet, OptionRow, Surface } from '../ui';
+import { rotateBotSecret, type BotWithSecret, type GracePeriodHours } from '../../api/bots';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
+import { Banner, OptionRow, Surface } from '../ui';
+
+export interface ReplacedSecret extends BotWithSecret {
+  gracePeriodHours: GracePeriodHours;
+}
 
 interface ReplaceSecretSheetProps {
   botId: string;
@@ -22,18 +25,19 @@ export function ReplaceSecretSheet({
 }: ReplaceSecretSheetProps) {
   const { t } = useTranslation('bots');
   const [gracePeriodHours, setGracePeriodHours] = useState<GracePeriodHours>(24);
-  const replacement = useReplaceBotSecret(botId, onReplaced);
+
+  // Resolves without the secret, so that the mutation cache never holds it.
+  async function replaceSecret(): Promise<void> {
+    onReplaced({ ...(await rotateBotSecret(botId, gracePeriodHours)), gracePeriodHours });
+  }
 
   return (
-    <ConfirmSheet
-      isVisible
+    <ConfirmRequestSheet
       onClose={onClose}
       title={t('replace.title')}
       description={t('replace.question')}
       confirmLabel={t('replace.confirm')}
-      isBusy={replacement.isPending}
-      error={replacement.isError ? getErrorMessage(replacement.error) : undefined}
-      onConfirm={() => replacement.mutate(gracePeriodHours)}
+      request={replaceSecret}
     >
       <Surface role="radiogroup" isPadded={false}>
         <OptionRow
@@ -51,6 +55,6 @@ export function ReplaceSecretSheet({
         />
       </Surface>
       {hasValidPreviousSecret && <Banner tone="warning" message={t('replace.endsPreviousSecret')} />}
-    </ConfirmSheet>
+    </ConfirmRequestSheet>
   );
 }

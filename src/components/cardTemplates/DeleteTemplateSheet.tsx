@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { CardTemplate } from '../../api/cardTemplates';
-import { useDeleteTemplate } from '../../hooks/cardTemplates/useCardTemplates';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { ConfirmSheet } from '../ui';
+import { deleteCardTemplate, type CardTemplate } from '../../api/cardTemplates';
+import { removeCachedCardTemplate } from '../../sync/cardTemplateCache';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 
 interface DeleteTemplateSheetProps {
   template: CardTemplate;
@@ -13,19 +12,21 @@ interface DeleteTemplateSheetProps {
 
 export function DeleteTemplateSheet({ template, onDeleted, onClose }: DeleteTemplateSheetProps) {
   const { t } = useTranslation('cardTemplates');
-  const deletion = useDeleteTemplate(template, onDeleted);
   const botNames = [...new Set(template.cards.map(({ botName }) => botName))].join(', ');
 
+  async function deleteTemplate() {
+    await deleteCardTemplate(template.id);
+    onDeleted();
+    removeCachedCardTemplate(template);
+  }
+
   return (
-    <ConfirmSheet
-      isVisible
+    <ConfirmRequestSheet
       title={t('delete.title', { name: template.name })}
       description={botNames ? t('delete.descriptionInUse', { botNames }) : t('delete.description')}
       confirmLabel={t('delete.confirm')}
       confirmVariant="destructive"
-      isBusy={deletion.isPending}
-      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-      onConfirm={() => deletion.mutate()}
+      request={deleteTemplate}
       onClose={onClose}
     />
   );

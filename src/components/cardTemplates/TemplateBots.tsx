@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CardTemplate } from '../../api/cardTemplates';
-import { useDetachTemplate } from '../../hooks/cardTemplates/useCardTemplates';
+import { detachCardTemplate, type CardTemplate } from '../../api/cardTemplates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { cacheCardTemplate } from '../../sync/cardTemplateCache';
 import { spacing } from '../../theme';
-import { Avatar, Button, ConfirmSheet, ListRow, SectionLabel, Surface, Text } from '../ui';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
+import { Avatar, Button, ListRow, SectionLabel, Surface, Text } from '../ui';
 import { AttachSheet } from './AttachSheet';
 import { RequestSheet } from './RequestSheet';
 
@@ -21,16 +21,12 @@ type OpenSheet = { kind: 'attach' } | { kind: 'request' | 'detach'; botId: strin
 export function TemplateBots({ template }: TemplateBotsProps) {
   const { t } = useTranslation('cardTemplates');
   const navigation = useAppNavigation();
-  const detachment = useDetachTemplate(template.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const card = template.cards.find(
     ({ botId, key }) => sheet?.kind !== 'attach' && botId === sheet?.botId && key === sheet.cardKey,
   );
 
-  function closeSheet() {
-    setSheet(null);
-    detachment.reset();
-  }
+  const closeSheet = () => setSheet(null);
 
   return (
     <View style={styles.section}>
@@ -60,7 +56,6 @@ export function TemplateBots({ template }: TemplateBotsProps) {
         size="regular"
         onPress={() => setSheet({ kind: 'attach' })}
       />
-
       {sheet?.kind === 'attach' && (
         <AttachSheet
           template={template}
@@ -85,15 +80,12 @@ export function TemplateBots({ template }: TemplateBotsProps) {
         />
       )}
       {card && sheet?.kind === 'detach' && (
-        <ConfirmSheet
-          isVisible
+        <ConfirmRequestSheet
           title={t('detach.title', { botName: card.botName })}
           description={t('detach.description')}
           confirmLabel={t('detach.confirm')}
           confirmVariant="destructive"
-          isBusy={detachment.isPending}
-          error={detachment.error ? getErrorMessage(detachment.error) : undefined}
-          onConfirm={() => detachment.mutate(card.id, { onSuccess: closeSheet })}
+          request={() => detachCardTemplate(template.id, card.id).then(cacheCardTemplate)}
           onClose={closeSheet}
         />
       )}

@@ -10,6 +10,7 @@ import {
 } from '../../api/conversations';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getJobLabel } from '../../utils/members/getJobLabel';
 import { Avatar, Divider, ListRow, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
 import { InfoActions } from './InfoActions';
 import { InfoBots } from './InfoBots';
@@ -23,7 +24,7 @@ interface ConversationInfoProps {
 }
 
 export function ConversationInfo({ conversation, canManage }: ConversationInfoProps) {
-  const { t } = useTranslation(['conversations', 'common']);
+  const { t } = useTranslation('conversations');
   const navigation = useAppNavigation();
   const userId = useCurrentUser().id;
   const conversationId = conversation.id;
@@ -58,7 +59,7 @@ export function ConversationInfo({ conversation, canManage }: ConversationInfoPr
     return (
       <ListRow
         title={isSelf ? t('info.self', { name: person.displayName }) : person.displayName}
-        subtitle={person.profile ?? t(`common:roles.${person.role}`)}
+        subtitle={getJobLabel(person)}
         leading={<Avatar name={person.displayName} />}
         onPress={isSelf ? undefined : () => setSelectedPerson(person)}
       />

@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_DESCRIPTION_LENGTH, MAX_TITLE_LENGTH, type ConversationKind } from '../../api/conversations';
+import { getTrimmedLength } from '../../utils/getTrimmedLength';
 import { ControlledTextField } from '../ui';
 
 export interface ConversationDetails {
@@ -16,21 +17,17 @@ interface DetailsFieldsProps {
   isTitleFixed?: boolean;
 }
 
-function countCodePoints(text: string): number {
-  return [...text.trim()].length;
-}
-
 export function DetailsFields({ control, kind, isTitleFixed = false }: DetailsFieldsProps) {
   const { t } = useTranslation('conversations');
 
   function validateTitle(title: string) {
-    const length = countCodePoints(title);
+    const length = getTrimmedLength(title);
     return (length > 0 && length <= MAX_TITLE_LENGTH) || t('form.titleLength', { maximum: MAX_TITLE_LENGTH });
   }
 
   function validateDescription(description: string) {
     const maximum = MAX_DESCRIPTION_LENGTH;
-    return countCodePoints(description) <= maximum || t('form.descriptionLength', { maximum });
+    return getTrimmedLength(description) <= maximum || t('form.descriptionLength', { maximum });
   }
 
   return (

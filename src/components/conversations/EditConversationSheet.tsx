@@ -1,10 +1,9 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api/conversations';
-import { useUpdateConversation } from '../../hooks/conversations/useConversationMutations';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { ConfirmSheet } from '../ui';
+import { saveConversation } from '../../hooks/conversations/conversationActions';
+import { useSaveForm } from '../../hooks/useSaveForm';
+import { FormSheet } from '../layout/FormSheet';
 import { DetailsFields, type ConversationDetails } from './DetailsFields';
 
 interface EditConversationSheetProps {
@@ -13,28 +12,19 @@ interface EditConversationSheetProps {
 }
 
 export function EditConversationSheet({ conversation, onClose }: EditConversationSheetProps) {
-  const { t } = useTranslation(['conversations', 'common']);
-  const update = useUpdateConversation(conversation.id);
-  const { control, handleSubmit, formState } = useForm<ConversationDetails>({
+  const { t } = useTranslation('conversations');
+  const form = useSaveForm<ConversationDetails>({
     defaultValues: { title: conversation.title, description: conversation.description ?? '' },
+    save: (details) => saveConversation(conversation.id, details).then(onClose),
   });
 
   return (
-    <ConfirmSheet
-      isVisible
-      onClose={onClose}
-      isDismissible={!formState.isDirty}
-      title={t(`info.edit.${conversation.kind}`)}
-      confirmLabel={t('common:actions.save')}
-      isBusy={update.isPending}
-      error={update.isError ? getErrorMessage(update.error) : undefined}
-      onConfirm={handleSubmit((details) => update.mutate(details, { onSuccess: onClose }))}
-    >
+    <FormSheet form={form} title={t(`info.edit.${conversation.kind}`)} onClose={onClose}>
       <DetailsFields
-        control={control}
+        control={form.control}
         kind={conversation.kind}
         isTitleFixed={conversation.ownerBotId !== null}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { removeConversationMember, type Conversation } from '../../api/conversations';
-import { useUpdateConversation } from '../../hooks/conversations/useConversationMutations';
+import { saveConversation } from '../../hooks/conversations/conversationActions';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { removeCachedConversation } from '../../sync/conversationCache';
 import { spacing } from '../../theme';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { Button } from '../ui';
-import { ConfirmChangeSheet } from './ConfirmChangeSheet';
 import { RestoreTopicButton } from './RestoreTopicButton';
 
 export function InfoActions({ conversation }: { conversation: Conversation }) {
@@ -18,7 +18,6 @@ export function InfoActions({ conversation }: { conversation: Conversation }) {
   const navigation = useAppNavigation();
   const userId = useCurrentUser().id;
   const isSupervisor = useHasRole('supervisor');
-  const update = useUpdateConversation(conversation.id);
   const [pendingAction, setPendingAction] = useState<'archive' | 'leave' | null>(null);
   const { id, kind, title, archived, isOpen, isDirect, memberCount } = conversation;
 
@@ -50,21 +49,22 @@ export function InfoActions({ conversation }: { conversation: Conversation }) {
         />
       )}
       {pendingAction === 'archive' && (
-        <ConfirmChangeSheet
+        <ConfirmRequestSheet
           title={t('archive.title', { title })}
           description={t('archive.message')}
           confirmLabel={t('archive.confirm')}
           confirmVariant="inverse"
-          applyChange={() => update.mutateAsync({ archived: true })}
+          request={() => saveConversation(id, { archived: true })}
           onClose={() => setPendingAction(null)}
         />
       )}
       {pendingAction === 'leave' && (
-        <ConfirmChangeSheet
+        <ConfirmRequestSheet
           title={t('leave.title', { title })}
           description={t(memberCount === 1 ? 'leave.lastPersonMessage' : 'leave.message')}
           confirmLabel={t('leave.confirm')}
-          applyChange={leaveConversation}
+          confirmVariant="destructive"
+          request={leaveConversation}
           onClose={() => setPendingAction(null)}
         />
       )}

@@ -1,24 +1,27 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Bot } from '../../api/bots';
-import { removeConversationBot, type Conversation } from '../../api/conversations';
+import type { Conversation } from '../../api/conversations';
 import { useBots } from '../../hooks/bots/useBots';
-import { useAddMembers } from '../../hooks/conversations/useConversationMutations';
+import { addParticipants, removeBot } from '../../hooks/conversations/conversationActions';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useIsLive } from '../../hooks/useConnection';
-import { refreshConversation } from '../../sync/conversationCache';
 import { spacing } from '../../theme';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { Avatar, IconButton, ListRow, ListSectionLabel, MenuSheet, showErrorToast } from '../ui';
-import { ConfirmChangeSheet } from './ConfirmChangeSheet';
 
 export function InfoBots({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation(['conversations', 'common']);
   const { data: allBots = [] } = useBots(conversation.ecosystemId);
   const canManage = useHasRole('supervisor') && !conversation.archived;
   const isLive = useIsLive();
-  const addition = useAddMembers(conversation.id);
+  const addition = useMutation({
+    mutationFn: (botId: string) => addParticipants(conversation.id, { botIds: [botId] }),
+    onError: showErrorToast,
+  });
   const [isAdding, setIsAdding] = useState(false);
   const [botToRemove, setBotToRemove] = useState<Bot | null>(null);
 
@@ -29,15 +32,6 @@ export function InfoBots({ conversation }: { conversation: Conversation }) {
   function getStateLabel({ status, isOnline }: Bot) {
     if (status === 'revoked') return t('info.botState.revoked');
     return isLive ? t(isOnline ? 'info.botState.online' : 'info.botState.offline') : undefined;
-  }
-
-  function addBot({ id }: Bot) {
-    addition.mutate({ botIds: [id] }, { onError: showErrorToast });
-  }
-
-  async function removeBot({ id }: Bot) {
-    await removeConversationBot(conversation.id, id);
-    refreshConversation(conversation.id);
   }
 
   return (
@@ -82,15 +76,16 @@ export function InfoBots({ conversation }: { conversation: Conversation }) {
           label: bot.name,
           description: bot.description,
           icon: 'hardware-chip-outline',
-          onPress: () => addBot(bot),
+          onPress: () => addition.mutate(bot.id),
         }))}
       />
       {botToRemove && (
-        <ConfirmChangeSheet
+        <ConfirmRequestSheet
           title={t('remove.title', { name: botToRemove.name })}
           description={t('remove.botMessage')}
           confirmLabel={t('common:actions.remove')}
-          applyChange={() => removeBot(botToRemove)}
+          confirmVariant="destructive"
+          request={() => removeBot(conversation.id, botToRemove.id)}
           onClose={() => setBotToRemove(null)}
         />
       )}

@@ -1,14 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { usePeopleFilter, type Person } from '../../hooks/conversations/usePeopleFilter';
+import { usePeopleFilter } from '../../hooks/conversations/usePeopleFilter';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useMembers } from '../../hooks/session/useMembers';
-import { spacing } from '../../theme';
-import { Avatar, EmptyState, FilterChip, ListRow, OptionRow, QueryBoundary, SearchField } from '../ui';
-import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
+import type { Person } from '../../hooks/usePeopleSearch';
+import { getJobLabel } from '../../utils/members/getJobLabel';
+import {
+  Avatar,
+  EmptyState,
+  FilterBar,
+  FilterChip,
+  FilteredList,
+  ListRow,
+  OptionRow,
+  QueryBoundary,
+} from '../ui';
 
 interface PeoplePickerProps {
   /** Called with the person who was tapped, whether selected or not. */
@@ -29,7 +36,7 @@ function PeopleList({
   excludedIds,
   header,
 }: PeoplePickerProps & { members: Person[] }) {
-  const { t } = useTranslation(['conversations', 'common']);
+  const { t } = useTranslation('conversations');
   const people = useMemo(() => {
     const excluded = new Set(excludedIds);
     return members.filter(({ userId }) => !excluded.has(userId));
@@ -39,7 +46,7 @@ function PeopleList({
   function renderPerson({ item: person }: { item: Person }) {
     const rowProps = {
       title: person.displayName,
-      subtitle: person.profile ?? t(`common:roles.${person.role}`),
+      subtitle: getJobLabel(person),
       leading: <Avatar name={person.displayName} />,
       onPress: () => void onSelect(person),
     };
@@ -50,38 +57,25 @@ function PeopleList({
 
   return (
     <>
-      <SearchField
-        label={t('people.search')}
-        value={filter.searchText}
-        onChangeText={filter.setSearchText}
-        style={styles.search}
-      />
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.profiles}
-        >
-          {filter.profiles.map((profile) => (
-            <FilterChip
-              key={profile}
-              label={profile}
-              isSelected={profile === filter.profile}
-              onPress={() => filter.setProfile(profile === filter.profile ? null : profile)}
-            />
-          ))}
-        </ScrollView>
-      </View>
-      <FlashList
+      <FilterBar
+        searchLabel={t('people.search')}
+        searchText={filter.searchText}
+        onSearchTextChange={filter.setSearchText}
+      >
+        {filter.profiles.map((profile) => (
+          <FilterChip
+            key={profile}
+            label={profile}
+            isSelected={profile === filter.profile}
+            onPress={() => filter.setProfile(profile === filter.profile ? null : profile)}
+          />
+        ))}
+      </FilterBar>
+      <FilteredList
         data={filter.matches}
         extraData={selectedIds}
         keyExtractor={({ userId }) => userId}
         renderItem={renderPerson}
-        renderScrollComponent={renderKeyboardAwareScrollView}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={filter.searchText === '' ? header : null}
         ListEmptyComponent={
           <EmptyState
@@ -102,8 +96,3 @@ export function PeoplePicker(props: PeoplePickerProps) {
     <QueryBoundary query={query}>{(members) => <PeopleList {...props} members={members} />}</QueryBoundary>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter, marginTop: spacing.md, marginBottom: spacing.xs },
-  profiles: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

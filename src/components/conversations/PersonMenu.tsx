@@ -1,15 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getConversationMembersQuery,
-  removeConversationMember,
-  type ConversationMember,
-} from '../../api/conversations';
+import type { ConversationMember } from '../../api/conversations';
+import { removePerson } from '../../hooks/conversations/conversationActions';
 import { useOpenDirectChat } from '../../hooks/conversations/useOpenDirectChat';
-import { updateCachedData } from '../../sync/cacheUpdates';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { MenuSheet, type MenuItem } from '../ui';
-import { ConfirmChangeSheet } from './ConfirmChangeSheet';
 
 interface PersonMenuProps {
   conversationId: string;
@@ -23,13 +19,6 @@ export function PersonMenu({ conversationId, person, canRemove, onClose }: Perso
   const { t } = useTranslation(['conversations', 'common']);
   const openDirectChat = useOpenDirectChat();
   const [personToRemove, setPersonToRemove] = useState<ConversationMember | null>(null);
-
-  async function removePerson(userId: string) {
-    await removeConversationMember(conversationId, userId);
-    updateCachedData(getConversationMembersQuery(conversationId).queryKey, (people) =>
-      people.filter((other) => other.userId !== userId),
-    );
-  }
 
   function createItems({ userId }: ConversationMember): MenuItem[] {
     const items: MenuItem[] = [
@@ -53,11 +42,12 @@ export function PersonMenu({ conversationId, person, canRemove, onClose }: Perso
         <MenuSheet isVisible onClose={onClose} title={person.displayName} items={createItems(person)} />
       )}
       {personToRemove && (
-        <ConfirmChangeSheet
+        <ConfirmRequestSheet
           title={t('remove.title', { name: personToRemove.displayName })}
           description={t('remove.personMessage')}
           confirmLabel={t('common:actions.remove')}
-          applyChange={() => removePerson(personToRemove.userId)}
+          confirmVariant="destructive"
+          request={() => removePerson(conversationId, personToRemove.userId)}
           onClose={() => setPersonToRemove(null)}
         />
       )}

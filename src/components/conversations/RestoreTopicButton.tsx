@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateConversation } from '../../hooks/conversations/useConversationMutations';
+import { saveConversation } from '../../hooks/conversations/conversationActions';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { Button, showErrorToast } from '../ui';
 
 /** Renders nothing for an operator. */
 export function RestoreTopicButton({ conversationId }: { conversationId: string }) {
   const { t } = useTranslation('conversations');
-  const update = useUpdateConversation(conversationId);
-  if (!useHasRole('supervisor')) return null;
 
-  function restoreTopic() {
-    update.mutate({ archived: false }, { onError: showErrorToast });
-  }
+  if (!useHasRole('supervisor')) return null;
 
   return (
     <Button
@@ -20,8 +16,8 @@ export function RestoreTopicButton({ conversationId }: { conversationId: string 
       icon="arrow-undo-outline"
       variant="secondary"
       size="regular"
-      isBusy={update.isPending}
-      onPress={restoreTopic}
+
+      onPress={() => saveConversation(conversationId, { archived: false }).catch(showErrorToast)}
     />
   );
 }

@@ -1,16 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { loadNextPage } from '../../api/pagination';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
 import { useSearch, type SearchRow } from '../../hooks/conversations/useSearch';
 import { useIsOffline } from '../../hooks/useConnection';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
-import { Banner, EmptyState, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
+import { Banner, EmptyState, FilteredList, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
 import { ConversationRow } from './ConversationRow';
 import { MessageResultRow } from './MessageResultRow';
-import { renderKeyboardAwareScrollView } from './renderKeyboardAwareScrollView';
 
 export function SearchResults({ typedText }: { typedText: string }) {
   const { t } = useTranslation(['conversations', 'common']);
@@ -82,16 +81,14 @@ export function SearchResults({ typedText }: { typedText: string }) {
   }
 
   return (
-    <FlashList
+    <FilteredList
       key={searchText}
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      renderScrollComponent={renderKeyboardAwareScrollView}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onEndReached={() => results.hasNextPage && !results.isFetching && void results.fetchNextPage()}
+
+      onEndReached={() => loadNextPage(results)}
       ListFooterComponent={renderFooter()}
     />
   );

@@ -1,10 +1,9 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ECOSYSTEM_NAME_LENGTH } from '../../api/ecosystems';
-import { useCreateEcosystem } from '../../hooks/entry/useEcosystemList';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { ConfirmSheet, ControlledTextField } from '../ui';
+import { createEcosystem } from '../../api/ecosystems';
+import { cacheEcosystem } from '../../sync/ecosystemsSync';
+import { validateEcosystemName } from '../../utils/validateEcosystemName';
+import { EditTextSheet } from '../layout/EditTextSheet';
 
 interface NewEcosystemSheetProps {
   onClose: () => void;
@@ -12,41 +11,17 @@ interface NewEcosystemSheetProps {
 
 export function NewEcosystemSheet({ onClose }: NewEcosystemSheetProps) {
   const { t } = useTranslation(['entry', 'common']);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { name: '' } });
-  const creation = useCreateEcosystem();
-
-  function validateName(name: string) {
-    const { minimum, maximum } = ECOSYSTEM_NAME_LENGTH;
-    const length = Array.from(name.trim()).length;
-    return (
-      (length >= minimum && length <= maximum) || t('validation.ecosystemNameLength', { minimum, maximum })
-    );
-  }
-
-  const submit = handleSubmit(({ name }) => {
-    if (!creation.isPending) creation.mutate(name.trim(), { onSuccess: onClose });
-  });
 
   return (
-    <ConfirmSheet
-      isVisible
-      onClose={onClose}
-      isDismissible={!formState.isDirty}
+    <EditTextSheet
       title={t('ecosystems.create')}
       description={t('ecosystems.createHint')}
       confirmLabel={t('common:actions.create')}
-      isBusy={creation.isPending}
-      error={creation.isError ? getErrorMessage(creation.error) : undefined}
-      onConfirm={submit}
-    >
-      <ControlledTextField
-        control={control}
-        name="name"
-        rules={{ validate: validateName }}
-        label={t('ecosystems.name')}
-        returnKeyType="done"
-        onSubmitEditing={() => void submit()}
-      />
-    </ConfirmSheet>
+      label={t('ecosystems.name')}
+      initialText=""
+      validate={validateEcosystemName}
+      save={(name) => createEcosystem(name).then(cacheEcosystem)}
+      onClose={onClose}
+    />
   );
 }

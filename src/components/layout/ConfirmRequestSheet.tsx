@@ -4,11 +4,11 @@ import type { ComponentProps } from 'react';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { ConfirmSheet } from '../ui';
 
-interface ConfirmRequestSheetProps extends Pick<
+interface ConfirmRequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'title' | 'description' | 'confirmLabel' | 'confirmVariant' | 'onClose' | 'children'
+  'isVisible' | 'isBusy' | 'error' | 'onConfirm'
 > {
-  request: () => Promise<void>;
+  request: () => Promise<unknown>;
 }
 
 /** Asks before `request` runs. Closes when it succeeds, and shows why it failed. */

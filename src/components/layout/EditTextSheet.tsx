@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { ConfirmSheet, ControlledTextField, type TextFieldProps } from '../ui';
+import { ControlledTextField, type TextFieldProps } from '../ui';
+import { FormSheet } from './FormSheet';
 
 interface EditTextSheetProps extends Pick<
   TextFieldProps,
@@ -9,6 +8,7 @@ interface EditTextSheetProps extends Pick<
 > {
   title: string;
   description?: string;
+  confirmLabel?: string;
   initialText: string;
   /** Receives the trimmed text, and returns true or the error to show. */
   validate: (text: string) => true | string;
@@ -20,29 +20,25 @@ interface EditTextSheetProps extends Pick<
 export function EditTextSheet({
   title,
   description,
+  confirmLabel,
   initialText,
   validate,
   save,
   onClose,
   ...fieldProps
 }: EditTextSheetProps) {
-  const { t } = useTranslation();
   const form = useSaveForm<{ text: string }>({
     defaultValues: { text: initialText },
     save: ({ text }) => save(text.trim()).then(onClose),
   });
 
   return (
-    <ConfirmSheet
-      isVisible
-      onClose={onClose}
-      isDismissible={!form.isDirty}
+    <FormSheet
+      form={form}
       title={title}
       description={description}
-      confirmLabel={t('actions.save')}
-      isBusy={form.isSubmitting}
-      error={form.error}
-      onConfirm={form.submit}
+      confirmLabel={confirmLabel}
+      onClose={onClose}
     >
       <ControlledTextField
         {...fieldProps}
@@ -52,6 +48,6 @@ export function EditTextSheet({
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }

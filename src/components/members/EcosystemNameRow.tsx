@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ECOSYSTEM_NAME_LENGTH } from '../../api/ecosystems';
 import { saveEcosystemSettings } from '../../hooks/members/useEcosystemSettings';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { validateEcosystemName } from '../../utils/validateEcosystemName';
 import { EditTextSheet } from '../layout/EditTextSheet';
 import { ListRow } from '../ui';
 
@@ -11,15 +11,6 @@ export function EcosystemNameRow() {
   const { t } = useTranslation(['members', 'entry']);
   const ecosystem = useCurrentEcosystem();
   const [isEditing, setIsEditing] = useState(false);
-
-  function validateName(name: string) {
-    const { minimum, maximum } = ECOSYSTEM_NAME_LENGTH;
-    const { length } = Array.from(name);
-    return (
-      (length >= minimum && length <= maximum) ||
-      t('entry:validation.ecosystemNameLength', { minimum, maximum })
-    );
-  }
 
   return (
     <>
@@ -35,7 +26,7 @@ export function EcosystemNameRow() {
           title={t('ecosystem.rename')}
           label={t('entry:ecosystems.name')}
           initialText={ecosystem.name}
-          validate={validateName}
+          validate={validateEcosystemName}
           save={(name) => saveEcosystemSettings(ecosystem.id, { name })}
           onClose={() => setIsEditing(false)}
         />

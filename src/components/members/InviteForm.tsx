@@ -12,15 +12,7 @@ import { userIdInputProps } from '../entry/accountInputProps';
 import { AppScreen } from '../layout/AppScreen';
 import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { DiscardSheet } from '../layout/DiscardSheet';
-import {
-  Banner,
-  BottomBar,
-  Button,
-  ControlledTextField,
-  ScreenScrollView,
-  SelectField,
-  showToast,
-} from '../ui';
+import { ControlledTextField, ScreenScrollView, SelectField, showToast, SubmitBar } from '../ui';
 import { PersonHeading } from './PersonHeading';
 import { ProfileField } from './ProfileField';
 
@@ -50,10 +42,12 @@ export function InviteForm({ onAccountCreated, onAccountAdded }: InviteFormProps
       subtitle={ecosystem.name}
       dismissIcon="close"
       footer={
-        <BottomBar>
-          {form.error ? <Banner tone="critical" message={form.error} /> : null}
-          <Button label={t('invite.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </BottomBar>
+        <SubmitBar
+          error={form.error}
+          label={t('invite.submit')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <ScreenScrollView>

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Member } from '../../api/ecosystems';
 import { useMemberFilter } from '../../hooks/members/useMemberFilter';
@@ -9,8 +9,7 @@ import { useMemberStates } from '../../hooks/members/useMemberStates';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
-import { renderKeyboardAwareScrollView } from '../conversations/renderKeyboardAwareScrollView';
-import { Banner, EmptyState, FilterChip, SearchField } from '../ui';
+import { Banner, EmptyState, FilterBar, FilterChip, FilteredList } from '../ui';
 import { MemberRow } from './MemberRow';
 
 interface MemberListProps {
@@ -49,30 +48,17 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
 
   return (
     <>
-      <SearchField
-        label={t('list.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.search}
-      />
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.filters}
-        >
-          {filterOptions.map(({ value, memberCount }) => (
-            <FilterChip
-              key={value}
-              label={t(`list.filters.${value}`, { total: formatNumber(memberCount) })}
-              isSelected={value === filter}
-              onPress={() => setFilter(value === filter ? null : value)}
-            />
-          ))}
-        </ScrollView>
-      </View>
-      <FlashList
+      <FilterBar searchLabel={t('list.search')} searchText={searchText} onSearchTextChange={setSearchText}>
+        {filterOptions.map(({ value, memberCount }) => (
+          <FilterChip
+            key={value}
+            label={t(`list.filters.${value}`, { total: formatNumber(memberCount) })}
+            isSelected={value === filter}
+            onPress={() => setFilter(value === filter ? null : value)}
+          />
+        ))}
+      </FilterBar>
+      <FilteredList
         ref={listRef}
         data={matches}
         keyExtractor={({ userId }) => userId}
@@ -84,10 +70,6 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
             onOpen={onOpen}
           />
         )}
-        renderScrollComponent={renderKeyboardAwareScrollView}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={hasPushProvider ? statusErrorBanner : serverWithoutPushBanner}
         ListEmptyComponent={
           <EmptyState
@@ -108,7 +90,5 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.gutter, marginTop: spacing.md, marginBottom: spacing.xs },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
 });

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../api/ecosystems';
 import { saveMember } from '../../hooks/members/memberActions';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { ConfirmSheet, ListRow } from '../ui';
+import { FormSheet } from '../layout/FormSheet';
+import { ListRow } from '../ui';
 import { ProfileField } from './ProfileField';
 
 interface ProfileRowProps {
@@ -13,23 +14,14 @@ interface ProfileRowProps {
 }
 
 function ProfileSheet({ member, onClose }: ProfileRowProps & { onClose: () => void }) {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation('members');
   const form = useSaveForm<{ profile: string }>({
     defaultValues: { profile: member.profile ?? '' },
     save: ({ profile }) => saveMember(member, { profile: profile.trim() || null }).then(onClose),
   });
 
   return (
-    <ConfirmSheet
-      isVisible
-      onClose={onClose}
-      isDismissible={!form.isDirty}
-      title={t('profile.title')}
-      confirmLabel={t('common:actions.save')}
-      isBusy={form.isSubmitting}
-      error={form.error}
-      onConfirm={form.submit}
-    >
+    <FormSheet form={form} title={t('profile.title')} onClose={onClose}>
       <Controller
         control={form.control}
         name="profile"
@@ -37,7 +29,7 @@ function ProfileSheet({ member, onClose }: ProfileRowProps & { onClose: () => vo
           <ProfileField ecosystemId={member.ecosystemId} value={field.value} onChange={field.onChange} />
         )}
       />
-    </ConfirmSheet>
+    </FormSheet>
   );
 }
 

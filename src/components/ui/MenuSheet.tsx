@@ -1,11 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../theme';
-import { Button } from './Button';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Sheet, type SheetProps } from './Sheet';
+import { ListSheet } from './ListSheet';
+import type { SheetProps } from './Sheet';
 
 export interface MenuItem {
   label: string;
@@ -22,9 +18,8 @@ interface MenuSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'tit
 }
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
-  const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} isPadded={false}>
+    <ListSheet {...sheetProps}>
       {items.map((item, index) => (
         <ListRow
           key={`${index} ${item.label}`}
@@ -40,17 +35,6 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
           }}
         />
       ))}
-      <Button
-        label={t('actions.cancel')}
-        variant="secondary"
-        size="regular"
-        onPress={sheetProps.onClose}
-        style={styles.cancel}
-      />
-    </Sheet>
+    </ListSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cancel: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
-});

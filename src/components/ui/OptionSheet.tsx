@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Button } from './Button';
 import type { IconName } from './Icon';
+import { ListSheet } from './ListSheet';
 import { OptionRow } from './OptionRow';
-import { Sheet, type SheetProps } from './Sheet';
+import type { SheetProps } from './Sheet';
 
 export type OptionValue = string | number | null;
 
@@ -33,9 +31,8 @@ export function OptionSheet<Value extends OptionValue>({
   onChange,
   ...sheetProps
 }: OptionSheetProps<Value>) {
-  const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} isPadded={false}>
+    <ListSheet {...sheetProps}>
       <View role="radiogroup">
         {options.map((option) => (
           <OptionRow
@@ -51,17 +48,6 @@ export function OptionSheet<Value extends OptionValue>({
           />
         ))}
       </View>
-      <Button
-        label={t('actions.cancel')}
-        variant="secondary"
-        size="regular"
-        onPress={sheetProps.onClose}
-        style={styles.cancel}
-      />
-    </Sheet>
+    </ListSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cancel: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
-});

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCancelRun } from '../../hooks/workflows/useRunManagement';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { ConfirmSheet } from '../ui';
+import { cancelRun } from '../../api/runs';
+import { cacheRun } from '../../sync/workflows/runCache';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 
 interface CancelRunSheetProps {
   runId: string;
@@ -11,19 +11,15 @@ interface CancelRunSheetProps {
 
 export function CancelRunSheet({ runId, onClose }: CancelRunSheetProps) {
   const { t } = useTranslation('workflows');
-  const { mutate, isPending, error } = useCancelRun(runId);
 
   return (
-    <ConfirmSheet
-      isVisible
+    <ConfirmRequestSheet
       title={t('manage.cancelTitle')}
       description={t('manage.cancelMessage')}
       confirmLabel={t('manage.cancel')}
       cancelLabel={t('manage.keep')}
       confirmVariant="destructive"
-      isBusy={isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={() => mutate(undefined, { onSuccess: onClose })}
+      request={() => cancelRun(runId).then(cacheRun)}
       onClose={onClose}
     />
   );

@@ -1,29 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { loadNextPage } from '../../api/pagination';
 import { useFinishedRuns } from '../../hooks/workflows/useRunLists';
-import { spacing } from '../../theme';
-import { Banner, CardSkeleton, EmptyState, QueryBoundary } from '../ui';
+import { CardSkeleton, EmptyState, NextPageFooter, QueryBoundary } from '../ui';
 import { RunList } from './RunList';
 
 export function FinishedRuns() {
-  const { t } = useTranslation(['workflows', 'common']);
+  const { t } = useTranslation('workflows');
   const query = useFinishedRuns();
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  const footer =
-    query.isFetchNextPageError && !query.isFetching ? (
-      <Banner
-        message={t('tasks.pageFailed')}
-        action={{ label: t('common:actions.retry'), onPress: loadNextPage }}
-        style={styles.failure}
-      />
-    ) : (
-      <CardSkeleton cardCount={1} style={styles.skeleton} />
-    );
   const emptyState = (
     <EmptyState
       icon="time-outline"
@@ -38,8 +24,14 @@ export function FinishedRuns() {
         <RunList
           runs={runs}
           emptyState={emptyState}
-          onEndReached={loadNextPage}
-          ListFooterComponent={query.hasNextPage ? footer : null}
+          onEndReached={() => loadNextPage(query)}
+          ListFooterComponent={
+            <NextPageFooter
+              query={query}
+              skeleton={<CardSkeleton cardCount={1} style={styles.skeleton} />}
+              errorMessage={t('tasks.pageFailed')}
+            />
+          }
         />
       )}
     </QueryBoundary>
@@ -48,5 +40,4 @@ export function FinishedRuns() {
 
 const styles = StyleSheet.create({
   skeleton: { paddingTop: 0 },
-  failure: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

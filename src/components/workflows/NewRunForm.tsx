@@ -9,7 +9,7 @@ import { useNewRunForm, type NewRunSource } from '../../hooks/workflows/useNewRu
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { AppScreen } from '../layout/AppScreen';
 import { DiscardSheet } from '../layout/DiscardSheet';
-import { Banner, BottomBar, Button, ScreenScrollView, showToast } from '../ui';
+import { Banner, BottomBar, Button, ScreenScrollView, showToast, SubmitBar } from '../ui';
 import { AssigneeField } from './AssigneeField';
 import { NewRunFields } from './NewRunFields';
 import { RequestQuote } from './RequestQuote';
@@ -44,14 +44,12 @@ export function NewRunForm({ source }: { source: NewRunSource }) {
       <Button label={t('newRun.openExisting')} onPress={() => openRun(existingRunId)} />
     </BottomBar>
   ) : (
-    <BottomBar>
-      {error && <Banner tone="critical" message={getErrorMessage(error)} />}
-      <Button
-        label={t(isForUser ? 'newRun.start' : 'newRun.assign')}
-        isBusy={isPending || isSuccess}
-        onPress={state.submit}
-      />
-    </BottomBar>
+    <SubmitBar
+      error={error && getErrorMessage(error)}
+      label={t(isForUser ? 'newRun.start' : 'newRun.assign')}
+      isBusy={isPending || isSuccess}
+      onPress={state.submit}
+    />
   );
 
   return (

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
 import { useStepForm } from '../../hooks/workflows/useStepForm';
-import { spacing } from '../../theme';
-import { ConfirmSheet, ControlledNumberField, ControlledTextField } from '../ui';
+import { ConfirmSheet, ControlledNumberField, ControlledTextField, FormRow } from '../ui';
 
 interface StepSheetProps {
   step: Step;
@@ -47,7 +45,7 @@ export function StepSheet({ step, onSave, onClose }: StepSheetProps) {
       )}
       {type === 'numeric' && (
         <>
-          <View style={styles.range}>
+          <FormRow>
             {BOUND_NAMES.map((name) => (
               <ControlledNumberField
                 key={name}
@@ -55,10 +53,9 @@ export function StepSheet({ step, onSave, onClose }: StepSheetProps) {
                 name={name}
                 size="regular"
                 label={t(`stepForm.${name}`)}
-                style={styles.bound}
               />
             ))}
-          </View>
+          </FormRow>
           <ControlledTextField
             control={control}
             name="unit"
@@ -79,5 +76,3 @@ export function StepSheet({ step, onSave, onClose }: StepSheetProps) {
     </ConfirmSheet>
   );
 }
-
-const styles = StyleSheet.create({ range: { flexDirection: 'row', gap: spacing.md }, bound: { flex: 1 } });

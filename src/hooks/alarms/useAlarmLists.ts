@@ -9,6 +9,7 @@ import {
   type AlarmHistoryFilter,
   type AlarmListName,
 } from '../../api/alarms';
+import { flattenPages } from '../../api/pagination';
 import { sortAlarms } from '../../utils/alarmRules';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 
@@ -40,7 +41,7 @@ export function useAlarmCount(listName: AlarmListName) {
 export function useAlarmHistory(filter: AlarmHistoryFilter) {
   return useInfiniteQuery({
     ...getAlarmHistoryQuery(useCurrentEcosystem().id, filter),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

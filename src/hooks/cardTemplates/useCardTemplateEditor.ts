@@ -13,11 +13,12 @@ import {
   type CardTemplate,
   type CardTemplateContent,
 } from '../../api/cardTemplates';
+import { cacheCardTemplate } from '../../sync/cardTemplateCache';
 import { createKey } from '../../utils/cardTemplates/createKey';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useInputSchemas } from '../useInputSchemas';
-import { cacheCardTemplate, useCardTemplates } from './useCardTemplates';
+import { useCardTemplates } from './useCardTemplates';
 
 const EMPTY_CONTENT: CardTemplateContent = { name: '', fields: [], actions: [], staleAfterSeconds: 120 };
 

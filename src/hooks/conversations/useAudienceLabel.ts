@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api/conversations';
+import { getJobLabel } from '../../utils/members/getJobLabel';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useMembers } from '../session/useMembers';
 
 /** Says who takes part: everyone, a number of people, or for a direct chat the other person's job. */
 export function useAudienceLabel(conversation: Conversation | undefined): string | undefined {
-  const { t } = useTranslation(['conversations', 'common']);
+  const { t } = useTranslation('conversations');
   const ecosystem = useCurrentEcosystem();
   const { data: members } = useMembers(ecosystem.id);
 
@@ -17,5 +18,5 @@ export function useAudienceLabel(conversation: Conversation | undefined): string
   if (memberCount === 1) return t('info.formerMember', { ecosystem: ecosystem.name });
 
   const member = members?.find(({ userId }) => userId === directUserId);
-  return member && (member.profile ?? t(`common:roles.${member.role}`));
+  return member && getJobLabel(member);
 }

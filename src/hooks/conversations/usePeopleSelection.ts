@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Person } from './usePeopleFilter';
+import type { Person } from '../usePeopleSearch';
 
 export function usePeopleSelection() {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);

@@ -1,7 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
-import { createEcosystem, getEcosystemsQuery } from '../../api/ecosystems';
-import { cacheEcosystem } from '../../sync/ecosystemsSync';
+import { getEcosystemsQuery } from '../../api/ecosystems';
 import { useIsLive } from '../useConnection';
 
 const OUTDATED_REFETCH_INTERVAL_MS = 1_000;
@@ -18,8 +17,4 @@ export function useEcosystemList() {
       isLive &&
       (state.isInvalidated && !state.error ? OUTDATED_REFETCH_INTERVAL_MS : IDLE_REFETCH_INTERVAL_MS),
   });
-}
-
-export function useCreateEcosystem() {
-  return useMutation({ mutationFn: createEcosystem, onSuccess: cacheEcosystem });
 }

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { getEcosystemsQuery } from '../../api/ecosystems';
 import { getAuditLogQuery, updateEcosystem, type EcosystemChanges } from '../../api/ecosystemSettings';
+import { flattenPages } from '../../api/pagination';
 import { cacheEcosystemSettings } from '../../sync/membersSync';
 
 export async function saveEcosystemSettings(ecosystemId: string, changes: EcosystemChanges): Promise<void> {
@@ -16,6 +17,6 @@ export function useAutoEscalationSeconds(ecosystemId: string): number | null {
 export function useAuditLog(ecosystemId: string) {
   return useInfiniteQuery({
     ...getAuditLogQuery(ecosystemId),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }

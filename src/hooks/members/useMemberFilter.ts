@@ -1,8 +1,8 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Member } from '../../api/ecosystems';
 import type { MemberState } from '../../utils/members/memberState';
-import { splitSearchWords } from '../../utils/textSearch';
+import { usePeopleSearch } from '../usePeopleSearch';
 
 const FILTERS = ['unreachable', 'invited', 'admin', 'supervisor', 'operator'] as const;
 
@@ -16,28 +16,14 @@ function matchesFilter(member: Member, state: MemberState, filter: MemberFilter)
 
 /** Sorts `members` by name and narrows them by typed text and by one role or state. */
 export function useMemberFilter(members: readonly Member[], getState: (member: Member) => MemberState) {
-  const [searchText, setSearchText] = useState('');
+  const { searchResults, searchText, deferredSearchText, setSearchText } = usePeopleSearch(members);
   const [filter, setFilter] = useState<MemberFilter | null>(null);
-  const deferredSearchText = useDeferredValue(searchText);
 
-  // Splitting and sorting cost more than matching, so they do not run per keystroke.
-  const searchIndex = useMemo(() => {
-    const collator = new Intl.Collator();
-    return [...members]
-      .sort((first, second) => collator.compare(first.displayName, second.displayName))
-      .map((member) => ({
-        member,
-        words: splitSearchWords(`${member.displayName} ${member.userId} ${member.profile ?? ''}`),
-      }));
-  }, [members]);
-
-  const matches = useMemo(() => {
-    const prefixes = splitSearchWords(deferredSearchText);
-    return searchIndex
-      .filter(({ words }) => prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))))
-      .map(({ member }) => member)
-      .filter((member) => filter === null || matchesFilter(member, getState(member), filter));
-  }, [searchIndex, deferredSearchText, filter, getState]);
+  const matches = useMemo(
+    () =>
+      searchResults.filter((member) => filter === null || matchesFilter(member, getState(member), filter)),
+    [searchResults, filter, getState],
+  );
 
   const filterOptions = useMemo(
     () =>

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Role } from '../../api/ecosystems';
-
-const ROLES: readonly Role[] = ['operator', 'supervisor', 'admin'];
+import { ROLES } from '../../utils/roles';
 
 export function useRoleOptions() {
   const { t } = useTranslation(['members', 'common']);

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { flattenPages } from '../../api/pagination';
 import { getFinishedRunsQuery, getOpenRunsQuery, type Run } from '../../api/runs';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useCurrentUser } from '../session/useSession';
@@ -31,6 +32,6 @@ export function useOpenRunCount(scope: OpenRunScope): number {
 export function useFinishedRuns() {
   return useInfiniteQuery({
     ...getFinishedRunsQuery(useCurrentEcosystem().id),
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: flattenPages,
   });
 }

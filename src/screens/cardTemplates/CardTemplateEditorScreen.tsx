@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CardTemplateEditor } from '../../components/cardTemplates/CardTemplateEditor';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
-import { Banner, BottomBar, Button, hideToast } from '../../components/ui';
+import { hideToast, SubmitBar } from '../../components/ui';
 import { useCardTemplates } from '../../hooks/cardTemplates/useCardTemplates';
 import { useCardTemplateEditor } from '../../hooks/cardTemplates/useCardTemplateEditor';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -31,10 +31,12 @@ export function CardTemplateEditorScreen({ navigation, route }: ScreenProps<'Car
       subtitle={cardCount > 0 ? t('editor.affectedCards', { count: cardCount }) : undefined}
       dismissIcon="close"
       footer={
-        <BottomBar>
-          {error ? <Banner tone="critical" message={error} /> : null}
-          <Button label={t('common:actions.save')} isBusy={editor.isSaving} onPress={editor.save} />
-        </BottomBar>
+        <SubmitBar
+          error={error}
+          label={t('common:actions.save')}
+          isBusy={editor.isSaving}
+          onPress={editor.save}
+        />
       }
     >
       <CardTemplateEditor editor={editor} />

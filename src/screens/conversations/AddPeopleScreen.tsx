@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getConversationMembersQuery } from '../../api/conversations';
 import { PeoplePicker } from '../../components/conversations/PeoplePicker';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { Banner, BottomBar, Button, QueryBoundary, Text } from '../../components/ui';
-import { useAddMembers } from '../../hooks/conversations/useConversationMutations';
+import { addParticipants } from '../../hooks/conversations/conversationActions';
 import { usePeopleSelection } from '../../hooks/conversations/usePeopleSelection';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,7 +18,9 @@ export function AddPeopleScreen({ route, navigation }: ScreenProps<'AddPeople'>)
     select: (people) => people.map(({ userId }) => userId),
   });
   const { selectedIds, togglePerson } = usePeopleSelection();
-  const addition = useAddMembers(conversationId);
+  const addition = useMutation({
+    mutationFn: (memberIds: string[]) => addParticipants(conversationId, { memberIds }),
+  });
 
   const footer = selectedIds.length > 0 && (
     <BottomBar>
@@ -29,7 +31,7 @@ export function AddPeopleScreen({ route, navigation }: ScreenProps<'AddPeople'>)
       <Button
         label={t('info.addCount', { count: selectedIds.length })}
         isBusy={addition.isPending}
-        onPress={() => addition.mutate({ memberIds: selectedIds }, { onSuccess: () => navigation.goBack() })}
+        onPress={() => addition.mutate(selectedIds, { onSuccess: () => navigation.goBack() })}
       />
     </BottomBar>
   );

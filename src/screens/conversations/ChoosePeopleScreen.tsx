@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PeoplePicker } from '../../components/conversations/PeoplePicker';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
-import { Banner, BottomBar, Button } from '../../components/ui';
-import { useCreateConversation } from '../../hooks/conversations/useConversationMutations';
+import { SubmitBar } from '../../components/ui';
+import { useCreateConversation } from '../../hooks/conversations/useCreateConversation';
 import { usePeopleSelection } from '../../hooks/conversations/usePeopleSelection';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -22,14 +22,12 @@ export function ChoosePeopleScreen({ route: { params: details } }: ScreenProps<'
   const creation = useCreateConversation(discardGuard.allowLeaving);
 
   const footer = (
-    <BottomBar>
-      {creation.isError && <Banner tone="critical" message={getErrorMessage(creation.error)} />}
-      <Button
-        label={t(`form.submit.${details.kind}`)}
-        isBusy={creation.isPending}
-        onPress={() => creation.mutate({ ...details, isOpen: false, memberIds: selectedIds })}
-      />
-    </BottomBar>
+    <SubmitBar
+      error={creation.error && getErrorMessage(creation.error)}
+      label={t(`form.submit.${details.kind}`)}
+      isBusy={creation.isPending}
+      onPress={() => creation.mutate({ ...details, isOpen: false, memberIds: selectedIds })}
+    />
   );
 
   return (

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { DetailsFields, type ConversationDetails } from '../../components/conversations/DetailsFields';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
-import { Banner, BottomBar, Button, Field, OptionRow, ScreenScrollView, Surface } from '../../components/ui';
-import { useCreateConversation } from '../../hooks/conversations/useConversationMutations';
+import { Field, OptionRow, ScreenScrollView, SubmitBar, Surface } from '../../components/ui';
+import { useCreateConversation } from '../../hooks/conversations/useCreateConversation';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -32,14 +32,12 @@ export function NewConversationScreen({ route, navigation }: ScreenProps<'NewGro
   });
 
   const footer = (
-    <BottomBar>
-      {creation.isError && <Banner tone="critical" message={getErrorMessage(creation.error)} />}
-      <Button
-        label={t(isOpen ? `form.submit.${kind}` : 'form.choosePeople')}
-        isBusy={creation.isPending}
-        onPress={submit}
-      />
-    </BottomBar>
+    <SubmitBar
+      error={creation.error && getErrorMessage(creation.error)}
+      label={t(isOpen ? `form.submit.${kind}` : 'form.choosePeople')}
+      isBusy={creation.isPending}
+      onPress={submit}
+    />
   );
 
   return (

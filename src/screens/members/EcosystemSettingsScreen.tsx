@@ -2,14 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { loadNextPage } from '../../api/pagination';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { AuditEntryRow } from '../../components/members/AuditEntryRow';
 import { AutoEscalationRow } from '../../components/members/AutoEscalationRow';
 import { EcosystemNameRow } from '../../components/members/EcosystemNameRow';
 import {
-  Banner,
   EmptyState,
   ListSkeleton,
+  NextPageFooter,
   QueryBoundary,
   SectionLabel,
   Surface,
@@ -20,12 +21,8 @@ import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { spacing } from '../../theme';
 
 export function EcosystemSettingsScreen() {
-  const { t } = useTranslation(['members', 'common']);
+  const { t } = useTranslation('members');
   const log = useAuditLog(useCurrentEcosystem().id);
-
-  function loadNextPage() {
-    if (log.hasNextPage && !log.isFetchingNextPage) void log.fetchNextPage();
-  }
 
   const header = (
     <View style={styles.header}>
@@ -42,17 +39,6 @@ export function EcosystemSettingsScreen() {
     </View>
   );
 
-  const nextPageFooter =
-    log.isFetchNextPageError && !log.isFetching ? (
-      <Banner
-        message={t('log.pageFailed')}
-        action={{ label: t('common:actions.retry'), onPress: loadNextPage }}
-        style={styles.pageError}
-      />
-    ) : (
-      <ListSkeleton rowCount={1} avatarShape="none" />
-    );
-
   return (
     <AppScreen title={t('ecosystem.title')}>
       <FlashList
@@ -60,14 +46,20 @@ export function EcosystemSettingsScreen() {
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <AuditEntryRow entry={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(log)}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryBoundary query={log} skeleton={<ListSkeleton avatarShape="none" />}>
             {() => <EmptyState icon="document-text-outline" title={t('log.empty')} />}
           </QueryBoundary>
         }
-        ListFooterComponent={log.hasNextPage ? nextPageFooter : null}
+        ListFooterComponent={
+          <NextPageFooter
+            query={log}
+            skeleton={<ListSkeleton rowCount={1} avatarShape="none" />}
+            errorMessage={t('log.pageFailed')}
+          />
+        }
       />
     </AppScreen>
   );
@@ -76,5 +68,4 @@ export function EcosystemSettingsScreen() {
 const styles = StyleSheet.create({
   header: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
   logHeading: { gap: spacing.xs, paddingBottom: spacing.xs },
-  pageError: { margin: spacing.gutter },
 });

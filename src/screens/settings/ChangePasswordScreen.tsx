@@ -5,14 +5,7 @@ import type { PasswordChange } from '../../api/profile';
 import { verbatimInputProps } from '../../components/entry/accountInputProps';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
-import {
-  Banner,
-  BottomBar,
-  Button,
-  ControlledTextField,
-  ScreenScrollView,
-  showToast,
-} from '../../components/ui';
+import { Banner, ControlledTextField, ScreenScrollView, showToast, SubmitBar } from '../../components/ui';
 import { savePassword } from '../../hooks/settings/profileActions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSaveForm } from '../../hooks/useSaveForm';
@@ -39,10 +32,12 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       title={t('password.title')}
       dismissIcon="close"
       footer={
-        <BottomBar>
-          {form.error ? <Banner tone="critical" message={form.error} /> : null}
-          <Button label={t('password.submit')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </BottomBar>
+        <SubmitBar
+          error={form.error}
+          label={t('password.submit')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <ScreenScrollView>

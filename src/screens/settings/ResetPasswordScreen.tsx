@@ -5,7 +5,7 @@ import { resetPassword, type IssuedCode } from '../../api/members';
 import { userIdInputProps } from '../../components/entry/accountInputProps';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { InviteCodeView } from '../../components/members/InviteCodeView';
-import { Banner, BottomBar, Button, ControlledTextField, ScreenScrollView } from '../../components/ui';
+import { Banner, ControlledTextField, ScreenScrollView, SubmitBar } from '../../components/ui';
 import { useUserIdRules } from '../../hooks/members/useUserIdRules';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,15 +28,13 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
       title={t('members:reset.title')}
       dismissIcon="close"
       footer={
-        <BottomBar>
-          {form.error ? <Banner tone="critical" message={form.error} /> : null}
-          <Button
-            label={t('members:reset.confirm')}
-            variant="destructive"
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </BottomBar>
+        <SubmitBar
+          error={form.error}
+          label={t('members:reset.confirm')}
+          variant="destructive"
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
       }
     >
       <ScreenScrollView>

@@ -1,29 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { reassignRun } from '../../api/runs';
 import { PeoplePicker } from '../../components/conversations/PeoplePicker';
 import { AppScreen } from '../../components/layout/AppScreen';
-import { ConfirmSheet, showToast } from '../../components/ui';
-import type { Person } from '../../hooks/conversations/usePeopleFilter';
+import { ConfirmRequestSheet } from '../../components/layout/ConfirmRequestSheet';
+import { showToast } from '../../components/ui';
+import type { Person } from '../../hooks/usePeopleSearch';
 import { useRun } from '../../hooks/workflows/useRun';
-import { useReassignRun } from '../../hooks/workflows/useRunManagement';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
+import { cacheRun } from '../../sync/workflows/runCache';
 
 export function ReassignRunScreen({ route, navigation }: ScreenProps<'ReassignRun'>) {
   const { t } = useTranslation('workflows');
   const assigneeId = useRun(route.params.runId).data?.assigneeId;
-  const { mutate, isPending, error, reset } = useReassignRun(route.params.runId);
   const [person, setPerson] = useState<Person | null>(null);
 
-  function closeSheet() {
+  async function reassignTo({ userId, displayName }: Person) {
+    cacheRun(await reassignRun(route.params.runId, userId));
+    showToast(t('manage.reassigned', { name: displayName }), { tone: 'ok' });
     setPerson(null);
-    reset();
-  }
-
-  function handleReassigned() {
-    showToast(t('manage.reassigned', { name: person?.displayName }), { tone: 'ok' });
-    closeSheet();
     navigation.goBack();
   }
 
@@ -31,15 +27,12 @@ export function ReassignRunScreen({ route, navigation }: ScreenProps<'ReassignRu
     <AppScreen title={t('manage.reassign')}>
       <PeoplePicker excludedIds={assigneeId ? [assigneeId] : undefined} onSelect={setPerson} />
       {person && (
-        <ConfirmSheet
-          isVisible
+        <ConfirmRequestSheet
           title={t('manage.reassignTitle', { name: person.displayName })}
           description={t('manage.reassignMessage')}
           confirmLabel={t('manage.reassign')}
-          isBusy={isPending}
-          error={error ? getErrorMessage(error) : undefined}
-          onConfirm={() => mutate(person.userId, { onSuccess: handleReassigned })}
-          onClose={closeSheet}
+          request={() => reassignTo(person)}
+          onClose={() => setPerson(null)}
         />
       )}
     </AppScreen>

@@ -1,15 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import {
-  addConversationMembers,
-  getConversationMembersQuery,
-  createConversation,
-  updateConversation,
-  type ConversationChanges,
-  type MemberSelection,
-  type NewConversation,
-} from '../../api/conversations';
-import { queryClient } from '../../api/queryClient';
+import { createConversation, type NewConversation } from '../../api/conversations';
 import { cacheConversation } from '../../sync/conversationCache';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useAppNavigation } from '../useAppNavigation';
@@ -28,23 +19,6 @@ export function useCreateConversation(allowLeaving: () => void) {
       allowLeaving();
       navigation.popTo('Inbox');
       openConversation(conversation);
-    },
-  });
-}
-
-export function useUpdateConversation(conversationId: string) {
-  return useMutation({
-    mutationFn: (changes: ConversationChanges) => updateConversation(conversationId, changes),
-    onSuccess: cacheConversation,
-  });
-}
-
-export function useAddMembers(conversationId: string) {
-  return useMutation({
-    mutationFn: (selection: MemberSelection) => addConversationMembers(conversationId, selection),
-    onSuccess: (conversation) => {
-      cacheConversation(conversation);
-      void queryClient.invalidateQueries({ queryKey: getConversationMembersQuery(conversationId).queryKey });
     },
   });
 }
