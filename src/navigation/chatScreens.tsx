@@ -1,3 +1,4 @@
+import { InterruptedAttachmentRecovery } from '../components/chat/InterruptedAttachmentRecovery';
 import type { ViewableMedia } from '../hooks/media/useMediaSource';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { MediaViewerScreen } from '../screens/chat/MediaViewerScreen';
@@ -20,4 +21,5 @@ export const chatNavigation: AreaNavigation = {
       />
     </Stack.Group>
   ),
+  signedInComponents: [InterruptedAttachmentRecovery],
 };

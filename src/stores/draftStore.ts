@@ -3,14 +3,14 @@ import { create } from 'zustand';
 
 import type { Quote } from '../api/messages';
 import { runInBackground } from '../services/reportError';
-import type { PickedMedia } from '../utils/localMedia';
+import { deleteLocalMedia, type LocalMedia } from '../utils/localMedia';
 import { getSession, type Session } from './sessionStore';
 import { getUserStorageKey } from './userStorageKey';
 
 export interface Draft {
   text: string;
   quote: Quote | null;
-  attachments: PickedMedia[];
+  attachments: LocalMedia[];
 }
 
 export const EMPTY_DRAFT: Draft = { text: '', quote: null, attachments: [] };
@@ -27,12 +27,6 @@ export function getDraft(draftKey: string): Draft {
   return useDraftStore.getState().drafts[draftKey] ?? EMPTY_DRAFT;
 }
 
-/** Picked files are temporary, so attachments are left out of the stored copy. */
-function serializeDrafts(drafts: Record<string, Draft>): string {
-  const entries = Object.entries(drafts).map(([key, draft]) => [key, { ...draft, attachments: [] }]);
-  return JSON.stringify(Object.fromEntries(entries));
-}
-
 export function updateDraft(draftKey: string, changes: Partial<Draft>): void {
   const session = getSession();
   if (!session) return;
@@ -43,7 +37,7 @@ export function updateDraft(draftKey: string, changes: Partial<Draft>): void {
 
   useDraftStore.setState({ drafts });
   const storageKey = getUserStorageKey(session, STORAGE_NAME);
-  runInBackground(AsyncStorage.setItem(storageKey, serializeDrafts(drafts)), 'Storing the drafts');
+  runInBackground(AsyncStorage.setItem(storageKey, JSON.stringify(drafts)), 'Storing the drafts');
 }
 
 export async function loadDrafts(session: Session): Promise<void> {
@@ -53,6 +47,8 @@ export async function loadDrafts(session: Session): Promise<void> {
 }
 
 export async function deleteDrafts(session: Session): Promise<void> {
+  const attachments = Object.values(useDraftStore.getState().drafts).flatMap((draft) => draft.attachments);
   useDraftStore.setState({ drafts: {} });
   await AsyncStorage.removeItem(getUserStorageKey(session, STORAGE_NAME));
+  await Promise.all(attachments.map(deleteLocalMedia));
 }

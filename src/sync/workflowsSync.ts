@@ -1,15 +1,25 @@
+import { hasErrorCode } from '../api/apiError';
 import { fetchRun } from '../api/runs';
 import { runInBackground } from '../services/reportError';
 import { hasUnsentWork, listRunDrafts, loadRunDrafts, unloadRunDrafts } from '../stores/runDraftStore';
 import { useSessionStore, type Session } from '../stores/sessionStore';
 import type { AreaSync } from './areaSync';
 import { retryDelivery, stopDeliveries } from './workflows/draftWorker';
-import { cacheRun } from './workflows/runCache';
+import { cacheRun, discardUndeliverableDraft } from './workflows/runCache';
 
-/** Fetching the run of a delivered draft deletes that draft if the run has ended meanwhile. */
+/** Deletes the run's delivered draft if the run has ended or is no longer visible. */
+async function refreshRun(runId: string): Promise<void> {
+  try {
+    cacheRun(await fetchRun(runId));
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) throw error;
+    await discardUndeliverableDraft(runId);
+  }
+}
+
 function resumeDrafts(): void {
   for (const draft of listRunDrafts()) {
-    const work = hasUnsentWork(draft) ? retryDelivery(draft.runId) : fetchRun(draft.runId).then(cacheRun);
+    const work = hasUnsentWork(draft) ? retryDelivery(draft.runId) : refreshRun(draft.runId);
     runInBackground(work, 'Resuming the draft of a run');
   }
 }

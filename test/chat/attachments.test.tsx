@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
-import { goOffline, goOnline, server, services } from '../support';
-import { renderChat, sendText } from './chatSteps';
+import { signOut } from '../../src/sync/sessionLifecycle';
+import { goOffline, goOnline, restartApp, server, services } from '../support';
+import { openChat, renderChat, sendText } from './chatSteps';
 import { createMedia, createMessage } from './messageFactories';
 
 jest.mock('expo-image-picker', () => ({
@@ -10,6 +11,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: async () => ({ granted: false }),
   requestMediaLibraryPermissionsAsync: async () => ({ granted: true }),
   launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
 }));
 
 const MEGABYTE = 1_048_576;
@@ -31,6 +33,7 @@ async function attachFiles(files: { type?: 'image' | 'video'; byteCount?: number
   services.fileStorage.getByteCount.mockImplementation(async (uri) => files[Number(uri)]?.byteCount ?? 1_000);
   await chooseSource('Choose from gallery');
   await screen.findByLabelText('Remove attachment 1');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Attach photo or video' })).not.toBeBusy());
 }
 
 const countDraftAttachments = () => screen.queryAllByLabelText(/Remove attachment/).length;
@@ -45,6 +48,49 @@ test('photos are uploaded, sent in order, and their copies deleted', async () =>
     expect(messages).toMatchObject([{ attachments: [{ id: 'media-1' }, { id: 'media-2' }] }]),
   );
   await waitFor(() => expect(services.fileStorage.sourceUrisByName.size).toBe(0));
+});
+
+test("a draft's attachments survive a restart", async () => {
+  await renderChat();
+  await attachFiles([{}, {}]);
+
+  await restartApp();
+  await screen.findByRole('button', { name: 'Open menu' });
+  await openChat();
+
+  expect(countDraftAttachments()).toBe(2);
+});
+
+test('removing an attachment from the draft deletes its copy', async () => {
+  await renderChat();
+  await attachFiles([{}, {}]);
+
+  fireEvent.press(screen.getByLabelText('Remove attachment 1'));
+
+  await waitFor(() => expect([...services.fileStorage.sourceUrisByName.values()]).toEqual(['1']));
+});
+
+test("signing out deletes the copies of a draft's attachments", async () => {
+  await renderChat();
+  await attachFiles([{}]);
+
+  await act(signOut);
+
+  expect(services.fileStorage.sourceUrisByName.size).toBe(0);
+});
+
+test('killed while the picker is open, the app reopens the chat with the photo in its draft', async () => {
+  await renderChat();
+  const launchPicker = jest.mocked(ImagePicker.launchImageLibraryAsync).mockClear();
+  launchPicker.mockReturnValue(new Promise(() => {}));
+  await chooseSource('Choose from gallery');
+  await waitFor(() => expect(launchPicker).toHaveBeenCalled());
+  const assets = [{ uri: 'file:///camera/0.jpg', width: 800, height: 600 }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValueOnce({ canceled: false, assets });
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('Remove attachment 1')).toBeOnTheScreen();
 });
 
 test('the picker is asked to convert HEIC photos', async () => {

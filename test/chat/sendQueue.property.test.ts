@@ -9,6 +9,7 @@ import { useSendQueueStore } from '../../src/stores/sendQueueStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { receiveMessage } from '../../src/sync/chat/deliverMessage';
 import { enqueueMessage, startSendQueue } from '../../src/sync/chat/sendQueue';
+import { storeMedia } from '../../src/utils/localMedia';
 import { createUser, ECOSYSTEM_ID } from '../support/factories';
 import { createFakeServices, SERVER_ADDRESS } from '../support/fakeServices';
 import { createMedia, createMessage, FROM_USER } from './messageFactories';
@@ -124,7 +125,9 @@ test('under any failures and restarts, each accepted message arrives once, compl
           { length: step.attachmentCount },
           (_, attachmentIndex) => `photo-${index}-${attachmentIndex}`,
         );
-        const attachments = uris.map((uri) => ({ uri, mime: 'image/jpeg', width: 1, height: 1 }));
+        const attachments = await Promise.all(
+          uris.map((uri) => storeMedia({ uri, mime: 'image/jpeg', width: 1, height: 1 })),
+        );
         const destination = {
           ecosystemId: ECOSYSTEM_ID,
           conversationId: step.conversationId,

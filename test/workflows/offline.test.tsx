@@ -149,6 +149,19 @@ test('answers to a run that was cancelled meanwhile are still delivered', async 
   expect(getSentAnswers().drop.value).toBe(7);
 });
 
+test("a removed member's unsent answers and photos are deleted from the phone", async () => {
+  await renderRun({ steps: [PHOTO_STEP] });
+  await goOffline();
+  await takePhotos(1);
+  for (const route of ['POST /media', 'GET /runs/:id'])
+    server.handle(route, new ErrorResponse(404, 'not_found'));
+
+  await goOnline();
+
+  await waitFor(() => expect(services.fileStorage.sourceUrisByName.size).toBe(0));
+  expect(listRunDrafts()).toEqual([]);
+});
+
 test("unsent answers wait for their user's next sign-in", async () => {
   await renderRun();
   const session = getSession()!;

@@ -2,29 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_ATTACHMENT_COUNT } from '../../api/messages';
-import { useMediaPicker } from '../../hooks/media/useMediaPicker';
-import { getDraft, updateDraft } from '../../stores/draftStore';
-import type { PickerSource } from '../../utils/mediaPicker';
+import { useAttachmentPicker } from '../../hooks/chat/useAttachmentPicker';
+import { getFreeAttachmentCount, type DraftLocation } from '../../sync/chat/draftAttachments';
 import { PermissionSheet } from '../media/PermissionSheet';
 import { IconButton, MenuSheet, showToast } from '../ui';
 
-export function AttachButton({ draftKey }: { draftKey: string }) {
+export function AttachButton({ location }: { location: DraftLocation }) {
   const { t } = useTranslation('chat');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isPicking, setIsPicking] = useState(false);
-  const { pick, permissionSheetProps } = useMediaPicker();
-  const getFreeCount = () => MAX_ATTACHMENT_COUNT - getDraft(draftKey).attachments.length;
+  const { attachFrom, isPicking, permissionSheetProps } = useAttachmentPicker(location);
 
   function openMenu() {
-    if (getFreeCount() > 0) setIsMenuVisible(true);
+    if (getFreeAttachmentCount(location) > 0) setIsMenuVisible(true);
     else showToast(t('composer.attachmentLimit', { limit: MAX_ATTACHMENT_COUNT }));
-  }
-
-  async function attachFrom(source: PickerSource) {
-    setIsPicking(true);
-    const media = await pick(source, { maxCount: getFreeCount(), allowsVideo: true });
-    updateDraft(draftKey, { attachments: [...getDraft(draftKey).attachments, ...media] });
-    setIsPicking(false);
   }
 
   return (

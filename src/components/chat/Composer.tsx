@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useComposer, type ComposerOptions } from '../../hooks/chat/useComposer';
+import { runInBackground } from '../../services/reportError';
 import { updateDraft } from '../../stores/draftStore';
+import { removeAttachment, type DraftLocation } from '../../sync/chat/draftAttachments';
 import { createThemedStyles, maxFontScales, sizes, spacing, typography } from '../../theme';
 import { Banner, IconButton } from '../ui';
 import { useFieldStyles } from '../ui/useFieldStyles';
@@ -13,12 +15,13 @@ import { QuotePreview } from './QuotePreview';
 import { SuggestionList } from './SuggestionList';
 
 interface ComposerProps extends ComposerOptions {
+  location: DraftLocation;
   placeholder: string;
 }
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
-export function Composer({ placeholder, ...options }: ComposerProps) {
+export function Composer({ location, placeholder, ...options }: ComposerProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const { inputColorProps } = useFieldStyles({});
@@ -56,10 +59,10 @@ export function Composer({ placeholder, ...options }: ComposerProps) {
       )}
       <DraftAttachments
         attachments={draft.attachments}
-        onChange={(attachments) => updateDraft(draftKey, { attachments })}
+        onRemove={(media) => runInBackground(removeAttachment(draftKey, media), 'Deleting an attachment')}
       />
       <View style={styles.pill}>
-        <AttachButton draftKey={draftKey} />
+        <AttachButton location={location} />
         <TextInput
           ref={inputRef}
           {...inputColorProps}

@@ -102,6 +102,7 @@ export function ConversationView(props: ConversationViewProps) {
       ) : (
         <Composer
           draftKey={draftKey}
+          location={{ ecosystemId, conversationId, conversationKind: conversation.kind, threadId }}
           participants={participants}
           sendMessage={sendMessage}
           placeholder={getPlaceholder()}

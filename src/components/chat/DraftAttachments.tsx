@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../../theme';
-import type { PickedMedia } from '../../utils/localMedia';
+import type { LocalMedia } from '../../utils/localMedia';
 import { MediaTile } from '../media/MediaTile';
 import { Icon } from '../ui';
 
 interface DraftAttachmentsProps {
-  attachments: readonly PickedMedia[];
-  onChange: (attachments: PickedMedia[]) => void;
+  attachments: readonly LocalMedia[];
+  onRemove: (media: LocalMedia) => void;
 }
 
 const TILE_SIZE = 88;
 
-export function DraftAttachments({ attachments, onChange }: DraftAttachmentsProps) {
+export function DraftAttachments({ attachments, onRemove }: DraftAttachmentsProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   if (attachments.length === 0) return null;
@@ -27,12 +27,12 @@ export function DraftAttachments({ attachments, onChange }: DraftAttachmentsProp
       contentContainerStyle={styles.tiles}
     >
       {attachments.map((media, index) => (
-        <View key={`${index} ${media.uri}`}>
+        <View key={media.fileName}>
           <MediaTile media={media} gallery={attachments} style={styles.tile} />
           <Pressable
             role="button"
             aria-label={t('composer.removeAttachment', { position: index + 1 })}
-            onPress={() => onChange(attachments.filter((other) => other !== media))}
+            onPress={() => onRemove(media)}
             style={({ pressed }) => [styles.remove, pressed && styles.pressed]}
           >
             <View style={styles.removeBadge}>

@@ -37,7 +37,7 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
     setCaretIndex(Infinity);
   }
 
-  // The field is cleared first, so that what is typed while a large video is being copied is kept.
+  // The field is cleared first, so that what is typed while the message is being stored is kept.
   async function send() {
     const { quote, attachments } = draft;
     updateDraft(draftKey, EMPTY_DRAFT);

@@ -11,7 +11,7 @@ import {
   type QueuedMessage,
 } from '../../stores/sendQueueStore';
 import { useSessionStore, type Session } from '../../stores/sessionStore';
-import { deleteLocalMedia, storeMedia, type LocalMedia, type PickedMedia } from '../../utils/localMedia';
+import { deleteLocalMedia, type LocalMedia } from '../../utils/localMedia';
 import { startCommandExpiry } from './commandExpiry';
 import { removeFromQueue } from './deliverMessage';
 import { abortAttempt, stopAllWorkers, wakeAllWorkers, wakeWorker } from './queueWorkers';
@@ -20,7 +20,7 @@ export interface OutgoingMessage extends Pick<
   QueuedMessage,
   'ecosystemId' | 'conversationId' | 'threadId' | 'quote' | 'body' | 'isCommand'
 > {
-  attachments: readonly PickedMedia[];
+  attachments: readonly LocalMedia[];
 }
 
 /** Loads the user's queue and sends it for as long as that session is open. */
@@ -36,25 +36,17 @@ export async function startSendQueue(session: Session): Promise<void> {
   });
 }
 
-/** Resolves once the message and copies of its attachments are stored. If it rejects, nothing is queued. */
+/** Resolves once the message is stored. From then on the queue owns the files of its attachments. */
 export async function enqueueMessage(session: Session, { attachments, ...content }: OutgoingMessage) {
-  const deadlineMs = Date.now() + COMMAND_TIMEOUT_MS;
-  const storedMedia: LocalMedia[] = [];
-  try {
-    for (const attachment of attachments) storedMedia.push(await storeMedia(attachment));
-    await addQueuedMessage(session, {
-      ...content,
-      clientId: randomUUID(),
-      sequence: getNextSequence(),
-      attachments: storedMedia.map((local) => ({ local, uploaded: null })),
-      deadlineMs,
-      state: 'waiting',
-      error: null,
-    });
-  } catch (error) {
-    await Promise.all(storedMedia.map(deleteLocalMedia));
-    throw error;
-  }
+  await addQueuedMessage(session, {
+    ...content,
+    clientId: randomUUID(),
+    sequence: getNextSequence(),
+    attachments: attachments.map((local) => ({ local, uploaded: null })),
+    deadlineMs: Date.now() + COMMAND_TIMEOUT_MS,
+    state: 'waiting',
+    error: null,
+  });
   wakeWorker(content.conversationId);
 }
 

@@ -1,7 +1,9 @@
+import { hasErrorCode } from '../../api/apiError';
 import { reportError, runInBackground } from '../../services/reportError';
 import { findRunDraft, hasUnsentWork, updateRunDraft } from '../../stores/runDraftStore';
 import { getRetryDelayMs } from '../../utils/retryDelay';
 import { deliverNextPart, isRefusal } from './deliverDraft';
+import { discardUndeliverableDraft } from './runCache';
 
 /** Delivers one run's draft, one request at a time. */
 interface Worker {
@@ -25,6 +27,7 @@ async function runWorker(runId: string, worker: Worker): Promise<void> {
   } catch (error) {
     if (isStopped()) return;
     worker.isRunning = false;
+    if (hasErrorCode(error, 'not_found')) return discardUndeliverableDraft(runId);
     if (isRefusal(error)) {
       return updateRunDraft(runId, () => ({ error: { code: error.code, status: error.status } }));
     }

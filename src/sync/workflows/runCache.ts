@@ -1,7 +1,7 @@
 import { queryClient } from '../../api/queryClient';
 import { getFinishedRunsQuery, getOpenRunsQuery, getRunQuery, type Run } from '../../api/runs';
 import { runInBackground } from '../../services/reportError';
-import { deleteRunDraft, findRunDraft, hasUnsentWork } from '../../stores/runDraftStore';
+import { deleteRunDraft, findRunDraft, hasUnsentWork, type RunDraft } from '../../stores/runDraftStore';
 import { getSession } from '../../stores/sessionStore';
 import { deleteLocalMedia } from '../../utils/localMedia';
 import { getLocalMedia } from '../../utils/workflows/answers';
@@ -9,14 +9,26 @@ import { canAnswerRun, isRunOpen } from '../../utils/workflows/runs';
 import { updateCachedData } from '../cacheUpdates';
 import { acceptRevision, pickNewerRevision, removeByRevision, upsertByRevision } from '../revisions';
 
+async function deleteDraftAndPhotos({ runId, answers }: RunDraft): Promise<void> {
+  await deleteRunDraft(runId);
+  const photos = Object.values(answers).flatMap((answer) => answer.photos);
+  await Promise.all(photos.flatMap((photo) => getLocalMedia(photo) ?? []).map(deleteLocalMedia));
+}
+
 /** Deletes the draft of a run that the user can no longer answer, unless part of it is still unsent. */
 async function releaseDraft(runId: string): Promise<void> {
   const draft = findRunDraft(runId);
-  if (!draft || hasUnsentWork(draft) || draft.pickerStepId !== null) return;
+  if (draft && !hasUnsentWork(draft) && draft.pickerStepId === null) await deleteDraftAndPhotos(draft);
+}
 
-  await deleteRunDraft(runId);
-  const photos = Object.values(draft.answers).flatMap((answer) => answer.photos);
-  await Promise.all(photos.flatMap((photo) => getLocalMedia(photo) ?? []).map(deleteLocalMedia));
+/**
+ * Deletes the draft of a run that the server hides from the user, as it does from a removed member.
+ * The query must fail first, because a screen that still showed the run would create a new draft.
+ */
+export async function discardUndeliverableDraft(runId: string): Promise<void> {
+  await queryClient.invalidateQueries({ queryKey: getRunQuery(runId).queryKey });
+  const draft = findRunDraft(runId);
+  if (draft) await deleteDraftAndPhotos(draft);
 }
 
 /** Gives the run a cache entry of its own, so that it opens offline. */

@@ -79,6 +79,8 @@ export const chat: typeof english = {
     tooLong_other: '{{count}} Zeichen zu lang',
     noBot: 'Kein Bot in diesem Chat',
     suggestions: 'Vorschläge',
+    attachFailed:
+      'Das Foto oder Video konnte nicht auf dem Telefon gespeichert werden. Geben Sie Speicher frei und versuchen Sie es erneut.',
     saveFailed: 'Die Nachricht wurde nicht gespeichert. Geben Sie Speicher frei und versuchen Sie es erneut.',
     placeholderPost: 'Beitrag schreiben',
     placeholderReply: 'Antwort schreiben',

@@ -76,6 +76,7 @@ export const chat = {
     tooLong_other: '{{count}} characters too long',
     noBot: 'No bot in this chat',
     suggestions: 'Suggestions',
+    attachFailed: 'The photo or video could not be saved on the phone. Free up some storage and try again.',
     saveFailed: 'Could not save the message. Free some space and try again.',
     placeholderPost: 'Write a post',
     placeholderReply: 'Write a reply',

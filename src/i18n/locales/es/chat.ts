@@ -78,6 +78,8 @@ export const chat: typeof english = {
     tooLong_other: 'Sobran {{count}} caracteres',
     noBot: 'No hay ningún bot en este chat',
     suggestions: 'Sugerencias',
+    attachFailed:
+      'No se pudo guardar la foto o el vídeo en el teléfono. Libere espacio e inténtelo de nuevo.',
     saveFailed: 'No se pudo guardar el mensaje. Libere espacio e inténtelo de nuevo.',
     placeholderPost: 'Escriba una publicación',
     placeholderReply: 'Escriba una respuesta',
