@@ -1,6 +1,6 @@
 import { InvalidArgumentError, program } from 'commander';
-import { pino } from 'pino';
 import { checkConfig } from './cli/check-config.js';
+import { createLogger } from './cli/create-logger.js';
 import { ConfigError } from './config/config-error.js';
 import { loadConfig } from './config/load-config.js';
 import { runConnector } from './run-connector.js';
@@ -42,14 +42,9 @@ program
   .action(async (filePath: string) => {
     const controller = new AbortController();
     for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => controller.abort());
-    const logger = pino({
-      level: process.env.LOG_LEVEL ?? 'info',
-      base: null,
-      formatters: { level: (level) => ({ level }) },
-    });
     await runConnector(await loadConfig(filePath), {
       environment: process.env,
-      logger,
+      logger: createLogger(process.env),
       signal: controller.signal,
     });
   });

@@ -31,6 +31,12 @@ test('a syntax error is reported with its line', () => {
   expect(() => parseConfig('server:\n\turl: x', 'press.yaml')).toThrow('press.yaml:2: Tabs are not allowed');
 });
 
+test('an unquoted value that starts with an asterisk is reported with its remedy', () => {
+  expect(() => parseConfig('card:\n  title: *Press*', 'press.yaml')).toThrow(
+    /^press\.yaml: .*Press\*; quote a value that starts with \*$/,
+  );
+});
+
 test.each([
   ['a misspelled setting', createTagOverrides({ scael: 0.1 }), 'tags[0].scael: unknown setting'],
   ['an unknown source', { source: 'modbus' }, "source: Invalid discriminator value. Expected 'modbus-tcp'"],

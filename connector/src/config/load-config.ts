@@ -28,7 +28,7 @@ export function parseConfig(text: string, filePath: string): Config {
     throw createError(document.errors.map(({ pos, message }) => ({ offset: pos[0], message })));
   }
 
-  const result = configSchema.safeParse(document.toJS());
+  const result = configSchema.safeParse(convertDocument(document, filePath));
   const issues = result.success ? findConflicts(result.data) : result.error.issues.flatMap(expandIssue);
   if (result.success && issues.length === 0) return resolvePaths(result.data, filePath);
   throw createError(
@@ -44,6 +44,16 @@ function decodeUtf8(bytes: Buffer, filePath: string): string {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     throw new ConfigError(`${filePath}: expected a file saved as UTF-8`, { cause: error });
+  }
+}
+
+/** The parser accepts an alias without an anchor, such as the unquoted text `*Oil*`; only `toJS` rejects it. */
+function convertDocument(document: Document, filePath: string): unknown {
+  try {
+    return document.toJS();
+  } catch (error) {
+    const message = `${filePath}: ${getErrorMessage(error)}; quote a value that starts with *`;
+    throw new ConfigError(message, { cause: error });
   }
 }
 
