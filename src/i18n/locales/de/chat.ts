@@ -53,10 +53,10 @@ export const chat: typeof english = {
     reply: 'Antworten',
     copy: 'Kopieren',
     pin: 'Anheften',
-    unpin: 'Lösen',
+    unpin: 'Nicht mehr anheften',
     createTask: 'Aufgabe aus Nachricht erstellen',
-    queuedTitle: 'Nicht gesendete Nachricht',
-    discard: 'Ungesendete Nachricht löschen',
+    queuedTitle: 'Nicht gesendet',
+    discard: 'Nachricht löschen',
   },
   mention: {
     sendMessage: 'Nachricht senden',
@@ -92,7 +92,7 @@ export const chat: typeof english = {
     playVideo: 'Video abspielen',
     unavailable: 'Foto nicht geladen',
     videoFailed: 'Das Video lässt sich nicht abspielen.',
-    pickFailed: 'Foto oder Video nicht erhalten. Versuchen Sie es erneut.',
+    pickFailed: 'Das Foto oder Video ließ sich nicht übernehmen. Versuchen Sie es erneut.',
     tooLarge: {
       image: 'Ein Foto über {{limit}} MB wurde ausgelassen.',
       video: 'Ein Video über {{limit}} MB wurde ausgelassen.',
@@ -108,11 +108,12 @@ export const chat: typeof english = {
   },
   permission: {
     camera: {
-      title: 'Kamerazugriff ist aus',
-      message: 'Erlauben Sie Shiftwire in den Einstellungen die Kamera, um Fotos und Videos aufzunehmen.',
+      title: 'Kein Zugriff auf die Kamera',
+      message:
+        'Erlauben Sie Shiftwire in den Einstellungen den Zugriff auf die Kamera, um Fotos und Videos aufzunehmen.',
     },
     gallery: {
-      title: 'Fotozugriff ist aus',
+      title: 'Kein Zugriff auf Fotos',
       message:
         'Erlauben Sie Shiftwire in den Einstellungen den Zugriff auf Fotos, um aus der Galerie zu wählen.',
     },
