@@ -4,6 +4,9 @@ const BROWSER_STYLES = `
 
   /* Focusing a field in a sheet that is still sliding in must not scroll the sheet's container. */
   [style*='overflow: hidden'] { overflow: clip !important; }
+
+  /* An unchecked expo-checkbox is transparent on a phone, and white in its web version. */
+  input[type='checkbox']:not(:checked) + div { background-color: transparent; }
 `;
 
 /** Makes the browser lay out views as a phone does. */

@@ -7,12 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { opacities, radii, sizes, spacing, useTheme, type StatusTone } from '../../theme';
+import { opacities, radii, sizes, spacing, typography, useTheme, type StatusTone } from '../../theme';
 import { Icon, statusIcons, type IconName } from './Icon';
 import { Text } from './Text';
 
 /** With less room for the message, the action moves to its own line. */
 const MIN_MESSAGE_WIDTH = 150;
+const LINE_HEIGHT = typography.small.lineHeight;
+/** Makes one line of text as high as a touch target. */
+const LINE_PADDING = (sizes.touchTarget - LINE_HEIGHT) / 2;
 
 interface BannerProps {
   message: string;
@@ -44,7 +47,9 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, styles[variant], { backgroundColor: colors.tint[tone] }, style]}
     >
-      <Icon name={icon} size={isStrip ? 'sm' : 'md'} tone={tone} />
+      <View style={!isStrip && [styles.cardIcon, { height: LINE_HEIGHT * fontScale }]}>
+        <Icon name={icon} size={isStrip ? 'sm' : 'md'} tone={tone} />
+      </View>
       <View style={isStrip ? styles.stripContent : styles.cardContent}>
         <Text variant="small" tone={tone} style={messageStyle}>
           {message}
@@ -53,7 +58,7 @@ export function Banner({
           <Pressable
             role="button"
             onPress={() => action.onPress()}
-            style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+            style={({ pressed }) => [styles.action, !isStrip && styles.cardAction, pressed && styles.pressed]}
           >
             <Text variant="small" weight="semibold" tone={tone} align="center">
               {action.label}
@@ -69,20 +74,25 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
   card: { gap: spacing.md, borderRadius: radii.control },
   strip: { gap: spacing.sm, justifyContent: 'center' },
+  cardIcon: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: LINE_PADDING },
   cardContent: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
+    rowGap: spacing.sm,
+    paddingVertical: LINE_PADDING,
   },
   stripContent: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  cardMessage: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  cardMessage: { flexGrow: 1, flexShrink: 1 },
   stripMessage: { flexShrink: 1, paddingVertical: spacing.sm },
   action: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
+  // The touch target extends into the card's padding, so the label stays close to the message.
+  cardAction: { marginVertical: -LINE_PADDING, paddingVertical: LINE_PADDING },
   pressed: { opacity: opacities.pressed },
 });

@@ -52,14 +52,16 @@ export function ListRow({
   ...rowProps
 }: ListRowProps) {
   const styles = useStyles();
-  const rowStyle = [styles.row, hasDivider && styles.divider, isDisabled && styles.disabled, style];
+  const rowStyle = [styles.row, hasDivider && styles.divider, style];
+  // The subtitle keeps its contrast, because it says why the row is disabled.
+  const disabledStyle = isDisabled && styles.disabled;
 
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'secondary'} />}
+      {icon && <Icon name={icon} tone={tone ?? 'secondary'} style={disabledStyle} />}
       {leading}
       <View style={styles.texts}>
-        <Text tone={tone} weight={titleWeight} numberOfLines={3}>
+        <Text tone={tone} weight={titleWeight} numberOfLines={3} style={disabledStyle}>
           {title}
         </Text>
         {subtitle ? (
@@ -73,8 +75,8 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {trailing}
-      {hasChevron && <Icon name="chevron-forward" tone="tertiary" />}
+      {trailing ? <View style={disabledStyle}>{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-forward" tone="tertiary" style={disabledStyle} />}
     </>
   );
 

@@ -1,3 +1,4 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, maxFontScales, opacities, radii, sizes, spacing } from '../../theme';
@@ -20,8 +21,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isInSheet = useBottomSheetInternal(true) !== null;
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={[styles.track, isInSheet && styles.trackInSheet, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -57,6 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  trackInSheet: { backgroundColor: colors.background },
   // Segments grow from their label's width, so a long label takes space from its short neighbors.
   target: {
     flexGrow: 1,
