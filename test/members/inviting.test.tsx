@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -34,6 +34,17 @@ test('the system back action asks before the code is dropped', async () => {
   await screen.findByText('ABCD-EFGH-JKMN');
 
   await act(async () => navigationRef.goBack());
+
+  expect(await screen.findByText('Leave without the code?')).toBeOnTheScreen();
+});
+
+test('the close button asks before the code is dropped', async () => {
+  server.handle(LOOK_UP_ROUTE, { userId: ana.userId, displayName: null });
+  server.handle(INVITE_ROUTE, { member: ana, inviteCode: 'ABCD-EFGH-JKMN' });
+  await submitInvite('a.ruiz');
+  await screen.findByText('ABCD-EFGH-JKMN');
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Close' })));
 
   expect(await screen.findByText('Leave without the code?')).toBeOnTheScreen();
 });

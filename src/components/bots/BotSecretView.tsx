@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTestRequest } from '../../hooks/bots/useTestRequest';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOneTimeSecretGuard } from '../../hooks/useOneTimeSecretGuard';
 import { spacing } from '../../theme';
 import { AppScreen } from '../layout/AppScreen';
 import {
@@ -35,28 +35,11 @@ interface BotSecretViewProps {
 export function BotSecretView({ title, botName, secret, onDone, children }: BotSecretViewProps) {
   const { t } = useTranslation('bots');
   const testRequest = useTestRequest(secret);
-  const { allowLeaving, sheetProps: guard } = useDiscardGuard(true);
-  const [isCloseRequested, setIsCloseRequested] = useState(false);
-
-  function closeView() {
-    allowLeaving();
-    onDone();
-  }
-
-  function cancelLeaving() {
-    setIsCloseRequested(false);
-    guard.onClose();
-  }
-
-  function confirmLeaving() {
-    setIsCloseRequested(false);
-    if (guard.isVisible) guard.onDiscard();
-    else closeView();
-  }
+  const { closeView, requestClose, sheetProps } = useOneTimeSecretGuard(onDone);
 
   return (
     <AppScreen
-      header={<ScreenHeader title={title} onClose={() => setIsCloseRequested(true)} />}
+      header={<ScreenHeader title={title} onClose={requestClose} />}
       footer={
         <BottomBar>
           <Button label={t('secret.saved')} onPress={closeView} />
@@ -85,14 +68,12 @@ export function BotSecretView({ title, botName, secret, onDone, children }: BotS
         {children}
       </ScreenScrollView>
       <ConfirmSheet
-        isVisible={isCloseRequested || guard.isVisible}
-        onClose={cancelLeaving}
+        {...sheetProps}
         title={t('secret.leave.title')}
         description={t('secret.leave.message')}
         confirmLabel={t('secret.leave.confirm')}
         cancelLabel={t('secret.leave.cancel')}
         confirmVariant="destructive"
-        onConfirm={confirmLeaving}
       />
     </AppScreen>
   );

@@ -3,7 +3,7 @@ import { Share, StyleSheet, View } from 'react-native';
 
 import type { IssuedCode } from '../../api/members';
 import { useSession } from '../../hooks/session/useSession';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useOneTimeSecretGuard } from '../../hooks/useOneTimeSecretGuard';
 import { spacing } from '../../theme';
 import { AppScreen } from '../layout/AppScreen';
 import {
@@ -32,17 +32,12 @@ interface InviteCodeViewProps {
 export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
   const { t } = useTranslation(['members', 'common', 'entry', 'ui']);
   const { serverAddress } = useSession();
-  const { allowLeaving, sheetProps: guard } = useDiscardGuard(true);
+  const { closeView, requestClose, sheetProps } = useOneTimeSecretGuard(onDone);
   const instructions = t('code.shareText', {
     ...code,
     serverAddress,
     button: t('entry:signIn.useInviteCode'),
   });
-
-  function closeView() {
-    allowLeaving();
-    onDone();
-  }
 
   function shareInstructions() {
     return Share.share({ message: instructions }).catch(() =>
@@ -52,7 +47,7 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
 
   return (
     <AppScreen
-      header={<ScreenHeader title={t('entry:fields.inviteCode')} onClose={closeView} />}
+      header={<ScreenHeader title={t('entry:fields.inviteCode')} onClose={requestClose} />}
       footer={
         <BottomBar>
           <ButtonRow>
@@ -101,13 +96,11 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
         </Text>
       </ScreenScrollView>
       <ConfirmSheet
-        isVisible={guard.isVisible}
-        onClose={guard.onClose}
+        {...sheetProps}
         title={t('code.leave.question')}
         description={t('code.leave.message')}
         confirmLabel={t('code.leave.confirm')}
         confirmVariant="destructive"
-        onConfirm={guard.onDiscard}
       />
     </AppScreen>
   );
