@@ -3,23 +3,20 @@ import {
   createApiClient,
   createEmptyPlant,
   createPlant,
+  enterEcosystem,
+  getButton,
   openDrawerEntry,
+  pressSheetButton,
   runSql,
+  signIn,
   t,
   test,
 } from '../support';
 
 const LONG_NAME = 'Palletizing robot at the end of the packaging line, hall 12N';
 
-function pressButton(page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function closeSheet(page, actionKey: string) {
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: t(actionKey) })
-    .click();
+  await pressSheetButton(page, t(actionKey));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
@@ -50,13 +47,13 @@ test('bots: registration', async ({ openDevice }) => {
   await page.getByText(t('bots:list.empty')).waitFor();
   await captureScreen(page, 'bots/empty');
 
-  await pressButton(page, t('bots:register.title'));
-  await pressButton(page, t('bots:register.submit'));
+  await getButton(page, t('bots:register.title')).click();
+  await getButton(page, t('bots:register.submit')).click();
   await page.getByText(t('bots:form.nameRequired')).waitFor();
   await captureScreen(page, 'bots/register');
 
   await page.getByLabel(t('bots:form.name'), { exact: true }).fill('Press-07');
-  await pressButton(page, t('bots:register.submit'));
+  await getButton(page, t('bots:register.submit')).click();
   const secret = await page.getByTestId('bot-secret').innerText();
   await captureScreen(page, 'bots/secret-waiting');
 
@@ -64,7 +61,7 @@ test('bots: registration', async ({ openDevice }) => {
   await page.getByText(t('bots:secret.firstContact', { name: 'Press-07' })).waitFor();
   await captureScreen(page, 'bots/secret');
 
-  await pressButton(page, t('actions.close'));
+  await getButton(page, t('actions.close')).click();
   await page.getByText(t('bots:secret.leave.title')).waitFor();
   await captureScreen(page, 'bots/secret-leave');
 });
@@ -97,13 +94,13 @@ test('bots: detail and its sheets', async ({ openDevice }) => {
     await closeSheet(page, closeKey);
   }
 
-  await pressButton(page, t('bots:replace.title'));
-  await pressButton(page, t('bots:replace.confirm'));
+  await getButton(page, t('bots:replace.title')).click();
+  await getButton(page, t('bots:replace.confirm')).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'bots/secret-replaced');
 
-  await pressButton(page, t('actions.close'));
-  await pressButton(page, t('bots:secret.leave.confirm'));
+  await getButton(page, t('actions.close')).click();
+  await getButton(page, t('bots:secret.leave.confirm')).click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'bots/detail-grace-period');
 });
@@ -130,7 +127,7 @@ test('bots: list and states', async ({ openDevice }) => {
   await page.getByText(t('bots:detail.revokedNotice')).waitFor();
   await captureScreen(page, 'bots/detail-revoked');
 
-  await pressButton(page, t('actions.back'));
+  await getButton(page, t('actions.back')).click();
   const resumeRequests = await delayRequests('GET /bots/:id/diagnostics');
   await page.getByRole('searchbox').fill('robot');
   await page
@@ -144,4 +141,26 @@ test('bots: list and states', async ({ openDevice }) => {
   await resumeRequests();
   await page.getByText(t('bots:status.unknown')).last().waitFor();
   await captureScreen(page, 'bots/detail-offline');
+});
+
+test('bots: loading and failed requests', async ({ openDevice }) => {
+  const { admin } = await createPlant();
+  const { page, delayRequests, failRequests } = await openDevice();
+  const restoreRequests = await failRequests('GET /ecosystems/:id/bots');
+  await signIn(page, admin);
+  await enterEcosystem(page, 'Line 3');
+  await openDrawerEntry(page, 'bots');
+  await page.getByText(t('ui:state.error.title')).last().waitFor();
+  await captureScreen(page, 'bots/list-failed');
+
+  restoreRequests();
+  const resumeRequests = await delayRequests('GET /ecosystems/:id/bots');
+  await getButton(page, t('actions.retry')).click();
+  await captureScreen(page, 'bots/list-loading');
+
+  await resumeRequests();
+  await failRequests('GET /bots/:id/diagnostics');
+  await page.getByText('400 t hydraulic press, bay 2').last().click();
+  await getButton(page, t('actions.retry')).waitFor();
+  await captureScreen(page, 'bots/detail-failed');
 });

@@ -1,14 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { answerCommand, createPhoto } from '../chat-steps';
-import { captureScreen, createPlant, fillInput, openDrawerEntry, t, test, type TestBot } from '../support';
+import { answerCommand, createPhoto, openChat, recordVideo } from '../chat-steps';
+import { captureScreen, createPlant, fillInput, getButton, t, test, type TestBot } from '../support';
 import { openBotChat, postPressCard, RESET_ACTION, SPEED_ACTION } from '../card-steps';
 
 const MINUTE_MS = 60_000;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function openCardDetail(page: Page, title: string) {
   return page.getByTestId('card').getByText(title).click();
@@ -60,16 +56,16 @@ test('cards: live card, detail and actions', async ({ openDevice }) => {
     .tap({ position: { x: 200, y: 80 } });
   await captureScreen(page, 'cards/detail-week');
 
-  await pressButton(page, 'Set speed');
+  await getButton(page, 'Set speed').click();
   await fillInput(page, 'Set speed', '32');
   await captureScreen(page, 'cards/action-input');
 
-  await pressButton(page, t('cards:action.send', { botName: bot.name }));
+  await getButton(page, t('cards:action.send', { botName: bot.name })).click();
   await answerCommand(bot, { status: 'failed', body: 'The guard is open.' });
   await page.getByTestId('recent-actions').getByText('The guard is open.').waitFor();
   await device.goOffline();
   await page.getByText(t('cards:liveness.disconnected')).last().waitFor();
-  await pressButton(page, 'Reset counter');
+  await getButton(page, 'Reset counter').click();
   await captureScreen(page, 'cards/action-results');
 });
 
@@ -113,7 +109,7 @@ test('cards: unusual content', async ({ openDevice }) => {
   await page.getByText('Zone 24').waitFor();
   await captureScreen(page, 'cards/long-detail');
 
-  await pressButton(page, choice.label);
+  await getButton(page, choice.label).click();
   await page.getByRole('radio', { name: 'Set-up' }).click();
   await captureScreen(page, 'cards/action-choice');
 });
@@ -155,63 +151,47 @@ test('cards: waiting, machine not answering and errors', async ({ openDevice }) 
 
   await device.failRequests('GET /cards/:id/history');
   await openCardDetail(page, 'Press-07 status');
-  await page.getByRole('button', { name: t('common:actions.retry') }).waitFor();
+  await getButton(page, t('common:actions.retry')).waitFor();
   await captureScreen(page, 'cards/machine-silent-detail');
 });
 
-test('cards: templates', async ({ openDevice }) => {
-  const { admin } = await createPlant();
-  const { page } = await openDevice(admin);
-  const press = (key: string) => pressButton(page, t(key));
-  const fill = (key: string, text: string) => fillInput(page, t(key), text);
-  const selectTab = (key: string) => page.getByRole('tab', { name: t(key) }).click();
+test('cards: video, missing role and revoked bot', async ({ openDevice }) => {
+  const { admin, operator, bot } = await createPlant();
+  const { page } = await openDevice(operator);
+  const upload = new FormData();
+  upload.append('file', new Blob([new Uint8Array((await recordVideo(page)).buffer)]), 'clip.mp4');
+  const { id: mediaId } = await bot.api.post('/bot/media', upload);
+  const fields = [{ label: 'Jams this shift', value: 2 }];
+  const actions = [{ ...RESET_ACTION, minRole: 'supervisor' }];
+  await bot.api.post('/bot/cards', { title: 'Last jam', fields, actions, mediaId });
+  await openBotChat(page, bot);
+  await captureScreen(page, 'cards/video-chat');
 
-  await openDrawerEntry(page, 'cardTemplates');
-  await page.getByText(t('cardTemplates:list.emptyTitle')).waitFor();
-  await captureScreen(page, 'cards/templates-empty');
+  await openCardDetail(page, 'Last jam');
+  await page.getByText(t('cards:action.needsRole')).waitFor();
+  await captureScreen(page, 'cards/video-detail');
 
-  await press('cardTemplates:list.new');
-  await press('common:actions.save');
-  await captureScreen(page, 'cards/template-new');
+  await admin.api.post(`/bots/${bot.id}/revoke`);
+  await page.getByText(t('cards:explanation.botRevoked', { botName: bot.name })).waitFor();
+  await captureScreen(page, 'cards/revoked-detail');
+});
 
-  await fill('cardTemplates:editor.name', 'Hydraulic unit');
-  await press('cardTemplates:field.new');
-  await fill('cardTemplates:field.label', 'Oil temperature');
-  await fill('cardTemplates:unit', '°C');
-  await selectTab('cardTemplates:field.displayTypes.gauge');
-  await press('cardTemplates:rule.new');
-  await fill('cardTemplates:rule.threshold', '80');
-  await captureScreen(page, 'cards/template-limit');
+test('cards: loading, failed and empty', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  await bot.api.post('/bot/cards', { title: 'Shift handover', fields: [] });
+  const { page, delayRequests, failRequests } = await openDevice(operator);
+  const restoreRequests = await failRequests('GET /cards/:id');
+  await openChat(page, bot.name);
+  await getButton(page, t('common:actions.retry')).waitFor();
+  await captureScreen(page, 'cards/failed');
 
-  await press('cardTemplates:rule.add');
-  await captureScreen(page, 'cards/template-field');
+  restoreRequests();
+  const resumeRequests = await delayRequests('GET /cards/:id');
+  await getButton(page, t('common:actions.retry')).click();
+  await captureScreen(page, 'cards/loading');
 
-  await press('cardTemplates:field.add');
-  await press('cardTemplates:field.new');
-  await fill('cardTemplates:field.label', 'Pressure');
-  await fill('cardTemplates:unit', 'bar');
-  await selectTab('cardTemplates:field.displayTypes.trend');
-  await press('cardTemplates:field.add');
-  await selectTab('cardTemplates:editor.sections.actions');
-  await press('cardTemplates:action.new');
-  await fill('cardTemplates:action.label', 'Reset counter');
-  await captureScreen(page, 'cards/template-action');
-
-  await press('cardTemplates:action.add');
-  await selectTab('cardTemplates:editor.sections.fields');
-  await captureScreen(page, 'cards/template-editor');
-
-  await press('common:actions.save');
-  await press('cardTemplates:attach.title');
-  await page.getByRole('radio', { name: /Press-07/ }).click();
-  await press('cardTemplates:attach.confirm');
-  await page.getByTestId('readings-request').waitFor();
-  await captureScreen(page, 'cards/template-request');
-
-  await press('cardTemplates:detach.confirm');
-  await press('common:actions.cancel');
-  await captureScreen(page, 'cards/template');
-
-  await press('common:actions.back');
-  await captureScreen(page, 'cards/templates');
+  await resumeRequests();
+  await openCardDetail(page, 'Shift handover');
+  await page.getByText(t('cards:empty')).waitFor();
+  await captureScreen(page, 'cards/empty-detail');
 });

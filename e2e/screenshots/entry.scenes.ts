@@ -4,6 +4,8 @@ import {
   createServerAdmin,
   enterEcosystem,
   expect,
+  goBack,
+  pressButton,
   signIn,
   t,
   test,
@@ -72,4 +74,50 @@ test('ecosystem picker and drawer', async ({ openDevice }) => {
     ratio: 1,
   });
   await captureScreen(page, 'drawer');
+});
+
+test('refused credentials and invite code', async ({ openDevice }) => {
+  const { page } = await openDevice();
+  await page.getByLabel(t('entry:fields.server'), { exact: true }).fill('http://plant.example.com');
+  await page.getByRole('button', { name: t('entry:signIn.submit'), exact: true }).click();
+  await page.getByText(t('entry:validation.passwordRequired')).waitFor();
+  await captureScreen(page, 'sign-in-invalid');
+
+  await signIn(page, { id: `nobody.${Date.now()}`, password: 'correct horse' });
+  await page.getByText(t('entry:signIn.failedHint')).waitFor();
+  await captureScreen(page, 'sign-in-refused');
+
+  await pressButton(page, t('entry:signIn.useInviteCode'));
+  await page.getByLabel(t('entry:fields.inviteCode'), { exact: true }).fill('ABCD-EFGH-JKMN');
+  await page.getByLabel(t('entry:fields.newPassword')).fill('a new password');
+  await pressButton(page, t('entry:invite.submit'));
+  await page.getByText(t('entry:invite.failedHint')).waitFor();
+  await captureScreen(page, 'invite-code-refused');
+
+  await goBack(page);
+  await page.getByText(t('navigation:discard.title')).waitFor();
+  await captureScreen(page, 'discard');
+});
+
+test('failed picker, removal and expired session', async ({ openDevice }) => {
+  const { ecosystem, admin, operator } = await createPlant();
+  const { page, failRequests } = await openDevice();
+  const restoreRequests = await failRequests('GET /ecosystems');
+  await signIn(page, operator);
+  await page.getByText(t('ui:state.error.title')).waitFor();
+  await captureScreen(page, 'ecosystems-failed');
+
+  restoreRequests();
+  await pressButton(page, t('common:actions.retry'));
+  await enterEcosystem(page, ecosystem.name);
+  await admin.api.delete(`/ecosystems/${ecosystem.id}/members/${operator.id}`);
+  await page.getByText(t('entry:ecosystems.removed')).waitFor();
+  await captureScreen(page, 'ecosystems-removed');
+
+  await operator.api.post('/me/password', {
+    currentPassword: operator.password,
+    newPassword: 'a new password',
+  });
+  await page.getByText(t('entry:signIn.expired')).waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });

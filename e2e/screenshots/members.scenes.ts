@@ -59,12 +59,18 @@ test('members', async ({ openDevice }) => {
 
   await pressButton(page, 'Ana Ruiz');
   await captureScreen(page, 'members/detail-invited');
+  await pressButton(page, t('members:reissue.title'));
+  await captureScreen(page, 'members/reissue');
+  await cancelSheet(page);
   await pressButton(page, new RegExp(`^${t('members:profile.title')}`));
   await captureScreen(page, 'members/edit-profile');
   await cancelSheet(page);
   await goBack(page);
   await pressButton(page, LONG_NAME);
   await captureScreen(page, 'members/detail-unreachable');
+  await pressButton(page, t('members:reset.title'));
+  await captureScreen(page, 'members/reset-password');
+  await cancelSheet(page);
   await pressButton(page, t('members:remove.title'));
   await captureScreen(page, 'members/remove');
   await cancelSheet(page);
@@ -93,6 +99,10 @@ test('inviting', async ({ openDevice }) => {
   await submitInvite(page, `ana.${admin.id}`);
   await page.getByTestId('invite-code').waitFor();
   await captureScreen(page, 'members/invite-code');
+
+  await pressButton(page, t('common:actions.close'));
+  await page.getByText(t('members:code.leave.question')).waitFor();
+  await captureScreen(page, 'members/invite-code-leave');
 });
 
 test('a new ecosystem', async ({ openDevice }) => {
@@ -143,4 +153,24 @@ test('loading and failed requests', async ({ openDevice }) => {
   await delayRequests('GET /ecosystems/:id/audit-entries');
   await openDrawerEntry(page, 'ecosystemSettings');
   await captureScreen(page, 'members/ecosystem-settings-loading');
+});
+
+test('giving up and losing the admin role', async ({ openDevice }) => {
+  const { ecosystem, admin, addMember } = await createEmptyPlant();
+  const otherAdmin = await addMember({ role: 'admin', displayName: 'Henrik Larsen' });
+  const { page } = await openDevice(admin);
+  await openDrawerEntry(page, 'members');
+  await pressButton(page, t('members:list.you', { name: admin.displayName }));
+  await pressButton(page, t('members:leave.title'));
+  await captureScreen(page, 'members/leave');
+  await cancelSheet(page);
+
+  await pressButton(page, new RegExp(`^${t('members:role.title')}`));
+  await chooseOption(page, t('common:roles.operator'));
+  await captureScreen(page, 'members/step-down');
+  await cancelSheet(page);
+
+  await otherAdmin.api.patch(`/ecosystems/${ecosystem.id}/members/${admin.id}`, { role: 'operator' });
+  await page.getByText(t('ui:state.noPermission.title')).last().waitFor();
+  await captureScreen(page, 'members/no-permission');
 });

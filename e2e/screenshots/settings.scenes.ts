@@ -21,11 +21,16 @@ test('settings', async ({ openDevice }) => {
   const { page } = await openDevice(admin);
   await openSettings(page);
   await captureScreen(page, 'settings/top');
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/notifications');
   await page.getByText(t('settings:about.appVersion')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings/bottom');
   await pressButton(page, t('settings:devices.title'));
   await page.getByText('Zebra TC58').waitFor();
   await captureScreen(page, 'settings/devices');
+  await pressButton(page, t('settings:devices.signOut', { name: 'Zebra TC58' }));
+  await captureScreen(page, 'settings/device-sign-out');
+  await cancelSheet(page);
   await goBack(page);
   await pressButton(page, t('entry:signOut.confirm'));
   await captureScreen(page, 'settings/sign-out');
@@ -40,7 +45,7 @@ test('settings', async ({ openDevice }) => {
 
 test('settings: sheets and loading', async ({ openDevice }) => {
   const { operator } = await createPlant();
-  const { page, delayRequests } = await openDevice(operator);
+  const { page, delayRequests, goOffline } = await openDevice(operator);
   await openSettings(page);
   await pressButton(page, t('settings:name.title'));
   await captureScreen(page, 'settings/edit-name');
@@ -48,10 +53,18 @@ test('settings: sheets and loading', async ({ openDevice }) => {
   await pressButton(page, new RegExp(`^${t('settings:language.title')}`));
   await captureScreen(page, 'settings/language');
   await chooseOption(page, t('settings:language.system'));
+  await pressButton(page, new RegExp(`^${t('settings:theme.title')}`));
+  await captureScreen(page, 'settings/theme');
+  await cancelSheet(page);
 
-  await delayRequests('GET /me/sessions');
+  const resumeRequests = await delayRequests('GET /me/sessions');
   await pressButton(page, t('settings:devices.title'));
   await captureScreen(page, 'settings/devices-loading');
+
+  await goOffline();
+  await resumeRequests();
+  await page.getByText(t('common:errors.network_error')).waitFor();
+  await captureScreen(page, 'settings/devices-offline');
 });
 
 test('settings: reset by user ID', async ({ openDevice }) => {
