@@ -4,10 +4,9 @@ import { useEffect } from 'react';
 import { pushTargetSchema, type PushTarget } from '../api/push';
 import type { NotificationTap } from '../services/push';
 import { getServices } from '../services/services';
-import { useConnectionStore } from '../stores/connectionStore';
 import { getSession } from '../stores/sessionStore';
-import { hasAcceptedRevision } from '../sync/revisions';
 import { navigateInEcosystem, navigationRef, openInboxTab } from './navigationRef';
+import { shouldAlertInForeground } from './shouldAlertInForeground';
 
 let lastTapId: string | undefined;
 
@@ -26,29 +25,12 @@ function openTarget(target: PushTarget): void {
   }
 }
 
-function handleTap({ id, data }: NotificationTap): void {
-  if (id === lastTapId) return;
+/** Returns undefined for a repeated delivery, for another user's push and for one that opens nothing. */
+function acceptTap({ id, data }: NotificationTap): PushTarget | undefined {
+  if (id === lastTapId) return undefined;
   lastTapId = id;
-
   const target = pushTargetSchema.safeParse(data).data;
-  if (target && target.userId === getSession()?.user.id) {
-    navigateInEcosystem(target.ecosystemId, () => openTarget(target));
-  }
-}
-
-function isConversationOpen(conversationId: string): boolean {
-  const params = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.params : undefined;
-  return params !== undefined && 'conversationId' in params && params.conversationId === conversationId;
-}
-
-/** While the app is live it announces alarms itself, and an open conversation shows its own messages. */
-function shouldAlertInForeground(data: unknown): boolean {
-  const target = pushTargetSchema.safeParse(data).data;
-  if (!target || !useConnectionStore.getState().isLive) return true;
-  // A socket that died silently looks live until its heartbeat times out.
-  if (target.kind === 'alarm') return !hasAcceptedRevision(target.alarmId);
-  if (target.kind === 'message') return !isConversationOpen(target.conversationId);
-  return target.kind === 'run';
+  return target?.userId === getSession()?.user.id ? target : undefined;
 }
 
 /** Opens what a tapped notification is about. */
@@ -59,8 +41,10 @@ export function PushNavigation() {
     const { push } = getServices();
     push.setForegroundFilter(shouldAlertInForeground);
     return push.addTapListener((tap) => {
+      const target = acceptTap(tap);
+      if (!target) return;
       dismissSheets();
-      handleTap(tap);
+      navigateInEcosystem(target.ecosystemId, () => openTarget(target));
     });
   }, [dismissSheets]);
   return null;

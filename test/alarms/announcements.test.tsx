@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   CREATED_AT,
@@ -98,4 +98,17 @@ test('the alarm whose detail is open gets no banner', async () => {
 
   await screen.findByText('Warning · Escalated');
   expect(screen.queryByText(/^Escalated: Press-07/)).toBeNull();
+});
+
+test('opening an alarm from its banner closes the sheet that would cover it', async () => {
+  server.handle('GET /alarms/:id', createAlarmDetail({ severity: 'warning' }));
+  await renderScreen('Settings', undefined);
+  fireEvent.press(await screen.findByText('Language'));
+  await screen.findByText('Deutsch');
+  server.emit('alarm:new', createAlarm({ severity: 'warning' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
+
+  await screen.findByText('Warning · Active');
+  await waitFor(() => expect(screen.queryByText('Deutsch')).toBeNull());
 });

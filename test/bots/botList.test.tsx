@@ -58,3 +58,12 @@ test('a supervisor has no permission', async () => {
 
   expect(await screen.findByText('No permission')).toBeOnTheScreen();
 });
+
+test('the search ignores accents', async () => {
+  const presses = Array.from({ length: 7 }, (_, index) => createBot({ id: `bot-${index}` }));
+  await renderBots([...presses, createBot({ id: 'pump', name: 'Ölpumpe' })]);
+
+  fireEvent.changeText(await screen.findByLabelText('Search bots'), 'olp');
+
+  expect(screen.getByText('Ölpumpe')).toBeOnTheScreen();
+});

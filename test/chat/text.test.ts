@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import type { Mention } from '../../src/api/messages';
+import { getCommandParameters } from '../../src/utils/chat/getCommandParameters';
 import { addressCommandTo, addressesBot, getSuggestions } from '../../src/utils/chat/suggestions';
 import { splitText } from '../../src/utils/chat/textSegments';
 import { createBot } from '../bots/botFactories';
@@ -89,4 +90,13 @@ test.each([
   ['@Oven 2 @Press-07 hello', null],
 ])('"%s" narrowed to one bot is %j', (body, expected) => {
   expect(addressCommandTo(body, 'Oven 2')).toBe(expected);
+});
+
+test.each([
+  ['<speed>', '<speed>'],
+  ['/set <speed>', '<speed>'],
+  ['/set', ''],
+  [null, ''],
+])('the usage %p of /set has the parameters %p', (usage, expectedParameters) => {
+  expect(getCommandParameters({ name: 'set', usage })).toBe(expectedParameters);
 });

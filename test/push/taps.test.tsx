@@ -3,7 +3,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { createAlarm } from '../alarms/alarmFactories';
-import { createEcosystem, ECOSYSTEM_ID, renderApp, server, services, USER_ID } from '../support';
+import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
+import { createConversation } from '../conversations/conversationFactories';
+import {
+  createEcosystem,
+  ECOSYSTEM_ID,
+  renderApp,
+  renderScreen,
+  server,
+  services,
+  USER_ID,
+} from '../support';
 
 const ALARM_TARGET = { kind: 'alarm', alarmId: 'alarm-1', ecosystemId: ECOSYSTEM_ID, userId: USER_ID };
 
@@ -55,4 +65,25 @@ test('a test alarm shows while the app is open', async () => {
   const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
 
   expect(shouldAlert({ kind: 'test', userId: USER_ID })).toBe(true);
+});
+
+test.each([
+  ['Chat', false],
+  ['ChatInfo', true],
+] as const)("on the %s screen, whether that chat's push shows is %s", async (screenName, expectedResult) => {
+  server.handle('GET /ecosystems/:id/conversations', { items: [createConversation({ id: 'chat-1' })] });
+  server.handle('GET /conversations/:id/messages', EMPTY_MESSAGE_PAGE);
+  server.handle('GET /conversations/:id/members', { items: [] });
+  await renderScreen(screenName, { conversationId: 'chat-1' });
+  const target = {
+    ...ALARM_TARGET,
+    kind: 'message',
+    conversationKind: 'chat',
+    conversationId: 'chat-1',
+    messageId: 'message-1',
+  };
+
+  const [shouldAlert] = services.push.setForegroundFilter.mock.lastCall;
+
+  expect(shouldAlert(target)).toBe(expectedResult);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Button, ControlledTextField, SearchField, TextField } from '../../src/components/ui';
 import { renderUi } from './renderUi';
@@ -44,4 +45,15 @@ test('the clear button empties a search field', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
 
   expect(onChangeText).toHaveBeenCalledWith('');
+});
+
+test('an error is announced once with its label on iOS, and by its live region on Android', () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  const { rerender } = renderUi(<TextField label="Name" />);
+
+  rerender(<TextField label="Name" error="Too short" />);
+  rerender(<TextField label="Name" error="Too short" value="A" />);
+
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Name: Too short', { queue: true }]] : []);
+  expect(screen.getByRole('alert')).toHaveProp('aria-live', 'polite');
 });

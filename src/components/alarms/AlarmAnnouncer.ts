@@ -1,4 +1,5 @@
-import { useAlarmBanners, useCriticalAlarmSound } from '../../hooks/alarms/useAlarmAnnouncements';
+import { useAlarmBanners } from '../../hooks/alarms/useAlarmBanners';
+import { useCriticalAlarmSound } from '../../hooks/alarms/useCriticalAlarmSound';
 
 /** Mounted once while a user is signed in. */
 export function AlarmAnnouncer(): null {

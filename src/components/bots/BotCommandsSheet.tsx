@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Bot } from '../../api/bots';
+import { getCommandParameters } from '../../utils/chat/getCommandParameters';
 import { Chip, ListRow, ListSheet } from '../ui';
 
 interface BotCommandsSheetProps {
@@ -22,7 +23,7 @@ export function BotCommandsSheet({ commands, onClose }: BotCommandsSheetProps) {
       {commands.map(({ name, usage, description, minRole }) => (
         <ListRow
           key={name}
-          title={usage ? `/${name} ${usage}` : `/${name}`}
+          title={`/${name} ${getCommandParameters({ name, usage })}`.trim()}
           subtitle={description}
           subtitleLineCount={0}
           trailing={

@@ -5,11 +5,13 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing, type TextTone } from '../../theme';
 import type { ActionEntry, ActionOutcome } from '../../utils/cards/actionEntries';
 import { useFormatter } from '../../utils/formatter';
-import { Button, Icon, Text, type IconName } from '../ui';
+import { Button, Icon, Text, useIosAnnouncement, type IconName } from '../ui';
 
 interface ActionEntryRowProps {
   entry: ActionEntry;
   nowMs: number;
+  /** Makes VoiceOver read the outcome when it appears or changes. */
+  isAnnounced?: boolean;
   onRetry?: () => void;
 }
 
@@ -24,7 +26,7 @@ const outcomeAppearances: Record<ActionOutcome, { icon: IconName; tone: TextTone
   notSent: { icon: 'alert-circle', tone: 'critical' },
 };
 
-export function ActionEntryRow({ entry, nowMs, onRetry }: ActionEntryRowProps) {
+export function ActionEntryRow({ entry, nowMs, isAnnounced = false, onRetry }: ActionEntryRowProps) {
   const { t } = useTranslation(['cards', 'common']);
   const { formatValue, formatDateTime } = useFormatter();
   const { label, input, outcome, userName, reply, error } = entry;
@@ -36,6 +38,8 @@ export function ActionEntryRow({ entry, nowMs, onRetry }: ActionEntryRowProps) {
     [lateNotice, reply?.body].filter(Boolean).join(': '),
     error !== undefined && getErrorMessage(error),
   ].filter(Boolean);
+  const outcomeText = t(`action.outcome.${outcome}`);
+  useIosAnnouncement(isAnnounced ? [title, outcomeText, ...details].join('. ') : undefined);
 
   return (
     <View style={styles.row}>
@@ -45,7 +49,7 @@ export function ActionEntryRow({ entry, nowMs, onRetry }: ActionEntryRowProps) {
           <Text variant="small">
             {`${title} · `}
             <Text variant="small" tone={tone}>
-              {t(`action.outcome.${outcome}`)}
+              {outcomeText}
             </Text>
           </Text>
           {details.length > 0 && (

@@ -1,5 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { COMMAND_ANNOUNCEMENT_WINDOW_MS } from '../../api/commands';
 import type { CardActionsState } from '../../hooks/cards/useCardActions';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, type ButtonProps } from '../ui';
@@ -28,6 +29,7 @@ export function CardActionBar({ state, botName, nowMs, size, style }: CardAction
               key={entry.clientId}
               entry={entry}
               nowMs={nowMs}
+              isAnnounced={nowMs - Date.parse(entry.createdAt) < COMMAND_ANNOUNCEMENT_WINDOW_MS}
               onRetry={state.getRetryHandler(entry)}
             />
           ))}

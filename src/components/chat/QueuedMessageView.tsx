@@ -31,6 +31,7 @@ function QueueStatus({ queued }: QueuedMessageProps) {
         icon="alert-circle-outline"
         tone="critical"
         text={t('status.notSent')}
+        isAnnounced
         detail={getRefusalReason(queued)}
         onRetry={() => retryMessage(queued)}
       />

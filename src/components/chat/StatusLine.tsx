@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { opacities, sizes, spacing, useTheme } from '../../theme';
-import { Icon, Text, type IconName } from '../ui';
+import { Icon, Text, useIosAnnouncement, type IconName } from '../ui';
 import { usePressGuard } from '../ui/usePressGuard';
 
 interface StatusLineProps {
@@ -13,6 +13,8 @@ interface StatusLineProps {
   icon?: IconName;
   tone?: 'tertiary' | 'warning' | 'critical';
   align?: 'left' | 'right';
+  /** Makes VoiceOver read the line when it appears or changes. */
+  isAnnounced?: boolean;
   /** Adds "Try again", and makes the whole line its target. */
   onRetry?: () => Promise<unknown>;
 }
@@ -24,11 +26,13 @@ export function StatusLine({
   icon,
   tone = 'tertiary',
   align = 'right',
+  isAnnounced = false,
   onRetry,
 }: StatusLineProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isPending, handlePress } = usePressGuard(() => onRetry?.());
+  useIosAnnouncement(isAnnounced ? [text, detail].filter(Boolean).join('. ') : undefined);
   const alignment = align === 'right' && styles.alignedRight;
 
   const content = (

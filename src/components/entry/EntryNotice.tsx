@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon, statusIcons, Text } from '../ui';
+import { Icon, statusIcons, Text, useIosAnnouncement } from '../ui';
 
 interface EntryNoticeProps {
   tone: 'critical' | 'info';
@@ -11,6 +11,7 @@ interface EntryNoticeProps {
 
 export function EntryNotice({ tone, title, hint }: EntryNoticeProps) {
   const { colors } = useTheme();
+  useIosAnnouncement([title, hint].filter(Boolean).join('. '));
 
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: colors.tint[tone] }]}>

@@ -11,26 +11,31 @@ import { Button, Text } from '../ui';
 
 interface MediaVideoProps {
   media: ViewableMedia;
-  isAutoPlaying?: boolean;
+  /** A change to true starts the video, and a change to false pauses it. */
+  isPlaying: boolean;
   /** Must give the player its size. */
   style?: StyleProp<ViewStyle>;
 }
 
 interface PlayerProps {
   source: MediaSource;
-  isAutoPlaying: boolean;
+  isPlaying: boolean;
   onError: (error: unknown) => void;
 }
 
-function Player({ source, isAutoPlaying, onError }: PlayerProps) {
+function Player({ source, isPlaying, onError }: PlayerProps) {
   const { t } = useTranslation('chat');
   const player = useVideoPlayer(source);
 
   useEffect(() => {
-    if (isAutoPlaying) player.play();
+    if (isPlaying) player.play();
+    else player.pause();
+  }, [player, isPlaying]);
+
+  useEffect(() => {
     const subscription = player.addListener('statusChange', ({ error }) => error && onError(error));
     return () => subscription.remove();
-  }, [player, isAutoPlaying, onError]);
+  }, [player, onError]);
 
   return (
     <VideoView player={player} aria-label={t('media.video')} nativeControls style={playerStyles.video} />
@@ -38,8 +43,8 @@ function Player({ source, isAutoPlaying, onError }: PlayerProps) {
 }
 
 /** A player with the system's controls. In a list, use `MediaTile`, which opens it in the viewer. */
-export function MediaVideo({ media, isAutoPlaying = false, style }: MediaVideoProps) {
-  const { t } = useTranslation(['chat', 'common']);
+export function MediaVideo({ media, isPlaying, style }: MediaVideoProps) {
+  const { t } = useTranslation(['chat', 'common', 'ui']);
   const styles = useStyles();
   const { colors } = useTheme();
   const source = useMediaSource(media, 'original');
@@ -65,9 +70,9 @@ export function MediaVideo({ media, isAutoPlaying = false, style }: MediaVideoPr
           />
         </>
       ) : playableSource ? (
-        <Player source={playableSource} isAutoPlaying={isAutoPlaying} onError={setError} />
+        <Player source={playableSource} isPlaying={isPlaying} onError={setError} />
       ) : (
-        <ActivityIndicator color={colors.text.onMedia} />
+        <ActivityIndicator aria-label={t('ui:state.loading')} color={colors.text.onMedia} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DeniedPermission } from '../../hooks/media/useMediaPicker';
-import { getServices } from '../../services/services';
+import { openSystemSettings } from '../../utils/openSystemSettings';
 import { ConfirmSheet } from '../ui';
 
 interface PermissionSheetProps {
@@ -13,9 +13,9 @@ export function PermissionSheet({ deniedPermission, onClose }: PermissionSheetPr
   const { t } = useTranslation('chat');
   if (!deniedPermission) return null;
 
-  async function openSettings() {
+  function openSettings() {
     onClose();
-    await getServices().systemSettings.open();
+    openSystemSettings();
   }
 
   return (

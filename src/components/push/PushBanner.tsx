@@ -2,16 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { usePushProblem } from '../../hooks/push/usePushProblem';
-import { runInBackground } from '../../services/reportError';
-import { getServices } from '../../services/services';
+import { openSystemSettings } from '../../utils/openSystemSettings';
 import { Banner } from '../ui';
 
 interface PushBannerProps {
   style?: StyleProp<ViewStyle>;
-}
-
-function openSystemSettings(): void {
-  runInBackground(getServices().systemSettings.open(), 'Opening the system settings');
 }
 
 /** Says why alarms will not arrive while the app is closed. Renders nothing when they will. */

@@ -10,6 +10,7 @@ import {
 import { opacities, radii, sizes, spacing, typography, useTheme, type StatusTone } from '../../theme';
 import { Icon, statusIcons, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 /** With less room for the message, the action moves to its own line. */
 const MIN_MESSAGE_WIDTH = 150;
@@ -38,6 +39,7 @@ export function Banner({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const isStrip = variant === 'strip';
+  useIosAnnouncement(isStrip || tone === 'critical' ? message : undefined);
   const messageStyle = isStrip
     ? styles.stripMessage
     : [styles.cardMessage, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }];

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme';
 import { Icon, statusIcons } from './Icon';
 import { Text } from './Text';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -24,6 +25,8 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useIosAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

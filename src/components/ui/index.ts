@@ -57,5 +57,6 @@ export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
 export * from './UiProviders';
+export * from './useIosAnnouncement';
 export * from './Wordmark';
 export { hideToast, showErrorToast, showToast } from './toast';

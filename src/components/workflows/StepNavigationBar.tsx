@@ -6,7 +6,7 @@ import type { StepEditor } from '../../hooks/workflows/useRunEditor';
 import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { findAnswerError } from '../../utils/workflows/answers';
-import { BottomBar, Button, Text } from '../ui';
+import { BottomBar, Button, Text, useIosAnnouncement } from '../ui';
 import { FinishButton } from './FinishButton';
 
 interface StepNavigationBarProps {
@@ -26,7 +26,9 @@ export function StepNavigationBar({
   const { t } = useTranslation(['workflows', 'common']);
   const { stepIndex } = editor;
   const step = steps[stepIndex];
-  const problem = step && findAnswerError(step, editor.answers[step.id]);
+  const answerError = step && findAnswerError(step, editor.answers[step.id]);
+  const errorMessage = answerError ? t(`run.problems.${answerError}`) : undefined;
+  useIosAnnouncement(errorMessage);
 
   function showStep(index: number) {
     Keyboard.dismiss();
@@ -41,7 +43,7 @@ export function StepNavigationBar({
 
   function renderMainButton() {
     if (!step) return <FinishButton onPress={goForward} style={styles.mainButton} />;
-    if (problem && allowsSkipping) {
+    if (answerError && allowsSkipping) {
       return (
         <Button
           label={t('editor.skip')}
@@ -54,7 +56,7 @@ export function StepNavigationBar({
     return (
       <Button
         label={t(returnsToReview ? 'run.backToReview' : 'run.next')}
-        isDisabled={Boolean(problem)}
+        isDisabled={Boolean(answerError)}
         onPress={goForward}
         style={styles.mainButton}
       />
@@ -63,9 +65,9 @@ export function StepNavigationBar({
 
   return (
     <BottomBar>
-      {problem && (
+      {errorMessage && (
         <Text variant="small" tone="secondary" align="center" aria-live="polite">
-          {t(`run.problems.${problem}`)}
+          {errorMessage}
         </Text>
       )}
       <View style={styles.buttons}>

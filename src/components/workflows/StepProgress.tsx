@@ -22,6 +22,7 @@ export function StepProgress({ stepCount, doneCount }: StepProgressProps) {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('run.progress')}
       aria-valuemin={0}

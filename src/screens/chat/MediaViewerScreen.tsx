@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   const { items, initialIndex } = route.params;
   const [index, setIndex] = useState(initialIndex);
   const zoomRef = useRef<ZoomHandle>(null);
+  const isFocused = useIsFocused();
   const media = items[index];
   if (!media) return null;
 
@@ -36,7 +38,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
 
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <ScreenHeader
         title={t(isVideo(media) ? 'media.video' : 'media.photo')}
         subtitle={
@@ -47,7 +49,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         actions={isVideo(media) ? [] : [zoomAction]}
       />
       {isVideo(media) ? (
-        <MediaVideo key={index} media={media} isAutoPlaying style={styles.video} />
+        <MediaVideo key={index} media={media} isPlaying={isFocused} style={styles.video} />
       ) : (
         <ZoomableImage key={index} ref={zoomRef} media={media} onSwipe={handleSwipe} />
       )}

@@ -1,8 +1,7 @@
 import type { CardAction } from '../../api/cards';
+import { COMMAND_RESULT_GRACE_MS } from '../../api/commands';
 import type { ActionAttempt } from '../../stores/actionAttemptsStore';
 
-/** The server reports a timeout slightly after the deadline. */
-const RESULT_GRACE_MS = 3_000;
 const SUCCESS_NOTICE_MS = 30_000;
 const FAILURE_NOTICE_MS = 10 * 60_000;
 
@@ -22,7 +21,7 @@ export interface ActionEntry extends Pick<
 }
 
 function getOpenOutcome(expiresAt: string, nowMs: number): ActionOutcome {
-  return nowMs > Date.parse(expiresAt) + RESULT_GRACE_MS ? 'unconfirmed' : 'pending';
+  return nowMs > Date.parse(expiresAt) + COMMAND_RESULT_GRACE_MS ? 'unconfirmed' : 'pending';
 }
 
 function getStoredOutcome({ status, failureReason, expiresAt }: CardAction, nowMs: number): ActionOutcome {

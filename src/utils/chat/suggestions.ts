@@ -3,6 +3,7 @@ import type { ConversationMember } from '../../api/conversations';
 import type { Role } from '../../api/ecosystems';
 import { includesRole } from '../roles';
 import { foldText } from '../textSearch';
+import { getCommandParameters } from './getCommandParameters';
 import { findMentions } from './textSegments';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -40,14 +41,12 @@ function suggestCommands(query: string, suffix: string, bots: readonly Bot[], ro
     bot.commands.flatMap(({ name, usage, description, minRole }) => {
       const title = bots.length > 1 ? `/${name}@${bot.name}` : `/${name}`;
       if (!includesRole(role, minRole) || !foldText(title).startsWith(`/${foldText(query)}`)) return [];
-      // Bots declare either the parameters alone or the whole form.
-      const parameters = usage?.startsWith(`/${name}`) ? usage.slice(name.length + 1).trim() : usage;
       const completedText = `${title} ${suffix}`;
       return {
         key: title,
         kind: 'command',
         title,
-        usage: parameters ?? undefined,
+        usage: getCommandParameters({ name, usage }) || undefined,
         description,
         completedText,
       };

@@ -1,50 +1,18 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, AppState } from 'react-native';
 
 import type { Alarm } from '../../api/alarms';
 import { showToast } from '../../components/ui';
 import { navigationRef } from '../../navigation/navigationRef';
-import { runInBackground } from '../../services/reportError';
-import { getServices } from '../../services/services';
 import { useAlarmArrivalStore } from '../../stores/alarmArrivalStore';
 import { playHaptic } from '../../utils/haptics';
 import { useOptionalEcosystem } from '../session/useCurrentEcosystem';
 import { useCurrentUser } from '../session/useSession';
 import { openAlarm } from './alarmActions';
-import { useCriticalAlarms } from './useAlarmLists';
 import { useAlarmTexts } from './useAlarmTexts';
 
 const ALARMS_TAB: string = 'Alarms';
-
-/** An escalation and a reminder sound again; their pushes stay silent while the app is open. */
-function getAnnouncementKey(alarm: Alarm): string {
-  return [alarm.id, alarm.state, alarm.remindedAt].join();
-}
-
-/** Watches the list instead of events, so that an alarm found by a catch-up sounds too. */
-export function useCriticalAlarmSound(): void {
-  const { t } = useTranslation();
-  const { getSummary } = useAlarmTexts();
-  const alarms = useCriticalAlarms();
-  const announcedKeysRef = useRef<Set<string>>(undefined);
-
-  const announceAlarm = useEffectEvent((alarm: Alarm) => {
-    // In the background the push makes the sound.
-    if (AppState.currentState === 'background') return;
-    runInBackground(getServices().alarmSound.play(), 'Playing the alarm sound');
-    playHaptic('error');
-    AccessibilityInfo.announceForAccessibility(`${t('severities.critical')}: ${getSummary(alarm)}`);
-  });
-
-  useEffect(() => {
-    if (!alarms) return;
-    const announcedKeys = (announcedKeysRef.current ??= new Set(alarms.map(getAnnouncementKey)));
-    const newAlarms = alarms.filter((alarm) => !announcedKeys.has(getAnnouncementKey(alarm)));
-    for (const alarm of newAlarms) announcedKeys.add(getAnnouncementKey(alarm));
-    if (newAlarms[0]) announceAlarm(newAlarms[0]);
-  }, [alarms]);
-}
 
 function isAlarmOnScreen(alarm: Alarm, selectedEcosystemId: string | undefined): boolean {
   const { name, params = {} } = navigationRef.getCurrentRoute() ?? {};
@@ -58,6 +26,13 @@ export function useAlarmBanners(): void {
   const { getSummary } = useAlarmTexts();
   const { notificationSettings } = useCurrentUser();
   const ecosystem = useOptionalEcosystem();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+
+  // A sheet lies above every screen, so it would cover the alarm.
+  function openFromBanner(alarm: Alarm) {
+    dismissSheets();
+    openAlarm(alarm);
+  }
 
   const showBanner = useEffectEvent((alarm: Alarm) => {
     const { severity } = alarm;
@@ -67,7 +42,7 @@ export function useAlarmBanners(): void {
     const label = alarm.state === 'escalated' ? t('states.escalated') : t(`common:severities.${severity}`);
     showToast(`${label}: ${getSummary(alarm)}`, {
       tone: severity,
-      action: { label: t('actions.open'), onPress: () => openAlarm(alarm) },
+      action: { label: t('actions.open'), onPress: () => openFromBanner(alarm) },
     });
     if (severity === 'warning') playHaptic('warning');
   });
