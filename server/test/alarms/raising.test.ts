@@ -60,6 +60,29 @@ test('a repeat updates value and count, and keeps the acknowledgement and the ti
   ]);
 });
 
+test('rapid repeats are published about once a second, and end with the last value', async () => {
+  const { operator, postAlarm } = await createAlarmFixture();
+  const connection = await operator.connect();
+  const startTime = performance.now();
+
+  for (let value = 1; value <= 30; value++) await postAlarm({ value });
+
+  await connection.waitForEvent('alarm:update', ({ value }) => value === 30);
+  const elapsedSeconds = (performance.now() - startTime) / 1000;
+  expect(connection.getPayloads('alarm:update').length).toBeLessThanOrEqual(Math.ceil(elapsedSeconds) + 1);
+});
+
+test('every change of severity is published, however rapid', async () => {
+  const { operator, postAlarm } = await createAlarmFixture();
+  const connection = await operator.connect();
+
+  for (const severity of ['critical', 'warning', 'critical']) await postAlarm({ severity });
+
+  await expect
+    .poll(() => connection.getPayloads('alarm:update'))
+    .toMatchObject([{ severity: 'warning' }, { severity: 'critical' }]);
+});
+
 test('another code or another bot makes another alarm', async () => {
   const { admin, ecosystemId, postAlarm, listAlarms } = await createAlarmFixture();
   const otherBot = await addBot(admin, ecosystemId, 'Oven');

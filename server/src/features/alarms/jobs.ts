@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
 import { defineJobHandler, defineScheduledJob } from '../../jobs/job.js';
+import { deferredUpdateJob, publishDeferredUpdate } from './deferred-updates.js';
 import { lockAlarm } from './queries.js';
 import { deleteRequestsBefore } from './request-queries.js';
 import { saveTransition } from './save-transition.js';
@@ -20,6 +21,7 @@ function runAlarmTimer(context: ServerContext, { alarmId }: { alarmId: string })
 
 export const alarmJobs = [
   defineJobHandler(alarmTimerJob, runAlarmTimer),
+  defineJobHandler(deferredUpdateJob, publishDeferredUpdate),
   defineScheduledJob('prune_alarm_requests', '17 * * * *', (context) =>
     deleteRequestsBefore(context.database, new Date(Date.now() - CLIENT_ID_RETENTION_MS)),
   ),

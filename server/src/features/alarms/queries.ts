@@ -124,20 +124,3 @@ export function updateAlarm(transaction: Queryable, alarm: AlarmRecord): Promise
     ],
   );
 }
-
-export async function markUpdateDeferred(transaction: Queryable, alarmId: string): Promise<void> {
-  await transaction.execute('update alarms set has_deferred_update = true where id = $1', [alarmId]);
-}
-
-/** Returns the card's open alarms whose latest value has not been published, and clears their mark. */
-export function claimDeferredUpdates(transaction: Queryable, botId: string, cardId: string) {
-  return transaction.queryRows<Alarm>(
-    `update alarms a
-     set has_deferred_update = false
-     from bots b
-     where a.bot_id = $1 and a.state <> 'resolved' and a.card_id = $2 and a.has_deferred_update
-       and b.id = a.bot_id
-     returning ${ALARM_COLUMNS}`,
-    [botId, cardId],
-  );
-}

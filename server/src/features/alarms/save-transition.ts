@@ -1,14 +1,12 @@
 import type { Transaction } from '../../database/transaction.js';
-import { publishEvent } from '../../realtime/event.js';
-import { getEcosystemRoom } from '../../realtime/rooms.js';
 import { enqueueAlarmPush } from '../push/service.js';
-import { alarmUpdateEvent } from './events.js';
+import { publishAlarmUpdate } from './events.js';
 import { type AlarmRecord, updateAlarm } from './queries.js';
 import { insertTimelineEntry } from './timeline-queries.js';
 import { getNextTimer, scheduleTimer } from './timers.js';
 import type { Transition } from './transitions.js';
 
-/** The one way to change an alarm, which `transaction` has locked: row, timeline, timer, push and event. */
+/** Applies a transition to an alarm that `transaction` has locked: row, timeline, timer, push and event. */
 export async function saveTransition(
   transaction: Transaction,
   previous: AlarmRecord,
@@ -22,7 +20,6 @@ export async function saveTransition(
     await scheduleTimer(transaction, alarm.id, timer);
   }
   if (pushReason) await enqueueAlarmPush(transaction, alarm, pushReason);
-  const update = { ...alarm, notificationReason: pushReason };
-  publishEvent(transaction, alarmUpdateEvent, update, [getEcosystemRoom(alarm.ecosystemId)]);
+  publishAlarmUpdate(transaction, alarm, pushReason);
   return alarm;
 }

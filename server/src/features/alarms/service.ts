@@ -6,8 +6,16 @@ import { findCardByKey } from '../cards/queries.js';
 import { appendMessage } from '../messages/append.js';
 import { enqueueAlarmPush } from '../push/service.js';
 import { type AlarmKeyInput, createAlarmKey } from './alarm-key.js';
+import { markUpdateDeferred } from './deferred-queries.js';
+import { saveRepeat } from './deferred-updates.js';
 import { alarmNewEvent } from './events.js';
-import { type AlarmObservation, type AlarmRecord, insertAlarm, lockOpenAlarm } from './queries.js';
+import {
+  type AlarmObservation,
+  type AlarmRecord,
+  insertAlarm,
+  lockOpenAlarm,
+  updateAlarm,
+} from './queries.js';
 import { saveTransition } from './save-transition.js';
 import type { Alarm } from './schemas.js';
 import { getNextTimer, scheduleTimer } from './timers.js';
@@ -50,7 +58,7 @@ export async function raiseAlarm(
 ): Promise<Alarm> {
   const key = createAlarmKey(bot.name, input);
   const openAlarm = await lockOpenAlarm(transaction, bot.id, key);
-  if (openAlarm) return saveTransition(transaction, openAlarm, createRepeatTransition(openAlarm, input));
+  if (openAlarm) return saveRepeat(transaction, openAlarm, input);
 
   const card = await findLinkedCard(transaction, bot.id, input.cardKey);
   const alarm = await insertAlarm(transaction, bot, key, input, card);
@@ -59,6 +67,17 @@ export async function raiseAlarm(
 
   await announceNewAlarm(transaction, alarm);
   return alarm;
+}
+
+/**
+ * Stores a rule's new value for an open alarm, and leaves its event to `publishDeferredCardAlarms`. Does nothing
+ * if the alarm has been resolved meanwhile.
+ */
+export async function updateAlarmValue(transaction: Transaction, bot: AlarmBot, input: RaiseAlarmInput) {
+  const alarm = await lockOpenAlarm(transaction, bot.id, createAlarmKey(bot.name, input));
+  if (!alarm) return;
+  await updateAlarm(transaction, { ...alarm, ...createRepeatTransition(alarm, input).changes });
+  await markUpdateDeferred(transaction, alarm.id);
 }
 
 /** Returns null if no alarm with this key is open. A reserved code is matched whatever the asset. */

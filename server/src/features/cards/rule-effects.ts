@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { Transaction } from '../../database/transaction.js';
 import { defineJob, enqueueJob } from '../../jobs/job.js';
-import { updateAlarmValue } from '../alarms/deferred-updates.js';
-import { raiseAlarm, resolveAlarmByKey } from '../alarms/service.js';
+import { raiseAlarm, resolveAlarmByKey, updateAlarmValue } from '../alarms/service.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { type FieldOutcome, type OpenRuleAlarm, planAlarmChanges } from './alarm-plan.js';
 import { getDelayDeadline, isSameRule } from './alarm-rules.js';

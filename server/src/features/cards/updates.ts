@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
 import { defineEvent, publishEvent } from '../../realtime/event.js';
-import { publishDeferredAlarmUpdates } from '../alarms/deferred-updates.js';
+import { publishDeferredCardAlarms } from '../alarms/deferred-updates.js';
 import { listCardRooms } from './audience.js';
 import { getCard } from './queries.js';
 import { cardSchema } from './schemas.js';
@@ -21,7 +21,7 @@ function tryPublishCardUpdate(context: ServerContext, cardId: string): Promise<b
     const card = await getCard(transaction, cardId);
     publishEvent(transaction, cardUpdateEvent, card, await listCardRooms(transaction, cardId));
     if (card.botId !== null && card.fields.some(({ alarmRules }) => alarmRules.length > 0)) {
-      await publishDeferredAlarmUpdates(transaction, card.botId, cardId);
+      await publishDeferredCardAlarms(transaction, card.botId, cardId);
     }
     return true;
   });
