@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 
 import { signOut } from '../../src/sync/sessionLifecycle';
-import { goOffline, goOnline, restartApp, server, services } from '../support';
+import { ErrorResponse, goOffline, goOnline, restartApp, server, services } from '../support';
 import { openChat, renderChat, sendText } from './chatSteps';
 import { createMedia, createMessage } from './messageFactories';
 
@@ -162,6 +162,17 @@ test('a message whose stored file is gone is "Not sent" instead of pending forev
   await goOnline();
 
   expect(await screen.findByText('A photo or video is no longer on this phone.')).toBeOnTheScreen();
+});
+
+test('a message that the daily upload limit delays stays pending and says why', async () => {
+  await renderChat();
+  server.handle('POST /media', new ErrorResponse(429, 'upload_limit_reached', { retryAfterSeconds: 3_600 }));
+  await attachFiles([{}]);
+
+  await sendText('');
+
+  expect(await screen.findByText(/daily limit for photos and videos/)).toBeOnTheScreen();
+  expect(screen.getByText('pending')).toBeOnTheScreen();
 });
 
 test('the viewer opens at the tapped photo and pages through the others', async () => {

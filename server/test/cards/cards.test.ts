@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createTopic } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { addBot, createEcosystemFixture } from '../support/fixtures.js';
 import { uploadBotImage } from '../support/media.js';
@@ -91,6 +92,16 @@ test('a bot cannot post a card to a conversation that it does not belong to', as
   const response = await bot.post('/bot/cards', { title: 'Press', fields: [], conversationId });
 
   expect(response.status).toBe(404);
+});
+
+test('a bot cannot post a card to an archived topic', async () => {
+  const { supervisor, bot, ecosystemId } = await createEcosystemFixture();
+  const topic = await createTopic(supervisor, ecosystemId, { botIds: [bot.id] });
+  await getBody(supervisor.patch(`/conversations/${topic.id}`, { archived: true }));
+
+  const response = await bot.post('/bot/cards', { title: 'Press', fields: [], conversationId: topic.id });
+
+  expect(response.body.error.code).toBe('topic_archived');
 });
 
 test('a card and its history are unknown to another ecosystem', async () => {

@@ -13,6 +13,7 @@ test.each([
   ['/set@Press line 2 speed 40', 'set', 'speed 40', ['Press line 2']],
   ['/set@Press speed @Press-07', 'set', 'speed @Press-07', ['Press']],
   ['/status@Press-08', 'status', '', []],
+  ['/stop@Press-08 ask @Press', 'stop', '', []],
   ['/status@Oven @Press', 'status', '', []],
   ['@Press-07 /reset hard', 'reset', 'hard', ['Press-07']],
 ])('%j is the command %j with the arguments %j', (text, name, commandArguments, recipientNames) => {

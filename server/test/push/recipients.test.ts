@@ -39,6 +39,14 @@ test('a critical alarm pushes its asset, value and limit, and what a tap opens',
   ]);
 });
 
+test('a push keeps the digits of a very small and of a large value', async () => {
+  const { bot, device } = await createOperatorDevice();
+
+  await postAlarm(bot, { title: 'Vacuum lost', value: 1013.25, threshold: 0.00025, unit: 'mbar' });
+
+  expect(device.pushes).toMatchObject([{ body: 'Vacuum lost · 1,013.25 mbar · limit 0.00025 mbar' }]);
+});
+
 test("a push is in the recipient's language", async () => {
   const { bot, device, operator } = await createOperatorDevice();
   await operator.patch('/me', { locale: 'de-AT' });
@@ -143,6 +151,19 @@ test('warnings after the tenth merge into one summary', async () => {
 
   expect(device.pushes).toHaveLength(11);
   expect(device.pushes.at(-1)).toMatchObject({ title: 'Line 3', body: '15 warnings are not acknowledged' });
+});
+
+test('the summary does not count a shelved warning', async () => {
+  const { bot, device, supervisor } = await createOperatorDevice();
+  const alarm = await postAlarm(bot, { severity: 'warning' });
+  await getBody(supervisor.post(`/alarms/${alarm.id}/shelve`, { durationMinutes: 60, reason: 'Noise' }));
+  await postWarnings(bot, 10);
+  await waitForDueJobs();
+
+  advanceTime(30 * SECOND_MS);
+  await waitForDueJobs();
+
+  expect(device.pushes.at(-1)).toMatchObject({ body: '10 warnings are not acknowledged' });
 });
 
 test('a critical alarm after 50 warnings has its own push', async () => {

@@ -58,6 +58,14 @@ test('a repeated request creates one run', async () => {
   expect(second.id).toBe(first.id);
 });
 
+test('a repeated request returns its run after the template has been deleted', async () => {
+  const { admin, operator, template, createRun } = await createWorkflowFixture();
+  const run = await createRun(operator, { clientId: 'tap-1' });
+  await getBody(admin.delete(`/workflow-templates/${template.id}`));
+
+  expect(await createRun(operator, { clientId: 'tap-1' })).toEqual(run);
+});
+
 test("the assignee's first open starts the run, and later ones change nothing", async () => {
   const { operator, createRun } = await createWorkflowFixture();
   const run = await createRun();

@@ -10,6 +10,8 @@ import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { deleteMediaLink } from '../media/queries.js';
 import { appendMessage } from '../messages/append.js';
+import { lockConversation } from '../messages/queries.js';
+import { assertNotArchived } from '../messages/write-once.js';
 import { assertRuleTemplatesAreLinkable } from '../workflows/template-links.js';
 import { getFieldState, type Reading } from './field-states.js';
 import { parseFieldValue } from './field-values.js';
@@ -55,6 +57,7 @@ export async function announceCard(
   conversationId = bot.conversationId,
 ): Promise<void> {
   const conversation = await authorizeBotConversation(transaction, bot.id, conversationId);
+  assertNotArchived(conversationId, await lockConversation(transaction, conversationId));
   const sender = { type: 'bot', id: bot.id, name: bot.name } as const;
   await appendMessage(transaction, conversation, { sender, body: '', card });
 }

@@ -1,5 +1,5 @@
 import { COMMAND_NAME_CHARACTERS } from '../bots/schemas.js';
-import { matchMentions } from '../messages/mentions.js';
+import { findNameAtStart } from '../messages/mentions.js';
 
 const COMMAND_PATTERN = new RegExp(`^/([${COMMAND_NAME_CHARACTERS}]*)(.*)$`, 'su');
 
@@ -14,15 +14,9 @@ export interface ParsedCommand<Bot> {
   recipients: Bot[];
 }
 
-/** Returns the bot with the longest whole name that `text` starts with, ignoring case. */
-function findBotAtStart<Bot extends Named>(text: string, bots: Bot[]): Bot | undefined {
-  const [bot] = matchMentions(`@${text}`, bots);
-  return bot && text.toLowerCase().startsWith(bot.name.toLowerCase()) ? bot : undefined;
-}
-
 /** Parses `/name arguments`, `/name@Bot arguments` and `@Bot /name arguments`. Other text gives null. */
 export function parseCommand<Bot extends Named>(text: string, bots: Bot[]): ParsedCommand<Bot> | null {
-  const leadingBot = text.startsWith('@') ? findBotAtStart(text.slice(1), bots) : undefined;
+  const leadingBot = text.startsWith('@') ? findNameAtStart(text.slice(1), bots) : undefined;
   if (leadingBot) return parseCommand(text.slice(1 + leadingBot.name.length).trimStart(), [leadingBot]);
 
   const [, typedName, remainder] = COMMAND_PATTERN.exec(text) ?? [];
@@ -30,7 +24,7 @@ export function parseCommand<Bot extends Named>(text: string, bots: Bot[]): Pars
   const name = typedName.toLowerCase();
   if (!remainder.startsWith('@')) return { name, arguments: remainder.trim(), recipients: bots };
 
-  const bot = findBotAtStart(remainder.slice(1), bots);
+  const bot = findNameAtStart(remainder.slice(1), bots);
   if (!bot) return { name, arguments: '', recipients: [] };
   return { name, arguments: remainder.slice(1 + bot.name.length).trim(), recipients: [bot] };
 }

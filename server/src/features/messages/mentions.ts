@@ -11,20 +11,29 @@ function normalizeName(text: string): string {
   return text.normalize('NFC').toLowerCase();
 }
 
-/** Returns the candidates whose whole name follows an "@", ignoring case. The longest name at each "@" wins. */
-export function matchMentions<Candidate extends { name: string }>(body: string, candidates: Candidate[]) {
-  const text = normalizeName(body);
+/** Returns a function that finds the candidates with the longest whole name that a normalized text starts with. */
+function createNameMatcher<Candidate extends { name: string }>(candidates: Candidate[]) {
   const entries = candidates.map((candidate) => ({ candidate, name: normalizeName(candidate.name) }));
-  const mentioned = [...text.matchAll(MENTION_START_PATTERN)].flatMap(({ index }) => {
-    const remainder = text.slice(index + 1);
+  return (text: string): Candidate[] => {
     const matches = entries.filter(
-      ({ name }) =>
-        remainder.startsWith(name) && !NAME_CONTINUATION_PATTERN.test(remainder.slice(name.length)),
+      ({ name }) => text.startsWith(name) && !NAME_CONTINUATION_PATTERN.test(text.slice(name.length)),
     );
     const maxLength = Math.max(...matches.map(({ name }) => name.length));
     return matches.filter(({ name }) => name.length === maxLength).map(({ candidate }) => candidate);
-  });
-  return [...new Set(mentioned)];
+  };
+}
+
+/** Returns the candidate with the longest whole name that `text` starts with, ignoring case. */
+export function findNameAtStart<Candidate extends { name: string }>(text: string, candidates: Candidate[]) {
+  return createNameMatcher(candidates)(normalizeName(text))[0];
+}
+
+/** Returns the candidates whose whole name follows an "@", ignoring case. The longest name at each "@" wins. */
+export function matchMentions<Candidate extends { name: string }>(body: string, candidates: Candidate[]) {
+  const text = normalizeName(body);
+  const matchNames = createNameMatcher(candidates);
+  const mentionStarts = [...text.matchAll(MENTION_START_PATTERN)];
+  return [...new Set(mentionStarts.flatMap(({ index }) => matchNames(text.slice(index + 1))))];
 }
 
 /** Finds the conversation's people and active bots that `body` mentions. */

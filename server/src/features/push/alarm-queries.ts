@@ -27,7 +27,7 @@ export function summarizeWarnings(database: Queryable, ecosystemId: string) {
             (select count(*)
              from alarms a
              where a.ecosystem_id = e.id and a.state <> 'resolved' and a.severity = 'warning'
-               and a.acknowledged_by is null) as "warningCount"
+               and a.acknowledged_by is null and a.shelved_until is null) as "warningCount"
      from ecosystems e
      where e.id = $1`,
     [ecosystemId],

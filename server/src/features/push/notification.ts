@@ -2,6 +2,13 @@ import type { AlarmNotice, Notice } from './notice.js';
 import type { PushNotification } from './sender.js';
 import { getLanguage, type Language, textsByLanguage } from './texts.js';
 
+/** Three decimal places, or three significant digits for a value that those would show as 0. */
+const VALUE_FORMAT = {
+  maximumFractionDigits: 3,
+  maximumSignificantDigits: 3,
+  roundingPriority: 'morePrecision',
+} as const;
+
 function joinParts(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -9,7 +16,8 @@ function joinParts(...parts: (string | null | false)[]): string {
 function renderAlarm(notice: AlarmNotice, language: Language): PushNotification {
   const { ecosystemId, alarmId, reason, severity, value, threshold, unit } = notice;
   const texts = textsByLanguage[language];
-  const formatValue = (number: number) => `${number.toLocaleString(language)} ${unit ?? ''}`.trim();
+  const formatValue = (number: number) =>
+    `${number.toLocaleString(language, VALUE_FORMAT)} ${unit ?? ''}`.trim();
   const description = notice.code === 'heartbeat_timeout' ? texts.botSilent : notice.title;
   const body = joinParts(
     description,

@@ -62,6 +62,7 @@ async function resolveOrigin(transaction: Transaction, caller: MemberCaller, req
   };
 }
 
+/** A repeated `clientId` returns the stored run, even if the request would now be refused. */
 export function createRun(context: ServerContext, caller: MemberCaller, request: CreateRunRequest) {
   const { ecosystemId, userId } = caller;
   const { templateId, note, clientId } = request;
@@ -69,6 +70,10 @@ export function createRun(context: ServerContext, caller: MemberCaller, request:
   if (assigneeId !== userId || request.sourceMessageId) assertRole(caller.role, 'supervisor');
 
   return runTransaction(context, async (transaction): Promise<Run> => {
+    const findRepeatedRun = async () => (clientId ? findRunByClientId(transaction, caller, clientId) : null);
+    const repeatedRun = await findRepeatedRun();
+    if (repeatedRun) return repeatedRun;
+
     const template = await getStartableTemplate(transaction, ecosystemId, templateId);
     const origin = await resolveOrigin(transaction, caller, request);
     const { alarmId } = origin;
@@ -80,8 +85,8 @@ export function createRun(context: ServerContext, caller: MemberCaller, request:
     const newRun = { ...origin, templateId, templateVersion: template.version, note, assigneeId, clientId };
     const inserted = await insertRun(transaction, caller, newRun);
     if (!inserted) {
-      const existingRun = clientId ? await findRunByClientId(transaction, caller, clientId) : null;
-      if (existingRun) return existingRun;
+      const concurrentRun = await findRepeatedRun();
+      if (concurrentRun) return concurrentRun;
       throw new ApiError('alarm_has_open_run', `alarmId "${alarmId}" already has an open run`);
     }
     if (alarmId) await linkRunToAlarm(transaction, { alarmId, runId: inserted.id, userId });
