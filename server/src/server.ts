@@ -7,7 +7,7 @@ import { features } from './features/index.js';
 import { createApp } from './http/app.js';
 import { closeHttpServer, createHttpServer, listenOnPort } from './http/http-server.js';
 import { startJobRunner } from './jobs/job-runner.js';
-import { startOutboxReader } from './realtime/outbox-reader.js';
+import { pruneOutboxJob, startOutboxReader } from './realtime/outbox-reader.js';
 import { attachSocketServer, type SocketServer } from './realtime/socket-server.js';
 import { destroyStalledSockets } from './realtime/stalled-sockets.js';
 
@@ -47,7 +47,7 @@ export async function startServer({ middleware = [], ...options }: ServerOptions
   const stopMetrics = await startConfiguredMetrics(context, httpServer, socketServer);
   for (const feature of features) feature.start?.(context);
   const stopOutboxReader = await startOutboxReader(context, socketServer);
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const jobs = [pruneOutboxJob, ...features.flatMap((feature) => feature.jobs ?? [])];
   const stopJobRunner = await startJobRunner(context, jobs);
   const port = await listenOnPort(httpServer, context.settings.PORT, context.settings.HOST);
   context.logger.info({ host: context.settings.HOST, port }, 'Server listening');

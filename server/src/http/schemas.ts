@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { redactWholeSecrets } from '../secrets.js';
 
+const DEFAULT_PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 100;
+
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
@@ -18,6 +21,8 @@ export const timestampInputSchema = z.iso
 
 export const clientIdSchema = z.string().min(1).max(100);
 
+export const pageSizeSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+
 /** Trimmed text whose length is counted in Unicode code points. A pasted secret is never stored. */
 export function createTextSchema(minLength: number, maxLength: number) {
   return z
@@ -29,6 +34,17 @@ export function createTextSchema(minLength: number, maxLength: number) {
       return length >= minLength && length <= maxLength;
     }, `expected ${minLength} to ${maxLength} characters`)
     .meta({ minLength, maxLength });
+}
+
+/** Omitted, null and empty text all become null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(0, maxLength)
+    .nullish()
+    .transform((text) => text || null);
+}
+
+export function hasUniqueValues(values: string[]): boolean {
+  return new Set(values).size === values.length;
 }
 
 export function createListSchema<Item extends z.ZodType>(itemSchema: Item) {

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context.js';
 import type { Queryable } from '../database/database.js';
+import { sleepUnlessAborted } from '../sleep.js';
 
 const RENEWAL_INTERVAL_MS = 2_000;
 const LEASE_DURATION_MS = 10_000;
@@ -35,7 +35,7 @@ export async function maintainJobLeases(
   runningJobIds: ReadonlySet<string>,
   signal: AbortSignal,
 ): Promise<void> {
-  while (await sleep(RENEWAL_INTERVAL_MS, true, { signal }).catch(() => false)) {
+  while (await sleepUnlessAborted(RENEWAL_INTERVAL_MS, signal)) {
     try {
       if (runningJobIds.size > 0) await renewLeases(database, [...runningJobIds]);
       await unlockAbandonedJobs(database);

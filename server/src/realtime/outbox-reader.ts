@@ -1,10 +1,20 @@
 import type { ServerContext } from '../context.js';
-import { initializeOutboxCursor, type OutboxEvent, readOutboxBatch } from './outbox-queries.js';
+import { defineScheduledJob } from '../jobs/job.js';
+import {
+  deleteOldOutboxEvents,
+  initializeOutboxCursor,
+  type OutboxEvent,
+  readOutboxBatch,
+} from './outbox-queries.js';
 
 const POLL_INTERVAL_MS = 1_000;
-export const OUTBOX_RETENTION_MS = 5 * 60_000;
+const OUTBOX_RETENTION_MS = 5 * 60_000;
 /** Leaves a margin below the retention, because a row is dated before its transaction commits. */
 const MAX_READER_LAG_MS = OUTBOX_RETENTION_MS / 2;
+
+export const pruneOutboxJob = defineScheduledJob('prune_outbox', '* * * * *', ({ database }) =>
+  deleteOldOutboxEvents(database, OUTBOX_RETENTION_MS),
+);
 
 export interface OutboxConsumer {
   emitEvent(event: OutboxEvent): void;

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/database.js';
+import { createPage } from '../../database/pagination.js';
 import { getAssetKey } from './alarm-key.js';
 import { ALARM_COLUMNS } from './queries.js';
 import type { ListAlarmsQuery } from './request-schemas.js';
@@ -25,8 +26,7 @@ async function listHistory(database: Queryable, ecosystemId: string, query: List
     `${SELECT_ALARMS} where ${conditions.join(' and ')} order by a.resolved_at desc, a.id desc limit $2`,
     values,
   );
-  const items = rows.slice(0, query.limit);
-  return { items, nextCursor: rows.length > query.limit ? (items.at(-1)?.id ?? null) : null };
+  return createPage(rows, query.limit, ({ id }) => id);
 }
 
 /** Open and shelved alarms come complete, by severity and then newest first. History is paged. */
@@ -54,6 +54,15 @@ export function listUnacknowledgedCriticalAlarms(database: Queryable, userId: st
      order by a.raised_at desc, a.id desc`,
     [userId],
   );
+}
+
+export async function listEscalatableAlarmIds(database: Queryable, ecosystemId: string): Promise<string[]> {
+  const alarms = await database.queryRows<{ id: string }>(
+    `select id from alarms
+     where ecosystem_id = $1 and state = 'active' and severity = 'critical' and acknowledged_by is null`,
+    [ecosystemId],
+  );
+  return alarms.map(({ id }) => id);
 }
 
 /** Steps through the index from one asset to the next instead of reading every alarm. */

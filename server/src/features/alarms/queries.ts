@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../database/database.js';
 import type { AlarmKey } from './alarm-key.js';
 import type { CardSnapshot } from './detail-schemas.js';
-import type { Alarm, Severity } from './schemas.js';
+import type { Alarm } from './schemas.js';
+import type { Severity } from './severity.js';
 
 /** An alarm with the inputs of its timers, which clients do not receive. */
 export interface AlarmRecord extends Alarm {

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { acceptAnyCase, acceptNumericString } from '../../http/lenient-schemas.js';
-import { clientIdSchema, createTextSchema, idSchema } from '../../http/schemas.js';
+import { clientIdSchema, createTextSchema, idSchema, pageSizeSchema } from '../../http/schemas.js';
 import { isReservedCode } from './alarm-key.js';
-import { severitySchema } from './schemas.js';
+import { severitySchema } from './severity.js';
 
 const MAX_COMMENT_LENGTH = 1000;
 const MAX_SHELVE_MINUTES = 8 * 60;
-const MAX_PAGE_SIZE = 100;
 
 /** Devices fill every field of a fixed template, so null and blank text count as absent. */
 function acceptBlank<Schema extends z.ZodType>(schema: Schema) {
@@ -56,7 +55,7 @@ export const listAlarmsQuerySchema = z.object({
   severity: severitySchema.optional().describe('History only: the highest severity that the alarm reached'),
   asset: createTextSchema(1, 100).optional().describe('History only; ignores case'),
   cursor: idSchema.optional().describe('History only: `nextCursor` of the previous page'),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50).describe('History only'),
+  limit: pageSizeSchema.describe('History only'),
 });
 export type ListAlarmsQuery = z.output<typeof listAlarmsQuerySchema>;
 

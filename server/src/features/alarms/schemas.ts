@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas.js';
-
-/** In ascending order. */
-export const severitySchema = z.enum(['info', 'warning', 'critical']).meta({ id: 'AlarmSeverity' });
-export type Severity = z.output<typeof severitySchema>;
+import { severitySchema } from './severity.js';
 
 export const resolutionSchema = z
   .enum(['bot', 'run', 'closed'])

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Queryable } from '../../database/database.js';
 import { defineJob, enqueueJob } from '../../jobs/job.js';
+import { listEscalatableAlarmIds } from './list-queries.js';
 import type { AlarmRecord } from './queries.js';
 import { createEscalateTransition, type Transition, UNSHELVED } from './transitions.js';
 
@@ -50,4 +51,11 @@ export function createTimerTransition(timer: AlarmTimer): Transition {
 export async function scheduleTimer(transaction: Queryable, alarmId: string, timer: AlarmTimer) {
   const options = { runAt: new Date(timer.dueAtMs), key: `alarm_timer:${alarmId}` };
   await enqueueJob(transaction, alarmTimerJob, { alarmId }, options);
+}
+
+/** Runs the timers of the unacknowledged critical alarms now, so that they follow a changed setting. */
+export async function recheckEscalationTimers(transaction: Queryable, ecosystemId: string): Promise<void> {
+  for (const alarmId of await listEscalatableAlarmIds(transaction, ecosystemId)) {
+    await scheduleTimer(transaction, alarmId, { kind: 'escalate', dueAtMs: Date.now() });
+  }
 }

@@ -1,5 +1,6 @@
 import type { AlarmObservation, AlarmRecord } from './queries.js';
-import { type Alarm, type NotificationReason, type Severity, severitySchema } from './schemas.js';
+import type { Alarm, NotificationReason } from './schemas.js';
+import { getSeverityRank } from './severity.js';
 import type { NewTimelineEntry } from './timeline-queries.js';
 
 /** The result of one step of the state machine. `saveTransition` stores and announces it. */
@@ -10,10 +11,6 @@ export interface Transition {
 }
 
 export const UNSHELVED = { shelvedUntil: null, shelveReason: null };
-
-function isMoreSevere(severity: Severity, other: Severity): boolean {
-  return severitySchema.options.indexOf(severity) > severitySchema.options.indexOf(other);
-}
 
 function requestAcknowledgement(): Partial<AlarmRecord> {
   return {
@@ -26,7 +23,7 @@ function requestAcknowledgement(): Partial<AlarmRecord> {
 
 export function createRepeatTransition(alarm: Alarm, observation: AlarmObservation): Transition {
   const { severity } = observation;
-  const hasSeverityRisen = isMoreSevere(severity, alarm.peakSeverity);
+  const hasSeverityRisen = getSeverityRank(severity) > getSeverityRank(alarm.peakSeverity);
   const endsShelving = alarm.shelvedUntil !== null && severity === 'critical';
   const staysShelved = alarm.shelvedUntil !== null && !endsShelving;
 

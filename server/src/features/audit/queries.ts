@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/database.js';
+import { createPage } from '../../database/pagination.js';
 import type { AuditEntry, AuditPage, AuditQuery } from './schemas.js';
 
 export async function listAuditEntries(
@@ -16,6 +17,22 @@ export async function listAuditEntries(
      limit $3`,
     [ecosystemId, cursor ?? Number.MAX_SAFE_INTEGER, limit + 1],
   );
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.id) : null };
+  return createPage(rows, limit, ({ id }) => String(id));
+}
+
+export async function insertAuditEntry(
+  database: Queryable,
+  ecosystemId: string,
+  {
+    actorId,
+    action,
+    subjectName,
+    details,
+  }: Pick<AuditEntry, 'actorId' | 'action' | 'subjectName' | 'details'>,
+): Promise<void> {
+  await database.execute(
+    `insert into audit_entries (ecosystem_id, actor_id, action, subject_name, details, created_at)
+     values ($1, $2, $3, $4, $5, $6)`,
+    [ecosystemId, actorId, action, subjectName, JSON.stringify(details), new Date()],
+  );
 }

@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../http/schemas.js';
+import { pageSizeSchema, timestampSchema } from '../../http/schemas.js';
 import { roleSchema } from '../ecosystems/roles.js';
-
-const DEFAULT_PAGE_SIZE = 50;
-const MAX_PAGE_SIZE = 100;
 
 export const auditActionSchema = z
   .enum([
@@ -65,6 +62,6 @@ export const auditQuerySchema = z.object({
     .string()
     .regex(/^\d{1,15}$/, 'expected the nextCursor of the previous page')
     .optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  limit: pageSizeSchema,
 });
 export type AuditQuery = z.output<typeof auditQuerySchema>;

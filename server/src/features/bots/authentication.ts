@@ -7,9 +7,9 @@ import { hashSecret } from '../../secrets.js';
 import { recordBotActivity } from './activity.js';
 import type { BotRefusal } from './activity-schemas.js';
 import { recordBotContact } from './presence.js';
-import type { SecretOwner } from './queries.js';
 import { describeRefusal } from './refusal.js';
 import type { BotIdentity } from './schemas.js';
+import type { SecretOwner } from './secret-queries.js';
 
 export type BotCaller = BotIdentity;
 

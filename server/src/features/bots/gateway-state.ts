@@ -2,7 +2,7 @@ import DataLoader from 'dataloader';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Queryable } from '../../database/database.js';
 import type { BotActivity } from './activity-schemas.js';
-import { findSecretOwners, type SecretOwner } from './queries.js';
+import { findSecretOwners, type SecretOwner } from './secret-queries.js';
 
 export interface BufferedActivity extends Omit<BotActivity, 'id'> {
   botId: string;

@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../../context.js';
 import { DatabaseUnavailableError } from '../../database/errors.js';
+import { sleepUnlessAborted } from '../../sleep.js';
 import { flushBotActivities } from './activity.js';
 import { raiseHeartbeatAlarms, resolveHeartbeatAlarms } from './heartbeat.js';
 import { detectOfflineBots, flushLastSeenTimes, ONLINE_TIMEOUT_MS } from './presence.js';
@@ -31,7 +31,6 @@ export function createPresenceUpdater(context: ServerContext): () => Promise<voi
 
 /** Runs until shutdown. */
 export async function monitorBots(context: ServerContext): Promise<void> {
-  const signal = context.shutdownSignal;
   const updatePresence = createPresenceUpdater(context);
-  while (await sleep(MONITOR_INTERVAL_MS, true, { signal }).catch(() => false)) await updatePresence();
+  while (await sleepUnlessAborted(MONITOR_INTERVAL_MS, context.shutdownSignal)) await updatePresence();
 }

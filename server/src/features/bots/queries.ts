@@ -1,5 +1,5 @@
 import type { Queryable } from '../../database/database.js';
-import type { Bot, BotConversation, BotIdentity, DeclaredCommand, UpdateBotRequest } from './schemas.js';
+import type { Bot, BotConversation, DeclaredCommand, UpdateBotRequest } from './schemas.js';
 
 export const BOT_IDENTITY_COLUMNS = `
   id, ecosystem_id as "ecosystemId", conversation_id as "conversationId", name`;
@@ -25,6 +25,15 @@ export function lockBot(transaction: Queryable, botId: string): Promise<Bot> {
   ]);
 }
 
+/** Returns those of `botIds` that are active bots of the ecosystem. */
+export async function filterActiveBotIds(database: Queryable, ecosystemId: string, botIds: string[]) {
+  const rows = await database.queryRows<{ id: string }>(
+    `select id from bots where ecosystem_id = $1 and id = any ($2) and status = 'active'`,
+    [ecosystemId, botIds],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
 export function listActiveBotsInConversation(database: Queryable, conversationId: string): Promise<Bot[]> {
   return database.queryRows<Bot>(
     `select ${BOT_COLUMNS} from bots
@@ -32,23 +41,6 @@ export function listActiveBotsInConversation(database: Queryable, conversationId
      order by lower(name)`,
     [conversationId],
   );
-}
-
-export interface SecretOwner extends BotIdentity, Pick<Bot, 'status' | 'isOnline'> {
-  isSecretExpired: boolean;
-}
-
-/** Returns the owner of each hash, in the order of `secretHashes`. */
-export async function findSecretOwners(database: Queryable, secretHashes: readonly string[]) {
-  const owners = await database.queryRows<SecretOwner & { hash: string }>(
-    `select hash, ${BOT_IDENTITY_COLUMNS}, status, is_online as "isOnline",
-            secret_hash <> hash and previous_secret_expires_at <= $2 as "isSecretExpired"
-     from json_array_elements_text($1) as hash,
-          lateral (select * from bots where hash in (secret_hash, previous_secret_hash) limit 1) as bot`,
-    [JSON.stringify(secretHashes), new Date()],
-  );
-  const ownersByHash = new Map(owners.map(({ hash, ...owner }) => [hash, owner]));
-  return secretHashes.map((hash) => ownersByHash.get(hash));
 }
 
 /** With `readerId`, only the conversations that this user can read. */
@@ -109,19 +101,6 @@ export function updateDeclaredCommands(database: Queryable, botId: string, comma
      where id = $1 and commands <> $2
      returning ${BOT_COLUMNS}`,
     [botId, JSON.stringify(commands)],
-  );
-}
-
-export async function replaceSecretHash(
-  database: Queryable,
-  botId: string,
-  secretHash: string,
-  previousSecretExpiresAt: Date,
-): Promise<void> {
-  await database.execute(
-    `update bots set secret_hash = $2, previous_secret_hash = secret_hash, previous_secret_expires_at = $3
-     where id = $1`,
-    [botId, secretHash, previousSecretExpiresAt],
   );
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { acceptAnyCase } from '../../http/lenient-schemas.js';
-import { createTextSchema, timestampSchema } from '../../http/schemas.js';
+import { createTextSchema, hasUniqueValues, timestampSchema } from '../../http/schemas.js';
 import { roleSchema } from '../ecosystems/roles.js';
 
 const MAX_DECLARED_COMMANDS = 50;
@@ -88,8 +88,5 @@ export const declareCommandsRequestSchema = z.object({
   commands: z
     .array(commandDeclarationSchema)
     .max(MAX_DECLARED_COMMANDS)
-    .refine(
-      (commands) => new Set(commands.map(({ name }) => name)).size === commands.length,
-      'expected each name only once',
-    ),
+    .refine((commands) => hasUniqueValues(commands.map(({ name }) => name)), 'expected each name only once'),
 });

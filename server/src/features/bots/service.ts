@@ -15,11 +15,11 @@ import {
   insertBot,
   lockBot,
   markBotRevoked,
-  replaceSecretHash,
   updateBotSettings,
   updateDeclaredCommands,
 } from './queries.js';
 import type { Bot, BotWithSecret, DeclaredCommand, RegisterBotRequest, UpdateBotRequest } from './schemas.js';
+import { replaceSecretHash } from './secret-queries.js';
 
 const DEFAULT_HEARTBEAT_TIMEOUT_SECONDS = 600;
 const HOUR_MS = 3_600_000;

@@ -76,11 +76,3 @@ export function updateCardTemplateRow(
 export async function deleteCardTemplateRow(database: Queryable, templateId: string): Promise<void> {
   await database.execute('delete from card_templates where id = $1', [templateId]);
 }
-
-export async function isActiveEcosystemBot(database: Queryable, ecosystemId: string, botId: string) {
-  const rowCount = await database.execute(
-    `select from bots where id = $1 and ecosystem_id = $2 and status = 'active'`,
-    [botId, ecosystemId],
-  );
-  return rowCount > 0;
-}

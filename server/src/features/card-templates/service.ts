@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
 import { recordAuditEntry } from '../audit/service.js';
-import { getBot } from '../bots/queries.js';
+import { filterActiveBotIds, getBot } from '../bots/queries.js';
 import { attachTemplateCard, detachTemplateCard, updateTemplateCards } from '../cards/template-cards.js';
 import { scheduleCardUpdate } from '../cards/updates.js';
 import { lockTemplateCards } from '../cards/write-queries.js';
@@ -13,7 +13,6 @@ import {
   deleteCardTemplateRow,
   getCardTemplate,
   insertCardTemplate,
-  isActiveEcosystemBot,
   lockCardTemplate,
   updateCardTemplateRow,
 } from './queries.js';
@@ -92,9 +91,8 @@ export async function attachCardTemplate(
   { botId, cardKey }: AttachCardTemplateRequest,
 ): Promise<CardTemplate> {
   await changeTemplate(context, templateId, async (transaction, template) => {
-    if (!(await isActiveEcosystemBot(transaction, caller.ecosystemId, botId))) {
-      throw createNotFoundError('botId', botId);
-    }
+    const activeBotIds = await filterActiveBotIds(transaction, caller.ecosystemId, [botId]);
+    if (!activeBotIds.has(botId)) throw createNotFoundError('botId', botId);
     const bot = await getBot(transaction, botId);
     const cardId = await attachTemplateCard(transaction, template, bot, cardKey ?? template.key);
     await recordAuditEntry(transaction, caller, 'card_template_attached', template.name, {

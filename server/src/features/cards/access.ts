@@ -1,19 +1,16 @@
-import type { AccessRule } from '../../http/access.js';
+import type { Queryable } from '../../database/database.js';
 import { createNotFoundError } from '../../http/errors.js';
-import { requireUser } from '../accounts/authentication.js';
-import { getPathId, type MemberCaller } from '../ecosystems/access.js';
-import { type CardReader, findCardReader } from './access-queries.js';
-
-export type CardCaller = MemberCaller & CardReader;
+import { createMemberRule } from '../ecosystems/access.js';
+import { findCardReader } from './access-queries.js';
+import { findCardByKey } from './queries.js';
+import type { Card } from './schemas.js';
 
 /** Admits whoever can read a message or an alarm that links the card that the path's `:id` names. */
-export const requireCardReader: AccessRule<CardCaller> = {
-  name: 'operator',
-  async resolveCaller(context, request) {
-    const user = await requireUser.resolveCaller(context, request);
-    const cardId = getPathId(request);
-    const reader = await findCardReader(context.database, cardId, user.userId);
-    if (!reader) throw createNotFoundError('Card', cardId);
-    return { ...user, ...reader };
-  },
-};
+export const requireCardReader = createMemberRule('Card', 'operator', findCardReader);
+
+/** Throws a 404 unless the bot has a card with this key. */
+export async function getBotCard(database: Queryable, botId: string, cardKey: string): Promise<Card> {
+  const card = await findCardByKey(database, botId, cardKey);
+  if (!card) throw createNotFoundError('cardKey', cardKey);
+  return card;
+}

@@ -1,16 +1,11 @@
-import { findActiveRule, getSeverityRank, isSameRule, rearmRules } from './alarm-rules.js';
+import { getSeverityRank, type Severity } from '../alarms/severity.js';
+import { findActiveRule, isSameRule, rearmRules } from './alarm-rules.js';
 import { applyReading, type FieldState, getTrustedNumber, type Reading } from './field-states.js';
-import {
-  type AlarmRule,
-  type FieldDefinition,
-  type RuleDirection,
-  ruleDirectionSchema,
-  type RuleSeverity,
-} from './schemas.js';
+import { type AlarmRule, type FieldDefinition, type RuleDirection, ruleDirectionSchema } from './schemas.js';
 
 export interface OpenRuleAlarm {
   code: string;
-  severity: RuleSeverity;
+  severity: Severity;
   value: number | null;
 }
 

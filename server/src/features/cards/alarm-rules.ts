@@ -1,17 +1,14 @@
-import { type AlarmRule, type RuleDirection, type RuleSeverity, ruleSeveritySchema } from './schemas.js';
+import { getSeverityRank, type Severity } from '../alarms/severity.js';
+import type { AlarmRule, RuleDirection } from './schemas.js';
 
 /** Exists while a value is past a rule's threshold, or has not yet come back by the deadband. */
 export interface RuleState {
   direction: RuleDirection;
-  severity: RuleSeverity;
+  severity: Severity;
   /** Epoch milliseconds. */
   crossedAt: number;
   /** False while the rule's delay is still running. */
   isActive: boolean;
-}
-
-export function getSeverityRank(severity: RuleSeverity | undefined): number {
-  return severity ? ruleSeveritySchema.options.indexOf(severity) : -1;
 }
 
 /** A field has at most one rule per direction and severity. */

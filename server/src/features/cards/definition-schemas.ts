@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { acceptAnyCase, acceptNumericString } from '../../http/lenient-schemas.js';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
+import { createOptionalTextSchema, createTextSchema, hasUniqueValues, idSchema } from '../../http/schemas.js';
+import { severitySchema } from '../alarms/severity.js';
 import { roleSchema } from '../ecosystems/roles.js';
-import { displayTypeSchema, ruleDirectionSchema, ruleSeveritySchema } from './schemas.js';
+import { displayTypeSchema, ruleDirectionSchema } from './schemas.js';
 
 export const MAX_FIELD_COUNT = 30;
 const MAX_ACTION_COUNT = 6;
@@ -24,13 +25,6 @@ export const cardKeySchema = nameSchema.refine(
 );
 export const staleAfterSecondsSchema = acceptNumericString(z.int().min(1).max(MAX_STALE_AFTER_SECONDS));
 
-/** Omitted, null and empty text all become null. */
-export function createOptionalTextSchema(maxLength: number) {
-  return createTextSchema(0, maxLength)
-    .nullish()
-    .transform((text) => text || null);
-}
-
 function rejectDuplicates<Item>(propertyName: string, getKey: (item: Item) => string) {
   return (items: Item[], context: z.RefinementCtx) => {
     const keys = items.map(getKey);
@@ -45,7 +39,7 @@ const alarmRuleInputSchema = z
   .object({
     direction: acceptAnyCase(ruleDirectionSchema),
     threshold: numberSchema,
-    severity: acceptAnyCase(ruleSeveritySchema),
+    severity: acceptAnyCase(severitySchema),
     deadband: acceptNumericString(boundedNumberSchema.min(0)).default(0),
     delaySeconds: acceptNumericString(z.number().min(0).max(MAX_RULE_DELAY_SECONDS)).default(0),
     title: createOptionalTextSchema(120),
@@ -96,7 +90,7 @@ const choiceInputSchema = z.object({
     .array(nameSchema)
     .min(1)
     .max(MAX_CHOICE_COUNT)
-    .refine((options) => new Set(options).size === options.length, 'expected no option more than once'),
+    .refine(hasUniqueValues, 'expected no option more than once'),
 });
 
 const actionInputSchema = z

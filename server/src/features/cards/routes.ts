@@ -10,10 +10,10 @@ import {
 } from './gateway-schemas.js';
 import { fieldHistorySchema, historyQuerySchema } from './history-schemas.js';
 import { getFieldHistory, listSparklines } from './history.js';
+import { postCard } from './post-card.js';
 import { getCard } from './queries.js';
 import { postReadings } from './readings.js';
 import { cardSchema, cardWithAccessSchema } from './schemas.js';
-import { postCard } from './service.js';
 
 export const cardRoutes = [
   defineRoute({

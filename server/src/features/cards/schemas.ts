@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../../http/schemas.js';
+import { severitySchema } from '../alarms/severity.js';
 import { roleSchema } from '../ecosystems/roles.js';
 import { mediaSchema } from '../media/schemas.js';
 
@@ -10,10 +11,6 @@ export const displayTypeSchema = z.enum(['value', 'gauge', 'trend', 'progress'])
 export const ruleDirectionSchema = z.enum(['above', 'below']);
 export type RuleDirection = z.output<typeof ruleDirectionSchema>;
 
-/** In ascending order. */
-export const ruleSeveritySchema = z.enum(['info', 'warning', 'critical']);
-export type RuleSeverity = z.output<typeof ruleSeveritySchema>;
-
 export const fieldValueSchema = z.union([z.number(), z.string(), z.boolean(), z.null()]);
 export type FieldValue = z.output<typeof fieldValueSchema>;
 
@@ -21,7 +18,7 @@ const alarmRuleSchema = z
   .object({
     direction: ruleDirectionSchema,
     threshold: z.number(),
-    severity: ruleSeveritySchema,
+    severity: severitySchema,
     deadband: z.number(),
     delaySeconds: z.number(),
     title: z.string().nullable(),

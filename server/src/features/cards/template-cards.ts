@@ -1,9 +1,8 @@
 import type { Transaction } from '../../database/transaction.js';
-import { ApiError } from '../../http/errors.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { getBot } from '../bots/queries.js';
 import type { CardTemplateRow } from '../card-templates/queries.js';
-import { announceCard, getTemplateDefinition, redefineCard } from './service.js';
+import { announceCard, assertNoOtherTemplate, getTemplateDefinition, redefineCard } from './service.js';
 import { type StoredCard, lockOrInsertCard, lockTemplateCards } from './write-queries.js';
 
 /** Makes the bot's card with `cardKey` follow the template, creating the card if needed. Returns its ID. */
@@ -14,9 +13,7 @@ export async function attachTemplateCard(
   cardKey: string,
 ): Promise<string> {
   const card = await lockOrInsertCard(transaction, bot, cardKey);
-  if (card.templateId !== null && card.templateId !== template.id) {
-    throw new ApiError('card_template_conflict', `cardKey "${cardKey}" is attached to another template`);
-  }
+  assertNoOtherTemplate(card, template);
   if (card.isNew) await announceCard(transaction, bot, { id: card.id, title: template.name });
   await redefineCard(transaction, bot, card, getTemplateDefinition(template));
   return card.id;

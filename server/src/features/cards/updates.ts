@@ -1,7 +1,7 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
 import { defineEvent, publishEvent } from '../../realtime/event.js';
+import { sleepUnlessAborted } from '../../sleep.js';
 import { publishDeferredCardAlarms } from '../alarms/deferred-updates.js';
 import { listCardRooms } from './audience.js';
 import { getCard } from './queries.js';
@@ -36,8 +36,7 @@ async function publishWhileChanged(context: ServerContext, cardId: string): Prom
     });
     if (context.shutdownSignal.aborted) continue;
     if (!isPublished) changedCardIds.add(cardId);
-    // The promise rejects only at shutdown, which ends the wait early.
-    await delay(UPDATE_INTERVAL_MS, undefined, { signal: context.shutdownSignal }).catch(() => undefined);
+    await sleepUnlessAborted(UPDATE_INTERVAL_MS, context.shutdownSignal);
   }
   publishers.delete(cardId);
 }

@@ -29,11 +29,11 @@ function resolveRecipients(
   { body: text, mentions }: OutgoingMessage,
   bots: Bot[],
   role: Role,
-): [Bot[], MessageCommandContent] {
+): { recipients: Bot[]; content: MessageCommandContent } {
   const command = parseCommand(text.trim().normalize(), bots);
   if (!command) {
     const mentionedBots = bots.filter((bot) => mentions.some(({ id }) => id === bot.id));
-    return [mentionedBots, { kind: 'mention', text }];
+    return { recipients: mentionedBots, content: { kind: 'mention', text } };
   }
 
   if (command.recipients.length === 0) {
@@ -42,7 +42,10 @@ function resolveRecipients(
   for (const declaration of command.recipients.flatMap((bot) => bot.commands)) {
     if (declaration.name === command.name) assertRole(role, declaration.minRole);
   }
-  return [command.recipients, { kind: 'command', text, command: command.name, arguments: command.arguments }];
+  return {
+    recipients: command.recipients,
+    content: { kind: 'command', text, command: command.name, arguments: command.arguments },
+  };
 }
 
 /** Finds the bots that a person's message addresses, and checks the sender's role and the deadline. */
@@ -53,7 +56,7 @@ export async function planCommands(
 ): Promise<CommandPlan> {
   const mayAddressBot = message.body.trimStart().startsWith('/') || message.mentions.length > 0;
   const bots = mayAddressBot ? await listActiveBotsInConversation(database, caller.conversation.id) : [];
-  const [recipients, content] = resolveRecipients(message, bots, caller.role);
+  const { recipients, content } = resolveRecipients(message, bots, caller.role);
   if (recipients.length === 0) return { commands: [], content };
 
   const deadline = computeDeadline(message.expiresAt);

@@ -1,12 +1,11 @@
 import type { ServerContext } from '../../context.js';
-import type { Queryable } from '../../database/database.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { publishEvent } from '../../realtime/event.js';
 import { getConversationRoom } from '../../realtime/rooms.js';
 import { type ActivityInput, recordBotActivity } from '../bots/activity.js';
 import type { BotIdentity } from '../bots/schemas.js';
-import { findCardByKey } from '../cards/queries.js';
+import { getBotCard } from '../cards/access.js';
 import { type ConversationHeader, findBotConversation } from '../conversations/access-queries.js';
 import { appendMessage } from '../messages/append.js';
 import { resolveReply } from '../messages/replies.js';
@@ -14,12 +13,6 @@ import { botReplyEvent } from './events.js';
 import { type Command, lockDeliveredCommand, saveReply } from './queries.js';
 import { publishCommandState } from './results.js';
 import type { CommandReply, ReplyRequest } from './schemas.js';
-
-async function getReplyCard(database: Queryable, botId: string, cardKey: string) {
-  const card = await findCardByKey(database, botId, cardKey);
-  if (!card) throw createNotFoundError('cardKey', cardKey);
-  return card;
-}
 
 /** In a topic the reply joins the command's thread. A late one quotes the command that it answers. */
 async function postReplyMessage(
@@ -29,7 +22,7 @@ async function postReplyMessage(
   { messageId, body, cardKey, isLate }: ReplyRequest & { messageId: string; isLate: boolean },
 ): Promise<void> {
   if (conversation.archived || (!body && !cardKey)) return;
-  const card = cardKey ? await getReplyCard(transaction, bot.id, cardKey) : undefined;
+  const card = cardKey ? await getBotCard(transaction, bot.id, cardKey) : undefined;
   const needsParent = isLate || conversation.kind === 'topic';
   const parent = needsParent ? await resolveReply(transaction, conversation, messageId) : {};
   const sender = { type: 'bot', id: bot.id, name: bot.name } as const;

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import { acceptAnyCase, acceptNumericString } from '../../http/lenient-schemas.js';
-import {
-  clientIdSchema,
-  createTextSchema,
-  timestampInputSchema,
-  timestampSchema,
-} from '../../http/schemas.js';
+import { clientIdSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
 import { roleSchema } from '../ecosystems/roles.js';
 import { messageCommandSchema } from '../messages/command-schema.js';
+import { messageBodySchema } from '../messages/request-schemas.js';
 
 const MAX_POLL_TIMEOUT_SECONDS = 25;
 
@@ -92,8 +88,7 @@ export const pollRequestSchema = z.object({
 
 export const replyRequestSchema = z.object({
   status: acceptAnyCase(replyStatusSchema),
-  // A bot that reports an exception may quote its own request.
-  body: createTextSchema(0, 4_000).default(''),
+  body: messageBodySchema.default(''),
   cardKey: z.string().trim().optional(),
 });
 export type ReplyRequest = z.output<typeof replyRequestSchema>;

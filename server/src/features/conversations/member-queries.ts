@@ -13,23 +13,6 @@ export function listConversationMembers(database: Queryable, conversationId: str
   );
 }
 
-/** Returns those of `userIds` who belong to the ecosystem, and keeps them in it until the commit. */
-export async function lockMemberIds(transaction: Queryable, ecosystemId: string, userIds: string[]) {
-  const rows = await transaction.queryRows<{ id: string }>(
-    'select user_id as id from memberships where ecosystem_id = $1 and user_id = any ($2) for key share',
-    [ecosystemId, userIds],
-  );
-  return new Set(rows.map(({ id }) => id));
-}
-
-export async function selectActiveBotIds(database: Queryable, ecosystemId: string, botIds: string[]) {
-  const rows = await database.queryRows<{ id: string }>(
-    `select id from bots where ecosystem_id = $1 and id = any ($2) and status = 'active'`,
-    [ecosystemId, botIds],
-  );
-  return new Set(rows.map(({ id }) => id));
-}
-
 /** New people can read the history, which does not count as unread for them. */
 export async function insertConversationUsers(
   database: Queryable,

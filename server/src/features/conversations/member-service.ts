@@ -5,6 +5,8 @@ import { createInputError } from '../../http/validation.js';
 import { publishAccessChange } from '../../realtime/access-change.js';
 import { publishEvent } from '../../realtime/event.js';
 import { getUserRoom } from '../../realtime/rooms.js';
+import { filterActiveBotIds } from '../bots/queries.js';
+import { lockMemberIds } from '../ecosystems/member-queries.js';
 import { assertRole } from '../ecosystems/roles.js';
 import type { ConversationHeader } from './access-queries.js';
 import type { ConversationCaller } from './access.js';
@@ -16,8 +18,6 @@ import {
   insertConversationBots,
   insertConversationUsers,
   insertDirectChatUser,
-  lockMemberIds,
-  selectActiveBotIds,
 } from './member-queries.js';
 import type { AddMembersRequest } from './request-schemas.js';
 
@@ -41,7 +41,7 @@ export async function addPeople(
 }
 
 export async function addBots(transaction: Transaction, conversation: ConversationHeader, botIds: string[]) {
-  const activeIds = await selectActiveBotIds(transaction, conversation.ecosystemId, botIds);
+  const activeIds = await filterActiveBotIds(transaction, conversation.ecosystemId, botIds);
   const unknownId = botIds.find((botId) => !activeIds.has(botId));
   if (unknownId) throw createInputError('botIds', `"${unknownId}" is not an active bot of the ecosystem`);
   await insertConversationBots(transaction, conversation.id, botIds);

@@ -14,40 +14,42 @@ import { assertRole, type Role } from './roles.js';
 
 export type MemberCaller = UserCaller & MemberRole;
 
-type MembershipFinder = (database: Queryable, id: string, userId: string) => Promise<MemberRole | null>;
+type AccessFinder<Access> = (database: Queryable, id: string, userId: string) => Promise<Access | null>;
 
-/** Returns the `:id` path parameter. A malformed one is as unknown as any other. */
-export function getPathId(request: Request): string {
+/** Returns the `:id` path parameter. A malformed ID gets the 404 of an unknown one. */
+function getPathId(request: Request): string {
   const result = idSchema.safeParse(request.params.id);
   if (!result.success) throw createNotFoundError('ID', String(request.params.id));
   return result.data;
 }
 
-function createMembershipRule(
+/** Admits the users for whom `findAccess` finds the entity that the path's `:id` names, with at least `minRole`. */
+export function createMemberRule<Access extends MemberRole>(
+  entityName: string,
   minRole: Role,
-  findCallerMembership: MembershipFinder,
-): AccessRule<MemberCaller> {
+  findAccess: AccessFinder<Access>,
+): AccessRule<UserCaller & Access> {
   return {
     name: minRole,
     async resolveCaller(context, request) {
       const user = await requireUser.resolveCaller(context, request);
       const id = getPathId(request);
-      const membership = await findCallerMembership(context.database, id, user.userId);
-      if (!membership) throw createNotFoundError('ID', id);
-      assertRole(membership.role, minRole);
-      return { ...user, ...membership };
+      const access = await findAccess(context.database, id, user.userId);
+      if (!access) throw createNotFoundError(entityName, id);
+      assertRole(access.role, minRole);
+      return { ...user, ...access };
     },
   };
 }
 
 /** Admits members, with at least `minRole`, of the ecosystem that the path's `:id` names. */
 export function requireRole(minRole: Role): AccessRule<MemberCaller> {
-  return createMembershipRule(minRole, findMembership);
+  return createMemberRule('ID', minRole, findMembership);
 }
 
 /** Admits members, with at least `minRole`, of the ecosystem that owns the row `:id` of `table`. */
 export function requireEntityRole(table: EcosystemTable, minRole: Role): AccessRule<MemberCaller> {
-  return createMembershipRule(minRole, (database, id, userId) =>
+  return createMemberRule('ID', minRole, (database, id, userId) =>
     findEntityMembership(database, table, id, userId),
   );
 }

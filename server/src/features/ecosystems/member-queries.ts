@@ -91,3 +91,12 @@ export async function deleteMembership(database: Queryable, ecosystemId: string,
     userId,
   ]);
 }
+
+/** Returns those of `userIds` who belong to the ecosystem, and blocks their removal until the commit. */
+export async function lockMemberIds(transaction: Queryable, ecosystemId: string, userIds: string[]) {
+  const rows = await transaction.queryRows<{ id: string }>(
+    'select user_id as id from memberships where ecosystem_id = $1 and user_id = any ($2) for key share',
+    [ecosystemId, userIds],
+  );
+  return new Set(rows.map(({ id }) => id));
+}

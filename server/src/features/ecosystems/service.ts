@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
 import { getUser } from '../accounts/queries.js';
-import { recheckEscalationTimers } from '../alarms/escalation-setting.js';
+import { recheckEscalationTimers } from '../alarms/timers.js';
 import { recordAuditEntry } from '../audit/service.js';
 import type { MemberCaller } from './access.js';
 import { publishEcosystemUpdate, publishMembershipUpdate } from './events.js';

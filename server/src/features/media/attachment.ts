@@ -1,6 +1,12 @@
 import type { Transaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
-import { insertMediaLinks, lockUploadedMedia, type MediaOwner, type MediaUploader } from './queries.js';
+import {
+  deleteMediaLink,
+  insertMediaLinks,
+  lockUploadedMedia,
+  type MediaOwner,
+  type MediaUploader,
+} from './queries.js';
 import type { Media } from './schemas.js';
 
 /**
@@ -22,4 +28,9 @@ export async function attachMedia(
   });
   await insertMediaLinks(transaction, mediaIds, owner);
   return orderedMedia;
+}
+
+/** Media without any remaining owner is deleted by the retention job. */
+export function detachMedia(transaction: Transaction, mediaId: string, owner: MediaOwner): Promise<void> {
+  return deleteMediaLink(transaction, mediaId, owner);
 }

@@ -1,9 +1,9 @@
 import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../../context.js';
 import { REQUEST_TIMEOUT_MS } from '../../http/http-server.js';
+import { sleepUnlessAborted } from '../../sleep.js';
 
 const DIRECTORY_PREFIX = 'shiftwire-upload-';
 /** No upload lasts this long, so an older directory belongs to no running process. */
@@ -34,5 +34,5 @@ export async function sweepUploadDirectories({ logger, shutdownSignal }: ServerC
     await deleteAbandonedDirectories().catch((error: unknown) =>
       logger.warn({ err: error }, 'Deleting abandoned upload directories failed'),
     );
-  } while (await sleep(MAX_DIRECTORY_AGE_MS, true, { signal: shutdownSignal }).catch(() => false));
+  } while (await sleepUnlessAborted(MAX_DIRECTORY_AGE_MS, shutdownSignal));
 }

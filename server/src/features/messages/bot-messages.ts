@@ -1,8 +1,7 @@
 import type { ServerContext } from '../../context.js';
-import { createNotFoundError } from '../../http/errors.js';
 import { recordBotActivity } from '../bots/activity.js';
 import type { BotCaller } from '../bots/authentication.js';
-import { findCardByKey } from '../cards/queries.js';
+import { getBotCard } from '../cards/access.js';
 import { authorizeBotConversation } from '../conversations/access.js';
 import { attachMedia } from '../media/attachment.js';
 import { appendMessage, commitTextMessage } from './append.js';
@@ -38,8 +37,7 @@ async function storeBotMessage(
   const conversation = await authorizeBotConversation(context.database, bot.id, conversationId);
   const mentions = await resolveMentions(context.database, conversationId, body);
   return writeMessageOnce(context, identity, async (transaction) => {
-    const card = cardKey === undefined ? undefined : await findCardByKey(transaction, bot.id, cardKey);
-    if (card === null) throw createNotFoundError('cardKey', String(cardKey));
+    const card = cardKey ? await getBotCard(transaction, bot.id, cardKey) : undefined;
     const attachments = await attachMedia(transaction, { ...sender, ecosystemId }, request.attachmentIds, {
       type: 'conversation',
       id: conversationId,

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/database.js';
+import { createPage } from '../../database/pagination.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { type MessageRange, selectMessages } from './page-queries.js';
 import { findMessage } from './queries.js';
@@ -7,19 +8,14 @@ import type { MessagePage } from './schemas.js';
 
 async function readNewestPage(database: Queryable, range: MessageRange, limit: number): Promise<MessagePage> {
   const rows = await selectMessages(database, range, 'desc', limit + 1);
-  const items = rows.slice(0, limit).reverse();
-  return {
-    items,
-    olderCursor: rows.length > limit ? (items[0]?.createdAt ?? null) : null,
-    newerCursor: null,
-  };
+  const { items, nextCursor } = createPage(rows, limit, ({ createdAt }) => createdAt);
+  return { items: items.reverse(), olderCursor: nextCursor, newerCursor: null };
 }
 
 async function readOldestPage(database: Queryable, range: MessageRange, limit: number): Promise<MessagePage> {
   const rows = await selectMessages(database, range, 'asc', limit + 1);
-  const items = rows.slice(0, limit);
-  const newerCursor = rows.length > limit ? (items.at(-1)?.createdAt ?? null) : null;
-  return { items, olderCursor: null, newerCursor };
+  const { items, nextCursor } = createPage(rows, limit, ({ createdAt }) => createdAt);
+  return { items, olderCursor: null, newerCursor: nextCursor };
 }
 
 async function readPageAround(database: Queryable, range: MessageRange, messageId: string, limit: number) {

@@ -1,17 +1,22 @@
 import { z } from 'zod';
-import { clientIdSchema, createTextSchema, idSchema, timestampInputSchema } from '../../http/schemas.js';
+import {
+  clientIdSchema,
+  createTextSchema,
+  hasUniqueValues,
+  idSchema,
+  pageSizeSchema,
+  timestampInputSchema,
+} from '../../http/schemas.js';
 
 const MAX_BODY_LENGTH = 4000;
 const MAX_ATTACHMENT_COUNT = 10;
-const MAX_PAGE_SIZE = 100;
-const DEFAULT_PAGE_SIZE = 50;
 
 export const messageBodySchema = createTextSchema(0, MAX_BODY_LENGTH);
 
 const attachmentIdsSchema = z
   .array(idSchema)
   .max(MAX_ATTACHMENT_COUNT)
-  .refine((ids) => new Set(ids).size === ids.length, 'expected each ID once');
+  .refine(hasUniqueValues, 'expected each ID once');
 
 export const sendMessageRequestSchema = z
   .object({
@@ -50,7 +55,7 @@ export const listMessagesQuerySchema = z
     before: timestampInputSchema.optional().describe('Exclusive; alone, gives the newest messages before it'),
     after: timestampInputSchema.optional().describe('Exclusive; gives the oldest messages after it'),
     around: idSchema.optional().describe('The ID of the message in the middle of the page'),
-    limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    limit: pageSizeSchema,
     parentId: idSchema.optional().describe('Only the replies to this message'),
     filter: messageFilterSchema
       .optional()

@@ -1,13 +1,12 @@
-import { createNotFoundError } from '../../http/errors.js';
 import type { FormFields } from '../../http/request-body.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { requireUser } from '../accounts/authentication.js';
 import { requireBot } from '../bots/authentication.js';
 import { requireConversationRole } from '../conversations/access.js';
+import { getReadableMessage } from './access.js';
 import { postBotMessage } from './bot-messages.js';
 import { listMessages } from './paging.js';
-import { findReadableMessage } from './queries.js';
 import {
   listMessagesQuerySchema,
   postBotMessageRequestSchema,
@@ -58,11 +57,7 @@ export const messageRoutes = [
     access: requireUser,
     params: idParamsSchema,
     response: messageSchema,
-    async handle({ context, caller, params }) {
-      const message = await findReadableMessage(context.database, caller.userId, params.id);
-      if (!message) throw createNotFoundError('Message', params.id);
-      return message;
-    },
+    handle: ({ context, caller, params }) => getReadableMessage(context.database, caller.userId, params.id),
   }),
   defineRoute({
     method: 'patch',

@@ -1,15 +1,15 @@
 import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
-import { createNotFoundError } from '../../http/errors.js';
 import { publishEvent } from '../../realtime/event.js';
 import { getConversationRoom } from '../../realtime/rooms.js';
 import type { UserCaller } from '../accounts/authentication.js';
 import { getConversationHeader } from '../conversations/access-queries.js';
 import { authorizeConversationReader } from '../conversations/access.js';
 import { assertRole } from '../ecosystems/roles.js';
+import { getReadableMessage } from './access.js';
 import type { MessageCommand } from './command-schema.js';
 import { messageUpdateEvent } from './events.js';
-import { findReadableMessage, lockConversation, replaceCommand, updatePinned } from './queries.js';
+import { lockConversation, replaceCommand, updatePinned } from './queries.js';
 import type { Message } from './schemas.js';
 import { assertNotArchived } from './write-once.js';
 
@@ -19,8 +19,7 @@ export async function setMessagePinned(
   messageId: string,
   pinned: boolean,
 ): Promise<Message> {
-  const message = await findReadableMessage(context.database, user.userId, messageId);
-  if (!message) throw createNotFoundError('Message', messageId);
+  const message = await getReadableMessage(context.database, user.userId, messageId);
   const { conversation, role } = await authorizeConversationReader(
     context.database,
     user,

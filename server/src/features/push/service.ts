@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/database.js';
 import { enqueueJob } from '../../jobs/job.js';
+import type { Severity } from '../alarms/severity.js';
 import { fanOutJob, getJobPriority } from './jobs.js';
 import type { AlarmNotice, Notice } from './notice.js';
 
@@ -11,7 +12,7 @@ interface PushedAlarm extends Pick<
   'ecosystemId' | 'asset' | 'title' | 'code' | 'value' | 'threshold' | 'unit'
 > {
   id: string;
-  severity: 'info' | 'warning' | 'critical';
+  severity: Severity;
 }
 
 export function enqueueNotice(transaction: Queryable, notice: Notice, userIds: string[] | null = null) {

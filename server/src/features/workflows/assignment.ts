@@ -2,16 +2,18 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
 import type { MemberCaller } from '../ecosystems/access.js';
+import { lockMemberIds } from '../ecosystems/member-queries.js';
 import { enqueueRunPush } from '../push/service.js';
 import { assertRunIsOpen } from './run-access.js';
 import { saveRun } from './run-changes.js';
 import { lockOpenRunsOfAssignee, lockRun, type RunRecord } from './run-queries.js';
 import type { Run } from './run-schemas.js';
-import { lockMembership } from './run-write-queries.js';
 import { getRunTitle } from './summary.js';
 
+/** The lock makes a concurrent removal of the member wait, so that it releases the run. */
 export async function lockAssignee(transaction: Transaction, ecosystemId: string, assigneeId: string) {
-  if (!(await lockMembership(transaction, ecosystemId, assigneeId))) {
+  const memberIds = await lockMemberIds(transaction, ecosystemId, [assigneeId]);
+  if (!memberIds.has(assigneeId)) {
     throw new ApiError('assignee_not_member', `assigneeId ${JSON.stringify(assigneeId)} is not a member`);
   }
 }

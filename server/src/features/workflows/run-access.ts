@@ -1,21 +1,10 @@
-import type { AccessRule } from '../../http/access.js';
-import { ApiError, createNotFoundError } from '../../http/errors.js';
-import { requireUser } from '../accounts/authentication.js';
-import { getPathId, type MemberCaller } from '../ecosystems/access.js';
+import { ApiError } from '../../http/errors.js';
+import { createMemberRule, type MemberCaller } from '../ecosystems/access.js';
 import { findRunReader } from './run-queries.js';
 import type { Run } from './run-schemas.js';
 
 /** Admits those who can read the run that the path's `:id` names. */
-export const requireRunReader: AccessRule<MemberCaller> = {
-  name: 'operator',
-  async resolveCaller(context, request) {
-    const user = await requireUser.resolveCaller(context, request);
-    const runId = getPathId(request);
-    const membership = await findRunReader(context.database, runId, user.userId);
-    if (!membership) throw createNotFoundError('Run', runId);
-    return { ...user, ...membership };
-  },
-};
+export const requireRunReader = createMemberRule('Run', 'operator', findRunReader);
 
 export function assertIsAssignee(run: Run, { userId }: MemberCaller): void {
   if (run.assigneeId !== userId) {

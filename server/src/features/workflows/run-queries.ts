@@ -91,21 +91,6 @@ export async function listParticipantIds(database: Queryable, run: RunRecord): P
   return rows.map(({ userId }) => userId);
 }
 
-export function findRunConversation(database: Queryable, run: Run) {
-  return database.queryOptionalRow<{
-    id: string;
-    ecosystemId: string;
-    kind: 'chat' | 'topic';
-    isOpen: boolean;
-    archived: boolean;
-  }>(
-    `select id, ecosystem_id as "ecosystemId", kind, is_open as "isOpen", archived
-     from conversations
-     where id = $1`,
-    [run.conversationId],
-  );
-}
-
 /** The names of the bots, and the assets of recent alarms and of recent runs that the caller can read. */
 export async function listKnownAssets(database: Queryable, caller: MemberCaller): Promise<string[]> {
   const rows = await database.queryRows<{ asset: string }>(

@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { clientIdSchema, idSchema, timestampInputSchema, timestampSchema } from '../../http/schemas.js';
+import {
+  clientIdSchema,
+  createOptionalTextSchema,
+  idSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { userIdSchema } from '../accounts/schemas.js';
-import { createOptionalTextSchema } from '../cards/definition-schemas.js';
 import { mediaSchema } from '../media/schemas.js';
 import { MAX_ENTRY_COUNT, stepSchema } from './template-schemas.js';
 

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context.js';
+import { createPage } from '../../database/pagination.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/errors.js';
 import { resolveAlarmByRun, unlinkRunFromAlarm } from '../alarms/run-service.js';
@@ -16,8 +17,7 @@ export async function listRuns(context: ServerContext, caller: MemberCaller, que
     return { items: await listOpenRuns(context.database, caller), nextCursor: null };
   }
   const runs = await listFinishedRuns(context.database, caller, PAGE_SIZE + 1, query.cursor);
-  const items = runs.slice(0, PAGE_SIZE);
-  return { items, nextCursor: runs.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  return createPage(runs, PAGE_SIZE, ({ id }) => id);
 }
 
 export function startRun(context: ServerContext, caller: MemberCaller, runId: string): Promise<Run> {

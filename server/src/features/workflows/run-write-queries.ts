@@ -41,12 +41,3 @@ export async function updateRun(transaction: Queryable, run: RunRecord): Promise
     ],
   );
 }
-
-/** Returns false for a non-member. The lock makes a concurrent removal wait, so that it releases the run. */
-export async function lockMembership(transaction: Queryable, ecosystemId: string, userId: string) {
-  const rowCount = await transaction.execute(
-    'select from memberships where ecosystem_id = $1 and user_id = $2 for key share',
-    [ecosystemId, userId],
-  );
-  return rowCount > 0;
-}

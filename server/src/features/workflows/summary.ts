@@ -1,9 +1,9 @@
 import type { Transaction } from '../../database/transaction.js';
 import { createSummaryCard, type SummaryCardInput } from '../cards/summary-card.js';
+import { getConversationHeader } from '../conversations/access-queries.js';
 import { appendMessage } from '../messages/append.js';
 import { findMessage, type MessageSender } from '../messages/queries.js';
 import { resolveReply } from '../messages/replies.js';
-import { findRunConversation } from './run-queries.js';
 import type { Run } from './run-schemas.js';
 import { isOutOfRange } from './step-rules.js';
 
@@ -45,7 +45,7 @@ function listSummaryFields({ steps, answers }: Run): SummaryCardInput['fields'] 
 
 /** Posts the summary card in the run's conversation, as a reply if the source message is there. */
 export async function postSummary(transaction: Transaction, run: Run, sender: MessageSender): Promise<void> {
-  const conversation = await findRunConversation(transaction, run);
+  const conversation = run.conversationId && (await getConversationHeader(transaction, run.conversationId));
   if (!conversation || conversation.archived) return;
 
   const card = await createSummaryCard(transaction, {

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { createTextSchema, timestampSchema } from '../../http/schemas.js';
-import { createOptionalTextSchema } from '../cards/definition-schemas.js';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  hasUniqueValues,
+  timestampSchema,
+} from '../../http/schemas.js';
 
 const MAX_STEP_COUNT = 100;
 export const MAX_ENTRY_COUNT = 30;
@@ -40,10 +44,6 @@ export const templateSchema = z
   })
   .meta({ id: 'WorkflowTemplate' });
 export type Template = z.output<typeof templateSchema>;
-
-function hasUniqueValues(values: string[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 /** A step ID is a key of the `answers` object, so it must not name an inherited property. */
 const stepIdSchema = z
