@@ -70,8 +70,8 @@ const settingsSchema = z.object({
 
 export type Settings = z.output<typeof settingsSchema>;
 
-/** Half a configuration would silently serve plain HTTP, or store media on the local disk. */
-const REQUIRED_COMPANIONS: [keyof Settings, keyof Settings][] = [
+/** A partial configuration would silently serve plain HTTP, or store media on the local disk. */
+const SETTING_DEPENDENCIES: [keyof Settings, keyof Settings][] = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
   ['TLS_KEY_FILE', 'TLS_CERT_FILE'],
   ['S3_ENDPOINT', 'S3_BUCKET'],
@@ -80,10 +80,10 @@ const REQUIRED_COMPANIONS: [keyof Settings, keyof Settings][] = [
   ['S3_SECRET_ACCESS_KEY', 'S3_ACCESS_KEY_ID'],
 ];
 
-function checkCompanions(settings: Settings, context: z.RefinementCtx): void {
-  for (const [name, companionName] of REQUIRED_COMPANIONS) {
-    if (settings[name] !== undefined && settings[companionName] === undefined) {
-      context.addIssue({ code: 'custom', path: [companionName], message: `required when ${name} is set` });
+function checkDependencies(settings: Settings, context: z.RefinementCtx): void {
+  for (const [name, requiredName] of SETTING_DEPENDENCIES) {
+    if (settings[name] !== undefined && settings[requiredName] === undefined) {
+      context.addIssue({ code: 'custom', path: [requiredName], message: `required when ${name} is set` });
     }
   }
 }
@@ -91,7 +91,7 @@ function checkCompanions(settings: Settings, context: z.RefinementCtx): void {
 /** Validates the environment. An empty variable counts as unset. Error messages hold no values. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
   const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = settingsSchema.superRefine(checkCompanions).safeParse(Object.fromEntries(definedEntries));
+  const result = settingsSchema.superRefine(checkDependencies).safeParse(Object.fromEntries(definedEntries));
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid settings. ${problems.join('; ')}`);

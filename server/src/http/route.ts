@@ -45,7 +45,7 @@ interface RouteDeclaration<Caller, Params, Query, Body, Result> extends RouteDes
   body?: z.ZodType<Body>;
   response?: z.ZodType<Result>;
   /** Sent instead of the access rule's 404: lists and searches in a foreign ecosystem are empty. */
-  outsiderResponse?: NoInfer<Result>;
+  notFoundResponse?: NoInfer<Result>;
   handle(input: RouteInput<Caller, Params, Query, Body>): Promise<NoInfer<Result>>;
 }
 
@@ -85,8 +85,8 @@ export function defineRoute<Caller, Params = undefined, Query = undefined, Body 
     try {
       caller = await route.access.resolveCaller(context, request);
     } catch (error) {
-      if (!(route.outsiderResponse && error instanceof ApiError && error.code === 'not_found')) throw error;
-      response.json(route.outsiderResponse);
+      if (!(route.notFoundResponse && error instanceof ApiError && error.code === 'not_found')) throw error;
+      response.json(route.notFoundResponse);
       return;
     }
 

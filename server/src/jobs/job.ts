@@ -23,7 +23,7 @@ export interface EnqueueOptions {
   /** Replaces the waiting job with the same key. */
   key?: string;
   /** A replaced job keeps its time, which turns `key` from a debounce into a throttle. */
-  keepsEarlierRunAt?: boolean;
+  preservesRunAt?: boolean;
   /** Lower numbers run first. Default: 0. */
   priority?: number;
   maxAttempts?: number;
@@ -57,7 +57,7 @@ export async function enqueueJob<Payload>(
   transaction: Queryable,
   job: JobDefinition<Payload>,
   payload: NoInfer<Payload>,
-  { runAt = new Date(), key, keepsEarlierRunAt, priority, maxAttempts }: EnqueueOptions = {},
+  { runAt = new Date(), key, preservesRunAt, priority, maxAttempts }: EnqueueOptions = {},
 ): Promise<void> {
   await transaction.execute(
     `select from graphile_worker.add_job(
@@ -70,7 +70,7 @@ export async function enqueueJob<Payload>(
       key,
       priority,
       maxAttempts,
-      keepsEarlierRunAt ? 'preserve_run_at' : 'replace',
+      preservesRunAt ? 'preserve_run_at' : 'replace',
     ],
   );
 }

@@ -9,7 +9,7 @@ export interface OutboxEvent {
 export interface OutboxCursor {
   snapshot: string;
   /**
-   * The highest ID among the events read so far. The snapshot's `xmax` cannot take its place: after a crash,
+   * The highest ID among the events read so far. The snapshot's `xmax` cannot replace it: after a crash,
    * PostgreSQL reuses the IDs of transactions that never reached the disk, and those may lie below `xmax`.
    */
   maxTransactionId: string;

@@ -93,6 +93,6 @@ export async function acceptInvite(
 }
 
 /** Deletes an account that was never activated, so that its invite code stops working. */
-export function withdrawInvite(database: Queryable, userId: string): Promise<void> {
+export function revokeInvite(database: Queryable, userId: string): Promise<void> {
   return deleteUserIfNotActivated(database, userId);
 }

@@ -102,7 +102,7 @@ export async function updatePasswordHash(database: Queryable, userId: string, pa
   await database.execute('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
 }
 
-/** Leaves the new invite code as the only way into the account. */
+/** Deletes the password, so that the new invite code is the account's only credential. */
 export async function replaceCredentials(
   database: Queryable,
   userId: string,

@@ -59,10 +59,14 @@ export async function deleteSession(database: Queryable, userId: string, session
   return rowCount === 1;
 }
 
-export async function deleteUserSessions(database: Queryable, userId: string, keptSessionId: string | null) {
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+  exceptSessionId: string | null,
+) {
   await database.execute('delete from sessions where user_id = $1 and id is distinct from $2', [
     userId,
-    keptSessionId,
+    exceptSessionId,
   ]);
 }
 

@@ -1,6 +1,6 @@
 import type { ExportQuery } from './report-schemas.js';
 
-const english = {
+const englishTexts = {
   delimiter: ',',
   decimalSeparator: '.',
   columns: {
@@ -25,11 +25,11 @@ const english = {
   states: { active: 'Active', acknowledged: 'Acknowledged', escalated: 'Escalated', resolved: 'Resolved' },
 };
 
-export type ExportTexts = typeof english;
+export type ExportTexts = typeof englishTexts;
 
 /** Spreadsheet programs expect a semicolon between cells where the decimal separator is a comma. */
 export const exportTexts: Record<ExportQuery['language'], ExportTexts> = {
-  en: english,
+  en: englishTexts,
   de: {
     delimiter: ';',
     decimalSeparator: ',',

@@ -29,7 +29,7 @@ async function listHistory(database: Queryable, ecosystemId: string, query: List
   return createPage(rows, query.limit, ({ id }) => id);
 }
 
-/** Open and shelved alarms come complete, by severity and then newest first. History is paged. */
+/** Open and shelved alarms are not paged, and are sorted by severity and then newest first. History is paged. */
 export async function listAlarms(
   database: Queryable,
   ecosystemId: string,

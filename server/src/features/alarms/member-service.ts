@@ -25,11 +25,15 @@ export function assertAlarmIsOpen(alarm: Alarm): void {
   }
 }
 
-/** `decide` refuses by throwing, and returns null if the alarm is already as requested. */
-function changeAlarm(context: ServerContext, alarmId: string, decide: (alarm: Alarm) => Transition | null) {
+/** `createTransition` refuses by throwing, and returns null if the alarm is already as requested. */
+function changeAlarm(
+  context: ServerContext,
+  alarmId: string,
+  createTransition: (alarm: Alarm) => Transition | null,
+) {
   return runTransaction<Alarm>(context, async (transaction) => {
     const alarm = await lockAlarm(transaction, alarmId);
-    const transition = decide(alarm);
+    const transition = createTransition(alarm);
     return transition ? saveTransition(transaction, alarm, transition) : alarm;
   });
 }

@@ -32,7 +32,7 @@ export const alarmRoutes = [
     params: idParamsSchema,
     query: listAlarmsQuerySchema,
     response: alarmPageSchema,
-    outsiderResponse: { items: [], nextCursor: null },
+    notFoundResponse: { items: [], nextCursor: null },
     handle: ({ context, params, query }) => listAlarms(context.database, params.id, query),
   }),
   defineRoute({
@@ -43,7 +43,7 @@ export const alarmRoutes = [
     access: requireRole('operator'),
     params: idParamsSchema,
     response: createListSchema(z.object({ asset: z.string() })),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({ items: await listHistoryAssets(context.database, params.id) }),
   }),
   defineRoute({

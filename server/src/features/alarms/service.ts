@@ -27,7 +27,7 @@ export interface RaiseAlarmInput extends AlarmKeyInput, AlarmObservation {
   cardKey?: string | null;
 }
 
-async function announceNewAlarm(transaction: Transaction, alarm: AlarmRecord): Promise<void> {
+async function publishNewAlarm(transaction: Transaction, alarm: AlarmRecord): Promise<void> {
   // Published before the chat message, so that it is the first to leave the server.
   publishEvent(transaction, alarmNewEvent, alarm, [getEcosystemRoom(alarm.ecosystemId)]);
 
@@ -65,7 +65,7 @@ export async function raiseAlarm(
   // A concurrent transaction has committed an alarm with this key, so this one is a repeat.
   if (!alarm) return raiseAlarm(transaction, bot, input);
 
-  await announceNewAlarm(transaction, alarm);
+  await publishNewAlarm(transaction, alarm);
   return alarm;
 }
 

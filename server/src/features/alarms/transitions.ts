@@ -3,7 +3,7 @@ import type { Alarm, NotificationReason } from './schemas.js';
 import { getSeverityRank } from './severity.js';
 import type { NewTimelineEntry } from './timeline-queries.js';
 
-/** The result of one step of the state machine. `saveTransition` stores and announces it. */
+/** The result of one step of the state machine. `saveTransition` stores and publishes it. */
 export interface Transition {
   changes: Partial<AlarmRecord>;
   entries: NewTimelineEntry[];
@@ -12,7 +12,7 @@ export interface Transition {
 
 export const UNSHELVED = { shelvedUntil: null, shelveReason: null };
 
-function requestAcknowledgement(): Partial<AlarmRecord> {
+function createAcknowledgementReset(): Partial<AlarmRecord> {
   return {
     acknowledgedBy: null,
     acknowledgedAt: null,
@@ -43,7 +43,7 @@ export function createRepeatTransition(alarm: Alarm, observation: AlarmObservati
       lastSeenAt: new Date().toISOString(),
       ...(endsShelving && UNSHELVED),
       ...(hasSeverityRisen && {
-        ...requestAcknowledgement(),
+        ...createAcknowledgementReset(),
         peakSeverity: severity,
         state: alarm.state === 'escalated' ? 'escalated' : 'active',
       }),
@@ -69,7 +69,7 @@ export function createAcknowledgeTransition(alarm: Alarm, userId: string, commen
 /** `userId` is null for automatic escalation. */
 export function createEscalateTransition(userId: string | null, comment?: string): Transition {
   return {
-    changes: { state: 'escalated', ...requestAcknowledgement(), ...UNSHELVED },
+    changes: { state: 'escalated', ...createAcknowledgementReset(), ...UNSHELVED },
     entries: [{ kind: 'escalated', userId, comment }],
     pushReason: 'escalated',
   };

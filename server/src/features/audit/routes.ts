@@ -14,7 +14,7 @@ export const auditRoutes = [
     params: idParamsSchema,
     query: auditQuerySchema,
     response: auditPageSchema,
-    outsiderResponse: { items: [], nextCursor: null },
+    notFoundResponse: { items: [], nextCursor: null },
     handle: ({ context, params, query }) => listAuditEntries(context.database, params.id, query),
   }),
 ];

@@ -22,7 +22,7 @@ export const botRoutes = [
     access: requireRole('operator'),
     params: idParamsSchema,
     response: createListSchema(botSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({ items: await listBots(context.database, params.id) }),
   }),
   defineRoute({

@@ -28,7 +28,7 @@ export const cardTemplateRoutes = [
     access: requireRole('admin'),
     params: idParamsSchema,
     response: createListSchema(cardTemplateSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({ items: await listCardTemplates(context.database, params.id) }),
   }),
   defineRoute({

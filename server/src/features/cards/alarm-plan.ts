@@ -1,6 +1,6 @@
 import { getSeverityRank, type Severity } from '../alarms/severity.js';
 import { findActiveRule, isSameRule, rearmRules } from './alarm-rules.js';
-import { applyReading, type FieldState, getTrustedNumber, type Reading } from './field-states.js';
+import { applyReading, type FieldState, getValidNumber, type Reading } from './field-states.js';
 import { type AlarmRule, type FieldDefinition, type RuleDirection, ruleDirectionSchema } from './schemas.js';
 
 export interface OpenRuleAlarm {
@@ -35,7 +35,7 @@ export function listActivations(field: FieldDefinition, before: FieldState, afte
     ruleStates.some((state) => state.isActive && isSameRule(rule, state));
   return field.alarmRules
     .filter((rule) => isActiveIn(after, rule) && !isActiveIn(before, rule))
-    .map((rule): RuleActivation => ({ rule, value: getTrustedNumber(after.value, after.reportedStatus) }));
+    .map((rule): RuleActivation => ({ rule, value: getValidNumber(after.value, after.reportedStatus) }));
 }
 
 /** Applies one field's readings in request order. `closedDirections` are those without an open alarm. */
@@ -66,15 +66,15 @@ function planDirection(
   openAlarm: OpenRuleAlarm | undefined,
 ): AlarmChange[] {
   const activeRule = findActiveRule(field.alarmRules, state.ruleStates, direction);
-  const value = getTrustedNumber(state.value, state.reportedStatus) ?? openAlarm?.value ?? null;
+  const value = getValidNumber(state.value, state.reportedStatus) ?? openAlarm?.value ?? null;
   const [peak] = activations
     .filter(({ rule }) => rule.direction === direction)
     .sort((first, second) => getSeverityRank(second.rule.severity) - getSeverityRank(first.rule.severity));
   if (!openAlarm && !peak) return [];
 
   const changes: AlarmChange[] = [];
-  const settledRank = Math.max(getSeverityRank(openAlarm?.severity), getSeverityRank(activeRule?.severity));
-  if (peak && getSeverityRank(peak.rule.severity) > settledRank) {
+  const finalRank = Math.max(getSeverityRank(openAlarm?.severity), getSeverityRank(activeRule?.severity));
+  if (peak && getSeverityRank(peak.rule.severity) > finalRank) {
     changes.push({ type: 'raise', code, field, ...peak });
   }
   if (!activeRule) return [...changes, { type: 'resolve', code }];

@@ -43,7 +43,7 @@ export function getFieldState(field: FieldDefinition, states: FieldState[]): Fie
 }
 
 /** The number that alarm rules and history see. */
-export function getTrustedNumber(value: FieldValue, status: FieldStatus): number | null {
+export function getValidNumber(value: FieldValue, status: FieldStatus): number | null {
   return status === 'unknown' ? null : toNumericValue(value);
 }
 
@@ -61,7 +61,7 @@ export function applyReading(field: FieldDefinition, state: FieldState, reading:
     reportedStatus: status,
     reportedAt: time,
     measuredAt: keepsLastValue ? state.measuredAt : measuredAt,
-    ruleStates: evaluateRules(field.alarmRules, state.ruleStates, getTrustedNumber(value, status), time),
+    ruleStates: evaluateRules(field.alarmRules, state.ruleStates, getValidNumber(value, status), time),
   };
 }
 

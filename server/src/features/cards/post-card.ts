@@ -12,7 +12,7 @@ import { parseFieldValue } from './field-values.js';
 import type { PostCardRequest } from './gateway-schemas.js';
 import { getCard } from './queries.js';
 import { type Card, fieldDefinitionSchema } from './schemas.js';
-import { announceCard, assertNoOtherTemplate, getTemplateDefinition, redefineCard } from './service.js';
+import { appendCardMessage, assertNoOtherTemplate, getTemplateDefinition, redefineCard } from './service.js';
 import { scheduleCardUpdate } from './updates.js';
 import {
   type CardDefinition,
@@ -22,8 +22,8 @@ import {
   updateCardMedia,
 } from './write-queries.js';
 
-/** A template's definition wins over the one in the request. */
-async function chooseDefinition(
+/** A template's definition takes precedence over the one in the request. */
+async function resolveDefinition(
   transaction: Transaction,
   bot: BotCaller,
   card: StoredCard,
@@ -42,7 +42,7 @@ async function chooseDefinition(
   return { templateId: null, title, fields, actions, staleAfterSeconds };
 }
 
-/** A field without a value leaves a reading alone, so that a bot can declare its card at every start. */
+/** A field without a value keeps its current reading, so that a bot can declare its card at every start. */
 function listPostedValues(card: StoredCard, definition: CardDefinition, request: PostCardRequest): Reading[] {
   const time = Date.now();
   return definition.fields.flatMap((field) => {
@@ -60,7 +60,7 @@ function listPostedValues(card: StoredCard, definition: CardDefinition, request:
   });
 }
 
-/** The previous media loses its link, so that a camera's images do not pile up. */
+/** The previous media loses its link, so that a camera's earlier images expire. */
 async function replaceMedia(
   transaction: Transaction,
   bot: BotCaller,
@@ -90,13 +90,18 @@ export async function postCard(
   const { card, isNew } = await runTransaction(context, async (transaction) => {
     const template = templateKey ? await lockNamedTemplate(transaction, bot, templateKey) : null;
     const stored = await lockOrInsertCard(transaction, bot, key);
-    const definition = await chooseDefinition(transaction, bot, stored, template, request);
+    const definition = await resolveDefinition(transaction, bot, stored, template, request);
     const readings = listPostedValues(stored, definition, request);
 
     if (asset !== undefined) await updateCardAsset(transaction, stored.id, asset);
     if (mediaId !== undefined) await replaceMedia(transaction, bot, stored.id, mediaId);
     if (stored.isNew) {
-      await announceCard(transaction, bot, { id: stored.id, title: definition.title ?? key }, conversationId);
+      await appendCardMessage(
+        transaction,
+        bot,
+        { id: stored.id, title: definition.title ?? key },
+        conversationId,
+      );
     }
     await redefineCard(transaction, bot, { ...stored, asset: asset ?? stored.asset }, definition, readings);
     return { card: await getCard(transaction, stored.id), isNew: stored.isNew };

@@ -14,7 +14,7 @@ import {
   type OpenRuleAlarm,
 } from './alarm-plan.js';
 import { evaluateRules } from './alarm-rules.js';
-import { getFieldState, getTrustedNumber, type Reading } from './field-states.js';
+import { getFieldState, getValidNumber, type Reading } from './field-states.js';
 import { parseFieldValue } from './field-values.js';
 import type { PostReadingsRequest } from './gateway-schemas.js';
 import { READING_RETENTION_MS, storeFieldStates } from './reading-queries.js';
@@ -40,7 +40,7 @@ function evaluateReadings(
 
 function storeOutcomes(database: Queryable, card: StoredCard, outcomes: FieldOutcome[], readings: Reading[]) {
   const numericReadings = readings.flatMap(({ key, value, status, time }) => {
-    const number = getTrustedNumber(value, status);
+    const number = getValidNumber(value, status);
     return number === null ? [] : { key, value: number, time };
   });
   const states = outcomes.map(({ state }) => state);
@@ -68,7 +68,7 @@ export async function recordReadings(
  * Readings within their limits need no lock and no transaction, which halves the round trips. Returns false,
  * having stored nothing, if a rule is involved or another request has changed the card.
  */
-async function tryRecordOrdinaryReadings(database: Queryable, card: StoredCard, readings: Reading[]) {
+async function tryRecordReadingsWithoutLock(database: Queryable, card: StoredCard, readings: Reading[]) {
   if (card.fieldStates.some(({ ruleStates }) => ruleStates.length > 0)) return false;
   const outcomes = evaluateReadings(card, readings, []);
   if (outcomes.some(({ state, activations }) => state.ruleStates.length > 0 || activations.length > 0))
@@ -102,7 +102,7 @@ export async function postReadings(context: ServerContext, bot: BotCaller, reque
   if (!card) throw createNotFoundError('cardKey', request.cardKey);
   const readings = parseReadings(card.fields, request.readings);
 
-  if (!(await tryRecordOrdinaryReadings(context.database, card, readings))) {
+  if (!(await tryRecordReadingsWithoutLock(context.database, card, readings))) {
     await runTransaction(context, async (transaction) => {
       const lockedCard = await lockCard(transaction, card.id);
       // Parsed again: the fields may have changed, and dating after the lock keeps time in commit order.
@@ -122,7 +122,7 @@ export async function finishRuleDelay(context: ServerContext, job: { cardId: str
     const outcomes = card.fields.map((field) => {
       const stored = getFieldState(field, card.fieldStates);
       if (field.key !== job.fieldKey) return { field, state: stored, activations: [] };
-      const value = getTrustedNumber(stored.value, stored.reportedStatus);
+      const value = getValidNumber(stored.value, stored.reportedStatus);
       const ruleStates = evaluateRules(field.alarmRules, stored.ruleStates, value, Date.now());
       const state = { ...stored, ruleStates };
       return { field, state, activations: listActivations(field, stored, state) };

@@ -14,7 +14,7 @@ export const ruleDelayJob = defineJob(
   z.object({ cardId: z.string(), fieldKey: z.string() }),
 );
 
-/** A rule's alarm can be open only while a rule is active, which saves the query for ordinary readings. */
+/** A rule's alarm can be open only while a rule is active, which saves the query for readings within their limits. */
 export async function loadOpenRuleAlarms(transaction: Transaction, card: StoredCard) {
   const hasActiveRule = card.fieldStates.some(({ ruleStates }) => ruleStates.some((rule) => rule.isActive));
   return hasActiveRule ? listOpenRuleAlarms(transaction, card.botId, card.key) : [];

@@ -39,7 +39,7 @@ export async function redefineCard(
 }
 
 /** Posts the message that holds a new card. */
-export async function announceCard(
+export async function appendCardMessage(
   transaction: Transaction,
   bot: BotCaller,
   card: { id: string; title: string },

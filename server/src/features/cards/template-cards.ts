@@ -2,7 +2,7 @@ import type { Transaction } from '../../database/transaction.js';
 import type { BotCaller } from '../bots/authentication.js';
 import { getBot } from '../bots/queries.js';
 import type { CardTemplateRow } from '../card-templates/queries.js';
-import { announceCard, assertNoOtherTemplate, getTemplateDefinition, redefineCard } from './service.js';
+import { appendCardMessage, assertNoOtherTemplate, getTemplateDefinition, redefineCard } from './service.js';
 import { type StoredCard, lockOrInsertCard, lockTemplateCards } from './write-queries.js';
 
 /** Makes the bot's card with `cardKey` follow the template, creating the card if needed. Returns its ID. */
@@ -14,7 +14,7 @@ export async function attachTemplateCard(
 ): Promise<string> {
   const card = await lockOrInsertCard(transaction, bot, cardKey);
   assertNoOtherTemplate(card, template);
-  if (card.isNew) await announceCard(transaction, bot, { id: card.id, title: template.name });
+  if (card.isNew) await appendCardMessage(transaction, bot, { id: card.id, title: template.name });
   await redefineCard(transaction, bot, card, getTemplateDefinition(template));
   return card.id;
 }

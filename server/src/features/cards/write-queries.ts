@@ -5,7 +5,7 @@ import { DEFAULT_STALE_AFTER_SECONDS } from './definition-schemas.js';
 import type { FieldState } from './field-states.js';
 import type { ActionDefinition, FieldDefinition } from './schemas.js';
 
-/** What writers need of a bot's card. */
+/** The columns of a bot's card that its writers read. */
 export interface StoredCard {
   id: string;
   botId: string;

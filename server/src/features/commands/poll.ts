@@ -7,8 +7,8 @@ import { commandReadyEvent } from './events.js';
 import { claimCommands, releaseCommands } from './queries.js';
 import type { DeliveredCommand } from './schemas.js';
 
-/** Claims the waiting commands, and gives them back if the client disconnected during the query. */
-async function takeCommands(context: ServerContext, botId: string, request: Request) {
+/** Claims the waiting commands, and releases them if the client disconnected during the query. */
+async function claimDeliverableCommands(context: ServerContext, botId: string, request: Request) {
   const commands = await claimCommands(context.database, botId);
   if (commands.length > 0 && !request.socket.writable) {
     await runTransaction(context, async (transaction) => {
@@ -44,7 +44,7 @@ export async function pollCommands(
   try {
     do {
       await authenticateBot(context, request);
-      const commands = await takeCommands(context, botId, request);
+      const commands = await claimDeliverableCommands(context, botId, request);
       if (commands.length > 0) return commands;
     } while (await poll.waitForWake(controller.signal));
     return [];

@@ -47,7 +47,7 @@ export const commandRoutes = [
     access: requireCardReader,
     params: idParamsSchema,
     response: createListSchema(cardActionSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({
       items: await listRecentCardActions(context.database, params.id),
     }),

@@ -3,7 +3,7 @@ import { createListSchema, idParamsSchema } from '../../http/schemas.js';
 import { requireConversationRole } from './access.js';
 import { getConversation } from './changes.js';
 import { listConversationMembers } from './member-queries.js';
-import { addMembers, removeBot, removePerson } from './member-service.js';
+import { addMembers, removeBot, removeUser } from './member-service.js';
 import { addMembersRequestSchema, botParamsSchema, memberParamsSchema } from './request-schemas.js';
 import { conversationMemberSchema, conversationSchema } from './schemas.js';
 
@@ -16,7 +16,7 @@ export const conversationMemberRoutes = [
     access: requireConversationRole('operator'),
     params: idParamsSchema,
     response: createListSchema(conversationMemberSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({
       items: await listConversationMembers(context.database, params.id),
     }),
@@ -42,7 +42,7 @@ export const conversationMemberRoutes = [
     summary: 'Leave a conversation, or remove a person as its creator or a supervisor',
     access: requireConversationRole('operator'),
     params: memberParamsSchema,
-    handle: ({ context, caller, params }) => removePerson(context, caller, params.userId),
+    handle: ({ context, caller, params }) => removeUser(context, caller, params.userId),
   }),
   defineRoute({
     method: 'delete',

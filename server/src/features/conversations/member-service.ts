@@ -21,12 +21,12 @@ import {
 } from './member-queries.js';
 import type { AddMembersRequest } from './request-schemas.js';
 
-function assertPeopleCanChange({ id, isDirect, isOpen }: ConversationHeader): void {
+function assertUsersCanChange({ id, isDirect, isOpen }: ConversationHeader): void {
   if (isDirect) throw new ApiError('direct_chat_fixed', `Direct chat "${id}" stays at two people`);
   if (isOpen) throw new ApiError('conversation_open', `Conversation "${id}" is open to the whole ecosystem`);
 }
 
-export async function addPeople(
+export async function addUsers(
   transaction: Transaction,
   conversation: ConversationHeader,
   userIds: string[],
@@ -53,18 +53,18 @@ export function addMembers(
   { memberIds, botIds }: AddMembersRequest,
 ) {
   return changeConversation(context, caller, async (transaction, conversation) => {
-    if (memberIds.length > 0) assertPeopleCanChange(conversation);
+    if (memberIds.length > 0) assertUsersCanChange(conversation);
     assertManager(caller, conversation);
     if (botIds.length > 0) assertRole(caller.role, 'supervisor');
-    await addPeople(transaction, conversation, memberIds);
+    await addUsers(transaction, conversation, memberIds);
     await addBots(transaction, conversation, botIds);
   });
 }
 
 /** Anyone may remove themselves, which is leaving. */
-export function removePerson(context: ServerContext, caller: ConversationCaller, userId: string) {
+export function removeUser(context: ServerContext, caller: ConversationCaller, userId: string) {
   return changeConversation(context, caller, async (transaction, conversation) => {
-    assertPeopleCanChange(conversation);
+    assertUsersCanChange(conversation);
     if (userId !== caller.userId) assertManager(caller, conversation);
     const rowCount = await deleteConversationUser(transaction, conversation.id, userId);
     if (rowCount === 0) throw createNotFoundError('userId', userId);

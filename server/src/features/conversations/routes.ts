@@ -21,7 +21,7 @@ export const conversationRoutes = [
     access: requireRole('operator'),
     params: idParamsSchema,
     response: createListSchema(conversationSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, caller }) => ({
       items: await listConversations(context.database, caller.userId, caller.ecosystemId),
     }),

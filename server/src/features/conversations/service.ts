@@ -10,7 +10,7 @@ import { assertNotArchived } from '../messages/write-once.js';
 import type { ConversationCaller } from './access.js';
 import { assertManager, changeConversation, getConversation } from './changes.js';
 import { conversationReadEvent, publishConversationUpdate } from './events.js';
-import { addBots, addPeople } from './member-service.js';
+import { addBots, addUsers } from './member-service.js';
 import type { CreateConversationRequest, UpdateConversationRequest } from './request-schemas.js';
 import type { Conversation } from './schemas.js';
 import {
@@ -31,8 +31,8 @@ function storeConversation(
     return insertConversation(transaction, { ...details, ecosystemId, createdBy: userId });
   }
 
-  const [otherUserId, ...furtherUserIds] = new Set(memberIds.filter((memberId) => memberId !== userId));
-  if (kind === 'topic' || isOpen || !otherUserId || furtherUserIds.length > 0) {
+  const [otherUserId, ...remainingUserIds] = new Set(memberIds.filter((memberId) => memberId !== userId));
+  if (kind === 'topic' || isOpen || !otherUserId || remainingUserIds.length > 0) {
     throw createInputError('title', 'may be omitted only for a chat with one other member');
   }
   return upsertDirectChat(transaction, ecosystemId, userId, otherUserId);
@@ -47,7 +47,7 @@ export function createConversation(
   return runTransaction(context, async (transaction) => {
     const conversation = await storeConversation(transaction, caller, request);
     if (!conversation.isOpen)
-      await addPeople(transaction, conversation, [caller.userId, ...request.memberIds]);
+      await addUsers(transaction, conversation, [caller.userId, ...request.memberIds]);
     await addBots(transaction, conversation, request.botIds);
     await publishConversationUpdate(transaction, conversation);
     return getConversation(transaction, caller.userId, conversation.id);
@@ -88,9 +88,9 @@ export function markConversationRead(
   lastReadAt: Date,
 ): Promise<Conversation> {
   return runTransaction(context, async (transaction) => {
-    const hasMoved = await advanceReadMark(transaction, id, userId, lastReadAt);
+    const hasAdvanced = await advanceReadMark(transaction, id, userId, lastReadAt);
     const conversation = await getConversation(transaction, userId, id);
-    if (hasMoved) publishEvent(transaction, conversationReadEvent, conversation, [getUserRoom(userId)]);
+    if (hasAdvanced) publishEvent(transaction, conversationReadEvent, conversation, [getUserRoom(userId)]);
     return conversation;
   });
 }

@@ -25,7 +25,7 @@ export const memberRoutes = [
     access: requireRole('operator'),
     params: idParamsSchema,
     response: createListSchema(memberSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({ items: await listMembers(context.database, params.id) }),
   }),
   defineRoute({
@@ -90,7 +90,7 @@ export const memberRoutes = [
     access: requireRole('admin'),
     params: idParamsSchema,
     response: createListSchema(memberStatusSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, params }) => ({ items: await listMemberStatuses(context, params.id) }),
   }),
 ];

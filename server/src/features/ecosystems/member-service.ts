@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/transaction.js';
 import { ApiError, createNotFoundError } from '../../http/errors.js';
-import { withdrawInvite } from '../accounts/invites.js';
+import { revokeInvite } from '../accounts/invites.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { listReachableUserIds } from '../push/devices.js';
 import { releaseMemberRuns } from '../workflows/assignment.js';
@@ -66,7 +66,7 @@ export function removeMember(context: ServerContext, caller: MemberCaller, userI
 
     await deleteMembership(transaction, caller.ecosystemId, userId);
     await releaseMemberRuns(transaction, caller.ecosystemId, userId);
-    await withdrawInvite(transaction, userId);
+    await revokeInvite(transaction, userId);
     await recordAuditEntry(transaction, caller, 'member_removed', member.displayName);
     publishMembershipUpdate(transaction, member, { isRemoved: true });
     return member;

@@ -2,10 +2,10 @@ import type { Feature } from '../../feature.js';
 import { defineScheduledJob } from '../../jobs/job.js';
 import { deleteUnattachedMedia } from './retention.js';
 import { mediaRoutes } from './routes.js';
-import { sweepUploadDirectories } from './upload-directories.js';
+import { cleanUploadDirectoriesPeriodically } from './upload-directories.js';
 
 export const mediaFeature: Feature = {
   routes: mediaRoutes,
   jobs: [defineScheduledJob('delete_unattached_media', '20 3 * * *', deleteUnattachedMedia)],
-  start: (context) => void sweepUploadDirectories(context),
+  start: (context) => void cleanUploadDirectoriesPeriodically(context),
 };

@@ -29,7 +29,10 @@ async function deleteAbandonedDirectories(): Promise<void> {
 }
 
 /** Until shutdown, deletes the directories that killed processes left on this host. A job would run on any host. */
-export async function sweepUploadDirectories({ logger, shutdownSignal }: ServerContext): Promise<void> {
+export async function cleanUploadDirectoriesPeriodically({
+  logger,
+  shutdownSignal,
+}: ServerContext): Promise<void> {
   do {
     await deleteAbandonedDirectories().catch((error: unknown) =>
       logger.warn({ err: error }, 'Deleting abandoned upload directories failed'),

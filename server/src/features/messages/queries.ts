@@ -90,7 +90,7 @@ export function updatePinned(database: Queryable, messageId: string, pinned: boo
 }
 
 /** Replaces one entry in a single statement, so that two bots answering at once keep both results. */
-export function replaceCommand(database: Queryable, messageId: string, command: MessageCommand) {
+export function replaceMessageCommand(database: Queryable, messageId: string, command: MessageCommand) {
   return database.queryRow<Message>(
     `update messages m
      set revision = revision + 1,

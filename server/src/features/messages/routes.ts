@@ -35,7 +35,7 @@ export const messageRoutes = [
     params: idParamsSchema,
     query: listMessagesQuerySchema,
     response: messagePageSchema,
-    outsiderResponse: { items: [], olderCursor: null, newerCursor: null },
+    notFoundResponse: { items: [], olderCursor: null, newerCursor: null },
     handle: ({ context, params, query }) => listMessages(context.database, params.id, query),
   }),
   defineRoute({

@@ -9,7 +9,7 @@ import { assertRole } from '../ecosystems/roles.js';
 import { getReadableMessage } from './access.js';
 import type { MessageCommand } from './command-schema.js';
 import { messageUpdateEvent } from './events.js';
-import { lockConversation, replaceCommand, updatePinned } from './queries.js';
+import { lockConversation, replaceMessageCommand, updatePinned } from './queries.js';
 import type { Message } from './schemas.js';
 import { assertNotArchived } from './write-once.js';
 
@@ -41,7 +41,7 @@ export async function updateMessageCommand(
   messageId: string,
   command: MessageCommand,
 ): Promise<Message> {
-  const message = await replaceCommand(transaction, messageId, command);
+  const message = await replaceMessageCommand(transaction, messageId, command);
   const conversation = await getConversationHeader(transaction, message.conversationId);
   publishEvent(transaction, messageUpdateEvent, message, [getConversationRoom(conversation)]);
   return message;

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { defineJobHandler, enqueueJob, type JobHandler } from '../../jobs/job.js';
 import { isAlarmUnacknowledged } from './alarm-queries.js';
-import { deletePushToken, type Device, listEntitledDevices } from './device-queries.js';
+import { deletePushToken, type Device, listAuthorizedDevices } from './device-queries.js';
 import { type Delivery, deliveryJobs, getJobPriority } from './jobs.js';
 import type { Notice } from './notice.js';
 import { renderNotification } from './notification.js';
@@ -13,7 +13,7 @@ const MAX_ATTEMPTS = 20;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-/** A reminder or a delayed retry is dropped once somebody has dealt with the alarm. */
+/** A reminder or a delayed retry is dropped once the alarm is acknowledged or resolved. */
 async function isObsolete({ database }: ServerContext, { notice, attempt }: Delivery): Promise<boolean> {
   if (notice.kind !== 'alarm' || (attempt === 1 && notice.reason !== 'reminder')) return false;
   return !(await isAlarmUnacknowledged(database, notice.alarmId));
@@ -46,7 +46,7 @@ async function deliverPush(context: ServerContext, platform: Platform, delivery:
   if (!sender || (await isObsolete(context, delivery))) return;
 
   const { notice, sessionIds, attempt } = delivery;
-  const devices = await listEntitledDevices(context.database, sessionIds, { ...notice, platform });
+  const devices = await listAuthorizedDevices(context.database, sessionIds, { ...notice, platform });
   await Promise.all(
     devices.map(async (device) => {
       const result = await sendToDevice(sender, notice, device);

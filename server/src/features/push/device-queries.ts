@@ -60,7 +60,7 @@ export function listAudienceDevices(database: Queryable, audience: Audience, pla
 }
 
 /** Leaves out people who have signed out, or lost access to the ecosystem or conversation, since the push was queued. */
-export function listEntitledDevices(
+export function listAuthorizedDevices(
   database: Queryable,
   sessionIds: string[],
   scope: { platform: Platform; ecosystemId?: string; conversationId?: string },

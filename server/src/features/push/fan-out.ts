@@ -36,7 +36,7 @@ function scheduleSummary({ database }: ServerContext, ecosystemId: string): Prom
     {
       key: `summarize_warnings:${ecosystemId}`,
       runAt: new Date(Date.now() + SUMMARY_DELAY_MS),
-      keepsEarlierRunAt: true,
+      preservesRunAt: true,
     },
   );
 }

@@ -53,11 +53,11 @@ async function classifyFailure(response: Response): Promise<PushResult> {
 
   const { message, details } = errorResponseSchema.parse(await response.json()).error;
   const isUnregistered = details.some((detail) => detail.errorCode === 'UNREGISTERED');
-  // INVALID_ARGUMENT is also the answer to a bad payload, which must not cost the device its token.
-  const blamesToken =
+  // INVALID_ARGUMENT is also the answer to a bad payload, which must not delete the device's token.
+  const isTokenError =
     message.includes('registration token') ||
     details.some((detail) => detail.fieldViolations.some(({ field }) => field === 'message.token'));
-  if (isUnregistered || (status === 400 && blamesToken)) return { outcome: 'token_invalid' };
+  if (isUnregistered || (status === 400 && isTokenError)) return { outcome: 'token_invalid' };
   return { outcome: 'rejected', reason: `FCM answered ${status}: ${message}` };
 }
 

@@ -22,7 +22,7 @@ export const deliveryJobs = {
   ios: defineJob('deliver_ios_push', deliverySchema),
 };
 
-/** Critical alarms overtake every other waiting job. */
+/** Critical alarms run before every other waiting job. */
 export function getJobPriority(notice: Notice): number {
   return notice.kind === 'alarm' && notice.severity === 'critical' ? -1 : 0;
 }

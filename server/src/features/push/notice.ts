@@ -15,7 +15,7 @@ const alarmNoticeSchema = z.object({
 });
 export type AlarmNotice = z.output<typeof alarmNoticeSchema>;
 
-/** What people are told about. It becomes text only when it is sent, in each recipient's language. */
+/** The content of a push. It is rendered as text only when it is sent, in each recipient's language. */
 export const noticeSchema = z.discriminatedUnion('kind', [
   alarmNoticeSchema,
   z.object({

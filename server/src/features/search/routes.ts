@@ -14,7 +14,7 @@ export const searchRoutes = [
     params: idParamsSchema,
     query: searchQuerySchema,
     response: searchResultsSchema,
-    outsiderResponse: { conversations: [], messages: [], nextCursor: null },
+    notFoundResponse: { conversations: [], messages: [], nextCursor: null },
     handle: ({ context, caller, query }) => searchEcosystem(context.database, caller, query),
   }),
 ];

@@ -101,11 +101,11 @@ function mergeAnswers(run: RunRecord, newAnswers: Answer[]): Partial<RunRecord> 
 
 /** Keeps one late answer per step and person. */
 function mergeLateAnswers(run: RunRecord, newAnswers: Answer[]): Partial<RunRecord> {
-  const keptAnswers = run.lateAnswers.filter(
+  const retainedAnswers = run.lateAnswers.filter(
     (late) =>
       !newAnswers.some(({ stepId, answeredBy }) => stepId === late.stepId && answeredBy === late.answeredBy),
   );
-  return { lateAnswers: [...keptAnswers, ...newAnswers] };
+  return { lateAnswers: [...retainedAnswers, ...newAnswers] };
 }
 
 /** An answer that arrives after a reassignment, the run's end or a newer answer is kept as a late answer. */

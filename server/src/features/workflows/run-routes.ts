@@ -29,7 +29,7 @@ export const runRoutes = [
     params: idParamsSchema,
     query: runListQuerySchema,
     response: runPageSchema,
-    outsiderResponse: { items: [], nextCursor: null },
+    notFoundResponse: { items: [], nextCursor: null },
     handle: ({ context, caller, query }) => listRuns(context, caller, query),
   }),
   defineRoute({
@@ -52,7 +52,7 @@ export const runRoutes = [
     access: requireRole('operator'),
     params: idParamsSchema,
     response: createListSchema(z.string()),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     handle: async ({ context, caller }) => ({ items: await listKnownAssets(context.database, caller) }),
   }),
   defineRoute({

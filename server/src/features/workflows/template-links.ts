@@ -16,7 +16,7 @@ function getLinkedTemplateIds(fields: RuleFields): Set<string> {
 
 /**
  * Throws a 400 unless the ecosystem has published the template. A deleted template passes, so that deleting
- * one never silences the bots that still name it.
+ * one never rejects the alarms of bots that still name it.
  */
 export async function assertTemplateIsLinkable(
   database: Queryable,

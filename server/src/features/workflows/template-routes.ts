@@ -23,7 +23,7 @@ export const templateRoutes = [
     params: idParamsSchema,
     query: templateListQuerySchema,
     response: createListSchema(templateSchema),
-    outsiderResponse: { items: [] },
+    notFoundResponse: { items: [] },
     async handle({ context, caller, params, query }) {
       const includesDrafts = caller.role === 'admin' && query.status !== 'published';
       const listTemplates = includesDrafts ? listLatestTemplates : listPublishedTemplates;
