@@ -1,4 +1,4 @@
-import type { Severity } from '../../src/features/alarms/schemas.js';
+import type { Severity } from '../../src/features/alarms/severity.js';
 import type { DemoPlant } from './plant.js';
 
 export interface Occurrence {
