@@ -157,6 +157,21 @@ test('a cached chat opens at the first of the messages that were missed', async 
   await expect(page.getByText('New messages')).toBeInViewport();
 });
 
+test('a chat with more unread messages than a page opens at the first of them', async ({ openDevice }) => {
+  const { operator, supervisor, bot } = await createPlant();
+  await postNumberedMessages(supervisor, bot.conversationId, 160);
+  const path = `/conversations/${bot.conversationId}`;
+  const { items } = await operator.api.get(`${path}/messages?limit=100`);
+  await operator.api.post(`${path}/read`, { lastReadAt: items[0].createdAt });
+  const { page } = await openDevice(operator);
+
+  await openChat(page, bot.name);
+
+  await expect(page.getByText('New messages')).toBeInViewport();
+  await expect(getStream(page).getByText('Batch 62')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+});
+
 test('a chat at its end follows a burst of messages', async ({ openDevice }) => {
   const { operator, bot } = await createPlant();
   const { page } = await openDevice(operator);

@@ -61,6 +61,15 @@ test("a draft's attachments survive a restart", async () => {
   expect(countDraftAttachments()).toBe(2);
 });
 
+test('the Inbox shows a draft that holds only a photo', async () => {
+  await renderChat();
+  await attachFiles([{}]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Draft: Photo')).toBeOnTheScreen();
+});
+
 test('removing an attachment from the draft deletes its copy', async () => {
   await renderChat();
   await attachFiles([{}, {}]);

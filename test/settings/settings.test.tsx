@@ -1,5 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useSendQueueStore } from '../../src/stores/sendQueueStore';
+import { createQueuedMessage } from '../chat/messageFactories';
 import { enterText, pressText } from '../screenSteps';
 import { CREATED_AT, createUser, ErrorResponse, goOffline, goOnline, renderScreen, server } from '../support';
 
@@ -102,4 +104,17 @@ test('signing out says that unsent messages and answers are kept', async () => {
   await pressText('Sign out');
 
   expect(await screen.findByText(/Unsent messages and answers are kept/)).toBeOnTheScreen();
+});
+
+test('signing out does not count a message whose conversation the user has lost', async () => {
+  await renderScreen('Settings');
+  const messages = [
+    createQueuedMessage({ state: 'failed', error: { code: 'not_found', status: 404 } }),
+    createQueuedMessage({ state: 'failed', error: { code: 'topic_archived', status: 409 } }),
+  ];
+  act(() => useSendQueueStore.setState({ messages }));
+
+  await pressText('Sign out');
+
+  expect(await screen.findByText('1 message has not been sent yet.')).toBeOnTheScreen();
 });

@@ -2,11 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Conversation } from '../../api/conversations';
-import { useDraftText } from '../../hooks/chat/useDraft';
+import { useDraft } from '../../hooks/chat/useDraft';
 import { useUnsentMessage } from '../../hooks/chat/useUnsentMessage';
 import { getActivityTime } from '../../hooks/conversations/useConversations';
 import { useCurrentUser } from '../../hooks/session/useSession';
-import { getMessagePreview, getQueuedPreview } from '../../utils/chat/messagePreview';
+import { getDraftKey } from '../../stores/draftStore';
+import { getDraftPreview, getMessagePreview, getQueuedPreview } from '../../utils/chat/messagePreview';
 import { Text } from '../ui';
 import { InboxRow } from './InboxRow';
 
@@ -38,14 +39,14 @@ function usePreview({ kind, description, isDirect, ownerBotId, lastMessage: mess
 function useUnsentPreview({ id, unreadCount }: Conversation) {
   const { t } = useTranslation('conversations');
   const { t: translateChat } = useTranslation('chat');
-  const draftText = useDraftText(id);
+  const draftText = getDraftPreview(useDraft(getDraftKey(id)), translateChat);
   const queued = useUnsentMessage(id);
   const queuedText = queued && getQueuedPreview(queued, translateChat);
 
   if (queued?.state === 'failed')
     return { label: t('row.notSent'), tone: 'critical', text: queuedText } as const;
   if (unreadCount > 0) return null;
-  if (draftText !== '') return { label: t('row.draft'), tone: 'accent', text: draftText } as const;
+  if (draftText !== null) return { label: t('row.draft'), tone: 'accent', text: draftText } as const;
   return queued ? ({ label: t('row.pending'), tone: 'primary', text: queuedText } as const) : null;
 }
 

@@ -12,7 +12,10 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps) {
   const { t } = useTranslation('entry');
-  const messageCount = useSendQueueStore(({ messages }) => messages.length);
+  // A message to a conversation that the user has lost can never be sent.
+  const messageCount = useSendQueueStore(
+    ({ messages }) => messages.filter(({ error }) => error?.code !== 'not_found').length,
+  );
   const runCount = useRunDraftStore(({ drafts }) => Object.values(drafts).filter(hasUnsentWork).length);
 
   return (

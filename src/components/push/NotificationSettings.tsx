@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNotificationSettings } from '../../hooks/push/useNotificationSettings';
-import { Button, Icon, ListRow, SectionLabel, Surface, SwitchRow } from '../ui';
+import { Button, SectionLabel, Surface, SwitchRow } from '../ui';
 import { PushBanner } from './PushBanner';
 
 const TOGGLES = [
@@ -20,12 +20,11 @@ export function NotificationSettings() {
       <SectionLabel>{t('settings.heading')}</SectionLabel>
       <PushBanner />
       <Surface isPadded={false}>
-        <ListRow
+        <SwitchRow
           icon="alert-circle-outline"
           title={t('settings.critical.title')}
           subtitle={t('settings.critical.subtitle')}
-          value={t('settings.critical.alwaysOn')}
-          trailing={<Icon name="lock-closed-outline" size="sm" tone="tertiary" />}
+          value
           hasDivider
         />
         {TOGGLES.map(({ setting, icon }, index) => (

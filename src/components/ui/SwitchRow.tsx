@@ -6,10 +6,11 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'hasDivider' | 'isDisabled' | 'style' | 'testID'
+  'title' | 'subtitle' | 'icon' | 'hasDivider' | 'style' | 'testID'
 > {
   value: boolean;
-  onChange: (value: boolean) => void;
+  /** Omit it for a switch that is locked at `value`. */
+  onChange?: (value: boolean) => void;
 }
 
 const THUMB_SIZE = 22;
@@ -28,7 +29,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       role="switch"
       aria-checked={value}
       subtitleLineCount={0}
-      onPress={() => onChange(!value)}
+      isDisabled={!onChange}
+      onPress={() => onChange?.(!value)}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
           <Animated.View style={[styles.thumb, value && styles.thumbOn, thumbPosition]} />

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Message, Quote } from '../../api/messages';
+import type { Draft } from '../../stores/draftStore';
 import type { QueuedMessage } from '../../stores/sendQueueStore';
 import { isVideo } from '../localMedia';
 
@@ -53,4 +54,15 @@ export function getQueuedPreview({ body, attachments }: QueuedMessage, t: TFunct
     { senderType: 'user', excerpt: truncateText(body), attachment: attachments[0]?.local },
     t,
   );
+}
+
+/** Returns null for a draft without text and attachments. */
+export function getDraftPreview(
+  { text, attachments: [attachment] }: Draft,
+  t: TFunction<'chat'>,
+): string | null {
+  const excerpt = truncateText(text.trim());
+  return excerpt !== '' || attachment
+    ? getQuotePreview({ senderType: 'user', excerpt, attachment }, t)
+    : null;
 }

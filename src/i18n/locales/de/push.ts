@@ -15,7 +15,7 @@ export const push: typeof english = {
   openSettings: 'Einstellungen',
   settings: {
     heading: 'Mitteilungen',
-    critical: { title: 'Kritische Alarme', subtitle: 'Nicht abschaltbar', alwaysOn: 'An' },
+    critical: { title: 'Kritische Alarme', subtitle: 'Nicht abschaltbar' },
     warning: { title: 'Warnungen', subtitle: 'Auch bei geschlossener App' },
     info: { title: 'Info-Alarme', subtitle: 'Ein Hinweis bei geöffneter App' },
     messages: {

@@ -12,7 +12,7 @@ export const push = {
   openSettings: 'Settings',
   settings: {
     heading: 'Notifications',
-    critical: { title: 'Critical alarms', subtitle: 'Cannot be turned off', alwaysOn: 'On' },
+    critical: { title: 'Critical alarms', subtitle: 'Cannot be turned off' },
     warning: { title: 'Warnings', subtitle: 'Also when the app is closed' },
     info: { title: 'Info alarms', subtitle: 'A banner while the app is open' },
     messages: { title: 'Messages and tasks', subtitle: 'Mentions, direct chats and tasks for you' },

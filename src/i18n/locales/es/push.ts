@@ -15,7 +15,7 @@ export const push: typeof english = {
   openSettings: 'Ajustes',
   settings: {
     heading: 'Notificaciones',
-    critical: { title: 'Alarmas críticas', subtitle: 'No se pueden desactivar', alwaysOn: 'Sí' },
+    critical: { title: 'Alarmas críticas', subtitle: 'No se pueden desactivar' },
     warning: { title: 'Advertencias', subtitle: 'También con la app cerrada' },
     info: { title: 'Alarmas informativas', subtitle: 'Un aviso con la app abierta' },
     messages: { title: 'Mensajes y tareas', subtitle: 'Menciones, chats directos y tareas para usted' },
