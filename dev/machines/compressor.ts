@@ -20,7 +20,6 @@ export function createCompressor(): SimulatedMachine {
         {
           key: 'pressure',
           label: 'Line pressure',
-
           unit: 'bar',
           displayType: 'gauge',
           min: 0,
@@ -59,7 +58,6 @@ export function createCompressor(): SimulatedMachine {
         },
       ],
     },
-    introduction: 'I supply **Line 3** with compressed air. Use /service to see what is due.',
     getValues: (time) => ({
       pressure: getPressure(time),
       flow: Math.round(410 + 120 * getNoise(time, 22)),

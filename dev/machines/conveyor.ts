@@ -21,7 +21,6 @@ export function createConveyor(): SimulatedMachine {
         {
           key: 'current',
           label: 'Motor current',
-
           unit: 'A',
           displayType: 'trend',
           decimalPlaces: 1,
@@ -42,7 +41,6 @@ export function createConveyor(): SimulatedMachine {
         { id: 'reverse', label: 'Reverse', command: 'reverse' },
       ],
     },
-    introduction: 'I carry parts from **Press-07** to the **Curing oven**. Use /faults to see my last stops.',
     getValues: (time) => ({
       speed: getSpeed(time),
       current: isRunning ? roundTo(6.2 + 1.6 * getNoise(time, 12), 1) : 0,

@@ -1,4 +1,5 @@
 import type { GatewayClient, ReadingInput } from '../../connector/src/gateway';
+import { applyExcursions } from './excursions';
 import { DAY_MS, HOUR_MS } from './signals';
 
 const HISTORY_DURATION_MS = 7 * DAY_MS;
@@ -8,11 +9,14 @@ const OLDER_STEP_MS = 100_000;
 
 export type FieldValues = Record<string, ReadingInput['value']>;
 
-export function createReadings(values: FieldValues, ageMs = 0): ReadingInput[] {
-  return Object.entries(values).map(([key, value]) => ({ key, value, ageMs }));
+export function createReadings(values: FieldValues): ReadingInput[] {
+  return Object.entries(values).map(([key, value]) => ({ key, value }));
 }
 
-/** Posts the numeric readings from `startTime` until now, at most a week of them, newest first. */
+/**
+ * Posts the numeric readings from `startTime` until now, at most a week of them, newest first. `startTime` is 0
+ * on the first start, which directly follows the seeding of the past alarms.
+ */
 export async function backfillHistory(
   client: GatewayClient,
   cardKey: string,
@@ -27,9 +31,15 @@ export async function backfillHistory(
     ageMs < durationMs;
     ageMs += ageMs < HOUR_MS ? RECENT_STEP_MS : OLDER_STEP_MS
   ) {
-    readings.push(
-      ...createReadings(getValues(now - ageMs), ageMs).filter(({ value }) => typeof value === 'number'),
-    );
+    const time = now - ageMs;
+    for (const [key, value] of Object.entries(getValues(time))) {
+      if (typeof value !== 'number') continue;
+      readings.push({
+        key,
+        ageMs,
+        value: startTime === 0 ? applyExcursions(cardKey, key, time, value) : value,
+      });
+    }
   }
   await client.postReadings(cardKey, readings);
 }

@@ -21,14 +21,12 @@ interface MachineAlarm {
 export interface SimulatedMachine {
   card: CardInput & { key: string };
   image?: File;
-  /** Posted once, when the machine first joins its chat. */
-  introduction: string;
   getValues: (time: number) => FieldValues;
   /** The answer to `/status` and to a mention. */
   describeStatus: () => string;
-  commands: (CommandDeclaration & { getAnswer: () => string })[];
-  alarms: MachineAlarm[];
-  runAction: (actionId: string, input: unknown) => CommandReply;
+  commands?: (CommandDeclaration & { getAnswer: () => string })[];
+  alarms?: MachineAlarm[];
+  runAction?: (actionId: string, input: unknown) => CommandReply;
 }
 
 export interface MachineContext {
@@ -41,18 +39,17 @@ export interface MachineContext {
 
 export async function runMachine(machine: SimulatedMachine, context: MachineContext): Promise<void> {
   const { client, lastRunTime, onError, signal } = context;
-  const { card, image, commands } = machine;
+  const { card, image, commands = [] } = machine;
   await client.declareCommands([
     { name: 'status', description: 'Show the live readings' },
     ...commands.map(({ name, description, minRole }) => ({ name, description, minRole })),
   ]);
-  await client.postMessage({ body: machine.introduction, clientId: 'introduction' });
   await client.postCard({ ...card, mediaId: image && (await client.uploadMedia(image)).id });
   await postCurrentValues(machine, client);
 
   async function handleCommand(command: PolledCommand): Promise<CommandReply> {
     if (command.kind === 'action') {
-      const reply = machine.runAction(command.actionId, command.input);
+      const reply = machine.runAction?.(command.actionId, command.input) ?? { status: 'failed' };
       await postCurrentValues(machine, client);
       return reply;
     }
@@ -78,7 +75,7 @@ async function runReportLoop(machine: SimulatedMachine, { client, onError, signa
   const reportedAlarmStates = new Map<string, boolean>();
 
   async function postAlarmChanges(): Promise<void> {
-    for (const { code, severity, title, isActive } of machine.alarms) {
+    for (const { code, severity, title, isActive } of machine.alarms ?? []) {
       const isActiveNow = isActive(Date.now());
       if (reportedAlarmStates.get(code) === isActiveNow) continue;
       const cardKey = machine.card.key;

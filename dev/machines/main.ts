@@ -6,6 +6,8 @@ import { z } from 'zod';
 
 import { createGatewayClient } from '../../connector/src/gateway';
 import { getErrorMessage } from '../../connector/src/utils/errors';
+import { createBoiler } from './boiler';
+import { createBooth } from './booth';
 import { createCompressor } from './compressor';
 import { createConveyor } from './conveyor';
 import { runMachine, type MachineContext } from './machine';
@@ -17,7 +19,7 @@ const environmentSchema = z.object({
   SHIFTWIRE_BOT_SECRETS_FILE: z.string(),
   SHIFTWIRE_OIL_CHECK_TEMPLATE_ID: z.uuid().optional(),
 });
-const secretsSchema = z.record(z.enum(['Press-07', 'Curing oven', 'Conveyor 2', 'Compressor']), z.string());
+const secretsSchema = z.record(z.string(), z.string());
 
 const {
   SHIFTWIRE_SERVER_URL: serverUrl,
@@ -37,18 +39,26 @@ const { signal } = controller;
 setMaxListeners(0, signal);
 for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName, () => controller.abort());
 
-/** A machine that fails, for example because its bot was revoked, leaves the others running. */
-function startMachine(botName: keyof typeof secrets, run: (context: MachineContext) => Promise<void>): void {
+/** Skips a bot that has no secret. A machine that fails, as a revoked one does, leaves the others running. */
+function startMachine(
+  botName: string,
+  run: (context: MachineContext, secret: string) => Promise<void>,
+): void {
+  const secret = secrets[botName];
+  if (!secret) return;
+
   function onError(error: unknown): void {
     if (!signal.aborted) console.warn(`Simulated machine ${botName}: ${getErrorMessage(error)}`);
   }
-  const client = createGatewayClient({ serverUrl, secret: secrets[botName], signal });
-  run({ client, lastRunTime, onError, signal }).catch(onError);
+  const client = createGatewayClient({ serverUrl, secret, signal });
+  run({ client, lastRunTime, onError, signal }, secret).catch(onError);
 }
 
-startMachine('Press-07', (context) =>
-  runPress({ serverUrl, secret: secrets['Press-07'], dataDirectory, oilCheckTemplateId }, context),
+startMachine('Press-07', (context, secret) =>
+  runPress({ serverUrl, secret, dataDirectory, oilCheckTemplateId }, context),
 );
 startMachine('Curing oven', (context) => runMachine(createOven(), context));
 startMachine('Conveyor 2', (context) => runMachine(createConveyor(), context));
 startMachine('Compressor', (context) => runMachine(createCompressor(), context));
+startMachine('Spray booth', (context) => runMachine(createBooth(), context));
+startMachine('Boiler', (context) => runMachine(createBoiler(), context));

@@ -44,7 +44,7 @@ export function createOven(): SimulatedMachine {
             {
               direction: 'above',
               threshold: 200,
-              severity: 'critical',
+              severity: 'warning',
               deadband: 3,
               title: 'Zone 2 too hot',
             },
@@ -68,7 +68,6 @@ export function createOven(): SimulatedMachine {
       ],
     },
     image: drawThermalImage(),
-    introduction: 'I report **three zones** and the cure time. Use /batch for the current load.',
     getValues: (time) => ({
       zone_1: getZoneTemperature(time, 1),
       zone_2: getZoneTemperature(time, 2),
@@ -86,7 +85,7 @@ export function createOven(): SimulatedMachine {
         name: 'batch',
         description: 'Show the current load',
         getAnswer: () =>
-          `**Batch ${getBatchName(Date.now())}**\n\n- 18 housings on rack 2\n- Recipe: *${recipe.name}*\n` +
+          `**Batch ${getBatchName(Date.now())}**\n\n- 18 racks of brackets\n- Recipe: *${recipe.name}*\n` +
           `- ${getRemainingMinutes(Date.now())} min left`,
       },
       {

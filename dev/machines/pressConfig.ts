@@ -44,8 +44,9 @@ export function createPressConfig(serverUrl: string, devicePort: number, oilChec
         aliases: ['many', 'counter', 'output'],
         register: 40003,
         displayType: 'progress',
-        max: 1800,
+        max: 13_000,
       },
+      { key: 'speed', label: 'Speed', aliases: ['fast', 'strokes'], register: 40005, unit: '/min' },
       {
         key: 'state',
         label: 'State',

@@ -18,6 +18,7 @@ export async function startPressDevice(model: PressModel): Promise<{ port: numbe
       values.pressure,
       values.part_count,
       RUNNING_STATE,
+      values.speed,
     ];
     return registers[address] ?? 0;
   }

@@ -35,9 +35,3 @@ export function interpolateValue(x: number, points: [x: number, y: number][]): n
 export function roundTo(value: number, decimalPlaces: number): number {
   return Number(value.toFixed(decimalPlaces));
 }
-
-/** Shifts last eight hours and start at 06:00, 14:00 and 22:00 local time. */
-export function getShiftStartTime(time: number): number {
-  const date = new Date(time);
-  return date.setHours(date.getHours() - ((date.getHours() + 2) % 8), 0, 0, 0);
-}

@@ -1,15 +1,25 @@
-import type { demoPeople, EcosystemKey } from './people.js';
+import type { BotKey, EcosystemKey, PersonKey } from './people.js';
+import type { PhotoName } from './photos.js';
 
-export type PersonKey = keyof typeof demoPeople;
+interface PersonMessageOptions {
+  photo?: PhotoName;
+  isPinned?: boolean;
+  /** In a topic, a reply to the latest post. In a chat, a quote of the latest message that is no reply. */
+  isReply?: boolean;
+  /** The answer of the conversation's bot, for a command or a mention. */
+  botReply?: string;
+}
 
-export interface ScriptMessage {
-  minutesAgo: number;
+export interface PersonMessage extends PersonMessageOptions {
+  time: number;
   sender: PersonKey;
   body: string;
-  hasPhoto?: boolean;
-  isPinned?: boolean;
-  /** In a topic, a reply to the latest post. In a chat, a quote of the message before. */
-  isReply?: boolean;
+}
+
+export interface BotMessage {
+  time: number;
+  sender: 'bot';
+  body: string;
 }
 
 export interface ConversationScript {
@@ -20,22 +30,26 @@ export interface ConversationScript {
   description?: string;
   /** The creator first. A conversation with only its creator is open to the ecosystem. */
   people: [PersonKey, ...PersonKey[]];
-  hasPressBot?: boolean;
+  bot?: BotKey;
+  /** Archived after its last message. */
   isArchived?: boolean;
-  /** The number of final messages that nobody has read yet. */
-  unreadCount?: number;
   /** Oldest first. */
-  messages: ScriptMessage[];
+  messages: (PersonMessage | BotMessage)[];
 }
 
-export const HOUR_MINUTES = 60;
-export const DAY_MINUTES = 24 * HOUR_MINUTES;
-
 export function createMessage(
-  minutesAgo: number,
+  time: number,
   sender: PersonKey,
   body: string,
-  options: Pick<ScriptMessage, 'hasPhoto' | 'isPinned' | 'isReply'> = {},
-): ScriptMessage {
-  return { minutesAgo, sender, body, ...options };
+  options: PersonMessageOptions = {},
+): PersonMessage {
+  return { time, sender, body, ...options };
+}
+
+export function createReply(time: number, sender: PersonKey, body: string): PersonMessage {
+  return { time, sender, body, isReply: true };
+}
+
+export function createBotMessage(time: number, body: string): BotMessage {
+  return { time, sender: 'bot', body };
 }

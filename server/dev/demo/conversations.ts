@@ -1,85 +1,102 @@
 import { randomUUID } from 'node:crypto';
-import type { ServerContext } from '../../src/context.js';
 import type { Queryable } from '../../src/database/database.js';
+import type { DeliveredCommand } from '../../src/features/commands/schemas.js';
 import type { Conversation } from '../../src/features/conversations/schemas.js';
-import type { Media } from '../../src/features/media/schemas.js';
 import type { Message } from '../../src/features/messages/schemas.js';
 import type { DemoApiClient } from './api-client.js';
+import { botChatScripts } from './bot-chat-scripts.js';
 import { chatScripts } from './chat-scripts.js';
-import type { ConversationScript } from './conversation-scripts.js';
-import { drawGaugePhoto } from './gauge-photo.js';
+import type { ConversationScript, PersonMessage } from './conversation-scripts.js';
+import type { DemoEvent } from './events.js';
+import { uploadPhoto } from './photos.js';
 import type { DemoPlant } from './plant.js';
+import { getRecentTime } from './shift-clock.js';
 import { topicScripts } from './topic-scripts.js';
 
-const MINUTE_MS = 60_000;
+const UNREAD_PERIOD_MINUTES = 45;
 
-async function uploadPhoto(api: DemoApiClient, ecosystemId: string): Promise<string> {
-  const form = new FormData();
-  form.set('file', new Blob([new Uint8Array(await drawGaugePhoto())]), 'gauge.jpg');
-  return (await api.post<Media>(`/media?ecosystemId=${ecosystemId}`, form)).id;
+type MessageScript = Pick<ConversationScript, 'bot' | 'messages'>;
+type ConversationReference = Pick<Conversation, 'id' | 'ecosystemId'>;
+
+async function answerCommand(botApi: DemoApiClient, body: string): Promise<void> {
+  const { items } = await botApi.post<{ items: DeliveredCommand[] }>('/bot/commands/poll', {
+    timeoutSeconds: 0,
+  });
+  for (const { id } of items) await botApi.post(`/bot/commands/${id}/reply`, { status: 'done', body });
 }
 
-async function backdateMessage(database: Queryable, message: Message, minutesAgo: number): Promise<void> {
-  const createdAt = new Date(Date.now() - minutesAgo * MINUTE_MS);
-  await database.execute('update messages set created_at = $2 where id = $1', [message.id, createdAt]);
-  await database.execute('update messages set last_reply_at = $2 where id = $1 and reply_count > 0', [
-    message.parentId,
-    createdAt,
-  ]);
-  await database.execute(
-    'update conversations set created_at = least(created_at, $2), last_message_at = $2 where id = $1',
-    [message.conversationId, createdAt],
-  );
-}
-
-/** Written directly, because the API moves a read mark only forward. */
-async function setReadMarks(database: Queryable, conversationId: string, unreadCount: number): Promise<void> {
-  await database.execute(
-    `insert into conversation_users (conversation_id, ecosystem_id, user_id, last_read_at)
-     select conversation_id, ecosystem_id, user_id,
-            (select created_at from messages where conversation_id = $1 order by created_at desc offset $2 limit 1)
-     from conversation_readers
-     where conversation_id = $1
-     on conflict (user_id, conversation_id) do update set last_read_at = excluded.last_read_at`,
-    [conversationId, unreadCount],
-  );
-}
-
-async function seedConversation(plant: DemoPlant, database: Queryable, script: ConversationScript) {
-  const { kind, title, description, people } = script;
-  const creator = plant.people[people[0]];
-  const ecosystemId = plant.ecosystems[script.ecosystem].id;
-  const { id: conversationId } = await creator.api.post<Conversation>(
-    `/ecosystems/${ecosystemId}/conversations`,
-    {
-      kind,
-      title,
-      description,
-      memberIds: people.slice(1).map((key) => plant.people[key].userId),
-      botIds: script.hasPressBot ? [plant.bots.press.id] : [],
-    },
-  );
-
+function createMessageEvents(
+  plant: DemoPlant,
+  { id: conversationId, ecosystemId }: ConversationReference,
+  { bot = 'press', messages }: MessageScript,
+): DemoEvent[] {
+  const botApi = plant.bots[bot].api;
   let replyTargetId: string | undefined;
-  for (const { minutesAgo, sender, body, hasPhoto, isPinned, isReply } of script.messages) {
+
+  async function sendMessage({ sender, body, photo, isPinned, isReply, botReply }: PersonMessage) {
     const { api } = plant.people[sender];
     const message = await api.post<Message>('/messages', {
       conversationId,
       clientId: randomUUID(),
       body,
       parentId: isReply ? replyTargetId : undefined,
-      attachmentIds: hasPhoto ? [await uploadPhoto(api, ecosystemId)] : [],
+      attachmentIds: photo ? [await uploadPhoto(api, ecosystemId, photo)] : [],
     });
     if (!isReply) replyTargetId = message.id;
-    if (isPinned) await creator.api.patch(`/messages/${message.id}`, { pinned: true });
-    await backdateMessage(database, message, minutesAgo);
+    if (isPinned) await api.patch(`/messages/${message.id}`, { pinned: true });
+    if (botReply) await answerCommand(botApi, botReply);
   }
 
-  await setReadMarks(database, conversationId, script.unreadCount ?? 0);
-  if (script.isArchived) await creator.api.patch(`/conversations/${conversationId}`, { archived: true });
+  return messages.map((message) => ({
+    time: message.time,
+    run: () =>
+      message.sender === 'bot'
+        ? botApi.post('/bot/messages', { conversationId, body: message.body })
+        : sendMessage(message),
+  }));
 }
 
-export async function seedConversations(plant: DemoPlant, context: ServerContext): Promise<void> {
-  for (const script of [...chatScripts, ...topicScripts])
-    await seedConversation(plant, context.database, script);
+async function createConversation(plant: DemoPlant, script: ConversationScript): Promise<DemoEvent[]> {
+  const { ecosystem, kind, title, description, people, bot, isArchived } = script;
+  const { api } = plant.people[people[0]];
+  const path = `/ecosystems/${plant.ecosystems[ecosystem].id}/conversations`;
+  const conversation = await api.post<Conversation>(path, {
+    kind,
+    title,
+    description,
+    memberIds: people.slice(1).map((key) => plant.people[key].userId),
+    botIds: bot ? [plant.bots[bot].id] : [],
+  });
+
+  const events = createMessageEvents(plant, conversation, script);
+  const archiveEvent = {
+    time: Math.max(...events.map(({ time }) => time)),
+    run: () => api.patch(`/conversations/${conversation.id}`, { archived: true }),
+  };
+  return isArchived ? [...events, archiveEvent] : events;
+}
+
+/** Creates the chats and topics, and returns the events that write to them and to the bots' own chats. */
+export async function createConversations(plant: DemoPlant): Promise<DemoEvent[]> {
+  const events = botChatScripts.flatMap((script) => {
+    const { conversationId, ecosystemId } = plant.bots[script.bot];
+    return createMessageEvents(plant, { id: conversationId, ecosystemId }, script);
+  });
+  for (const script of [...chatScripts, ...topicScripts]) {
+    events.push(...(await createConversation(plant, script)));
+  }
+  return events;
+}
+
+/** Leaves unread only the recent messages that follow the reader's own last one. */
+export async function setReadMarks(database: Queryable): Promise<void> {
+  await database.execute(
+    `insert into conversation_users (conversation_id, ecosystem_id, user_id, last_read_at)
+     select r.conversation_id, r.ecosystem_id, r.user_id, greatest($1, max(m.created_at))
+     from conversation_readers r
+     left join messages m on m.conversation_id = r.conversation_id and m.sender_id = r.user_id
+     group by r.conversation_id, r.ecosystem_id, r.user_id
+     on conflict (user_id, conversation_id) do update set last_read_at = excluded.last_read_at`,
+    [new Date(getRecentTime(UNREAD_PERIOD_MINUTES))],
+  );
 }

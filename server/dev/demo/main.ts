@@ -1,11 +1,13 @@
 import { runProgram } from '../../src/cli/process.js';
 import type { Queryable } from '../../src/database/database.js';
 import { startDevServer } from '../dev-server.js';
-import { seedAlarms } from './alarms.js';
-import { seedCards } from './cards.js';
-import { seedConversations } from './conversations.js';
+import { createAlarmEvents } from './alarms.js';
+import { createCardTemplates } from './card-templates.js';
+import { createConversations, setReadMarks } from './conversations.js';
+import { replayEvents, startMockClock } from './events.js';
 import { createDemoPlant, type DemoPlant } from './plant.js';
-import { seedWorkflows } from './workflows.js';
+import { getShiftTime } from './shift-clock.js';
+import { createRunEvents, createWorkflowTemplates } from './workflows.js';
 
 /** The server keeps only hashes, and the simulated machines need the secrets at every start. */
 async function storeBotSecrets(database: Queryable, plant: DemoPlant): Promise<void> {
@@ -16,17 +18,24 @@ async function storeBotSecrets(database: Queryable, plant: DemoPlant): Promise<v
   }
 }
 
-/** Fills the empty database at DATABASE_URL with the demo plant. */
+/** Fills the empty database at DATABASE_URL with the demo plant and its last week. */
 runProgram(async () => {
   const server = await startDevServer();
+  const { context } = server;
+
+  startMockClock(getShiftTime(8, 60));
   const plant = await createDemoPlant(server);
+  await createCardTemplates(plant);
+  const templateIds = await createWorkflowTemplates(plant, context.database);
+  const messageEvents = await createConversations(plant);
+  await replayEvents([
+    ...messageEvents,
+    ...createAlarmEvents(plant, context),
+    ...createRunEvents(plant, context.database, templateIds),
+  ]);
 
-  // Cards and alarms link workflow templates, and alarms link cards.
-  await seedConversations(plant, server.context);
-  await seedWorkflows(plant, server.context);
-  await seedCards(plant, server.context);
-  await seedAlarms(plant, server.context);
-
-  await storeBotSecrets(server.context.database, plant);
+  await setReadMarks(context.database);
+  for (const person of Object.values(plant.people)) await person.api.post('/auth/logout');
+  await storeBotSecrets(context.database, plant);
   await server.stop();
 });

@@ -2,6 +2,9 @@ export const DEMO_PASSWORD = 'shiftwire-demo';
 
 export type EcosystemKey = 'line3' | 'paintShop' | 'utilities';
 
+export type BotKey = 'press' | 'oven' | 'conveyor' | 'compressor' | 'booth' | 'boiler';
+export type PersonKey = keyof typeof demoPeople;
+
 export interface DemoPerson {
   userId: string;
   displayName: string;
@@ -13,13 +16,13 @@ export const demoPeople = {
   maya: {
     userId: 'm.okafor',
     displayName: 'Maya Okafor',
-    profile: 'Maintenance',
+    profile: 'Maintenance lead',
     roles: { line3: 'admin', paintShop: 'supervisor', utilities: 'operator' },
   },
   lena: {
     userId: 'l.brandt',
     displayName: 'Lena Brandt',
-    profile: 'Electrician',
+    profile: 'Shift lead',
     roles: { line3: 'supervisor', utilities: 'supervisor' },
   },
   jonas: {

@@ -55,9 +55,9 @@ export async function createDemoPlant({ context, port }: RunningServer) {
     return user;
   }
 
-  async function addBot(name: string, description: string) {
-    const path = `/ecosystems/${ecosystems.line3.id}/bots`;
-    const { bot, secret } = await maya.api.post<BotWithSecret>(path, { name, description });
+  async function addBot(key: EcosystemKey, name: string, description: string) {
+    const path = `/ecosystems/${ecosystems[key].id}/bots`;
+    const { bot, secret } = await admins[key].api.post<BotWithSecret>(path, { name, description });
     return { ...bot, secret, api: createApiClient(serverUrl, secret) };
   }
 
@@ -75,10 +75,12 @@ export async function createDemoPlant({ context, port }: RunningServer) {
 
   // The simulated machines find their secrets by these names.
   const bots = {
-    press: await addBot('Press-07', '400 t hydraulic press, bay 2'),
-    oven: await addBot('Curing oven', 'Three-zone batch oven, bay 4'),
-    conveyor: await addBot('Conveyor 2', 'Belt from the press to the oven'),
-    compressor: await addBot('Compressor', 'Screw compressor for the line’s air supply'),
+    press: await addBot('line3', 'Press-07', '400 t hydraulic press, bay 2'),
+    oven: await addBot('line3', 'Curing oven', 'Three-zone batch oven, bay 4'),
+    conveyor: await addBot('line3', 'Conveyor 2', 'Belt from the press to the oven'),
+    compressor: await addBot('line3', 'Compressor', 'Screw compressor for the line’s air supply'),
+    booth: await addBot('paintShop', 'Spray booth', 'Air and climate of the spray booth'),
+    boiler: await addBot('utilities', 'Boiler', 'Hot water boiler for the washer and the halls'),
   };
 
   return { ecosystems, people, bots };

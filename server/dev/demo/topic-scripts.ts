@@ -1,4 +1,10 @@
-import { type ConversationScript, createMessage, DAY_MINUTES, HOUR_MINUTES } from './conversation-scripts.js';
+import { type ConversationScript, createMessage, createReply } from './conversation-scripts.js';
+import { getRecentTime, getShiftTime } from './shift-clock.js';
+
+/** The shift lead's post, ten minutes before the end of the shift. */
+function createHandover(daysAgo: number, ...lines: string[]) {
+  return createMessage(getShiftTime(daysAgo, 470), 'lena', lines.join('\n'));
+}
 
 export const topicScripts: ConversationScript[] = [
   {
@@ -8,25 +14,14 @@ export const topicScripts: ConversationScript[] = [
     description: 'Near misses, hazards and what we do about them.',
     people: ['lena'],
     messages: [
-      createMessage(6 * DAY_MINUTES, 'lena', 'Lock out and tag before you reach into any machine.', {
+      createMessage(getShiftTime(7, 20), 'lena', 'Lock out and tag before you reach into any machine.', {
         isPinned: true,
       }),
-      createMessage(
-        4 * DAY_MINUTES,
-        'jonas',
-        'Near miss at the door to bay 2: the forklift cannot see people coming.',
-      ),
-      createMessage(4 * DAY_MINUTES - 15, 'tomas', 'Same for me last week. A mirror would help.', {
-        isReply: true,
-      }),
-      createMessage(
-        4 * DAY_MINUTES - 90,
-        'maya',
-        'Mirror is ordered. Until then, please use the side door.',
-        { isReply: true },
-      ),
-      createMessage(DAY_MINUTES, 'maya', 'The mirror is up.', { isReply: true }),
-      createMessage(6 * HOUR_MINUTES, 'priya', 'Cut-resistant gloves in size 8 are back in the cabinet.'),
+      createMessage(getShiftTime(5, 310), 'jonas', 'Near miss at bay 2: the forklift cannot see the door.'),
+      createReply(getShiftTime(5, 325), 'tomas', 'Same for me last week. A mirror would help.'),
+      createReply(getShiftTime(5, 400), 'maya', 'Mirror is ordered. Until then, use the side door.'),
+      createReply(getShiftTime(1, 260), 'maya', 'The mirror is up.'),
+      createMessage(getRecentTime(28), 'priya', 'Cut-resistant gloves in size 8 are back in the cabinet.'),
     ],
   },
   {
@@ -35,27 +30,21 @@ export const topicScripts: ConversationScript[] = [
     title: 'Shift handover',
     description: 'One post per shift: output, stops and open points.',
     people: ['lena'],
-    unreadCount: 2,
     messages: [
-      createMessage(
-        3 * DAY_MINUTES,
-        'lena',
-        '3,860 parts. One stop of 25 minutes for a double sheet. Nothing open.',
+      createHandover(6, '12,310 parts of order 4468.', 'Oven zone 2 overshot once. Nothing open.'),
+      createHandover(5, '12,080 parts, 4468 is complete.', 'Open: the oil cooler fan on Press-07 is loud.'),
+      createHandover(4, '11,540 parts of order 4469.', 'Stops for a chipped punch and a burst air hose.'),
+      createHandover(3, '10,990 parts.', 'Press-07 overheated three times. Run it at 18 strokes for now.'),
+      createReply(getShiftTime(3, 476), 'tomas', 'I will open the filter tomorrow.'),
+      createHandover(2, '11,020 parts of order 4470, on die 14.', 'Oil filter changed, full speed again.'),
+      createHandover(
+        1,
+        '12,940 parts, one short stop.',
+        'Open: the cooler fan still stalls. If the oil gets hot, set the speed to 18.',
+        'The next coil is in bay 1.',
       ),
-      createMessage(
-        2 * DAY_MINUTES,
-        'lena',
-        '3,990 parts. Press-07 oil runs warm after four hours, keep an eye on it.',
-      ),
-      createMessage(2 * DAY_MINUTES - 40, 'tomas', 'That is the cooler fan. The new one is on its way.', {
-        isReply: true,
-      }),
-      createMessage(
-        9 * HOUR_MINUTES,
-        'jonas',
-        '4,120 parts. The scrap bin is almost full, and the next coil is in bay 1.',
-      ),
-      createMessage(8 * HOUR_MINUTES, 'lena', 'The bin has been collected.', { isReply: true }),
+      createReply(getShiftTime(1, 474), 'jonas', 'The scrap bin under the die is almost full, too.'),
+      createReply(getRecentTime(14), 'lena', 'It still is. I have made it a task.'),
     ],
   },
   {
@@ -66,14 +55,14 @@ export const topicScripts: ConversationScript[] = [
     people: ['maya'],
     messages: [
       createMessage(
-        5 * DAY_MINUTES,
+        getShiftTime(6, 200),
         'tomas',
-        'A shadow board for the die change tools would save us ten minutes each time.',
+        'A shadow board for the die tools would save ten minutes.',
       ),
-      createMessage(5 * DAY_MINUTES - 25, 'jonas', 'Yes! The 24 mm wrench is never there.', {
-        isReply: true,
-      }),
-      createMessage(3 * DAY_MINUTES, 'maya', 'Approved. Send me the list of tools.', { isReply: true }),
+      createReply(getShiftTime(6, 225), 'jonas', 'Yes! The 24 mm wrench is never there.'),
+      createReply(getShiftTime(3, 40), 'maya', 'Approved. Send me the list of tools.'),
+      createMessage(getShiftTime(2, 330), 'priya', 'Could my table get a lamp? Burrs are hard to see.'),
+      createReply(getShiftTime(2, 352), 'maya', 'There is a spare ring light in the store. It is yours.'),
     ],
   },
   {
@@ -84,8 +73,8 @@ export const topicScripts: ConversationScript[] = [
     people: ['maya'],
     isArchived: true,
     messages: [
-      createMessage(7 * DAY_MINUTES, 'maya', 'Please clear the walkways and check the labels on all boxes.'),
-      createMessage(6 * DAY_MINUTES, 'priya', 'Passed, with no findings.'),
+      createMessage(getShiftTime(7, 35), 'maya', 'Please clear the walkways and check all box labels.'),
+      createMessage(getShiftTime(6, 420), 'priya', 'Passed, with no findings.'),
     ],
   },
   {
@@ -94,12 +83,9 @@ export const topicScripts: ConversationScript[] = [
     title: 'Surface defects',
     description: 'What we found, and what cured it.',
     people: ['henrik'],
-    unreadCount: 1,
     messages: [
-      createMessage(2 * DAY_MINUTES, 'priya', 'Orange peel on rack 12. The booth was at 17 °C.'),
-      createMessage(5 * HOUR_MINUTES, 'aylin', 'No trouble since we preheat for 20 minutes.', {
-        isReply: true,
-      }),
+      createMessage(getShiftTime(2, 95), 'priya', 'Orange peel on rack 12. The booth was at 17 °C.'),
+      createReply(getRecentTime(35), 'aylin', 'No trouble since we preheat for 20 minutes.'),
     ],
   },
 ];

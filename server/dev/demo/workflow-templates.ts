@@ -38,8 +38,8 @@ export const oilCheck = {
   ],
 };
 
-export const shiftStart = {
-  name: 'Shift start inspection',
+export const dailyInspection = {
+  name: 'Daily inspection',
   steps: [
     {
       id: 'safety',

@@ -1,4 +1,3 @@
-import type { ServerContext } from '../../src/context.js';
 import type { DemoPlant } from './plant.js';
 
 const hydraulicUnit = {
@@ -66,7 +65,7 @@ const coolantTank = {
 };
 
 /** The simulated machines post their own cards and history. These templates are ready to be attached. */
-export async function seedCards({ ecosystems, people }: DemoPlant, _context: ServerContext): Promise<void> {
+export async function createCardTemplates({ ecosystems, people }: DemoPlant): Promise<void> {
   for (const template of [hydraulicUnit, coolantTank]) {
     await people.maya.api.post(`/ecosystems/${ecosystems.line3.id}/card-templates`, template);
   }
