@@ -15,7 +15,7 @@ export function createConveyor(): SimulatedMachine {
   return {
     card: {
       key: 'conveyor',
-      title: 'Conveyor 2',
+      title: 'Belt and drive',
       fields: [
         { key: 'speed', label: 'Belt speed', unit: 'm/min', displayType: 'gauge', min: 0, max: 20 },
         {

@@ -33,7 +33,7 @@ export function createOven(): SimulatedMachine {
   return {
     card: {
       key: 'oven',
-      title: 'Curing oven',
+      title: 'Zones and cure time',
       fields: [
         { ...zone, key: 'zone_1', label: 'Zone 1' },
         {

@@ -25,6 +25,8 @@ async function seedDatabase({ databaseName, mediaDirectory }: DevSettings): Prom
         PORT: '0',
         MEDIA_DIRECTORY: mediaDirectory,
         LOG_LEVEL: 'warn',
+        // The seed uses Node's mock clock, which is marked experimental before Node 23.
+        NODE_NO_WARNINGS: '1',
       },
     }),
   );
