@@ -13,10 +13,10 @@ export const oilCheck = {
       type: 'checklist',
       label: 'Inspect the cooler',
       items: [
-        'The fan turns freely',
-        'The fins are clean',
-        'No oil on the hoses',
-        'The oil is at the upper mark',
+        'Spin the fan by hand',
+        'Blow out the fins',
+        'Look for oil on the hoses',
+        'Check the oil level',
       ],
     },
     {
