@@ -59,3 +59,19 @@ export function isCertificateError(error: unknown): boolean {
 export function isRetryableError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === null || error.status === 429 || error.status >= 500);
 }
+
+/** True if the server refused the request, and repeating it would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !isRetryableError(error);
+}
+
+/** The part of an `ApiError` that is stored with unsent work. */
+export type StoredRefusal = Pick<ApiError, 'code' | 'status'>;
+
+export function restoreApiError({ code, status }: StoredRefusal): ApiError {
+  return new ApiError({
+    code,
+    status,
+    message: `A stored request failed with code ${code}, status ${status}`,
+  });
+}

@@ -27,7 +27,6 @@ type ParameterOptions<Operation> = Operation extends { parameters: infer Paramet
 
 interface TransportOptions {
   signal?: AbortSignal;
-  timeoutMs?: number;
   /** Replaces the current session as the destination and identity of the request. */
   target?: RequestTarget;
 }
@@ -53,14 +52,13 @@ function createMethod<M extends Method>(method: M) {
     ...options: OptionsArgument<paths[P][M]>
   ): Promise<ResponseOf<paths[P][M]>>;
   function callEndpoint(template: string, ...options: (object | undefined)[]): Promise<unknown> {
-    const { path, query, body, signal, timeoutMs, target }: UntypedOptions = options[0] ?? {};
+    const { path, query, body, signal, target }: UntypedOptions = options[0] ?? {};
     const config = {
       method,
       url: fillPathTemplate(template, path),
       params: query,
       data: body,
       signal,
-      ...(timeoutMs !== undefined && { timeout: timeoutMs }),
     };
     return target ? sendRequestTo(target, config) : sendRequest(config);
   }

@@ -1,9 +1,10 @@
 import { QueryClient } from '@tanstack/react-query';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { isOffline } from '../stores/connectionStore';
 import { isRetryableError } from './apiError';
 
-export const CACHE_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
+export const CACHE_MAX_AGE_MS = 14 * millisecondsInDay;
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
@@ -14,8 +15,6 @@ declare module '@tanstack/react-query' {
       isMemoryOnly?: boolean;
       /** Returns the part of the data to keep in AsyncStorage, for data that grows without bound. */
       getStoredData?: () => unknown;
-      /** Exempts the query from the refetch after a reconnection, because its area's `catchUp` covers it. */
-      hasOwnCatchUp?: boolean;
     };
   }
 }

@@ -1,4 +1,5 @@
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { addMilliseconds } from 'date-fns';
 
 import {
   applyMessages,
@@ -21,10 +22,6 @@ const MAX_CATCH_UP_PAGE_COUNT = 3;
 export function fetchTimelinePage(scope: TimelineScope, query: MessagePageQuery, signal?: AbortSignal) {
   const scopedQuery = { filter: scope.filter, parentId: scope.threadId, ...query };
   return fetchMessagePage(scope.conversationId, scopedQuery, signal);
-}
-
-function addMilliseconds(timestamp: string, offsetMs: number): string {
-  return new Date(Date.parse(timestamp) + offsetMs).toISOString();
 }
 
 async function fetchTimeline(scope: TimelineScope, signal: AbortSignal): Promise<Timeline> {
@@ -62,8 +59,8 @@ async function fetchChanges({ scope, messages, syncedUntil, hasNewer }: Timeline
   if (!oldest || oldest.createdAt > syncedUntil) return null;
 
   const loadedRange = {
-    after: addMilliseconds(oldest.createdAt, -1),
-    before: addMilliseconds(syncedUntil, 1),
+    after: addMilliseconds(oldest.createdAt, -1).toISOString(),
+    before: addMilliseconds(syncedUntil, 1).toISOString(),
   };
   const [added, modified] = await Promise.all([
     hasNewer ? [] : fetchRange(scope, { after: syncedUntil }, signal),

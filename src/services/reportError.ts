@@ -11,3 +11,10 @@ export function reportError(error: unknown, context: string): void {
 export function runInBackground(work: Promise<unknown>, context: string): void {
   work.catch((error: unknown) => reportError(error, context));
 }
+
+/** Waits for every task, and reports each failure. */
+export async function settleAll(tasks: Promise<unknown>[], context: string): Promise<void> {
+  for (const result of await Promise.allSettled(tasks)) {
+    if (result.status === 'rejected') reportError(result.reason, context);
+  }
+}

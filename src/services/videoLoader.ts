@@ -1,5 +1,6 @@
 import type { ImageProps } from 'expo-image';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import pLimit from 'p-limit';
 
 export interface MediaSource {
   uri: string;
@@ -16,7 +17,8 @@ export interface VideoLoader {
 const POSTER_SIZE = { maxWidth: 480, maxHeight: 480 };
 const POSTER_TIMEOUT_MS = 15_000;
 
-let previousPoster: Promise<unknown> = Promise.resolve();
+/** A phone has few hardware decoders, so posters are created one at a time. */
+const runExclusively = pLimit(1);
 
 /** Resolves with false after an error or `POSTER_TIMEOUT_MS`. */
 function waitUntilReady(player: VideoPlayer): Promise<boolean> {
@@ -44,10 +46,5 @@ async function decodeFirstFrame(source: MediaSource) {
 export const nativeVideoLoader: VideoLoader = {
   // The phone's player sends the headers itself and streams with range requests.
   resolveSource: async (source) => source,
-  // A phone has few hardware decoders, so posters are created one at a time.
-  createPoster(source) {
-    const poster = previousPoster.then(() => decodeFirstFrame(source));
-    previousPoster = Promise.allSettled([poster]);
-    return poster;
-  },
+  createPoster: (source) => runExclusively(() => decodeFirstFrame(source)),
 };

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import type { StoredRefusal } from '../api/apiError';
 import type { Run } from '../api/runs';
 import type { LocalAnswer } from '../utils/workflows/answers';
+import { readEntriesWithPrefix } from './prefixedStorage';
 import type { Session } from './sessionStore';
 import { getUserStorageKey } from './userStorageKey';
 
@@ -18,7 +20,7 @@ export interface RunDraft {
   /** Set while the camera or gallery is open, during which Android may kill the app. */
   pickerStepId: string | null;
   /** The server's refusal, which halts delivery until the next attempt is asked for. */
-  error: { code: string; status: number | null } | null;
+  error: StoredRefusal | null;
 }
 
 interface RunDraftState {
@@ -36,9 +38,8 @@ function parseDraft(json: string): RunDraft {
 
 export async function loadRunDrafts(session: Session): Promise<void> {
   const storagePrefix = `${getUserStorageKey(session, 'runDrafts')}/`;
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(storagePrefix));
-  const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  const drafts = entries.flatMap(([, json]) => (json ? [parseDraft(json)] : []));
+  const entries = await readEntriesWithPrefix(storagePrefix);
+  const drafts = entries.map(({ value }) => parseDraft(value));
   useRunDraftStore.setState({
     storagePrefix,
     drafts: Object.fromEntries(drafts.map((draft) => [draft.runId, draft])),

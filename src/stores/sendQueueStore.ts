@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import type { StoredRefusal } from '../api/apiError';
 import type { Media } from '../api/media';
 import type { Quote } from '../api/messages';
 import type { LocalMedia } from '../utils/localMedia';
+import { readEntriesWithPrefix } from './prefixedStorage';
 import type { Session } from './sessionStore';
 import { getUserStorageKey } from './userStorageKey';
 
@@ -29,7 +31,7 @@ export interface QueuedMessage {
   /** `sending` and `unconfirmed` mean that the server may have the message. */
   state: 'waiting' | 'sending' | 'unconfirmed' | 'failed';
   /** The server's refusal: in state `failed`, or while the upload limit delays the message. */
-  error: { code: string; status: number | null } | null;
+  error: StoredRefusal | null;
 }
 
 interface SendQueueState {
@@ -62,9 +64,8 @@ function parseStoredMessage(json: string): QueuedMessage {
 /** Each message has a storage entry of its own, so no entry outgrows Android's limit. */
 export async function loadSendQueue(session: Session): Promise<void> {
   const storagePrefix = getStoragePrefix(session);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(storagePrefix));
-  const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-  const messages = entries.flatMap(([, json]) => (json ? [parseStoredMessage(json)] : []));
+  const entries = await readEntriesWithPrefix(storagePrefix);
+  const messages = entries.map(({ value }) => parseStoredMessage(value));
   useSendQueueStore.setState({ storagePrefix, messages: sortBySequence(messages), uploadProgress: {} });
 }
 

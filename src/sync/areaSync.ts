@@ -7,7 +7,7 @@ export interface AreaSync {
   events?: Partial<SocketEventHandlers>;
   /**
    * Runs after every connection and return to the foreground. Queries are refetched at that point anyway;
-   * this is for cursors and queues, and for queries marked `meta.hasOwnCatchUp`.
+   * this is for cursors and queues.
    */
   catchUp?: () => Promise<unknown>;
   /** Loads the user's stored data. Awaited before `getSession()` returns the session and screens show. */

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { readEntriesWithPrefix } from '../stores/prefixedStorage';
+
 interface StorageLimits {
   maxEntryLength: number;
   maxTotalLength: number;
@@ -7,10 +9,6 @@ interface StorageLimits {
 
 /** Digits of the write time that precedes each stored value. */
 const TIMESTAMP_LENGTH = 14;
-
-export async function getKeysWithPrefix(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-}
 
 /**
  * A view of the AsyncStorage keys under `prefix` that stays within `limits`: an oversized value is not
@@ -47,14 +45,10 @@ export function createBoundedStorage(prefix: string, { maxEntryLength, maxTotalL
   }
 
   async function entries(): Promise<[string, string][]> {
-    const keys = await getKeysWithPrefix(prefix);
-    const storedEntries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
-    const oldestFirst = storedEntries
-      .flatMap(([key, stored]) =>
-        stored ? [{ key, stored, writtenAtMs: Number(stored.slice(0, TIMESTAMP_LENGTH)) }] : [],
-      )
+    const oldestFirst = (await readEntriesWithPrefix(prefix))
+      .map(({ key, value }) => ({ key, value, writtenAtMs: Number(value.slice(0, TIMESTAMP_LENGTH)) }))
       .sort((first, second) => first.writtenAtMs - second.writtenAtMs)
-      .map(({ key, stored }): [string, string] => [key, stored.slice(TIMESTAMP_LENGTH)]);
+      .map(({ key, value }): [string, string] => [key, value.slice(TIMESTAMP_LENGTH)]);
 
     oldestFirst.forEach(([key, value]) => lengthsByKey.set(key, value.length));
     return oldestFirst;

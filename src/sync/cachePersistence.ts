@@ -7,9 +7,10 @@ import { z } from 'zod';
 
 import { CACHE_MAX_AGE_MS, queryClient } from '../api/queryClient';
 import { reportError, runInBackground } from '../services/reportError';
+import { listKeysWithPrefix } from '../stores/prefixedStorage';
 import type { Session } from '../stores/sessionStore';
 import { getUserStorageKey } from '../stores/userStorageKey';
-import { createBoundedStorage, getKeysWithPrefix } from './boundedStorage';
+import { createBoundedStorage } from './boundedStorage';
 
 const STORAGE_NAME = 'queryCache';
 const WRITE_DELAY_MS = 500;
@@ -109,6 +110,6 @@ export async function startCachePersistence(session: Session): Promise<() => voi
 
 /** Deletes the stored queries of every user. */
 export async function clearPersistedCache(): Promise<void> {
-  const keys = await getKeysWithPrefix(`${STORAGE_NAME}/`);
+  const keys = await listKeysWithPrefix(`${STORAGE_NAME}/`);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -9,6 +9,7 @@ import { queryClient } from '../api/queryClient';
 import { getTimelinesKey } from '../api/timelines';
 import { runInBackground } from '../services/reportError';
 import { getSession } from '../stores/sessionStore';
+import { isOwnMessage } from '../utils/chat/isOwnMessage';
 import { updateCachedData } from './cacheUpdates';
 import { pickNewerRevision } from './revisions';
 
@@ -74,7 +75,7 @@ export function cacheConversation(incoming: Conversation): void {
 
 function applyMessage(conversation: Conversation, message: Message): Conversation {
   if (message.createdAt <= getLastMessageTime(conversation)) return conversation;
-  const isOwn = message.senderType === 'user' && message.senderId === getSession()?.user.id;
+  const isOwn = isOwnMessage(message, getSession()?.user.id);
   const isUnread = !isOwn && message.createdAt > conversation.lastReadAt;
   return { ...conversation, lastMessage: message, unreadCount: conversation.unreadCount + Number(isUnread) };
 }

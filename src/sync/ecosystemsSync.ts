@@ -4,6 +4,7 @@ import { queryClient } from '../api/queryClient';
 import type { SocketEvents } from '../api/socket';
 import { runInBackground } from '../services/reportError';
 import { getSession, setCurrentUser } from '../stores/sessionStore';
+import { upsertItem } from '../utils/upsertItem';
 import type { AreaSync } from './areaSync';
 import { updateCachedData } from './cacheUpdates';
 
@@ -15,16 +16,13 @@ async function refreshCurrentUser(): Promise<void> {
 
 export function cacheEcosystem(ecosystem: Ecosystem): void {
   updateCachedData(getEcosystemsQuery().queryKey, (ecosystems) =>
-    ecosystems.some(({ id }) => id === ecosystem.id)
-      ? ecosystems.map((cached) => (cached.id === ecosystem.id ? ecosystem : cached))
-      : [...ecosystems, ecosystem],
+    upsertItem(ecosystems, ecosystem, ({ id }) => id === ecosystem.id),
   );
 }
 
 function applyToMembers(members: Member[], { isRemoved, ...member }: MembershipUpdate): Member[] {
   if (isRemoved) return members.filter(({ userId }) => userId !== member.userId);
-  if (!members.some(({ userId }) => userId === member.userId)) return [...members, member];
-  return members.map((cached) => (cached.userId === member.userId ? member : cached));
+  return upsertItem(members, member, ({ userId }) => userId === member.userId);
 }
 
 function applyToEcosystems(

@@ -1,6 +1,6 @@
 import { queryClient } from '../api/queryClient';
 import { convertToServerTime } from '../api/serverClock';
-import { reportError, runInBackground } from '../services/reportError';
+import { runInBackground, settleAll } from '../services/reportError';
 import { resetConnectionState, useConnectionStore } from '../stores/connectionStore';
 import { updatePreferences } from '../stores/preferencesStore';
 import { endSession, getSession, useSessionStore, type Session } from '../stores/sessionStore';
@@ -13,12 +13,6 @@ import { enqueueRevocation } from './tokenRevocation';
 
 let stopSessionWork: (() => void) | undefined;
 let pendingCleanup: Promise<void> = Promise.resolve();
-
-async function settleAll(tasks: Promise<unknown>[], context: string): Promise<void> {
-  for (const result of await Promise.allSettled(tasks)) {
-    if (result.status === 'rejected') reportError(result.reason, context);
-  }
-}
 
 function getCacheUpdateTime(): number | null {
   const updateTimes = queryClient

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { revokeToken } from '../api/accounts';
@@ -13,13 +14,13 @@ const revocationsSchema = z.array(z.object({ serverAddress: z.string(), token: z
 
 type Revocation = z.infer<typeof revocationsSchema>[number];
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const runExclusively = pLimit(1);
 let mayHavePendingRevocations = true;
 
 /** Updates run one after another, so that a sign-out during a retry is not overwritten. */
 function updateRevocations(update: (revocations: Revocation[]) => Revocation[]): Promise<Revocation[]> {
   const { tokenStorage } = getServices();
-  const result = lastUpdate.then(async () => {
+  return runExclusively(async () => {
     const storedJson = (await tokenStorage.getItem('pendingRevocations')) ?? '[]';
     const revocations = update(revocationsSchema.parse(JSON.parse(storedJson)));
     const updatedJson = JSON.stringify(revocations);
@@ -27,8 +28,6 @@ function updateRevocations(update: (revocations: Revocation[]) => Revocation[]):
     mayHavePendingRevocations = revocations.length > 0;
     return revocations;
   });
-  lastUpdate = Promise.allSettled([result]);
-  return result;
 }
 
 async function attemptRevocation(revocation: Revocation): Promise<void> {

@@ -16,6 +16,6 @@ export const sizes = {
   avatar: { sm: 28, md: 44, lg: 64 },
 } as const;
 
-export const opacities = { pressed: 0.7, disabled: 0.5, chartArea: 0.12 } as const;
+export const opacities = { pressed: 0.7, disabled: 0.5 } as const;
 
 export const motion = { fastMs: 200, standardMs: 250, slowMs: 300 } as const;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { i18n } from '../i18n';
-import { isLanguage, type Language } from '../i18n/languages';
+import { toLanguage, type Language } from '../i18n/languages';
 import { createNumberFormatter } from './numberFormatter';
 import { createTimeFormatter } from './timeFormatter';
 
@@ -23,5 +23,5 @@ export function getFormatter(language: Language): Formatter {
 /** The number and time functions of the current language. */
 export function useFormatter(): Formatter {
   const { language } = useTranslation().i18n;
-  return getFormatter(isLanguage(language) ? language : 'en');
+  return getFormatter(toLanguage(language));
 }

@@ -1,7 +1,8 @@
 import { createChartLayout, positionLimitLabels } from '../../src/utils/cards/chartLayout';
 import { getFieldScale, selectCompactFields } from '../../src/utils/cards/fields';
 import { buildSeries } from '../../src/utils/cards/series';
-import { buildReadingsRequest, getSampleValue } from '../../src/utils/cardTemplates/samples';
+import { buildReadingsRequest } from '../../src/utils/cardTemplates/buildReadingsRequest';
+import { getSampleValue } from '../../src/utils/cardTemplates/samples';
 import { createField } from './cardFactories';
 
 const toTimestamp = (seconds: number) => new Date(seconds * 1000).toISOString();

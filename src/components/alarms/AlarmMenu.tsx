@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../api/alarms';
 import { performAlarmAction } from '../../hooks/alarms/alarmActions';
-import { useAlarmBot } from '../../hooks/alarms/useAlarmBot';
+import { useBot } from '../../hooks/bots/useBots';
 import { useHasRole } from '../../hooks/session/useCurrentEcosystem';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { needsAcknowledgement } from '../../utils/alarmRules';
@@ -19,7 +19,7 @@ export function AlarmMenu({ alarm, onClose, onOpenSheet }: AlarmMenuProps) {
   const { t } = useTranslation('alarms');
   const navigation = useAppNavigation();
   const isSupervisor = useHasRole('supervisor');
-  const isBotOnline = useAlarmBot(alarm)?.isOnline ?? false;
+  const isBotOnline = useBot(alarm.ecosystemId, alarm.botId)?.isOnline ?? false;
   const isCritical = alarm.severity === 'critical';
 
   const acknowledgeItem: MenuItem = {

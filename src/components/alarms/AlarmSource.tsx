@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../api/alarms';
-import { useAlarmBot } from '../../hooks/alarms/useAlarmBot';
+import { useBot } from '../../hooks/bots/useBots';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOffline } from '../../hooks/useConnection';
 import { Avatar, ListRow, Surface } from '../ui';
@@ -15,7 +15,7 @@ interface AlarmSourceProps {
 export function AlarmSource({ alarm, cardTitle }: AlarmSourceProps) {
   const { t } = useTranslation('alarms');
   const navigation = useAppNavigation();
-  const bot = useAlarmBot(alarm);
+  const bot = useBot(alarm.ecosystemId, alarm.botId);
   const isOffline = useIsOffline();
   const { cardId, botName, conversationId } = alarm;
 

@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +52,7 @@ export function CardTemplateEditor({ editor }: CardTemplateEditorProps) {
   const { rows, setRows } = useEditorRows(editor, section);
   const staleOptions = [...new Set([...STALE_AFTER_SECONDS, draft.staleAfterSeconds])]
     .sort((first, second) => first - second)
-    .map((value) => ({ value, label: formatDuration(value * 1000) }));
+    .map((value) => ({ value, label: formatDuration(value * millisecondsInSecond) }));
 
   function deleteRow(row: EditorRow) {
     setRows(rows.filter(({ key }) => key !== row.key));

@@ -1,6 +1,6 @@
 import type { EditorTarget } from '../../hooks/cardTemplates/useEditorRows';
 import type { CardTemplateEditorState } from '../../hooks/cardTemplates/useCardTemplateEditor';
-import { replaceItem } from '../../utils/cardTemplates/replaceItem';
+import { upsertItem } from '../../utils/upsertItem';
 import { ActionDefinitionSheet } from './ActionDefinitionSheet';
 import { FieldSheet } from './FieldSheet';
 
@@ -21,7 +21,7 @@ export function EditorSheet({ editor, target, onClose }: EditorSheetProps) {
         field={field}
         usedKeys={fields.filter((other) => other !== field).map(({ key }) => key)}
         onSave={(saved) => {
-          editor.setFields(replaceItem(fields, field, saved));
+          editor.setFields(upsertItem(fields, saved, (other) => other === field));
           onClose();
         }}
         onClose={onClose}
@@ -34,7 +34,7 @@ export function EditorSheet({ editor, target, onClose }: EditorSheetProps) {
       action={action}
       usedIds={actions.filter((other) => other !== action).map(({ id }) => id)}
       onSave={(saved) => {
-        editor.setActions(replaceItem(actions, action, saved));
+        editor.setActions(upsertItem(actions, saved, (other) => other === action));
         onClose();
       }}
       onClose={onClose}

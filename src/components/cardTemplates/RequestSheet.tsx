@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CardTemplate, TemplateCard } from '../../api/cardTemplates';
 import { getServerUrl } from '../../api/serverAddress';
 import { useSession } from '../../hooks/session/useSession';
-import { buildReadingsRequest } from '../../utils/cardTemplates/samples';
+import { buildReadingsRequest } from '../../utils/cardTemplates/buildReadingsRequest';
 import { Button, CodeBlock, Sheet } from '../ui';
 
 interface RequestSheetProps {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { AlarmRule } from '../../api/cards';
 import { RULE_DIRECTIONS, RULE_SEVERITIES } from '../../hooks/cardTemplates/useRuleForm';
 import { spacing } from '../../theme';
-import { replaceItem } from '../../utils/cardTemplates/replaceItem';
 import { useFormatter } from '../../utils/formatter';
+import { upsertItem } from '../../utils/upsertItem';
 import { Button, Field, Icon, IconButton, ListRow, statusIcons, Surface } from '../ui';
 import { RuleSheet } from './RuleSheet';
 
@@ -28,7 +28,7 @@ export function RuleList({ ecosystemId, rules, fieldLabel, unit, onChange }: Rul
   const editedRule = editing?.index === undefined ? undefined : rules[editing.index];
 
   function saveRule(rule: AlarmRule) {
-    onChange(replaceItem(rules, editedRule, rule));
+    onChange(upsertItem(rules, rule, (other) => other === editedRule));
     setEditing(null);
   }
 

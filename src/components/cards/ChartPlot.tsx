@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +28,7 @@ interface ChartPlotProps {
 }
 
 const TICK_LABEL_WIDTH = 64;
-const MAX_CLOCK_AXIS_SPAN_MS = 2 * 24 * 60 * 60_000;
+const MAX_CLOCK_AXIS_SPAN_MS = 2 * millisecondsInDay;
 
 function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: ChartPlotProps) {
   const { t } = useTranslation('cards');

@@ -9,7 +9,7 @@ import type { Message, MessageCommand } from '../../api/messages';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useNow } from '../../hooks/useNow';
-import { isOwnMessage } from '../../utils/chat/streamRows';
+import { isOwnMessage } from '../../utils/chat/isOwnMessage';
 import { addressCommandTo } from '../../utils/chat/suggestions';
 import { StatusLine } from './StatusLine';
 

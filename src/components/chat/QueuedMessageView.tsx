@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ApiError } from '../../api/apiError';
+import { restoreApiError } from '../../api/apiError';
 import { useMessageActions } from '../../hooks/chat/useMessageActions';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { QueuedMessage } from '../../stores/sendQueueStore';
@@ -19,7 +19,7 @@ interface QueuedMessageProps {
 
 function getRefusalReason({ error }: QueuedMessage): string | undefined {
   if (!error || error.code === 'command_expired') return undefined;
-  return getErrorMessage(new ApiError({ ...error, message: `Sending failed with code ${error.code}` }));
+  return getErrorMessage(restoreApiError(error));
 }
 
 function QueueStatus({ queued }: QueuedMessageProps) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { Conversation } from '../../api/conversations';
-import { sortByActivity } from '../../hooks/conversations/useConversations';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
+import { sortByActivity } from '../../utils/conversations/activity';
 import { Icon, ListRow } from '../ui';
 import { ConversationRow } from './ConversationRow';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Conversation } from '../../api/conversations';
 import { useDraft } from '../../hooks/chat/useDraft';
 import { useUnsentMessage } from '../../hooks/chat/useUnsentMessage';
-import { getActivityTime } from '../../hooks/conversations/useConversations';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { getDraftKey } from '../../stores/draftStore';
 import { getDraftPreview, getMessagePreview, getQueuedPreview } from '../../utils/chat/messagePreview';
+import { getActivityTime } from '../../utils/conversations/activity';
 import { Text } from '../ui';
 import { InboxRow } from './InboxRow';
 

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useNow } from '../../hooks/useNow';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { useFormatter } from '../../utils/formatter';
@@ -12,12 +12,7 @@ const RECONNECTING_DELAY_MS = 1_500;
 
 function ReconnectingStrip() {
   const { t } = useTranslation('navigation');
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), RECONNECTING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(RECONNECTING_DELAY_MS);
 
   return isVisible ? (
     <Banner variant="strip" icon="sync-outline" message={t('connection.reconnecting')} />

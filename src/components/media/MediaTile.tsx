@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -17,12 +16,10 @@ interface MediaTileProps {
   onLongPress?: () => void;
   /** Must give the tile its size, so that nothing moves when the image arrives. */
   style?: StyleProp<ViewStyle>;
-  /** Drawn over the preview. */
-  children?: ReactNode;
 }
 
 /** The preview of a photo or video, which opens the full-screen viewer. */
-export function MediaTile({ media, gallery = [media], onLongPress, style, children }: MediaTileProps) {
+export function MediaTile({ media, gallery = [media], onLongPress, style }: MediaTileProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
 
@@ -49,7 +46,6 @@ export function MediaTile({ media, gallery = [media], onLongPress, style, childr
       ) : (
         <MediaImage media={media} style={StyleSheet.absoluteFill} />
       )}
-      {children}
     </Pressable>
   );
 }

@@ -10,12 +10,11 @@ interface CodeBlockProps {
   code: string;
   label?: string;
   copyLabel?: string;
-  copyVariant?: 'inverse' | 'secondary';
   /** Identifies the text element that holds `code`. */
   testID?: string;
 }
 
-export function CodeBlock({ code, label, copyLabel, copyVariant = 'inverse', testID }: CodeBlockProps) {
+export function CodeBlock({ code, label, copyLabel, testID }: CodeBlockProps) {
   const { t } = useTranslation('ui');
   return (
     <Surface>
@@ -26,7 +25,7 @@ export function CodeBlock({ code, label, copyLabel, copyVariant = 'inverse', tes
       <Button
         label={copyLabel ?? t('clipboard.copy')}
         icon="copy-outline"
-        variant={copyVariant}
+        variant="inverse"
         size="regular"
         onPress={() => copyText(code)}
       />

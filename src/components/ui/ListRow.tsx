@@ -5,10 +5,7 @@ import { createThemedStyles, opacities, sizes, spacing, type FontWeight, type Te
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface ListRowProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'aria-selected' | 'testID'
-> {
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'testID'> {
   title: string;
   subtitle?: string;
   /** A plain leading icon. Use `leading` for an Avatar. */

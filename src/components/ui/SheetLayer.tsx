@@ -1,6 +1,8 @@
-import { useEffect, useId, useState, type Ref } from 'react';
-import { AccessibilityInfo, View, type ViewProps } from 'react-native';
+import { useEffect, useId, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
+
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 /** The topmost sheet is last. */
 const useOpenSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
@@ -16,18 +18,6 @@ export function useOpenSheetId(): string {
   }, [sheetId]);
 
   return sheetId;
-}
-
-function useIsScreenReaderEnabled(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    void AccessibilityInfo.isScreenReaderEnabled().then((isOn) => isOn && setIsEnabled(true));
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
-    return () => subscription.remove();
-  }, []);
-
-  return isEnabled;
 }
 
 interface SheetLayerProps extends ViewProps {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { showSaveFailure } from '../../hooks/workflows/useRunEditor';
+import { showSaveFailure } from '../../hooks/workflows/showSaveFailure';
 import { navigateInEcosystem, navigationRef } from '../../navigation/navigationRef';
 import { listRunDrafts } from '../../stores/runDraftStore';
 import { recoverInterruptedPick } from '../../sync/workflows/draftEdits';

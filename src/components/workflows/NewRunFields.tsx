@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { workflowLimits } from '../../api/workflowTemplates';
-import { sortByActivity, useConversations } from '../../hooks/conversations/useConversations';
+import { useConversations } from '../../hooks/conversations/useConversations';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { useAssetSuggestions } from '../../hooks/workflows/useAssetSuggestions';
 import type { NewRunFormState, NewRunSource } from '../../hooks/workflows/useNewRunForm';
-import { useAssetSuggestions } from '../../hooks/workflows/useNewRunSource';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { spacing } from '../../theme';
+import { sortByActivity } from '../../utils/conversations/activity';
 import { ControlledTextField, FilterChip, SelectField } from '../ui';
 
 interface NewRunFieldsProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { workflowLimits } from '../../api/workflowTemplates';
 import { useMediaPicker } from '../../hooks/media/useMediaPicker';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import type { StepEditor } from '../../hooks/workflows/stepEditor';
 import type { PickerSource } from '../../utils/mediaPicker';
 import type { StepPhoto } from '../../utils/workflows/answers';
 import { PermissionSheet } from '../media/PermissionSheet';

@@ -6,7 +6,7 @@ import type { Run } from '../../api/runs';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
-import { useRunProgress } from '../../hooks/workflows/useRun';
+import { useRunProgress } from '../../hooks/workflows/useRunProgress';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';

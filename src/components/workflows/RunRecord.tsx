@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Run } from '../../api/runs';
-import { useRunProgress } from '../../hooks/workflows/useRun';
+import { useRunProgress } from '../../hooks/workflows/useRunProgress';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { spacing } from '../../theme';
 import { EMPTY_ANSWER, toStepAnswer } from '../../utils/workflows/answers';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Run } from '../../api/runs';
-import { useRunProgress } from '../../hooks/workflows/useRun';
+import { useRunProgress } from '../../hooks/workflows/useRunProgress';
 import { isRunOpen } from '../../utils/workflows/runs';
 import { Chip, statusIcons } from '../ui';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Step } from '../../api/workflowTemplates';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import type { StepEditor } from '../../hooks/workflows/stepEditor';
 import { getCheckedItems, type StepAnswer } from '../../utils/workflows/answers';
 import { PhotoInput } from './PhotoInput';
 import { ReadingInput } from './ReadingInput';

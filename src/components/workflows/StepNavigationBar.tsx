@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Step } from '../../api/workflowTemplates';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import type { StepEditor } from '../../hooks/workflows/stepEditor';
 import { spacing } from '../../theme';
 import { playHaptic } from '../../utils/haptics';
 import { findAnswerError } from '../../utils/workflows/answers';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import type { StepEditor } from '../../hooks/workflows/stepEditor';
 import { spacing } from '../../theme';
 import { EMPTY_ANSWER, isOutOfRange } from '../../utils/workflows/answers';
 import { Button, SectionLabel, Text, TextField } from '../ui';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { Step } from '../../api/workflowTemplates';
-import type { StepEditor } from '../../hooks/workflows/useRunEditor';
+import type { StepEditor } from '../../hooks/workflows/stepEditor';
 import { AppScreen } from '../layout/AppScreen';
 import { ScreenScrollView, type HeaderAction } from '../ui';
 import { ReviewView } from './ReviewView';

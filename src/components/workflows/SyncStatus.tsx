@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '../../api/apiError';
+import { restoreApiError } from '../../api/apiError';
 import type { Run } from '../../api/runs';
-import { useRunProgress } from '../../hooks/workflows/useRun';
-import { showSaveFailure } from '../../hooks/workflows/useRunEditor';
+import { showSaveFailure } from '../../hooks/workflows/showSaveFailure';
+import { useRunProgress } from '../../hooks/workflows/useRunProgress';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { retryDelivery } from '../../sync/workflows/draftWorker';
 import { needsUpload } from '../../utils/workflows/answers';
@@ -20,7 +20,7 @@ export function SyncStatus({ run }: { run: Run }) {
   const uploadCount = answers.flatMap(({ photos }) => photos).filter(needsUpload).length;
 
   if (draft.error) {
-    const reason = getErrorMessage(new ApiError({ ...draft.error, message: 'The draft was refused' }));
+    const reason = getErrorMessage(restoreApiError(draft.error));
     const retry = () => void retryDelivery(run.id).catch(showSaveFailure);
     return (
       <Banner

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
 import type { WorkflowTemplateEditorState } from '../../hooks/workflows/useWorkflowTemplateEditor';
 import { spacing } from '../../theme';
+import { upsertItem } from '../../utils/upsertItem';
 import { createStep, STEP_TYPES } from '../../utils/workflows/steps';
 import { Banner, Button, MenuSheet, ReorderableList, showToast, type MenuItem } from '../ui';
 import { stepIcons } from './stepIcons';
@@ -26,11 +27,7 @@ export function TemplateSteps({ editor: { steps, updateSteps }, header, footer }
   const [editedStep, setEditedStep] = useState<Step | null>(null);
 
   function saveStep(saved: Step) {
-    updateSteps((current) =>
-      current.some(({ id }) => id === saved.id)
-        ? current.map((step) => (step.id === saved.id ? saved : step))
-        : [...current, saved],
-    );
+    updateSteps((current) => upsertItem(current, saved, ({ id }) => id === saved.id));
     setEditedStep(null);
   }
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getAlarmReportQuery, downloadAlarmCsv } from '../../api/alarmReport';
 import { getServerNow } from '../../api/serverClock';
 import { showErrorToast } from '../../components/ui';
-import { isLanguage } from '../../i18n/languages';
+import { toLanguage } from '../../i18n/languages';
 import { reportError } from '../../services/reportError';
 import { getServices } from '../../services/services';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
@@ -17,7 +17,7 @@ export function useAlarmReport(dayCount: number) {
 
   async function shareCsv() {
     const date = formatISO(getServerNow(), { representation: 'date' });
-    const language = isLanguage(i18n.language) ? i18n.language : 'en';
+    const language = toLanguage(i18n.language);
     try {
       const content = await downloadAlarmCsv(ecosystem.id, dayCount, language);
       await getServices().fileSharing.shareCsv(t('report.fileName', { date, dayCount }), content);

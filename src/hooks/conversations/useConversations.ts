@@ -1,18 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getConversationsQuery, type Conversation, type ConversationKind } from '../../api/conversations';
+import { getConversationsQuery, type ConversationKind } from '../../api/conversations';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
-
-export function getActivityTime(conversation: Conversation): string {
-  return conversation.lastMessage?.createdAt ?? conversation.createdAt;
-}
-
-/** Returns a sorted copy, latest activity first. */
-export function sortByActivity(conversations: readonly Conversation[]): Conversation[] {
-  return [...conversations].sort(
-    (first, second) => Date.parse(getActivityTime(second)) - Date.parse(getActivityTime(first)),
-  );
-}
 
 /**
  * The user's chats and topics, in no order, kept current by socket events. Sort them outside `select`: its

@@ -1,13 +1,15 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { getSearchQuery, type Conversation } from '../../api/conversations';
 import type { Message } from '../../api/messages';
+import { sortByActivity } from '../../utils/conversations/activity';
 import { matchesSearch, splitSearchWords } from '../../utils/textSearch';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
-import { sortByActivity, useConversations } from './useConversations';
+import { useConversations } from './useConversations';
 
-const TYPING_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 const MAX_CONVERSATION_RESULTS = 20;
 
 export type SearchRow =
@@ -37,11 +39,7 @@ function buildRows(conversations: Conversation[], messages: Message[], searchTex
 /** Titles are matched in the cached list, so they are found offline and stay live; messages come from the server. */
 export function useSearch(typedText: string) {
   const ecosystemId = useCurrentEcosystem().id;
-  const [searchText, setSearchText] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(typedText.trim()), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [typedText]);
+  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
 
   const hasSearchWords = splitSearchWords(searchText).length > 0;
   const conversations = useConversations(ecosystemId);

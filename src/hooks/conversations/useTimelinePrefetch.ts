@@ -4,8 +4,8 @@ import type { Conversation } from '../../api/conversations';
 import { queryClient } from '../../api/queryClient';
 import { getTimelineQuery } from '../../api/timelines';
 import { getLastMessageTime } from '../../sync/conversationCache';
+import { sortByActivity } from '../../utils/conversations/activity';
 import { useIsLive } from '../useConnection';
-import { sortByActivity } from './useConversations';
 
 /** Their timelines must leave room for other queries in the bounded cache. */
 const MAX_PREFETCH_COUNT = 15;

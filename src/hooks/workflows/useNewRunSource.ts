@@ -2,12 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getAlarmQuery } from '../../api/alarms';
 import { getMessageQuery } from '../../api/messages';
-import { getAssetsQuery } from '../../api/runs';
-import { matchesSearch } from '../../utils/textSearch';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { usePublishedTemplates } from './useTemplates';
-
-const MAX_SUGGESTION_COUNT = 8;
 
 /** Loads the templates and what the run starts from, as one query for a `QueryBoundary`. */
 export function useNewRunSource(alarmId: string | undefined, messageId: string | undefined) {
@@ -27,10 +23,4 @@ export function useNewRunSource(alarmId: string | undefined, messageId: string |
       ? { templates: startableTemplates, alarm: alarm.data, message: message.data }
       : undefined;
   return { data, error, fetchStatus, refetch };
-}
-
-export function useAssetSuggestions(typedText: string): string[] {
-  const { data: assets = [] } = useQuery(getAssetsQuery(useCurrentEcosystem().id));
-  if (assets.includes(typedText.trim())) return [];
-  return assets.filter((asset) => matchesSearch(asset, typedText)).slice(0, MAX_SUGGESTION_COUNT);
 }

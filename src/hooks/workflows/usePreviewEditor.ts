@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { EMPTY_ANSWER, type StepAnswer, type StepAnswers } from '../../utils/workflows/answers';
-import type { StepEditor } from './useRunEditor';
+import type { StepEditor } from './stepEditor';
 
 /** Holds the answers of a template preview in memory. */
 export function usePreviewEditor(onFinish: () => void): StepEditor {

@@ -1,12 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { queryClient } from '../../api/queryClient';
-import { getOpenRunsQuery, getRunQuery, type Run } from '../../api/runs';
-import { useRunDraftStore } from '../../stores/runDraftStore';
-import { findFirstInvalidStepIndex, mergeAnswers } from '../../utils/workflows/answers';
-import { canAnswerRun } from '../../utils/workflows/runs';
+import { getOpenRunsQuery, getRunQuery } from '../../api/runs';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
-import { useCurrentUser } from '../session/useSession';
 
 /** Until the run has loaded, and offline, an open one comes from the cached list. */
 export function useRun(runId: string) {
@@ -16,21 +12,4 @@ export function useRun(runId: string) {
     initialData: () => queryClient.getQueryData(listKey)?.find(({ id }) => id === runId),
     initialDataUpdatedAt: 0,
   });
-}
-
-/** The run as it stands on this phone: for its assignee, with the answers that are not delivered yet. */
-export function useRunProgress(run: Run) {
-  const draft = useRunDraftStore((state) => state.drafts[run.id]);
-  const isAssignee = canAnswerRun(run, useCurrentUser().id);
-  const answers = mergeAnswers(run, isAssignee ? draft?.answers : undefined);
-  // A refusal reopens the steps, because repeating the same request may never succeed.
-  const isWaitingToSync = isAssignee && draft?.needsCompletion === true && draft.error === null;
-
-  return {
-    draft,
-    answers,
-    validStepCount: findFirstInvalidStepIndex(run.steps, answers),
-    isWaitingToSync,
-    canAnswer: isAssignee && !isWaitingToSync,
-  };
 }

@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 
 import type { Run } from '../../api/runs';
-import { showToast } from '../../components/ui';
-import { i18n } from '../../i18n';
-import { reportError } from '../../services/reportError';
 import {
   addPhotos,
   editAnswer,
@@ -13,25 +10,9 @@ import {
   removePhoto,
 } from '../../sync/workflows/draftEdits';
 import type { PickedMedia } from '../../utils/localMedia';
-import type { StepAnswer, StepAnswers, StepPhoto } from '../../utils/workflows/answers';
-import { useRunProgress } from './useRun';
-
-/** The state and the actions behind the steps of a run or of a preview. */
-export interface StepEditor {
-  answers: StepAnswers;
-  /** The step count stands for the review. */
-  stepIndex: number;
-  showStep: (stepIndex: number) => void;
-  changeAnswer: (stepId: string, changes: Partial<StepAnswer>) => void;
-  addPhotos: (stepId: string, pickPhotos: () => Promise<PickedMedia[]>) => Promise<void>;
-  removePhoto: (stepId: string, photo: StepPhoto) => void;
-  finish: () => void;
-}
-
-export function showSaveFailure(error: unknown): void {
-  reportError(error, 'Storing the draft of a run');
-  showToast(i18n.t('workflows:run.saveFailed'), { tone: 'critical' });
-}
+import { showSaveFailure } from './showSaveFailure';
+import type { StepEditor } from './stepEditor';
+import { useRunProgress } from './useRunProgress';
 
 function reportSaveFailure(save: Promise<void>): void {
   save.catch(showSaveFailure);

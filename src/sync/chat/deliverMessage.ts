@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isRetryableError } from '../../api/apiError';
+import { hasErrorCode, isRefusal } from '../../api/apiError';
 import { uploadMedia } from '../../api/media';
 import { postMessage, type Message } from '../../api/messages';
 import { getServerNow } from '../../api/serverClock';
@@ -12,6 +12,7 @@ import {
   type QueuedMessage,
 } from '../../stores/sendQueueStore';
 import { getSession } from '../../stores/sessionStore';
+import { isOwnMessage } from '../../utils/chat/isOwnMessage';
 import { EPOCH } from '../../utils/chat/timeline';
 import { deleteLocalMedia, type LocalMedia } from '../../utils/localMedia';
 import { expireCommand, isUnsentCommand } from './commandExpiry';
@@ -30,7 +31,7 @@ export async function removeFromQueue(clientId: string): Promise<void> {
 /** Caches a message from a response or an event, and drops its queued copy. */
 export function receiveMessage(message: Message): void {
   cacheMessage(message);
-  if (message.senderType === 'user' && message.senderId === getSession()?.user.id) {
+  if (isOwnMessage(message, getSession()?.user.id)) {
     runInBackground(removeFromQueue(message.clientId), 'Removing a sent message from the queue');
   }
 }
@@ -87,7 +88,7 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
     }));
     return { kind: 'retry', error };
   }
-  if (error instanceof ApiError && !isRetryableError(error)) {
+  if (isRefusal(error)) {
     await updateQueuedMessage(clientId, () => ({
       state: 'failed',
       error: { code: error.code, status: error.status },

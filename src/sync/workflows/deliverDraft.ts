@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode, isRetryableError } from '../../api/apiError';
+import { hasErrorCode, isRefusal } from '../../api/apiError';
 import { uploadMedia } from '../../api/media';
 import { completeRun, fetchRun, saveAnswers, startRun, type Run } from '../../api/runs';
 import { updateRunDraft, type RunDraft } from '../../stores/runDraftStore';
@@ -15,10 +15,6 @@ import { cacheRun } from './runCache';
 /** With these codes the run has moved on, and the server's state wins over the phone's. */
 const SUPERSEDED_CODES = ['run_cancelled', 'run_completed', 'run_not_assignee', 'run_incomplete'];
 const REFUSED_FILE_CODES = ['file_missing', 'media_too_large', 'media_unsupported'];
-
-export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && !isRetryableError(error);
-}
 
 function updateAnswers(runId: string, update: (answer: LocalAnswer) => LocalAnswer) {
   return updateRunDraft(runId, ({ answers }) => ({

@@ -1,8 +1,8 @@
-import { hasErrorCode } from '../../api/apiError';
+import { hasErrorCode, isRefusal } from '../../api/apiError';
 import { reportError, runInBackground } from '../../services/reportError';
 import { findRunDraft, hasUnsentWork, updateRunDraft } from '../../stores/runDraftStore';
 import { getRetryDelayMs } from '../../utils/retryDelay';
-import { deliverNextPart, isRefusal } from './deliverDraft';
+import { deliverNextPart } from './deliverDraft';
 import { discardUndeliverableDraft } from './runCache';
 
 /** Delivers one run's draft, one request at a time. */

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import type { AlarmRule, CardField, CardFieldDefinition, FieldHistory } from '../../api/cards';
 
 const DEFAULT_SPAN = 100;
@@ -22,7 +24,8 @@ export function createSampleField(field: CardFieldDefinition): CardField {
 }
 
 export function createSampleHistory(fieldKey: string): FieldHistory {
-  const getTime = (index: number) => new Date(index * SAMPLE_BUCKET_SECONDS * 1000).toISOString();
+  const getTime = (index: number) =>
+    new Date(index * SAMPLE_BUCKET_SECONDS * millisecondsInSecond).toISOString();
   const points = Array.from({ length: SAMPLE_POINT_COUNT }, (_point, index) => {
     const average = index / 3 + Math.sin(index);
     return { time: getTime(index), min: average, max: average, average };
@@ -34,22 +37,4 @@ export function createSampleHistory(fieldKey: string): FieldHistory {
     bucketSeconds: SAMPLE_BUCKET_SECONDS,
     segments: [points],
   };
-}
-
-/** `encodeURIComponent` leaves "!", which a shell expands inside double quotes. */
-function encodeFormText(text: string): string {
-  return encodeURIComponent(text).replaceAll('!', '%21');
-}
-
-/** The shell command that sends one value per field. */
-export function buildReadingsRequest(url: string, cardKey: string, fields: CardFieldDefinition[]): string {
-  const parameters = [
-    `cardKey=${encodeFormText(cardKey)}`,
-    ...fields.map((field) => `${encodeFormText(field.key)}=${encodeFormText(String(getSampleValue(field)))}`),
-  ];
-  return [
-    `curl "${url}"`,
-    '-H "Authorization: Bearer $SHIFTWIRE_BOT_SECRET"',
-    ...parameters.map((parameter) => `-d "${parameter}"`),
-  ].join(' \\\n  ');
 }

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import type { Card, CardField } from '../../api/cards';
 
 export type Liveness =
@@ -17,7 +19,9 @@ export function isUnanswered({ status, reportedAt }: CardField): boolean {
 
 export function isStale(field: CardField, staleAfterSeconds: number, nowMs: number): boolean {
   if (field.measuredAt === null) return false;
-  return isUnanswered(field) || nowMs - Date.parse(field.measuredAt) > staleAfterSeconds * 1000;
+  return (
+    isUnanswered(field) || nowMs - Date.parse(field.measuredAt) > staleAfterSeconds * millisecondsInSecond
+  );
 }
 
 /** Names the first broken link on the way from the machine to this phone, starting at the phone. */

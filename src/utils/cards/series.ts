@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import type { CardField, FieldHistory } from '../../api/cards';
 import { getNumericValue } from './fields';
 
@@ -42,7 +44,8 @@ export function buildSeries(history: FieldHistory, liveValue?: LiveValue): Serie
 
   const { time, value, staleAfterSeconds } = liveValue;
   const point = { time, min: value, max: value, average: value };
-  if (time - lastTime > (history.bucketSeconds + staleAfterSeconds) * 1000) segments.push([point]);
+  if (time - lastTime > (history.bucketSeconds + staleAfterSeconds) * millisecondsInSecond)
+    segments.push([point]);
   else lastSegment.push(point);
   return { from, to: Math.max(to, time), segments };
 }

@@ -1,5 +1,5 @@
 import type { Conversation } from '../../api/conversations';
-import { isOwnMessage } from './streamRows';
+import { isOwnMessage } from './isOwnMessage';
 import type { Timeline } from './timeline';
 
 type ReadState = Pick<Conversation, 'lastReadAt' | 'unreadCount' | 'lastMessage'>;

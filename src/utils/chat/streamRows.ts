@@ -2,6 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Message } from '../../api/messages';
 import type { QueuedMessage } from '../../stores/sendQueueStore';
+import { isOwnMessage } from './isOwnMessage';
 import { startsAfter } from './timeline';
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;
@@ -33,10 +34,6 @@ export interface StreamInput {
   /** The new-messages line precedes the first message from someone else after this time. */
   unreadAfter: string | null;
   hasOlder: boolean;
-}
-
-export function isOwnMessage(message: Message, userId: string): boolean {
-  return message.senderType === 'user' && message.senderId === userId;
 }
 
 function getLayout(message: Message, userId: string): MessageLayout {
