@@ -31,7 +31,7 @@ const MAX_FOOTER_HEIGHT_FRACTION = 0.35;
 export function CardDetail({ card }: CardDetailProps) {
   const { t } = useTranslation('cards');
   const { formatAgo } = useFormatter();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
   const nowMs = useNow();
   const liveness = useLiveness(card, nowMs);
   const actionsState = useCardActions(card, liveness === 'botRevoked', nowMs);
@@ -41,7 +41,7 @@ export function CardDetail({ card }: CardDetailProps) {
   const isInterrupted = liveness === 'botOffline' || liveness === 'machineSilent' || liveness === 'stale';
   const isExplained = isInterrupted || liveness === 'waiting' || liveness === 'botRevoked';
   const subtitle = liveness === 'static' ? t('updated', { age }) : t(`liveness.${liveness}`);
-  const fitsHeader = card.title.length * HEADER_CHARACTER_WIDTH <= windowWidth - HEADER_BUTTONS_WIDTH;
+  const fitsHeader = card.title.length * HEADER_CHARACTER_WIDTH * fontScale <= windowWidth - HEADER_BUTTONS_WIDTH;
   const hasHiddenActions =
     liveness !== 'botRevoked' && card.actions.length > 0 && actionsState.actions.length === 0;
 

@@ -40,9 +40,9 @@ export const bots: typeof english = {
     firstContact: '{{name}} hat sich zum ersten Mal gemeldet.',
     saved: 'Schlüssel ist gespeichert',
     leave: {
-      title: 'Ohne Schlüssel verlassen?',
+      title: 'Ohne den Schlüssel schließen?',
       message: 'Er kann nicht erneut angezeigt werden. Ohne Kopie müssen Sie ihn ersetzen.',
-      confirm: 'Verlassen',
+      confirm: 'Trotzdem schließen',
       cancel: 'Zurück zum Schlüssel',
     },
   },
@@ -137,9 +137,9 @@ export const bots: typeof english = {
     bot_name_taken: 'Ein anderer Bot hat bereits diesen Namen.',
     bot_revoked: 'Dieser Bot wurde gesperrt.',
     no_bot_in_chat: 'Kein Bot in diesem Chat',
-    command_expired: 'Nicht gesendet: Es kam zu spät an, um sicher ausgeführt zu werden.',
+    command_expired: 'Nicht gesendet: Für eine sichere Ausführung war es zu spät.',
     action_in_progress: 'Diese Aktion läuft bereits.',
-    action_unavailable: 'Aktionen gehen nur aus einem Chat mit Ihnen, dem Bot und dieser Karte.',
+    action_unavailable: 'Aktionen sind nur in einem Chat mit dem Bot möglich, der diese Karte enthält.',
     card_read_only: 'Diese Karte ist nur lesbar.',
   },
 };

@@ -22,7 +22,7 @@ export const entry: typeof english = {
     ecosystemNameLength: 'Verwenden Sie {{minimum}} bis {{maximum}} Zeichen.',
   },
   signIn: {
-    tagline: 'Ihre Leute und Ihre Maschinen,\nin einem Gespräch.',
+    tagline: 'Ihr Team und Ihre Maschinen\nin einem Gespräch.',
     submit: 'Anmelden',
     useInviteCode: 'Ich habe einen Einladungscode',
     failedHint: 'Prüfen Sie Benutzer-ID und Passwort.',

@@ -78,14 +78,14 @@ export const members: typeof english = {
     added: '{{name}} ist jetzt Mitglied.',
     existing: {
       title: 'Diese Person hinzufügen?',
-      message: 'Dieses Konto gibt es schon. Es kommt sofort als {{role}} zu {{ecosystem}}.',
+      message: 'Dieses Konto gibt es schon. Es wird sofort als {{role}} zu {{ecosystem}} hinzugefügt.',
     },
   },
   code: {
     leave: {
-      question: 'Ohne den Code verlassen?',
+      question: 'Ohne den Code schließen?',
       message: 'Er kann nicht erneut angezeigt werden. Sie können einen neuen ausstellen.',
-      confirm: 'Verlassen',
+      confirm: 'Trotzdem schließen',
     },
     instruction:
       'Geben Sie diese Angaben weiter. Die Person tippt in der App auf „{{button}}“ und wählt ein Passwort.',

@@ -9,7 +9,7 @@ export const navigation: typeof english = {
   settings: 'Einstellungen',
   adminHeading: 'Verwaltung',
   drawer: {
-    inbox: 'Eingang',
+    inbox: 'Posteingang',
     alarmReport: 'Alarmbericht',
     members: 'Mitglieder',
     bots: 'Bots',

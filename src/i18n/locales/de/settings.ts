@@ -8,8 +8,8 @@ export const settings: typeof english = {
     hint: 'Diesen Namen sehen die anderen in all Ihren Ökosystemen.',
     required: 'Geben Sie Ihren Namen ein.',
   },
-  language: { title: 'Sprache', hint: 'Für die App und Ihre Mitteilungen.', system: 'Wie Telefon' },
-  theme: { title: 'Design', system: 'Wie Telefon', light: 'Hell', dark: 'Dunkel' },
+  language: { title: 'Sprache', hint: 'Für die App und Ihre Mitteilungen.', system: 'Automatisch' },
+  theme: { title: 'Design', system: 'Automatisch', light: 'Hell', dark: 'Dunkel' },
   password: {
     title: 'Passwort ändern',
     current: 'Aktuelles Passwort',
