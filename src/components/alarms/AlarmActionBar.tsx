@@ -8,6 +8,8 @@ import type { AlarmSheetKind } from './AlarmActionSheet';
 
 /** Fits the workflow button's label on two lines, which takes less height than another row of buttons. */
 const MIN_WORKFLOW_BUTTON_WIDTH = 128;
+/** The first button takes the row's free space; another one grows only on a line of its own. */
+const FIRST_BUTTON_FLEX_GROW = 100;
 
 interface AlarmActionBarProps {
   alarm: Alarm;
@@ -17,7 +19,10 @@ interface AlarmActionBarProps {
 export function AlarmActionBar({ alarm, onOpenSheet }: AlarmActionBarProps) {
   const [mainButton, ...otherButtons] = useAlarmButtons(alarm, onOpenSheet);
   const { fontScale } = useWindowDimensions();
-  const firstButtonStyle = { flexGrow: 1, flexBasis: MIN_WORKFLOW_BUTTON_WIDTH * fontScale };
+  const firstButtonStyle = {
+    flexGrow: FIRST_BUTTON_FLEX_GROW,
+    flexBasis: MIN_WORKFLOW_BUTTON_WIDTH * fontScale,
+  };
 
   return (
     <BottomBar>
@@ -30,7 +35,7 @@ export function AlarmActionBar({ alarm, onOpenSheet }: AlarmActionBarProps) {
               {...button}
               variant="secondary"
               size="regular"
-              style={index === 0 && firstButtonStyle}
+              style={index === 0 ? firstButtonStyle : styles.otherButton}
             />
           ))}
         </View>
@@ -39,4 +44,7 @@ export function AlarmActionBar({ alarm, onOpenSheet }: AlarmActionBarProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  otherButton: { flexGrow: 1 },
+});

@@ -110,6 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget + spacing.sm,
     marginTop: spacing.xs,
     marginHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
   },

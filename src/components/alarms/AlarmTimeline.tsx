@@ -7,7 +7,7 @@ import { useTimelineRows } from '../../hooks/alarms/useTimelineRows';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
-import { Icon, SectionLabel, Text } from '../ui';
+import { LineIcon, SectionLabel, Text } from '../ui';
 import { RunLink } from '../workflows/RunLink';
 
 interface AlarmTimelineProps {
@@ -25,7 +25,7 @@ export function AlarmTimeline({ alarm }: AlarmTimelineProps) {
       <SectionLabel>{t('timeline.title')}</SectionLabel>
       {rows.map((row) => (
         <View key={row.key} accessible={!row.run} style={styles.row}>
-          <Icon name={row.icon} tone={row.tone} />
+          <LineIcon name={row.icon} tone={row.tone} />
           <View style={styles.texts}>
             <Text variant="small">{row.text}</Text>
             {row.comment && (

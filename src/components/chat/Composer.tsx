@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useComposer, type ComposerOptions } from '../../hooks/chat/useComposer';
 import { runInBackground } from '../../services/reportError';
@@ -21,9 +21,21 @@ interface ComposerProps extends ComposerOptions {
 
 const MAX_VISIBLE_LINE_COUNT = 4;
 
+/** Makes one line as high as the buttons beside it, at every font scale. */
+function getInputSize(fontScale: number) {
+  const lineHeight = typography.body.lineHeight * Math.min(fontScale, maxFontScales.large);
+  const padding = (sizes.touchTarget - lineHeight) / 2;
+  return {
+    paddingTop: padding,
+    paddingBottom: padding,
+    maxHeight: lineHeight * MAX_VISIBLE_LINE_COUNT + 2 * padding,
+  };
+}
+
 export function Composer({ location, placeholder, ...options }: ComposerProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { inputColorProps } = useFieldStyles({});
   const inputRef = useRef<TextInput>(null);
   const { draft, problem, canSend, suggestions, setCaretIndex, chooseSuggestion, send } =
@@ -73,7 +85,7 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
           onSelectionChange={({ nativeEvent }) => setCaretIndex(nativeEvent.selection.end)}
           multiline
           maxFontSizeMultiplier={maxFontScales.large}
-          style={styles.input}
+          style={[styles.input, getInputSize(fontScale)]}
         />
         <IconButton
           icon="arrow-up"
@@ -110,10 +122,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignSelf: 'center',
     minWidth: 0,
-    maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT + spacing.xl,
     paddingHorizontal: spacing.xs,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
     color: colors.text.primary,
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -8,15 +8,16 @@ import {
 } from 'react-native';
 
 import { opacities, radii, sizes, spacing, typography, useTheme, type StatusTone } from '../../theme';
-import { Icon, statusIcons, type IconName } from './Icon';
+import { statusIcons, type IconName } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { useIosAnnouncement } from './useIosAnnouncement';
 
 /** With less room for the message, the action moves to its own line. */
 const MIN_MESSAGE_WIDTH = 150;
-const LINE_HEIGHT = typography.small.lineHeight;
+
 /** Makes one line of text as high as a touch target. */
-const LINE_PADDING = (sizes.touchTarget - LINE_HEIGHT) / 2;
+const LINE_PADDING = (sizes.touchTarget - typography.small.lineHeight) / 2;
 
 interface BannerProps {
   message: string;
@@ -49,8 +50,8 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, styles[variant], { backgroundColor: colors.tint[tone] }, style]}
     >
-      <View style={!isStrip && [styles.cardIcon, { height: LINE_HEIGHT * fontScale }]}>
-        <Icon name={icon} size={isStrip ? 'sm' : 'md'} tone={tone} />
+      <View style={!isStrip && styles.cardIcon}>
+        <LineIcon name={icon} size={isStrip ? 'sm' : 'md'} tone={tone} />
       </View>
       <View style={isStrip ? styles.stripContent : styles.cardContent}>
         <Text variant="small" tone={tone} style={messageStyle}>
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.md },
   card: { gap: spacing.md, borderRadius: radii.control },
   strip: { gap: spacing.sm, justifyContent: 'center' },
-  cardIcon: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: LINE_PADDING },
+  cardIcon: { alignSelf: 'flex-start', marginTop: LINE_PADDING },
   cardContent: {
     flex: 1,
     flexDirection: 'row',

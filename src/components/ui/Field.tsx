@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Icon, statusIcons } from './Icon';
+import { statusIcons } from './Icon';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { useIosAnnouncement } from './useIosAnnouncement';
 
@@ -37,7 +38,7 @@ export function Field({
       {children}
       {error ? (
         <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <Icon name={statusIcons.critical} size="sm" tone="critical" style={styles.errorIcon} />
+          <LineIcon name={statusIcons.critical} size="sm" tone="critical" />
           <Text variant="small" tone="critical" style={styles.errorText}>
             {error}
           </Text>
@@ -55,6 +56,5 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: spacing.sm - spacing.xxs },
   error: { flexDirection: 'row', gap: spacing.xs + spacing.xxs },
-  errorIcon: { marginTop: spacing.xxs },
   errorText: { flex: 1 },
 });

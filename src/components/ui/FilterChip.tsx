@@ -50,6 +50,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
   },
   pressed: { opacity: opacities.pressed },
   chip: {

@@ -24,6 +24,10 @@ interface ScreenHeaderProps {
   tone?: TextTone;
 }
 
+const TITLE_PROPS = { variant: 'heading', maxFontSizeMultiplier: maxFontScales.large } as const;
+/** A title with an icon states a status, and is smaller so that no word of it is truncated. */
+const STATUS_TITLE_PROPS = { weight: 'medium', maxFontSizeMultiplier: maxFontScales.fixed } as const;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -51,10 +55,9 @@ export function ScreenHeader({
           {titleIcon && <Icon name={titleIcon} tone={tone} />}
           <Text
             role="heading"
-            variant="heading"
+            {...(titleIcon ? STATUS_TITLE_PROPS : TITLE_PROPS)}
             tone={tone}
             numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.large}
             style={styles.title}
           >
             {title}

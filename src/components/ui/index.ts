@@ -23,6 +23,7 @@ export * from './FormRow';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCaption';
+export * from './LineIcon';
 export * from './ListRow';
 export * from './ListSectionLabel';
 export * from './ListSheet';

@@ -6,7 +6,7 @@ import type { Step } from '../../api/workflowTemplates';
 import { useWorkflowTexts } from '../../hooks/workflows/useWorkflowTexts';
 import { createThemedStyles, spacing } from '../../theme';
 import { findAnswerError, isOutOfRange, type StepAnswer } from '../../utils/workflows/answers';
-import { Icon, statusIcons, Text } from '../ui';
+import { LineIcon, statusIcons, Text } from '../ui';
 
 interface AnswerRowProps {
   step: Step;
@@ -31,7 +31,7 @@ export function AnswerRow({ step, answer, children, style }: AnswerRowProps) {
       testID={isFlagged ? 'flagged-step' : undefined}
       style={[styles.row, isFlagged && styles.flaggedRow, style]}
     >
-      <Icon name={statusIcons[tone]} tone={tone} />
+      <LineIcon name={statusIcons[tone]} tone={tone} />
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="small" tone="secondary" style={styles.label}>
