@@ -41,7 +41,8 @@ export function CardDetail({ card }: CardDetailProps) {
   const isInterrupted = liveness === 'botOffline' || liveness === 'machineSilent' || liveness === 'stale';
   const isExplained = isInterrupted || liveness === 'waiting' || liveness === 'botRevoked';
   const subtitle = liveness === 'static' ? t('updated', { age }) : t(`liveness.${liveness}`);
-  const fitsHeader = card.title.length * HEADER_CHARACTER_WIDTH * fontScale <= windowWidth - HEADER_BUTTONS_WIDTH;
+  const fitsHeader =
+    card.title.length * HEADER_CHARACTER_WIDTH * fontScale <= windowWidth - HEADER_BUTTONS_WIDTH;
   const hasHiddenActions =
     liveness !== 'botRevoked' && card.actions.length > 0 && actionsState.actions.length === 0;
 
