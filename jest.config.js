@@ -14,6 +14,9 @@ const packagesShippedUntranspiled = [
 ];
 
 function createProject(platform) {
+  // The preset's caller names no engine, for which Babel would compile for a JavaScript older than Hermes.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
+  const babelTransformer = ['babel-jest', { caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -21,8 +24,15 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${packagesShippedUntranspiled.join('|')})`],
+    transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${packagesShippedUntranspiled.join('|')})`,
+      // Large files that are plain CommonJS already.
+      '/react-native/Libraries/Renderer/implementations/',
+      '/expo/virtual/streams.js',
+    ],
+    // Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Object', 'Array', 'Error', 'Math'],
     moduleNameMapper: {
       // Jest has no XMLHttpRequest, so requests reach the fake server through axios's Node adapter.
       '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
@@ -34,4 +44,4 @@ function createProject(platform) {
 }
 
 // With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
+module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 300_000 };

@@ -8,7 +8,13 @@ import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });
+// With a cold cache, a wait includes the time that Babel takes to transform the modules that load lazily.
+configure({ asyncUtilTimeout: 90_000 });
+
+// React captures a stack trace for every element, and reads the clock for every component. Jest's defaults
+// make both slow: 100 frames, and a mock that records each call.
+Error.stackTraceLimit = 10;
+performance.now = () => Date.now();
 
 const ignoredLogMessages = [
   // Responses and events from the fake server arrive outside act(), so tests wait with findBy and waitFor.
