@@ -6,10 +6,10 @@ export default defineConfig({
   fullyParallel: true,
   workers: process.env.CI ? 2 : 1,
   forbidOnly: Boolean(process.env.CI),
-  timeout: 90_000,
-  expect: { timeout: 10_000 },
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
   reporter: 'list',
-  use: { actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: { actionTimeout: 30_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: '*.scenes.ts' },

@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/curl/**', 'test/faults/**'],
     globalSetup: 'test/support/global-setup.ts',
+    isolate: false,
+    setupFiles: 'test/support/reset-modules.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import type pg from 'pg';
 import type { ServerContext } from '../context.js';
@@ -11,6 +12,7 @@ const CONNECTION_COUNT = 8;
 /** graphile-worker returns a connection whose query timed out to the pool, so only its age removes it. */
 const CONNECTION_LIFETIME_SECONDS = 30;
 const POLL_INTERVAL_MS = 500;
+const DRAIN_INTERVAL_MS = 10;
 
 function createTask(context: ServerContext, handler: JobHandler, runningJobIds: Set<string>): Task {
   return async (payload, { job }) => {
@@ -50,6 +52,15 @@ function startWorkerPool(
   });
 }
 
+/**
+ * graphile-worker does not await the statement that completes a job, and `pool.end()` would drop it while it
+ * waits for a connection. The job would then run again after the restart.
+ */
+async function drainPool(pgPool: pg.Pool): Promise<void> {
+  while (pgPool.waitingCount > 0) await sleep(DRAIN_INTERVAL_MS);
+  await pgPool.end();
+}
+
 /** Runs due jobs until the returned function is called. */
 export async function startJobRunner(context: ServerContext, handlers: JobHandler[]) {
   const pgPool = createPool(
@@ -73,6 +84,6 @@ export async function startJobRunner(context: ServerContext, handlers: JobHandle
     await Promise.all(runners.map((runner) => runner.stop()));
     leaseController.abort();
     await leaseMaintenance;
-    await pgPool.end();
+    await drainPool(pgPool);
   };
 }

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, inject } from 'vitest';
+import type { ServerContext } from '../../src/context.js';
 import { createLogger } from '../../src/logger.js';
 import { type ServerOptions, startServer } from '../../src/server.js';
 import { parseSettings } from '../../src/settings.js';
@@ -11,7 +12,7 @@ const ERROR_LOG_LEVEL = 50;
 
 const databaseName = await createTestDatabase(inject('templateDatabaseName'));
 const mediaDirectory = await mkdtemp(join(tmpdir(), 'shiftwire-media-'));
-const stopFunctions: (() => Promise<void>)[] = [];
+const serversByUrl = new Map<string, { context: ServerContext; stop: () => Promise<void> }>();
 
 /** Starts a server on this test file's database. `environment` overrides its settings. */
 export async function startTestServer(environment = {}, options: Partial<ServerOptions> = {}) {
@@ -33,15 +34,20 @@ export async function startTestServer(environment = {}, options: Partial<ServerO
 
   let stopPromise: Promise<void> | undefined;
   const stop = () => (stopPromise ??= server.stop());
-  stopFunctions.push(stop);
-  return { url: `http://127.0.0.1:${server.port}`, context: server.context, logLines, stop };
+  const url = `http://127.0.0.1:${server.port}`;
+  serversByUrl.set(url, { context: server.context, stop });
+  return { url, context: server.context, logLines, stop };
+}
+
+export function getTestServer(url: string) {
+  return serversByUrl.get(url);
 }
 
 /** The server of the importing test file, on a database of its own. */
 export const testServer = await startTestServer();
 
 afterAll(async () => {
-  await Promise.all(stopFunctions.map((stop) => stop()));
+  await Promise.all([...serversByUrl.values()].map(({ stop }) => stop()));
   await dropTestDatabase(databaseName);
   await rm(mediaDirectory, { recursive: true });
 });

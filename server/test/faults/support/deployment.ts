@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, inject, onTestFinished } from 'vitest';
-import { acceptInvite, createStaffedEcosystem } from '../../support/accounts.js';
+import { acceptInvite, createStaffedEcosystem, inviteMember } from '../../support/accounts.js';
 import { startFakeFcm } from '../../support/fake-fcm.js';
 import { startPostgres } from './postgres.js';
 import { createTemporaryDirectory, findFreePort, startProcess } from './processes.js';
@@ -58,7 +58,7 @@ export async function deployServers(infrastructure, { serverCount = 2, settings 
     Array.from({ length: serverCount }, () => infrastructure.startServer(settings)),
   );
   const admin = await acceptInvite('m.okafor', inject('adminInviteCode'), servers[0].url);
-  return { ...infrastructure, servers, ...(await createStaffedEcosystem(admin)) };
+  return { ...infrastructure, servers, ...(await createStaffedEcosystem(admin, inviteMember)) };
 }
 
 export async function createDeployment(options?: Parameters<typeof deployServers>[1]) {
