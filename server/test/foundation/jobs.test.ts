@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { once, setMaxListeners } from 'node:events';
+import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
-import { defineJob, enqueueJob } from '../../src/jobs/job.js';
+import { startJobRunner } from '../../src/jobs/job-runner.js';
+import { defineJob, defineJobHandler, enqueueJob } from '../../src/jobs/job.js';
 import { testServer } from '../support/test-server.js';
 import { advanceTime, HOUR_MS, MINUTE_MS } from '../support/time.js';
 
@@ -27,4 +29,24 @@ test('a job that a dead worker holds is released within a minute', async () => {
   advanceTime(MINUTE_MS);
 
   await expect.poll(() => countJobs('held')).toBe(0);
+});
+
+test('jobs that end while the runner stops are all recorded as completed', async () => {
+  const stopController = new AbortController();
+  setMaxListeners(0, stopController.signal);
+  const runJob = vi.fn(async () => void (await once(stopController.signal, 'abort')));
+  // More jobs than the runner has connections, so that some completions wait for one.
+  const jobs = ['a', 'b', 'c', 'd', 'e'].map((name) => defineJob(`slow_${name}`, z.object({})));
+  for (const job of [...jobs, ...jobs, ...jobs, ...jobs]) await enqueueJob(database, job, {});
+  const handlers = jobs.map((job) => ({ ...defineJobHandler(job, runJob), workerPool: job.name }));
+  const stopJobRunner = await startJobRunner(testServer.context, handlers);
+  await expect.poll(() => runJob).toHaveBeenCalledTimes(20);
+
+  const stopPromise = stopJobRunner();
+  stopController.abort();
+  await stopPromise;
+
+  expect(await database.execute(`select from graphile_worker.jobs where task_identifier like 'slow%'`)).toBe(
+    0,
+  );
 });
