@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 
-import getPort from 'get-port';
 import { ServerTCP } from 'modbus-serial';
 
 import { spawnScript, stopProcess } from '../dev/scripts/processes';
 import { openChat, sendText } from './chat-steps';
 import { createPlant, expect, openTab, test } from './support';
 import { getServerUrl } from './support/environment';
+import { findFreePort } from './support/ports';
 
 /** A process first compiles its TypeScript source. */
 const PROCESS_START_TIMEOUT_MS = 60_000;
@@ -25,7 +25,7 @@ function startScript(scriptPath: string, options) {
 
 /** Runs the connector in front of a Modbus device whose register 40001 holds `registerValue`. */
 async function connectModbusDevice(bot, registerValue: number, tag: object) {
-  const connection = { host: '127.0.0.1', port: await getPort({ host: '127.0.0.1' }) };
+  const connection = { host: '127.0.0.1', port: await findFreePort() };
   const device = new ServerTCP({ getHoldingRegister: () => registerValue }, connection);
   await once(device, 'initialized');
   cleanupSteps.push(() => device.close(() => {}));

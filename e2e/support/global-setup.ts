@@ -5,7 +5,6 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import getPort from 'get-port';
 import sirv from 'sirv';
 
 import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/scripts/database';
@@ -18,6 +17,7 @@ import {
   waitForSuccess,
   waitForUrl,
 } from '../../dev/scripts/processes';
+import { findFreePort } from './ports';
 
 const HOST = '127.0.0.1';
 const exportDirectory = path.join(repositoryDirectory, 'dev/dist');
@@ -34,7 +34,7 @@ async function startServer(): Promise<void> {
   cleanupSteps.push(() => rmSync(mediaDirectory, { recursive: true }));
 
   mkdirSync(path.dirname(serverLogPath), { recursive: true });
-  const port = String(await getPort({ host: HOST }));
+  const port = String(await findFreePort());
   const server = spawnServerScript('dev/main.ts', {
     env: { DATABASE_URL: getDatabaseUrl(databaseName), HOST, PORT: port, MEDIA_DIRECTORY: mediaDirectory },
     stdio: ['ignore', openSync(serverLogPath, 'w'), 'inherit'],
@@ -59,7 +59,7 @@ async function serveApp(): Promise<void> {
   if (process.env.E2E_APP_URL) return;
   if (!process.env.E2E_SKIP_EXPORT) await exportApp();
 
-  const port = await getPort({ host: HOST });
+  const port = await findFreePort();
   const fileServer = createServer(sirv(exportDirectory, { dev: true, single: true })).listen(port, HOST);
   cleanupSteps.push(() => fileServer.close());
   await once(fileServer, 'listening');

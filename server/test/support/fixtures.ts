@@ -1,6 +1,12 @@
 import { hashPassword } from '../../src/features/accounts/passwords.js';
 import { createSession } from '../../src/features/accounts/service.js';
-import { createStaffedEcosystem, createUserClient, generateUserId, PASSWORD, type TestUser } from './accounts.js';
+import {
+  createStaffedEcosystem,
+  createUserClient,
+  generateUserId,
+  PASSWORD,
+  type TestUser,
+} from './accounts.js';
 import { createClient, getBody } from './clients.js';
 import { getTestServer, testServer } from './test-server.js';
 
@@ -26,7 +32,12 @@ export function createAdmin(server = testServer) {
   return insertUser(server.url, 'Maya Okafor', { isServerAdmin: true });
 }
 
-export async function addMember(admin: TestUser, ecosystemId: string, role: string, displayName = 'Priya Nair') {
+export async function addMember(
+  admin: TestUser,
+  ecosystemId: string,
+  role: string,
+  displayName = 'Priya Nair',
+) {
   const member = await insertUser(admin.serverUrl, displayName);
   await getBody(admin.post(`/ecosystems/${ecosystemId}/members`, { userId: member.id, role }));
   return member;

@@ -9,7 +9,7 @@ import { onTestFailed, onTestFinished, vi } from 'vitest';
 const START_TIMEOUT_MS = 90_000;
 const REPORTED_OUTPUT_LENGTH = 4_000;
 /** Below the ephemeral range, so that no outgoing connection takes a port while its program restarts. */
-const FIRST_PORT = 20_000;
+const FIRST_PORT = 10_000;
 const PORTS_PER_WORKER = 2_000;
 
 let nextPort = FIRST_PORT + Number(process.env.VITEST_POOL_ID) * PORTS_PER_WORKER;
