@@ -15,7 +15,7 @@ import { recordServerTime } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Where a request goes, and as whom. */
+/** The server and bearer token of a request. */
 export interface RequestTarget {
   serverAddress: string;
   token?: string;

@@ -6,7 +6,7 @@ import { sendRequest } from './http';
 
 export type Media = Schemas['Media'];
 
-/** Long enough for 200 MB over a weak plant network. */
+/** Allows for 200 MB over a slow plant network. */
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
 /** An upload that makes no progress for this long has lost its connection. */
 const UPLOAD_STALL_TIMEOUT_MS = 60_000;

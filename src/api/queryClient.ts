@@ -22,7 +22,8 @@ declare module '@tanstack/react-query' {
 /** Spread into the options of a query whose data is secret or short-lived, such as search results. */
 export const MEMORY_ONLY = { meta: { isMemoryOnly: true }, gcTime: 60_000 } as const;
 
-// `networkMode: 'always'` because the device's idea of being online says nothing about a plant's server.
+// `networkMode: 'always'` because the device's online state does not show whether the plant's server is
+// reachable.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -33,7 +34,7 @@ export const queryClient = new QueryClient({
       retry: (failureCount, error) =>
         failureCount < MAX_RETRY_COUNT && isRetryableError(error) && !isOffline(),
     },
-    // Variables and results can hold passwords and secrets, so they go with the component that used them.
+    // Variables and results can hold passwords and secrets, so they are dropped when their component unmounts.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

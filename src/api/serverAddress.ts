@@ -1,6 +1,6 @@
 import { getServices } from '../services/services';
 
-export type ServerAddressResult = { address: string } | { problem: 'empty' | 'insecure' | 'malformed' };
+export type ServerAddressResult = { address: string } | { error: 'empty' | 'insecure' | 'malformed' };
 
 function parseUrl(text: string): URL | null {
   try {
@@ -13,11 +13,11 @@ function parseUrl(text: string): URL | null {
 /** Accepts surrounding spaces, capitals, a port, a sub-path and a trailing slash. Requires https. */
 export function normalizeServerAddress(input: string): ServerAddressResult {
   const text = input.trim();
-  if (text === '') return { problem: 'empty' };
-  if (!/^https:\/\//i.test(text)) return { problem: 'insecure' };
+  if (text === '') return { error: 'empty' };
+  if (!/^https:\/\//i.test(text)) return { error: 'insecure' };
 
   const url = /\s/.test(text) ? null : parseUrl(text);
-  if (!url || url.username || url.password) return { problem: 'malformed' };
+  if (!url || url.username || url.password) return { error: 'malformed' };
 
   return { address: `${url.origin.toLowerCase()}${url.pathname.replace(/\/+$/, '')}` };
 }

@@ -1,6 +1,6 @@
 import { updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
 
-/** Samples from slower round trips say too little about when the server read its clock. */
+/** A longer round trip leaves the time of the server's clock reading too uncertain. */
 const MAX_ROUND_TRIP_MS = 2_000;
 /** Samples vary with network latency, which must not cause a storage write for every response. */
 const STORED_OFFSET_TOLERANCE_MS = 2_000;

@@ -16,7 +16,7 @@ import { MEMORY_ONLY, queryClient } from './queryClient';
 /** What a timeline keeps in storage, and in memory while it is off screen. */
 export const RETAINED_MESSAGE_COUNT = 100;
 const CATCH_UP_PAGE_SIZE = 100;
-/** Beyond this, starting again at the newest page is quicker than catching up. */
+/** Beyond this page count, refetching the newest page is faster than catching up. */
 const MAX_CATCH_UP_PAGE_COUNT = 3;
 
 export function fetchTimelinePage(scope: TimelineScope, query: MessagePageQuery, signal?: AbortSignal) {

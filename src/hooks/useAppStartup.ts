@@ -7,7 +7,8 @@ import { usePreferencesStore } from '../stores/preferencesStore';
 import { restoreSession, suspendSession } from '../sync/sessionLifecycle';
 import { startTokenRevocation } from '../sync/tokenRevocation';
 
-// By default NetInfo probes a public host, which says nothing about a server on the plant network.
+// By default NetInfo probes a public host, which does not show whether a server on the plant network is
+// reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 // Preferences load first, because any response can write the clock offset to them.

@@ -28,9 +28,9 @@ export function useSaveForm<Values extends FieldValues>({
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     if (!isSubmitting) await handleSubmit(saveValues)();
   }
 
-  return { control, setFocus, isDirty, isSubmitting, error: errors.root?.message, submit };
+  return { control, setFocus, isDirty, isSubmitting, error: errors.root?.message, submitForm };
 }

@@ -18,7 +18,10 @@ function runPendingNavigation(): void {
   navigate();
 }
 
-/** Selects the ecosystem and calls `navigate` once its screens are mounted. A later call replaces a waiting one. */
+/**
+ * Selects the ecosystem and calls `navigate` once its screens are mounted. A later call replaces a waiting
+ * one.
+ */
 export function navigateInEcosystem(ecosystemId: string, navigate: () => void): void {
   pendingNavigation = { ecosystemId, navigate };
   selectEcosystem(ecosystemId);

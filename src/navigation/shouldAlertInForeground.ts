@@ -15,7 +15,7 @@ function isConversationOpen(conversationId: string): boolean {
 export function shouldAlertInForeground(data: unknown): boolean {
   const target = pushTargetSchema.safeParse(data).data;
   if (!target || !useConnectionStore.getState().isLive) return true;
-  // A socket that died silently looks live until its heartbeat times out.
+  // `isLive` stays true for a lost connection until its heartbeat times out.
   if (target.kind === 'alarm') return !hasAcceptedRevision(target.alarmId);
   if (target.kind === 'message') return !isConversationOpen(target.conversationId);
   return target.kind === 'run';

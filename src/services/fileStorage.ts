@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Keeps unsent attachments where the system never evicts them. */
+/** Stores unsent attachments in the document directory, which the system never purges. */
 export interface FileStorage {
   /** Returns the name of the copy. Store that name, not its URI: iOS moves the directory on an update. */
   copyFile: (sourceUri: string) => Promise<string>;

@@ -7,7 +7,7 @@ export function reportError(error: unknown, context: string): void {
   getServices().crashReporting.recordError(error, context);
 }
 
-/** Starts work that nobody waits for, and reports its failure. */
+/** Reports the rejection of `work`, a promise that the caller does not await. */
 export function runInBackground(work: Promise<unknown>, context: string): void {
   work.catch((error: unknown) => reportError(error, context));
 }

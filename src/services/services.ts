@@ -7,7 +7,7 @@ import type { SystemSettings } from './systemSettings';
 import type { TokenStorage } from './tokenStorage';
 import type { VideoLoader } from './videoLoader';
 
-/** Everything that the app needs from the device. An entry point hands these to `<App>`. */
+/** Everything that the app needs from the device. An entry point passes these to `<App>`. */
 export interface Services {
   alarmSound: AlarmSound;
   crashReporting: CrashReporting;

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Language } from '../i18n/languages';
 
-/** Settings of the phone rather than of a user: they outlast a sign-out. */
+/** Settings of the phone rather than of a user: they persist after a sign-out. */
 interface Preferences {
   language: Language | 'system';
   theme: 'light' | 'dark' | 'system';

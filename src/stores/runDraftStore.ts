@@ -8,18 +8,18 @@ import { readEntriesWithPrefix } from './prefixedStorage';
 import type { Session } from './sessionStore';
 import { getUserStorageKey } from './userStorageKey';
 
-/** What the user did in a run on this phone. It is kept until the run is over and the server has all of it. */
+/** A run's local state. It is stored until the run has ended and every part has been delivered. */
 export interface RunDraft {
   runId: string;
   ecosystemId: string;
-  /** The step on screen. The step count stands for the review. */
+  /** The step on screen. An index equal to the step count selects the review. */
   stepIndex: number;
   answers: Record<string, LocalAnswer>;
   needsStart: boolean;
   needsCompletion: boolean;
   /** Set while the camera or gallery is open, during which Android may kill the app. */
   pickerStepId: string | null;
-  /** The server's refusal, which halts delivery until the next attempt is asked for. */
+  /** The server's refusal, which halts delivery until `retryDelivery` or the next edit. */
   error: StoredRefusal | null;
 }
 

@@ -61,7 +61,7 @@ function parseStoredMessage(json: string): QueuedMessage {
   return message.state === 'sending' ? { ...message, state: 'unconfirmed' } : message;
 }
 
-/** Each message has a storage entry of its own, so no entry outgrows Android's limit. */
+/** Each message has a storage entry of its own, so no entry exceeds Android's size limit. */
 export async function loadSendQueue(session: Session): Promise<void> {
   const storagePrefix = getStoragePrefix(session);
   const entries = await readEntriesWithPrefix(storagePrefix);
@@ -81,7 +81,9 @@ export function getNextSequence(): number {
   return (useSendQueueStore.getState().messages.at(-1)?.sequence ?? 0) + 1;
 }
 
-/** The message joins the queue only once it is stored, so nothing is sent that a restart would forget. */
+/**
+ * The message joins the queue only once it is stored, so a restart cannot lose a message that was being sent.
+ */
 export async function addQueuedMessage(session: Session, message: QueuedMessage): Promise<void> {
   const storagePrefix = getStoragePrefix(session);
   await AsyncStorage.setItem(storagePrefix + message.clientId, JSON.stringify(message));

@@ -12,7 +12,7 @@ export interface Session {
 interface SessionState {
   session: Session | null;
   selectedEcosystemId: string | null;
-  /** True when the server ended the last session, so that the sign-in screen can say so. */
+  /** True when the server ended the last session, which the sign-in screen reports. */
   hasExpired: boolean;
 }
 

@@ -18,7 +18,7 @@ function updateListEntry(alarms: Alarm[], alarm: Alarm, belongsToList: boolean):
   return belongsToList ? upsertByRevision(alarms, alarm) : removeByRevision(alarms, alarm);
 }
 
-/** Plain repeats can arrive every second, and they are the only change that leaves the timeline alone. */
+/** Plain repeats can arrive every second, and they are the only change that adds no timeline entry. */
 function isPlainRepeat(cached: Alarm, alarm: Alarm): boolean {
   return (
     alarm.revision - cached.revision === alarm.occurrenceCount - cached.occurrenceCount &&

@@ -1,7 +1,7 @@
 import type { SocketEventHandlers } from '../api/socket';
 import type { Session } from '../stores/sessionStore';
 
-/** How one area of the app keeps its data in step with the server and the session. */
+/** How one area of the app synchronizes its data with the server and the session. */
 export interface AreaSync {
   /** Several areas may handle the same event. Events arrive for all of the user's ecosystems. */
   events?: Partial<SocketEventHandlers>;
@@ -12,6 +12,8 @@ export interface AreaSync {
   catchUp?: () => Promise<unknown>;
   /** Loads the user's stored data. Awaited before `getSession()` returns the session and screens show. */
   onSessionStart?: (session: Session) => Promise<unknown> | void;
-  /** Runs after a sign-out or a 401. Clears the user's data from memory, and from storage unless it is unsent. */
+  /**
+   * Runs after a sign-out or a 401. Clears the user's data from memory, and from storage unless it is unsent.
+   */
   onSessionEnd?: (session: Session) => Promise<unknown> | void;
 }

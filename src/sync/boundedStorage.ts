@@ -12,7 +12,7 @@ const TIMESTAMP_LENGTH = 14;
 
 /**
  * A view of the AsyncStorage keys under `prefix` that stays within `limits`: an oversized value is not
- * stored, and the least recently written entries make room. Call `entries` once before writing.
+ * stored, and the least recently written entries are evicted. Call `entries` once before writing.
  */
 export function createBoundedStorage(prefix: string, { maxEntryLength, maxTotalLength }: StorageLimits) {
   /** Ordered from the least to the most recently written. */

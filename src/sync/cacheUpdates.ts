@@ -2,7 +2,7 @@ import { hashKey, type DataTag, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '../api/queryClient';
 
-/** Keyed by the query object, so that a removed query takes its updates with it. */
+/** Keyed by the query object, so that the updates of a removed query are garbage collected. */
 const updatesToReplay = new WeakMap<object, (() => void)[]>();
 
 queryClient.getQueryCache().subscribe((event) => {
@@ -14,7 +14,7 @@ queryClient.getQueryCache().subscribe((event) => {
 });
 
 /**
- * Applies a socket event or a mutation result to a cached query; a query without data is left alone.
+ * Applies a socket event or a mutation result to a cached query; a query without data is not changed.
  * If the query is being fetched, the response may predate the change, so `update` runs again on the
  * response. It must therefore be idempotent, as `upsertByRevision` and `pickNewerRevision` are.
  *
@@ -31,7 +31,7 @@ export function updateCachedData<Data>(
   const applyUpdate = () => {
     const { dataUpdatedAt, isInvalidated } = query.state;
     const untaggedKey: QueryKey = queryKey;
-    // One change does not make up for others that were missed, so the query stays as stale as it was.
+    // Other changes may have been missed, so `dataUpdatedAt` and the invalidation are preserved.
     queryClient.setQueryData<Data>(untaggedKey, (data) => (data === undefined ? undefined : update(data)), {
       updatedAt: dataUpdatedAt,
     });

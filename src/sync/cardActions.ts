@@ -69,7 +69,7 @@ export async function sendCardAction(
     label,
     request: { actionId, clientId: randomUUID(), input, expiresAt },
     createdAt: new Date(nowMs).toISOString(),
-    // A request that fails while reconnecting could not be told from one whose response was lost.
+    // A request that fails while reconnecting is indistinguishable from one whose response was lost.
     phase: isConnected() ? 'sending' : 'notSent',
   };
   addActionAttempt(attempt);
@@ -78,7 +78,7 @@ export async function sendCardAction(
 }
 
 /**
- * Finds out what became of attempts whose deadline has passed, by repeating their requests: the server
+ * Resolves the status of attempts whose deadline has passed, by repeating their requests: the server
  * answers with the stored action, or refuses an expired request that it never received.
  */
 export async function settleActionAttempts(): Promise<void> {

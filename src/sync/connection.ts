@@ -41,7 +41,7 @@ export function startConnection(session: Session): () => void {
     reconnectTimer = setTimeout(reconnect, delayMs * (0.5 + Math.random()));
   }
 
-  // A connection that died during sleep or a network change looks open until the heartbeat times out.
+  // A connection lost during sleep or a network change reports `connected` until the heartbeat times out.
   async function verifyConnection() {
     if (!socket.connected) return;
     const verifiedSocketId = socket.id;

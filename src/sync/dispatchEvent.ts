@@ -2,7 +2,7 @@ import type { SocketEvents } from '../api/socket';
 import { reportError } from '../services/reportError';
 import { areaSyncs } from './areaSyncs';
 
-/** Hands a socket event to every area that handles it. One failing handler does not stop the others. */
+/** Dispatches a socket event to every area that handles it. One failing handler does not stop the others. */
 export function dispatchEvent<Name extends keyof SocketEvents>(
   name: Name,
   payload: SocketEvents[Name],

@@ -19,7 +19,7 @@ async function requestPermissionOnce(): Promise<boolean> {
   return (await push.requestPermission()).isGranted;
 }
 
-/** Tells the server where pushes reach this phone, or that they do not. */
+/** Registers the push token with the server, or unregisters it if the permission is denied. */
 async function updateRegistration(): Promise<void> {
   const { push } = getServices();
   const isGranted = await requestPermissionOnce();
@@ -41,7 +41,7 @@ export const pushSync: AreaSync = {
       runInBackground(registerDevice(token, push.platform), 'Registering a rotated push token'),
     );
   },
-  // Not awaited: the permission dialog and the provider must not hold up the catch-up.
+  // Not awaited: the permission dialog and the provider must not block the catch-up.
   catchUp: () => Promise.resolve(runInBackground(updateRegistration(), 'Registering for push')),
   onSessionEnd() {
     const { push } = getServices();

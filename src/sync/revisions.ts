@@ -7,7 +7,7 @@ const highestRevisionsById = new Map<string, number>();
 
 /**
  * Records the entity's revision and returns false if a higher one was recorded before. Call it first when
- * an entity can leave a list: the list alone cannot tell a late, older copy from a new entity.
+ * an entity can leave a list: the list alone cannot distinguish a late, older copy from a new entity.
  */
 export function acceptRevision({ id, revision }: Revisioned): boolean {
   if (revision < (highestRevisionsById.get(id) ?? revision)) return false;

@@ -57,16 +57,16 @@ export async function enqueueRevocation({ serverAddress, token }: Revocation): P
 
 /** Retries the revocations of sign-outs that happened offline. Returns the stop function. */
 export function startTokenRevocation(): () => void {
-  function retry() {
+  function retryRevocations() {
     if (mayHavePendingRevocations) runInBackground(attemptPendingRevocations(), 'Revoking pending tokens');
   }
 
   mayHavePendingRevocations = true;
-  retry();
-  const timer = setInterval(retry, RETRY_INTERVAL_MS);
-  const unsubscribeFromNetwork = NetInfo.addEventListener(retry);
+  retryRevocations();
+  const timer = setInterval(retryRevocations, RETRY_INTERVAL_MS);
+  const unsubscribeFromNetwork = NetInfo.addEventListener(retryRevocations);
   const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
-    if (state.status === 'connected' && previousState.status !== 'connected') retry();
+    if (state.status === 'connected' && previousState.status !== 'connected') retryRevocations();
   });
 
   return () => {

@@ -33,7 +33,7 @@ export interface Colors {
   shadow: string;
   transparent: string;
   text: Record<TextTone, string>;
-  /** Quiet fill behind the text tone of the same name. */
+  /** Low-contrast fill behind the text tone of the same name. */
   tint: Record<StatusTone, string>;
 }
 

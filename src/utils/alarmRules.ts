@@ -16,7 +16,7 @@ export function getAlarmListName(alarm: Alarm): AlarmListName | null {
   return alarm.shelvedUntil ? 'shelved' : 'open';
 }
 
-/** A resolved alarm is remembered by the highest severity that it reached. */
+/** A resolved alarm is displayed with its `peakSeverity`. */
 export function getDisplayedSeverity(alarm: Alarm): AlarmSeverity {
   return alarm.state === 'resolved' ? alarm.peakSeverity : alarm.severity;
 }

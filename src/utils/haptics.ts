@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 
-/** `selection` confirms a send or a tick; the others confirm the outcome of an action. */
+/** `selection` confirms a send or a checkbox press; the others confirm the outcome of an action. */
 export type HapticKind = 'selection' | 'success' | 'warning' | 'error';
 
 const notificationTypes = {

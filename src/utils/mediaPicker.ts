@@ -76,7 +76,7 @@ export async function pickMedia(source: PickerSource, options: PickerOptions): P
 }
 
 /** Android can kill the app while the camera is open. Returns, once, what was taken at that time. */
-export async function takeInterruptedPick(maxCount: number): Promise<PickedMedia[]> {
+export async function consumeInterruptedPick(maxCount: number): Promise<PickedMedia[]> {
   const result = await ImagePicker.getPendingResultAsync();
   const assets = result && 'assets' in result ? result.assets : null;
   return (await checkAssets(assets ?? [], maxCount)).media;

@@ -17,8 +17,8 @@ interface ValueOptions {
   decimalPlaces?: number | null;
 }
 
-const MIN_EXPONENTIAL_MAGNITUDE = 1e15;
-const MAX_EXPONENTIAL_FRACTION = 1e-6;
+const MAX_FIXED_POINT_MAGNITUDE = 1e15;
+const MIN_FIXED_POINT_MAGNITUDE = 1e-6;
 const DEFAULT_MAX_DECIMAL_PLACES = 3;
 const MAX_DECIMAL_PLACES = 20;
 
@@ -53,11 +53,11 @@ export function createNumberFormatter(language: Language, t: TFunction<'ui'>) {
   function formatNumber(value: OptionalNumber, decimalPlaces?: number | null): string {
     if (typeof value !== 'number' || !Number.isFinite(value)) return MISSING_VALUE;
     const magnitude = Math.abs(value);
-    if (magnitude >= MIN_EXPONENTIAL_MAGNITUDE) return formatExponential(value);
+    if (magnitude >= MAX_FIXED_POINT_MAGNITUDE) return formatExponential(value);
     if (typeof decimalPlaces === 'number')
       return formatFixed(value, Math.min(decimalPlaces, MAX_DECIMAL_PLACES));
     if (magnitude === 0) return '0';
-    if (magnitude < MAX_EXPONENTIAL_FRACTION) return formatExponential(value);
+    if (magnitude < MIN_FIXED_POINT_MAGNITUDE) return formatExponential(value);
     return (magnitude < 1 ? fractionFormat : defaultFormat).format(value);
   }
 

@@ -16,6 +16,6 @@ test.each([
   ['https://', 'malformed'],
   ['https://plant example', 'malformed'],
   ['https://user:password@plant.example', 'malformed'],
-])('"%s" is rejected as %s', (input, problem) => {
-  expect(normalizeServerAddress(input)).toEqual({ problem });
+])('"%s" is rejected as %s', (input, error) => {
+  expect(normalizeServerAddress(input)).toEqual({ error });
 });

@@ -43,7 +43,7 @@ export function AlarmActionSheet({ alarmId, kind, onClose }: AlarmActionSheetPro
     return length > 0 || fieldKind === 'optionalComment' || t(`fields.missing.${fieldKind}`);
   }
 
-  const submit = handleSubmit(async ({ comment }) => {
+  const submitForm = handleSubmit(async ({ comment }) => {
     const action = kind === 'shelve' ? { kind, comment, durationMinutes } : { kind, comment };
     const result = await attemptAlarmAction(alarmId, action);
     if (result === null) onClose();
@@ -61,7 +61,7 @@ export function AlarmActionSheet({ alarmId, kind, onClose }: AlarmActionSheetPro
       confirmVariant={kind === 'close' ? 'destructive' : 'inverse'}
       isBusy={formState.isSubmitting}
       error={failure ?? undefined}
-      onConfirm={submit}
+      onConfirm={submitForm}
     >
       {kind === 'shelve' && (
         <Field label={t('fields.duration')}>

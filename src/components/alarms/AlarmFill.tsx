@@ -18,7 +18,7 @@ export function getFillTextTone(alarm: Alarm): TextTone {
   return hasGradientFill(alarm) ? severityGradients[alarm.severity].textTone : getTint(alarm);
 }
 
-/** The gradient while the alarm waits for someone, the tint once acknowledged, gray when shelved or resolved. */
+/** The gradient while the alarm is unacknowledged, the tint once acknowledged, gray when shelved or resolved. */
 export function AlarmFill({ alarm, style, ...viewProps }: ViewProps & { alarm: Alarm }) {
   const { colors } = useTheme();
   if (hasGradientFill(alarm))

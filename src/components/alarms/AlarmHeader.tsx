@@ -31,7 +31,7 @@ interface AlarmHeaderProps {
   onOpenMenu: () => void;
 }
 
-/** The top of Alarm detail. It reaches under the status bar and does not scroll, so its text grows only a little. */
+/** The top of Alarm detail. It extends under the status bar and does not scroll, so its font scale is capped. */
 export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
   const { t } = useTranslation(['alarms', 'common']);
   const { getTitle, getLimit } = useAlarmTexts();

@@ -39,7 +39,7 @@ export function AlarmsPerDayChart({ days }: AlarmsPerDayChartProps) {
 
   return (
     <Surface>
-      <View style={styles.spread}>
+      <View style={styles.captionRow}>
         <SectionLabel>{t('report.perDay')}</SectionLabel>
         <View style={styles.legend}>
           <Icon name={statusIcons.critical} size="xs" tone="critical" />
@@ -82,7 +82,7 @@ export function AlarmsPerDayChart({ days }: AlarmsPerDayChartProps) {
         ))}
       </View>
       {!isLabeled && (
-        <View aria-hidden style={styles.spread}>
+        <View aria-hidden style={styles.captionRow}>
           {axisDays.map(
             (day) =>
               day && (
@@ -98,7 +98,12 @@ export function AlarmsPerDayChart({ days }: AlarmsPerDayChartProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   plot: { flexDirection: 'row', alignItems: 'flex-end', gap: sizes.border, minHeight: PLOT_HEIGHT },
   labeledPlot: { gap: spacing.sm },

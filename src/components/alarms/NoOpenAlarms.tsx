@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../utils/formatter';
 import { EmptyState } from '../ui';
 
-/** Says that all is well, and what that rests on. Render it only while the data is live. */
+/** The empty state of the open list, with the bots' status. Render it only while the data is live. */
 export function NoOpenAlarms() {
   const { t } = useTranslation('alarms');
   const { formatAgo } = useFormatter();

@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
 import { useFormatter } from '../../utils/formatter';
 import { Chip, Text } from '../ui';
 
-/** With a large font, the row wraps instead of squeezing the description below this width. */
+/** With a large font, the row wraps instead of shrinking the description below this width. */
 const MIN_DESCRIPTION_WIDTH = 120;
 
 interface BotActivityRowProps {

@@ -13,7 +13,7 @@ interface RecentBotActivityProps {
   onOpen: () => void;
 }
 
-/** The newest entries. The newest refusal takes the last row if it is not among them. */
+/** The newest entries. The newest refusal replaces the last row if it is not among them. */
 function selectPreview(activities: readonly BotActivity[]): readonly BotActivity[] {
   const newest = activities.slice(0, PREVIEW_ROW_COUNT);
   const newestRefusal = activities.find(({ refusal }) => refusal !== null);

@@ -32,7 +32,7 @@ export function RegisterBotForm({ ecosystemId, onRegistered }: RegisterBotFormPr
           error={form.error}
           label={t('register.submit')}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       }
     >

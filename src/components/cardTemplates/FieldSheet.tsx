@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { CardFieldDefinition } from '../../api/cards';
 import { cardLimits } from '../../api/cardTemplates';
 import { DISPLAY_TYPES, useFieldForm } from '../../hooks/cardTemplates/useFieldForm';
-import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { createSampleField, createSampleHistory } from '../../utils/cardTemplates/samples';
 import { FieldReadout } from '../cards/FieldReadout';
 import {
@@ -25,7 +24,6 @@ interface FieldSheetProps {
 
 export function FieldSheet({ field, usedKeys, onSave, onClose }: FieldSheetProps) {
   const { t } = useTranslation(['cardTemplates', 'common']);
-  const ecosystem = useCurrentEcosystem();
   const { form, values, suggestedKey, previewField } = useFieldForm(field, usedKeys);
   const { control, formState } = form;
   const hasScale = values.displayType === 'gauge' || values.displayType === 'progress';
@@ -96,7 +94,6 @@ export function FieldSheet({ field, usedKeys, onSave, onClose }: FieldSheetProps
         />
       </Surface>
       <RuleList
-        ecosystemId={ecosystem.id}
         rules={values.alarmRules}
         fieldLabel={previewField.label}
         unit={previewField.unit}

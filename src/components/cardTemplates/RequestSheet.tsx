@@ -14,7 +14,7 @@ interface RequestSheetProps {
   onClose: () => void;
 }
 
-/** Shows the request with which a bot feeds its card. */
+/** Shows the request with which a bot posts readings to its card. */
 export function RequestSheet({ template, card, onOpenCard, onDetach, onClose }: RequestSheetProps) {
   const { t } = useTranslation('cardTemplates');
   const url = getServerUrl(useSession().serverAddress, '/bot/readings');

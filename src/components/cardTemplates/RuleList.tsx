@@ -11,7 +11,6 @@ import { Button, Field, Icon, IconButton, ListRow, statusIcons, Surface } from '
 import { RuleSheet } from './RuleSheet';
 
 interface RuleListProps {
-  ecosystemId: string;
   rules: AlarmRule[];
   fieldLabel: string;
   unit: string | null;
@@ -21,7 +20,7 @@ interface RuleListProps {
 const MAX_RULE_COUNT = RULE_DIRECTIONS.length * RULE_SEVERITIES.length;
 
 /** A field's alarm rules, which the screen calls limits. */
-export function RuleList({ ecosystemId, rules, fieldLabel, unit, onChange }: RuleListProps) {
+export function RuleList({ rules, fieldLabel, unit, onChange }: RuleListProps) {
   const { t } = useTranslation(['cardTemplates', 'common']);
   const { formatValue } = useFormatter();
   const [editing, setEditing] = useState<{ index?: number } | null>(null);
@@ -68,7 +67,6 @@ export function RuleList({ ecosystemId, rules, fieldLabel, unit, onChange }: Rul
       </View>
       {editing && (
         <RuleSheet
-          ecosystemId={ecosystemId}
           rule={editedRule}
           otherRules={rules.filter((rule) => rule !== editedRule)}
           fieldLabel={fieldLabel}

@@ -8,7 +8,6 @@ import { ConfirmSheet, ControlledNumberField, ControlledSegments, ControlledText
 import { PublishedTemplateField } from '../workflows/PublishedTemplateField';
 
 interface RuleSheetProps {
-  ecosystemId: string;
   rule: AlarmRule | undefined;
   otherRules: AlarmRule[];
   fieldLabel: string;
@@ -17,15 +16,7 @@ interface RuleSheetProps {
   onClose: () => void;
 }
 
-export function RuleSheet({
-  ecosystemId,
-  rule,
-  otherRules,
-  fieldLabel,
-  unit,
-  onSave,
-  onClose,
-}: RuleSheetProps) {
+export function RuleSheet({ rule, otherRules, fieldLabel, unit, onSave, onClose }: RuleSheetProps) {
   const { t } = useTranslation(['cardTemplates', 'common']);
   const { control, handleSubmit, formState } = useRuleForm(rule, otherRules);
   const direction = useWatch({ control, name: 'direction' });
@@ -87,7 +78,7 @@ export function RuleSheet({
         control={control}
         name="workflowTemplateId"
         render={({ field: { value, onChange } }) => (
-          <PublishedTemplateField ecosystemId={ecosystemId} value={value} onChange={onChange} />
+          <PublishedTemplateField value={value} onChange={onChange} />
         )}
       />
     </ConfirmSheet>

@@ -17,7 +17,7 @@ interface TemplateBotsProps {
 
 type OpenSheet = { kind: 'attach' } | { kind: 'request' | 'detach'; botId: string; cardKey: string };
 
-/** The bots whose cards follow the template, with the sheets that attach, feed and detach them. */
+/** The bots whose cards follow the template, with the attach, request and detach sheets. */
 export function TemplateBots({ template }: TemplateBotsProps) {
   const { t } = useTranslation('cardTemplates');
   const navigation = useAppNavigation();

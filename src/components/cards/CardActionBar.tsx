@@ -44,7 +44,7 @@ export function CardActionBar({ state, botName, nowMs, size, style }: CardAction
               variant="secondary"
               size={size}
               isBusy={state.isPending(action)}
-              onPress={() => state.start(action)}
+              onPress={() => state.startAction(action)}
             />
           ))}
         </ButtonRow>
@@ -53,7 +53,7 @@ export function CardActionBar({ state, botName, nowMs, size, style }: CardAction
         <ActionSheet
           {...prompt}
           botName={botName ?? ''}
-          onSend={(input) => state.send(prompt.action, input)}
+          onSend={(input) => state.sendAction(prompt.action, input)}
           onClose={state.closePrompt}
         />
       )}

@@ -25,7 +25,7 @@ const RANGES = ['1h', '8h', '24h', '7d'] as const;
 /** Estimates of whether the header cuts off the title, which the page then repeats. */
 const HEADER_CHARACTER_WIDTH = 11;
 const HEADER_BUTTONS_WIDTH = 112;
-/** Six long actions with their results must leave room for the values. */
+/** Six long actions with their results must not cover the values. */
 const MAX_FOOTER_HEIGHT_FRACTION = 0.35;
 
 export function CardDetail({ card }: CardDetailProps) {

@@ -23,7 +23,7 @@ export function CardMessage({ cardId, onLongPress }: CardMessageProps) {
 
   if (hasErrorStatus(error, 404)) return <Banner icon="eye-off-outline" message={t('unavailable')} />;
   if (card?.runId) return <RunSummaryCard runId={card.runId} onLongPress={onLongPress} />;
-  // The key keeps an open action sheet from following a recycled list row to another machine.
+  // The key unmounts an open action sheet when the row is recycled for another card.
   if (card) return <CompactCard key={card.id} card={card} onLongPress={onLongPress} />;
   if (error) {
     const action = { label: t('common:actions.retry'), onPress: () => void refetch() };

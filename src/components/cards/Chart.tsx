@@ -25,7 +25,7 @@ export interface ChartProps {
   markedTime?: number;
 }
 
-/** An average has endless decimals; without `decimalPlaces` it keeps this many significant digits. */
+/** An average can have any number of decimals; without `decimalPlaces` it keeps this many significant digits. */
 const AVERAGE_PRECISION = 4;
 
 /** A time series with limit lines and gaps. A tap or a drag reads out the nearest point. */

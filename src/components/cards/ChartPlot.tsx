@@ -37,13 +37,13 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
   const { width, box, domain, limits, getX, getY } = layout;
   const formatTick = series.to - series.from > MAX_CLOCK_AXIS_SPAN_MS ? formatWeekday : formatTime;
   const tickTop = box.bottom + spacing.sm;
-  const across = { x1: box.left, x2: box.right };
+  const horizontalSpan = { x1: box.left, x2: box.right };
 
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT} style={styles.svg}>
         {[box.top, box.bottom].map((y) => (
-          <Line key={y} {...across} y1={y} y2={y} stroke={colors.border} />
+          <Line key={y} {...horizontalSpan} y1={y} y2={y} stroke={colors.border} />
         ))}
         {markedTime !== undefined && (
           <Line
@@ -66,7 +66,7 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
         {limits.map(({ threshold, y }) => (
           <Line
             key={threshold}
-            {...across}
+            {...horizontalSpan}
             y1={y}
             y2={y}
             stroke={colors.text.tertiary}

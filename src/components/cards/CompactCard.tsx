@@ -78,7 +78,7 @@ export function CompactCard({ card, onLongPress }: CompactCardProps) {
 
 const styles = StyleSheet.create({
   media: { aspectRatio: 16 / 9, borderRadius: 0 },
-  // A video has no preview image, so its tile leaves the room to the values.
+  // A video has no preview image, so its tile is shorter.
   video: { aspectRatio: 4 },
   content: { gap: spacing.md, padding: spacing.lg },
   pressed: { opacity: opacities.pressed },

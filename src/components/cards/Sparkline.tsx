@@ -14,7 +14,7 @@ interface SparklineProps {
 }
 
 const INSET = END_DOT_RADIUS + 1;
-/** The vertical range spans at least this share of the value, so that noise does not look like a swing. */
+/** The vertical range spans at least this share of the value, so that noise is not magnified. */
 const MIN_RELATIVE_SPAN = 0.08;
 
 function getDomain(values: number[]): [number, number] {

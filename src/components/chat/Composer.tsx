@@ -38,7 +38,7 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
   const { fontScale } = useWindowDimensions();
   const { inputColorProps } = useFieldStyles({});
   const inputRef = useRef<TextInput>(null);
-  const { draft, problem, canSend, suggestions, setCaretIndex, chooseSuggestion, send } =
+  const { draft, validationError, canSend, suggestions, setCaretIndex, chooseSuggestion, sendDraft } =
     useComposer(options);
   const { draftKey } = options;
 
@@ -56,7 +56,7 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
           inputRef.current?.focus();
         }}
       />
-      {problem && <Banner tone="warning" message={problem} />}
+      {validationError && <Banner tone="warning" message={validationError} />}
       {draft.quote && (
         <View style={styles.reply}>
           <QuotePreview quote={draft.quote} lineCount={1} style={styles.quote} />
@@ -92,7 +92,7 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
           label={t('composer.send')}
           variant={canSend ? 'inverse' : 'plain'}
           isDisabled={!canSend}
-          onPress={send}
+          onPress={sendDraft}
         />
       </View>
     </View>

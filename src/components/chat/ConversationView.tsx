@@ -33,7 +33,7 @@ interface ConversationViewProps {
 /** In a narrower window the hint about commands would wrap. */
 const MIN_COMMAND_HINT_WIDTH = 360;
 
-/** The inside of a chat, topic or thread: stream, queue, composer and menus. It must reach the screen's bottom. */
+/** The content of a chat, topic or thread: stream, queue, composer and menus. Render it last in its screen. */
 export function ConversationView(props: ConversationViewProps) {
   const { conversation, messageId, threadId, header, onOpenThread, readOnlyNotice } = props;
   const { id: conversationId, ecosystemId } = conversation;

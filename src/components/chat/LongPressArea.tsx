@@ -23,7 +23,7 @@ interface LongPressAreaProps {
   children: ReactNode;
 }
 
-/** Keeps a finger that is starting to scroll from dimming the message. */
+/** Prevents the pressed style from showing at the start of a scroll. */
 const PRESS_DELAY_MS = 120;
 const LONG_PRESS_DELAY_MS = 300;
 

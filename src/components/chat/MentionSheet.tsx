@@ -14,7 +14,7 @@ interface MentionSheetProps {
   onClose: () => void;
 }
 
-/** Says who a mention refers to, and leads to their chat. */
+/** Shows the mentioned person or bot, with an item that opens their chat. */
 export function MentionSheet({ mention, conversationId, participants, onClose }: MentionSheetProps) {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useAppNavigation();

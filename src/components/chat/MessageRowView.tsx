@@ -22,7 +22,7 @@ const HIGHLIGHT_DURATION_MS = 2_500;
 const HIGHLIGHT_OPACITY = 0.2;
 
 interface MessageRowViewProps extends Omit<MessageRow, 'kind' | 'key'> {
-  /** Set on the row that the stream was sent to. */
+  /** Set on the row that the stream was asked to scroll to. */
   focus?: StreamFocus;
   isReadOnly: boolean;
   onOpenThread?: (post: Message) => void;

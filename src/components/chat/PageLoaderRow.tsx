@@ -5,7 +5,7 @@ import type { PageLoader } from '../../hooks/chat/useTimeline';
 import { sizes, spacing, useTheme } from '../../theme';
 import { StatusLine } from './StatusLine';
 
-/** Stands at an end of the stream that has more messages beyond it. */
+/** Rendered at an end of the stream that has another page. */
 export function PageLoaderRow({ loader }: { loader: PageLoader }) {
   const { t } = useTranslation('chat');
   const { colors } = useTheme();

@@ -19,7 +19,7 @@ interface StatusLineProps {
   onRetry?: () => Promise<unknown>;
 }
 
-/** The quiet line under a message that is not simply sent. */
+/** The status caption under a pending or failed message. */
 export function StatusLine({
   text,
   detail,
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   detail: { width: '100%' },
   retry: { textDecorationLine: 'underline' },
   spinner: { width: sizes.icon.xs, height: sizes.icon.xs, transform: [{ scale: 0.6 }] },
-  // The target reaches into the gaps around the line, so that it is large without spreading the messages.
+  // The negative margin enlarges the touch target without adding space between messages.
   button: {
     justifyContent: 'center',
     maxWidth: '100%',

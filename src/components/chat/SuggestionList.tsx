@@ -52,7 +52,7 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // Above an open keyboard on a small phone, the list gives way to the field.
+  // Above an open keyboard on a small phone, the list shrinks so that the input stays visible.
   list: {
     flexGrow: 0,
     flexShrink: 1,

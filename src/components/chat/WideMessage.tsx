@@ -68,7 +68,7 @@ export function WideMessage({ message, hasHeader, onPress }: WideMessageProps) {
         </LongPressArea>
       )}
       <AttachmentGrid attachments={message.attachments} onLongPress={handleLongPress} />
-      {/* The keys keep the list's recycling from handing one card's open sheet to another. */}
+      {/* The keys prevent a recycled row from reusing another card's open sheet. */}
       {alarmId && <AlarmMessage key={alarmId} alarmId={alarmId} body={body} onLongPress={handleLongPress} />}
       {cardId && !alarmId && <CardMessage key={cardId} cardId={cardId} onLongPress={handleLongPress} />}
       <CommandStatus message={message} align="left" />

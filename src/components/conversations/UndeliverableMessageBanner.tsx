@@ -12,7 +12,10 @@ import { spacing } from '../../theme';
 import { QueuedMessageMenu } from '../chat/QueuedMessageMenu';
 import { Banner } from '../ui';
 
-/** Offers to copy or delete, one at a time, the failed messages whose conversation the user can no longer open. */
+/**
+ * Offers to copy or delete, one at a time, the failed messages whose conversation the user can no longer
+ * open.
+ */
 export function UndeliverableMessageBanner({ conversations }: { conversations: readonly Conversation[] }) {
   const { t } = useTranslation('conversations');
   const currentEcosystemId = useCurrentEcosystem().id;

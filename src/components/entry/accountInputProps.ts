@@ -2,7 +2,7 @@ import type { TextInputProps } from 'react-native';
 
 import { MAX_USER_ID_LENGTH } from '../../api/accounts';
 
-/** For text that the keyboard must not change, in a field that hands the focus to the next one. */
+/** For text that the keyboard must not change, in a field whose return key focuses the next one. */
 export const verbatimInputProps: TextInputProps = {
   autoCapitalize: 'none',
   autoCorrect: false,

@@ -7,7 +7,7 @@ import { useConnectionStore } from '../../stores/connectionStore';
 import { useFormatter } from '../../utils/formatter';
 import { Banner } from '../ui';
 
-/** Most reconnections end sooner than this, and a strip that flashes would move the screen for nothing. */
+/** Most reconnections end sooner than this, and showing the strip briefly would shift the layout twice. */
 const RECONNECTING_DELAY_MS = 1_500;
 
 function ReconnectingStrip() {

@@ -46,7 +46,7 @@ export function EditTextSheet({
         name="text"
         rules={{ validate: (text) => validate(text.trim()) }}
         returnKeyType="done"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormSheet>
   );

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../ui';
 
 interface FormSheetProps {
   /** The result of `useSaveForm`. */
-  form: Pick<ReturnType<typeof useSaveForm>, 'isDirty' | 'isSubmitting' | 'error' | 'submit'>;
+  form: Pick<ReturnType<typeof useSaveForm>, 'isDirty' | 'isSubmitting' | 'error' | 'submitForm'>;
   title: string;
   description?: string;
   /** Defaults to "Save". */
@@ -27,7 +27,7 @@ export function FormSheet({ form, confirmLabel, ...sheetProps }: FormSheetProps)
       confirmLabel={confirmLabel ?? t('actions.save')}
       isBusy={form.isSubmitting}
       error={form.error}
-      onConfirm={form.submit}
+      onConfirm={form.submitForm}
     />
   );
 }

@@ -21,7 +21,9 @@ function RoleGuard({ minimumRole, children }: RoleGuardProps) {
   );
 }
 
-/** Returns a `screenLayout` that replaces an open screen the moment the user's role drops below `minimumRole`. */
+/**
+ * Returns a `screenLayout` that replaces an open screen as soon as the user's role drops below `minimumRole`.
+ */
 export function requireRole(minimumRole: Role) {
   return function renderGuardedScreen({ children }: { children: ReactElement }) {
     return <RoleGuard minimumRole={minimumRole}>{children}</RoleGuard>;

@@ -46,7 +46,7 @@ export function InviteForm({ onAccountCreated, onAccountAdded }: InviteFormProps
           error={form.error}
           label={t('invite.submit')}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       }
     >

@@ -37,7 +37,7 @@ export function MemberList({ ecosystemId, members, onOpen }: MemberListProps) {
       style={styles.banner}
     />
   );
-  // A row without a chip reads as reachable, so missing statuses must be stated.
+  // A row without a chip implies a reachable member, so a failed status query needs a banner.
   const statusErrorBanner = isError ? (
     <Banner
       message={t('list.statusesFailed')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { usePushProblem } from '../../hooks/push/usePushProblem';
+import { usePushUnavailableReason } from '../../hooks/push/usePushUnavailableReason';
 import { openSystemSettings } from '../../utils/openSystemSettings';
 import { Banner } from '../ui';
 
@@ -9,19 +9,19 @@ interface PushBannerProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Says why alarms will not arrive while the app is closed. Renders nothing when they will. */
+/** Shows why alarms will not arrive while the app is closed. Renders nothing when they will. */
 export function PushBanner({ style }: PushBannerProps) {
   const { t } = useTranslation('push');
-  const problem = usePushProblem();
-  if (!problem) return null;
+  const reason = usePushUnavailableReason();
+  if (!reason) return null;
 
   return (
     <Banner
       tone="warning"
       icon="notifications-off-outline"
-      message={t(`problems.${problem}`)}
+      message={t(`problems.${reason}`)}
       action={
-        problem === 'permissionDenied' ? { label: t('openSettings'), onPress: openSystemSettings } : undefined
+        reason === 'permissionDenied' ? { label: t('openSettings'), onPress: openSystemSettings } : undefined
       }
       style={style}
     />

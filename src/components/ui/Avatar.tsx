@@ -22,7 +22,7 @@ const metricsBySize = {
   lg: { textVariant: 'reading', iconSize: 'xl', squareRadius: radii.card },
 } as const;
 
-/** Hidden from screen readers: the name always stands beside it. */
+/** Hidden from screen readers: callers always render the name beside it. */
 export function Avatar({
   kind = 'person',
   name = '',

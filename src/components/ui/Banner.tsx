@@ -13,7 +13,7 @@ import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { useIosAnnouncement } from './useIosAnnouncement';
 
-/** With less room for the message, the action moves to its own line. */
+/** With less width for the message, the action moves to its own line. */
 const MIN_MESSAGE_WIDTH = 150;
 
 /** Makes one line of text as high as a touch target. */

@@ -10,7 +10,7 @@ interface CardSkeletonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Brings the page gutter with it. */
+/** Includes the page gutter as padding. */
 export function CardSkeleton({ cardCount = 3, style }: CardSkeletonProps) {
   return (
     <SkeletonGroup style={[styles.cards, style]}>

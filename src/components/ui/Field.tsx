@@ -9,7 +9,7 @@ import { useIosAnnouncement } from './useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
-  /** Leaves `label` to screen readers, where a title above the field already names it. */
+  /** Renders `label` only for screen readers, where a title above the field already names it. */
   isLabelHidden?: boolean;
   hint?: string;
   /** Shown in place of `hint`. */

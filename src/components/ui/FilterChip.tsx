@@ -11,24 +11,16 @@ interface FilterChipProps {
   isSelected?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  accessibilityLabel?: string;
 }
 
 /** A pressable chip. Its target is 48 high and includes the vertical space between wrapped lines. */
-export function FilterChip({
-  label,
-  onPress,
-  isSelected,
-  icon,
-  trailingIcon,
-  accessibilityLabel = label,
-}: FilterChipProps) {
+export function FilterChip({ label, onPress, isSelected, icon, trailingIcon }: FilterChipProps) {
   const styles = useStyles();
   const tone = isSelected ? 'onInverse' : 'primary';
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}

@@ -11,7 +11,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   /** A plain leading icon. Use `leading` for an Avatar. */
   icon?: IconName;
   leading?: ReactNode;
-  /** Quiet text before the chevron, such as a count or the current setting. */
+  /** Secondary text before the chevron, such as a count or the current setting. */
   value?: string;
   /** Rendered inside the pressable area, so it must not be a control itself when `onPress` is set. */
   trailing?: ReactNode;

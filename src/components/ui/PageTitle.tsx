@@ -12,7 +12,7 @@ interface PageTitleProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The large title at the top of a page. Brings the page gutter with it. */
+/** The large title at the top of a page. Includes the page gutter as padding. */
 export function PageTitle({ title, subtitle, actions = [], style }: PageTitleProps) {
   return (
     <View style={[styles.row, actions.length > 0 && styles.rowWithActions, style]}>

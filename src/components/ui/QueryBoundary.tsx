@@ -17,7 +17,10 @@ interface QueryBoundaryProps<Data> {
   children?: (data: Data) => ReactNode;
 }
 
-/** Renders `children` once there is data. Cached data outlasts a failed refetch, unless that was a 403 or 404. */
+/**
+ * Renders `children` once there is data. Cached data is still rendered after a failed refetch, unless that
+ * was a 403 or 404.
+ */
 export function QueryBoundary<Data>({
   query,
   skeleton = <ListSkeleton />,

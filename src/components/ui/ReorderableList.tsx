@@ -29,7 +29,10 @@ const DRAG_DELAY_MS = 180;
  */
 const DRAG_ACTIVATION_DISTANCE = 12;
 
-/** A screen's scrolling list of cards. Holding a handle drags its card; tapping it offers Move up and Move down. */
+/**
+ * A screen's scrolling list of cards. Holding a handle drags its card; tapping it offers Move up and Move
+ * down.
+ */
 export function ReorderableList<Item>({
   items,
   getKey,

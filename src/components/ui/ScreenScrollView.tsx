@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewProps } from 'reac
 
 import { sizes, spacing } from '../../theme';
 
-/** Room above the keyboard for a one-line BottomBar and the focused field's error. */
+/** Space above the keyboard for a one-line BottomBar and the focused field's error. */
 const FOCUSED_FIELD_OFFSET = sizes.mainAction + 2 * spacing.md + spacing.xxl + spacing.sm;
 
 /** The scrolling body of a form or detail screen: has the page gutter and keeps the focused field in view. */

@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -22,7 +21,6 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {

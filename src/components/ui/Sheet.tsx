@@ -17,7 +17,7 @@ export interface SheetProps {
   description?: string;
   /** Pass false while a request runs or typed text would be lost; then only the sheet's buttons close it. */
   isDismissible?: boolean;
-  /** Pass false for ListRows, which bring their own gutter. */
+  /** Pass false for ListRows, which have their own padding. */
   isPadded?: boolean;
   /** Rendered at `UiProviders`, outside the navigator: call navigation hooks in the sheet's owner. */
   children: ReactNode;

@@ -21,7 +21,7 @@ export function useOpenSheetId(): string {
 }
 
 interface SheetLayerProps extends ViewProps {
-  /** Absent for the screens, which lie under every sheet. */
+  /** Absent for the screens, which render below every sheet. */
   sheetId?: string;
   ref?: Ref<View>;
 }

@@ -6,7 +6,7 @@ interface StatusDotProps {
   tone: TextTone;
 }
 
-/** Always stands beside a word that names the status. */
+/** Render it beside a text that names the status. */
 export function StatusDot({ tone }: StatusDotProps) {
   const { colors } = useTheme();
   return <View style={[styles.dot, { backgroundColor: colors.text[tone] }]} />;

@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.field,
-    // The padding gives way to the wider highlight border, so the content does not shift on focus.
+    // The wider highlight border replaces this padding, so the content does not shift on focus.
     padding: sizes.focusBorder - sizes.border,
     borderWidth: sizes.border,
     borderColor: colors.border,

@@ -7,7 +7,9 @@ import { sizes } from '../../theme';
 /** Keeps the field's label and the preceding field in view. */
 const SPACE_ABOVE_INPUT = 2 * sizes.touchTarget;
 
-/** A tall sheet shrinks above the keyboard. Android then scrolls to the focused input by itself; iOS does not. */
+/**
+ * A tall sheet shrinks above the keyboard. Android then scrolls to the focused input by itself; iOS does not.
+ */
 export function useFocusedInputScroll() {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);

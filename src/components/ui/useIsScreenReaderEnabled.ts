@@ -5,7 +5,9 @@ export function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
-    void AccessibilityInfo.isScreenReaderEnabled().then((isOn) => isOn && setIsEnabled(true));
+    void AccessibilityInfo.isScreenReaderEnabled().then(
+      (isEnabledAtMount) => isEnabledAtMount && setIsEnabled(true),
+    );
     const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
     return () => subscription.remove();
   }, []);

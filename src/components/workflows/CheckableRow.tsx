@@ -14,7 +14,7 @@ interface CheckableRowProps {
 
 const ROW_HEIGHT = 64;
 
-/** A checklist item or an option. The whole card is the target, for a gloved hand. */
+/** A checklist item or an option. The whole card is the touch target, for use with gloves. */
 export function CheckableRow({ role, label, isChecked, onPress }: CheckableRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();

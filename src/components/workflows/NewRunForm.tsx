@@ -48,7 +48,7 @@ export function NewRunForm({ source }: { source: NewRunSource }) {
       error={error && getErrorMessage(error)}
       label={t(isForUser ? 'newRun.start' : 'newRun.assign')}
       isBusy={isPending || isSuccess}
-      onPress={state.submit}
+      onPress={state.submitForm}
     />
   );
 

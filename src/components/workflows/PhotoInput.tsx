@@ -18,10 +18,11 @@ interface PhotoInputProps {
 
 export function PhotoInput({ stepId, photos, editor }: PhotoInputProps) {
   const { t } = useTranslation(['workflows', 'common']);
-  const { pick, permissionSheetProps } = useMediaPicker();
+  const { openPicker, permissionSheetProps } = useMediaPicker();
   const [photoToRemove, setPhotoToRemove] = useState<StepPhoto | null>(null);
   const maxCount = workflowLimits.photoCount - photos.length;
-  const addPhotos = (source: PickerSource) => editor.addPhotos(stepId, () => pick(source, { maxCount }));
+  const addPhotos = (source: PickerSource) =>
+    editor.addPhotos(stepId, () => openPicker(source, { maxCount }));
 
   function confirmRemoval() {
     if (photoToRemove) editor.removePhoto(stepId, photoToRemove);

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { usePublishedTemplates } from '../../hooks/workflows/useTemplates';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { SelectField } from '../ui';
 
 interface PublishedTemplateFieldProps {
-  /** A prop, because a sheet's content is rendered outside the ecosystem's context. */
-  ecosystemId: string;
   value: string | null;
   onChange: (templateId: string | null) => void;
 }
 
 /** Links a published workflow template to an alarm rule. */
-export function PublishedTemplateField({ ecosystemId, value, onChange }: PublishedTemplateFieldProps) {
+export function PublishedTemplateField({ value, onChange }: PublishedTemplateFieldProps) {
   const { t } = useTranslation('workflows');
-  const { data, error } = usePublishedTemplates(ecosystemId);
+  const { data, error } = usePublishedTemplates(useCurrentEcosystem().id);
   const templates = data?.filter(({ isQuickTask }) => !isQuickTask) ?? [];
 
   return (

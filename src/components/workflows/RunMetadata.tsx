@@ -38,7 +38,7 @@ function useMetadataEntries({
   return entries.filter(([, value]) => value !== null);
 }
 
-/** Who and when, with links to the run's alarm and conversation. */
+/** The assignee and timestamps, with links to the run's alarm and conversation. */
 export function RunMetadata({ run }: { run: Run }) {
   const { t } = useTranslation('workflows');
   const navigation = useAppNavigation();

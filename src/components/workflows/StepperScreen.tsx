@@ -16,7 +16,7 @@ interface StepperScreenProps {
   steps: Step[];
   editor: StepEditor;
   resolvesAlarm?: boolean;
-  /** For a preview, which should not demand a photo to show the next step. */
+  /** For a preview, in which a step without a valid answer can be skipped. */
   allowsSkipping?: boolean;
   /** Shown above the first step. */
   introduction?: ReactNode;
@@ -25,7 +25,7 @@ interface StepperScreenProps {
 }
 
 const CURRENT_STEP_FRACTION = 0.5;
-/** Room above the keyboard for the bar with its hint line, and for the focused field's error. */
+/** Space above the keyboard for the bar with its hint line, and for the focused field's error. */
 const FOCUSED_FIELD_OFFSET = 160;
 
 /** One step a screen, then the review. It serves both a run and a template's preview. */

@@ -9,7 +9,7 @@ import { retryDelivery } from '../../sync/workflows/draftWorker';
 import { needsUpload } from '../../utils/workflows/answers';
 import { Banner, IconCaption } from '../ui';
 
-/** Says where the user's answers are: on the server, or so far only on this phone. */
+/** Shows whether the user's answers are on the server or stored only on this phone. */
 export function SyncStatus({ run }: { run: Run }) {
   const { t } = useTranslation(['workflows', 'common']);
   const { draft, canAnswer, isWaitingToSync } = useRunProgress(run);
@@ -21,12 +21,12 @@ export function SyncStatus({ run }: { run: Run }) {
 
   if (draft.error) {
     const reason = getErrorMessage(restoreApiError(draft.error));
-    const retry = () => void retryDelivery(run.id).catch(showSaveFailure);
+    const retrySync = () => void retryDelivery(run.id).catch(showSaveFailure);
     return (
       <Banner
         tone="critical"
         message={t('sync.refused', { reason })}
-        action={{ label: t('common:actions.retry'), onPress: retry }}
+        action={{ label: t('common:actions.retry'), onPress: retrySync }}
       />
     );
   }

@@ -22,7 +22,7 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
   const { t } = useTranslation(['workflows', 'common']);
   const navigation = useAppNavigation();
   const editor = useWorkflowTemplateEditor(template, onCreated);
-  const { name, steps, isDirty, pendingKind, problem, deletion } = editor;
+  const { name, steps, isDirty, pendingKind, saveError, deletion } = editor;
   const guard = useDiscardGuard(isDirty);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
 
@@ -41,12 +41,12 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
 
   const footer = (isDirty || template?.status !== 'published') && (
     <BottomBar>
-      {problem && <Banner tone="critical" message={problem} />}
+      {saveError && <Banner tone="critical" message={saveError} />}
       <Button
         label={t('editor.publish', { version: (template?.publishedVersion ?? 0) + 1 })}
         isBusy={pendingKind === 'publication'}
         isDisabled={pendingKind === 'draft'}
-        onPress={() => editor.save('publication')}
+        onPress={() => editor.saveTemplate('publication')}
       />
       {isDirty && (
         <Button
@@ -55,7 +55,7 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
           size="regular"
           isBusy={pendingKind === 'draft'}
           isDisabled={pendingKind === 'publication'}
-          onPress={() => editor.save('draft')}
+          onPress={() => editor.saveTemplate('draft')}
         />
       )}
     </BottomBar>

@@ -16,7 +16,7 @@ import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 const FAILED_QUERY_RETRY_INTERVAL_MS = 5_000;
 
 /** Events update only a list that has loaded, so a failed load must not wait for the next reconnection. */
-const RETRY_UNTIL_LOADED = {
+const RETRY_AFTER_ERROR = {
   refetchInterval: (query: { state: { error: unknown } }) =>
     query.state.error ? FAILED_QUERY_RETRY_INTERVAL_MS : false,
 } as const;
@@ -32,7 +32,7 @@ export function useAlarmList(listName: AlarmListName) {
 export function useAlarmCount(listName: AlarmListName) {
   const { data } = useQuery({
     ...getAlarmListQuery(useCurrentEcosystem().id, listName),
-    ...RETRY_UNTIL_LOADED,
+    ...RETRY_AFTER_ERROR,
     select: countAlarms,
   });
   return data ?? countAlarms([]);
@@ -50,5 +50,5 @@ export function useAlarmAssets() {
 }
 
 export function useCriticalAlarms() {
-  return useQuery({ ...getCriticalAlarmsQuery(), ...RETRY_UNTIL_LOADED, select: sortAlarms }).data;
+  return useQuery({ ...getCriticalAlarmsQuery(), ...RETRY_AFTER_ERROR, select: sortAlarms }).data;
 }

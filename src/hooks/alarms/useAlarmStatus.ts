@@ -13,7 +13,7 @@ export interface AlarmStatus {
   text: string;
 }
 
-/** Says who has dealt with the alarm and how. Returns null while nobody has. */
+/** The acknowledgement, shelving or resolution of `alarm`. Returns null while it has none. */
 export function useAlarmStatus(alarm: Alarm): AlarmStatus | null {
   const { t } = useTranslation('alarms');
   const { formatDateTime, formatAge } = useFormatter();

@@ -2,14 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Alarm } from '../../api/alarms';
 
-/** Covers the moment between two taps. */
+/** Longer than the interval between two consecutive taps. */
 const UNFREEZE_DELAY_MS = 800;
-/** A resting finger, or a touch whose end is never reported, must not hide a new alarm for longer. */
+/** A long touch, or one whose end is never reported, must not hide a new alarm for longer. */
 const MAX_FREEZE_MS = 5_000;
 
 /**
- * Keeps the rows and their order while the list is touched, so that a tap cannot land on an alarm that has
- * just moved there. The content of each row stays live. Spread `listProps` on the list.
+ * Freezes the rows and their order while the list is touched, so that a tap cannot hit an alarm that
+ * has just moved to that position. The content of each row stays live. Spread `listProps` on the list.
  */
 export function useFrozenAlarmOrder(alarms: Alarm[]) {
   const [frozenAlarms, setFrozenAlarms] = useState<Alarm[] | null>(null);

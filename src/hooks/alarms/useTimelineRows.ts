@@ -31,7 +31,7 @@ const entryIcons: Record<Exclude<AlarmTimelineEntry['kind'], 'raised' | 'severit
 
 const POSITIVE_KINDS: readonly AlarmTimelineEntry['kind'][] = ['acknowledged', 'run_completed', 'resolved'];
 
-/** The timeline in words, newest first. All repeats share one row, at the time of the last. */
+/** The timeline as display rows, newest first. All repeats share one row, at the time of the last. */
 export function useTimelineRows(alarm: AlarmDetail): TimelineRow[] {
   const { t } = useTranslation(['alarms', 'common']);
   const { getValue } = useAlarmTexts();

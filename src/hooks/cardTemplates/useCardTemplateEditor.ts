@@ -24,7 +24,7 @@ const EMPTY_CONTENT: CardTemplateContent = { name: '', fields: [], actions: [], 
 
 export type CardTemplateEditorState = ReturnType<typeof useCardTemplateEditor>;
 
-/** The draft of a new or existing template. Nothing reaches the server before `save`. */
+/** The draft of a new or existing template. No request is sent before `save`. */
 export function useCardTemplateEditor(
   template: CardTemplate | undefined,
   onSaved: (saved: CardTemplate) => void,
@@ -61,7 +61,7 @@ export function useCardTemplateEditor(
       discardGuard.allowLeaving();
       onSaved(saved);
     },
-    // The user has been told about the other admin's change, so saving again overrides it.
+    // The error has reported the other admin's change, so the next save overwrites it.
     onError: async (error) => {
       if (!hasErrorCode(error, 'card_template_changed') && !hasErrorCode(error, 'card_template_key_taken'))
         return;

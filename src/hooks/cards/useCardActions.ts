@@ -35,25 +35,25 @@ export function useCardActions(card: CardWithAccess, isReadOnly: boolean, nowMs:
   const hasUnconfirmedEntry = entries.some(({ outcome }) => outcome === 'unconfirmed');
   useEffect(() => {
     if (!hasUnconfirmedEntry) return;
-    const settle = () => runInBackground(settleActionAttempts(), 'Settling card actions');
-    const timer = setInterval(settle, SETTLE_INTERVAL_MS);
+    const settleAttempts = () => runInBackground(settleActionAttempts(), 'Settling card actions');
+    const timer = setInterval(settleAttempts, SETTLE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [hasUnconfirmedEntry]);
 
-  function send(action: CardActionDefinition, input: CardAction['input']) {
+  function sendAction(action: CardActionDefinition, input: CardAction['input']) {
     setPrompt(null);
     runInBackground(sendCardAction(card.id, action, input), 'Sending a card action');
   }
 
-  function start(action: CardActionDefinition, input: CardAction['input'] = null) {
+  function startAction(action: CardActionDefinition, input: CardAction['input'] = null) {
     if (action.input || action.requiresConfirmation) setPrompt({ actionId: action.id, input });
-    else send(action, null);
+    else sendAction(action, null);
   }
 
   /** Only an action that certainly did not reach the machine is offered again with one tap. */
   function getRetryHandler({ outcome, actionId, input }: ActionEntry) {
     const action = actions.find(({ id }) => id === actionId);
-    return action && outcome === 'notSent' ? () => start(action, input) : undefined;
+    return action && outcome === 'notSent' ? () => startAction(action, input) : undefined;
   }
 
   const promptedAction = actions.find(({ id }) => id === prompt?.actionId);
@@ -66,8 +66,8 @@ export function useCardActions(card: CardWithAccess, isReadOnly: boolean, nowMs:
       entries.some(({ actionId, outcome }) => actionId === action.id && outcome === 'pending'),
     prompt: prompt && promptedAction ? { action: promptedAction, initialInput: prompt.input } : null,
     closePrompt: () => setPrompt(null),
-    start,
-    send,
+    startAction,
+    sendAction,
     getRetryHandler,
   };
 }

@@ -5,7 +5,7 @@ const READOUT_TIMEOUT_MS = 4_000;
 const HORIZONTAL_SLOP = 6;
 const VERTICAL_SLOP = 12;
 
-/** Follows a tap or a horizontal drag. The position stays for a moment after the finger has lifted. */
+/** Follows a tap or a horizontal drag. The position is kept for `READOUT_TIMEOUT_MS` after the touch ends. */
 export function useScrubGesture() {
   const [touch, setTouch] = useState<{ x: number; isDown: boolean } | null>(null);
 

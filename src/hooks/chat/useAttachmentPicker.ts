@@ -21,12 +21,12 @@ export function showAttachmentFailure(error: unknown): void {
 export function useAttachmentPicker(location: DraftLocation) {
   const session = useSession();
   const [isPicking, setIsPicking] = useState(false);
-  const { pick, permissionSheetProps } = useMediaPicker();
+  const { openPicker, permissionSheetProps } = useMediaPicker();
 
   async function attachFrom(source: PickerSource) {
     setIsPicking(true);
     const options = { maxCount: getFreeAttachmentCount(location), allowsVideo: true };
-    await pickAttachments(session, location, () => pick(source, options)).catch(showAttachmentFailure);
+    await pickAttachments(session, location, () => openPicker(source, options)).catch(showAttachmentFailure);
     setIsPicking(false);
   }
 

@@ -26,7 +26,7 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
   const [caretIndex, setCaretIndex] = useState(Infinity);
   const body = draft.text.trim();
 
-  function getProblem(): string | null {
+  function getValidationError(): string | null {
     const excessLength = [...body].length - MAX_BODY_LENGTH;
     if (excessLength > 0) return t('composer.tooLong', { count: excessLength });
     return body.startsWith('/') && !participants.mayHaveBot ? t('composer.noBot') : null;
@@ -38,7 +38,7 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
   }
 
   // The field is cleared first, so that what is typed while the message is being stored is kept.
-  async function send() {
+  async function sendDraft() {
     const { quote, attachments } = draft;
     updateDraft(draftKey, EMPTY_DRAFT);
     const isQueued = await sendMessage({
@@ -50,14 +50,14 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
     if (!isQueued) updateDraft(draftKey, { ...draft, text: draft.text + getDraft(draftKey).text });
   }
 
-  const problem = getProblem();
+  const validationError = getValidationError();
   return {
     draft,
-    problem,
-    canSend: problem === null && (body !== '' || draft.attachments.length > 0),
+    validationError,
+    canSend: validationError === null && (body !== '' || draft.attachments.length > 0),
     suggestions: getSuggestions(draft.text, caretIndex, participants, role),
     setCaretIndex,
     chooseSuggestion,
-    send,
+    sendDraft,
   };
 }

@@ -3,7 +3,10 @@ import { createContext, useContext } from 'react';
 import type { Mention, Message } from '../../api/messages';
 import type { QueuedMessage } from '../../stores/sendQueueStore';
 
-/** What a row can ask of its conversation. The value is memoized, so that a new message re-renders no other row. */
+/**
+ * The callbacks that a conversation provides to its rows. The value is memoized, so that a new message
+ * re-renders no other row.
+ */
 export interface MessageActions {
   openMenu: (message: Message) => void;
   openQueuedMenu: (queued: QueuedMessage) => void;

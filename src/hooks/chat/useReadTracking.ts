@@ -13,7 +13,7 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Moves the read mark to the newest message seen, while the screen is really in front of the user. */
+/** Moves the read mark to the newest message seen, while the screen is focused and the app is active. */
 export function useReadTracking(conversation: Conversation, timeline: Timeline | undefined) {
   const [seenUntil, setSeenUntil] = useState<string | null>(null);
   const markRead = useMarkRead(conversation.id);

@@ -9,7 +9,7 @@ import { useSession } from '../session/useSession';
 
 export type MessageDestination = Pick<OutgoingMessage, 'ecosystemId' | 'conversationId' | 'threadId'>;
 
-/** Resolves with false, after telling the user, if the message could not be stored. */
+/** Resolves with false, after showing a toast, if the message could not be stored. */
 export type SendMessage = (content: Omit<OutgoingMessage, keyof MessageDestination>) => Promise<boolean>;
 
 export function useSendMessage(

@@ -30,7 +30,7 @@ function getDistanceToEnd(list: FlashListRef<StreamRow>): number {
 
 /**
  * Scrolls a stream to each new `focus`, and keeps its end in view until the user scrolls up. FlashList's own
- * autoscroll goes by distance alone, so a burst of messages or a tall card makes it lose the end.
+ * autoscroll checks only the distance, so it stops after a burst of messages or a tall card.
  */
 export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, hasNewer: boolean) {
   const listRef = useRef<FlashListRef<StreamRow>>(null);
@@ -61,7 +61,7 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
     const previous = lastScrollRef.current;
     lastScrollRef.current = { offset, maxOffset };
-    // Shrinking content also lowers the offset, and is no wish to leave the end.
+    // Shrinking content also lowers the offset, and does not count as scrolling up.
     const hasScrolledUp = previous.offset - offset > Math.max(previous.maxOffset - maxOffset, 0);
 
     if (maxOffset - offset <= FOLLOW_DISTANCE) isFollowingRef.current = !hasNewer;

@@ -5,7 +5,7 @@ import { getJobLabel } from '../../utils/members/getJobLabel';
 import { useCurrentEcosystem } from '../session/useCurrentEcosystem';
 import { useMembers } from '../session/useMembers';
 
-/** Says who takes part: everyone, a number of people, or for a direct chat the other person's job. */
+/** Describes the audience: everyone, a number of people, or for a direct chat the other person's job. */
 export function useAudienceLabel(conversation: Conversation | undefined): string | undefined {
   const { t } = useTranslation('conversations');
   const ecosystem = useCurrentEcosystem();

@@ -26,7 +26,7 @@ export function useConversation(conversationId: string) {
     meta: { isMemoryOnly: true },
   });
 
-  // Reading `fetchStatus` subscribes to it, which a loaded conversation has no use for.
+  // Reading `fetchStatus` subscribes to it, which would re-render a loaded conversation on every refetch.
   const query = isUnlisted ? lookup : list;
   return {
     data: list.data ?? undefined,

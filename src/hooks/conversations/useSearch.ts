@@ -36,7 +36,10 @@ function buildRows(conversations: Conversation[], messages: Message[], searchTex
   return rows;
 }
 
-/** Titles are matched in the cached list, so they are found offline and stay live; messages come from the server. */
+/**
+ * Titles are matched in the cached list, so they are found offline and stay live; messages come from the
+ * server.
+ */
 export function useSearch(typedText: string) {
   const ecosystemId = useCurrentEcosystem().id;
   const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);

@@ -7,7 +7,7 @@ import { getLastMessageTime } from '../../sync/conversationCache';
 import { sortByActivity } from '../../utils/conversations/activity';
 import { useIsLive } from '../useConnection';
 
-/** Their timelines must leave room for other queries in the bounded cache. */
+/** More timelines would evict other queries from the bounded cache. */
 const MAX_PREFETCH_COUNT = 15;
 
 /** A timeline that is cached and not invalidated is kept current by events. */
@@ -20,7 +20,9 @@ async function prefetchTimeline(conversation: Conversation): Promise<void> {
   if (!isCurrent) await queryClient.prefetchQuery(options);
 }
 
-/** Caches the most recently active conversations, so that they can be read offline without having been opened. */
+/**
+ * Caches the most recently active conversations, so that they can be read offline without having been opened.
+ */
 export function useTimelinePrefetch(conversations: readonly Conversation[] = []): void {
   const isLive = useIsLive();
   const recentConversations = sortByActivity(

@@ -12,7 +12,7 @@ export function useEntrySchemas() {
     serverAddress: z.string().transform((input, context) => {
       const result = normalizeServerAddress(input);
       if ('address' in result) return result.address;
-      context.addIssue({ code: 'custom', message: t(`validation.serverAddress.${result.problem}`) });
+      context.addIssue({ code: 'custom', message: t(`validation.serverAddress.${result.error}`) });
       return z.NEVER;
     }),
     userId: z.string().trim().min(1, t('validation.userIdRequired')),

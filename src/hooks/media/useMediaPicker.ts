@@ -15,26 +15,29 @@ import {
 
 export type DeniedPermission = 'camera' | 'gallery';
 
-/** Picks photos and videos and explains every refusal. Render `<PermissionSheet {...permissionSheetProps} />`. */
+/**
+ * Picks photos and videos, and shows the reason for each rejected file. Render `<PermissionSheet
+ * {...permissionSheetProps} />`.
+ */
 export function useMediaPicker() {
   const { t } = useTranslation('chat');
   const [deniedPermission, setDeniedPermission] = useState<DeniedPermission | null>(null);
 
-  function explainRefusals({ oversizedKinds, exceedsMaxCount, media }: PickerResult) {
+  function showRejectionToast({ oversizedKinds, exceedsMaxCount, media }: PickerResult) {
     const reasons = oversizedKinds.map((kind) => t(`media.tooLarge.${kind}`, { limit: MAX_MEGABYTES[kind] }));
     if (exceedsMaxCount) reasons.push(t('media.tooMany', { count: media.length }));
     if (reasons.length > 0) showToast(reasons.join(' '), { tone: 'warning' });
   }
 
   /** Resolves with the accepted files: none if the user cancels, access is denied or the picker fails. */
-  async function pick(source: PickerSource, options: PickerOptions): Promise<PickedMedia[]> {
+  async function openPicker(source: PickerSource, options: PickerOptions): Promise<PickedMedia[]> {
     try {
       if (!(await requestPickerPermission(source))) {
         setDeniedPermission(source === 'gallery' ? 'gallery' : 'camera');
         return [];
       }
       const result = await pickMedia(source, options);
-      explainRefusals(result);
+      showRejectionToast(result);
       return result.media;
     } catch (error) {
       reportError(error, 'Picking media');
@@ -43,5 +46,5 @@ export function useMediaPicker() {
     }
   }
 
-  return { pick, permissionSheetProps: { deniedPermission, onClose: () => setDeniedPermission(null) } };
+  return { openPicker, permissionSheetProps: { deniedPermission, onClose: () => setDeniedPermission(null) } };
 }

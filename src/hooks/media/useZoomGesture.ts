@@ -17,7 +17,7 @@ interface Size {
 }
 
 /** How far content of `contentLength` can move from the center before it leaves a gap in the frame. */
-function limitOffset(offset: number, scale: number, contentLength: number, frameLength: number): number {
+function clampOffset(offset: number, scale: number, contentLength: number, frameLength: number): number {
   'worklet';
   const maxOffset = Math.max(0, (contentLength * scale - frameLength) / 2);
   return clamp(offset, -maxOffset, maxOffset);
@@ -32,8 +32,8 @@ export function useZoomGesture(frame: Size, content: Size, onSwipe: (direction: 
   function animateTo(nextScale: number, x: number, y: number) {
     'worklet';
     scale.set(withTiming(nextScale, TIMING));
-    offsetX.set(withTiming(limitOffset(x, nextScale, content.width, frame.width), TIMING));
-    offsetY.set(withTiming(limitOffset(y, nextScale, content.height, frame.height), TIMING));
+    offsetX.set(withTiming(clampOffset(x, nextScale, content.width, frame.width), TIMING));
+    offsetY.set(withTiming(clampOffset(y, nextScale, content.height, frame.height), TIMING));
   }
 
   function toggleZoomAt(x: number, y: number) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AuditEntry } from '../../api/ecosystemSettings';
 import { useFormatter } from '../../utils/formatter';
 
-/** Returns the sentence that says what an entry of the admin log changed. */
+/** Returns the description of an entry of the admin log. */
 export function useAuditText({ action, subjectName, details }: AuditEntry): string {
   const { t } = useTranslation(['members', 'common']);
   const { formatDuration } = useFormatter();

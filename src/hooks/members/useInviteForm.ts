@@ -15,7 +15,9 @@ interface InviteFields {
   profile: string;
 }
 
-/** Creates an unknown account at once. An existing one waits in `existingAccount` until its name is confirmed. */
+/**
+ * Creates an unknown account at once. An existing one waits in `existingAccount` until its name is confirmed.
+ */
 export function useInviteForm(ecosystemId: string, onInvited: (invitation: Invitation) => void) {
   const [existingAccount, setExistingAccount] = useState<Required<InviteRequest> | null>(null);
 

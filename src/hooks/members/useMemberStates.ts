@@ -8,7 +8,7 @@ import { getPushStatusQuery } from '../../api/push';
 import { getMemberState } from '../../utils/members/memberState';
 import { useNow } from '../useNow';
 
-/** What only admins know about the members: unused codes, and whether alarms reach their phones. */
+/** The member data that only admins can read: unused invite codes and push reachability. */
 export function useMemberStates(ecosystemId: string) {
   const { data, isError, refetch } = useQuery(getMemberStatusesQuery(ecosystemId));
   const { data: pushStatus } = useQuery(getPushStatusQuery());

@@ -4,7 +4,7 @@ import { useMembers } from '../session/useMembers';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-/** The ecosystem's most common job profiles. Reusing one keeps the people pickers' filters few. */
+/** The ecosystem's most common job profiles. Reusing one limits the number of filters in the people pickers. */
 export function useProfileSuggestions(ecosystemId: string): string[] {
   const { data: members } = useMembers(ecosystemId);
 

@@ -6,11 +6,11 @@ const USER_ID_PATTERN = /^[\p{L}\p{N}][\p{L}\p{N}._+@'-]*$/u;
 export function useUserIdRules() {
   const { t } = useTranslation('members');
 
-  function validate(text: string) {
+  function validateUserId(text: string) {
     const userId = text.trim().normalize();
     if (userId === '') return t('userId.required');
     return USER_ID_PATTERN.test(userId) || t('userId.malformed');
   }
 
-  return { validate };
+  return { validate: validateUserId };
 }

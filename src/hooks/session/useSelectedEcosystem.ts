@@ -17,7 +17,7 @@ function findEcosystem(ecosystems: Ecosystem[], ecosystemId: string | null): Cur
 
 function leaveRemovedEcosystem(): void {
   selectEcosystem(null);
-  // Query keys do not all name their ecosystem, so everything that is off screen goes.
+  // Query keys do not all name their ecosystem, so every query without an observer is removed.
   queryClient.removeQueries({ predicate: (query: Query) => query.getObserversCount() === 0 });
   showToast(i18n.t('entry:ecosystems.removed'));
 }

@@ -4,7 +4,7 @@ import type { StepAnswer, StepAnswers, StepPhoto } from '../../utils/workflows/a
 /** The state and the actions behind the steps of a run or of a preview. */
 export interface StepEditor {
   answers: StepAnswers;
-  /** The step count stands for the review. */
+  /** An index equal to the step count selects the review. */
   stepIndex: number;
   showStep: (stepIndex: number) => void;
   changeAnswer: (stepId: string, changes: Partial<StepAnswer>) => void;

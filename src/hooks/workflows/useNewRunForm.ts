@@ -83,7 +83,7 @@ export function useNewRunForm(
     creation,
     quickTaskId,
     linkedTemplateId,
-    submit: form.handleSubmit((values) => creation.mutate(values, { onSuccess: onCreated })),
+    submitForm: form.handleSubmit((values) => creation.mutate(values, { onSuccess: onCreated })),
   };
 }
 

@@ -30,7 +30,7 @@ async function pickAndAddPhotos(run: Run, stepId: string, pickPhotos: () => Prom
 /** Opening the editor starts the run. Every change is stored on the phone before it is sent. */
 export function useRunEditor(run: Run): StepEditor {
   const { draft, answers, validStepCount } = useRunProgress(run);
-  // A step can turn invalid behind the user, as when the server refuses a photo.
+  // An earlier step can become invalid, as when the server refuses a photo.
   const stepIndex = Math.min(draft?.stepIndex ?? run.currentStep, validStepCount);
   const storedStepIndex = draft?.stepIndex;
 

@@ -4,7 +4,7 @@ import { findFirstInvalidStepIndex, mergeAnswers } from '../../utils/workflows/a
 import { canAnswerRun } from '../../utils/workflows/runs';
 import { useCurrentUser } from '../session/useSession';
 
-/** The run as it stands on this phone: for its assignee, with the answers that are not delivered yet. */
+/** The run's local state: for its assignee, it includes the answers that are not delivered yet. */
 export function useRunProgress(run: Run) {
   const draft = useRunDraftStore((state) => state.drafts[run.id]);
   const isAssignee = canAnswerRun(run, useCurrentUser().id);

@@ -64,7 +64,7 @@ export function useWorkflowTemplateEditor(
     return kind === 'draft' ? created : publishWorkflowTemplate(created, content);
   }
 
-  const saving = useMutation({
+  const saveMutation = useMutation({
     mutationFn: async (kind: SaveKind) => ({ saved: await saveContent(kind), sentEdit: edit }),
     onSuccess({ saved, sentEdit }, kind) {
       updateLists((templates) => upsertByRevision(templates, saved));
@@ -79,7 +79,7 @@ export function useWorkflowTemplateEditor(
     },
     async onError(error) {
       if (!hasErrorCode(error, 'workflow_template_changed')) return;
-      // The user has been told, so the next save may replace the other admin's changes.
+      // The error has reported the other admin's change, so the next save overwrites it.
       await queryClient.invalidateQueries({ queryKey: getWorkflowTemplatesKey(ecosystemId) });
       setEdit((current) => current && { ...current, revision: undefined });
     },
@@ -104,9 +104,9 @@ export function useWorkflowTemplateEditor(
     })[0];
   }
 
-  function save(kind: SaveKind) {
+  function saveTemplate(kind: SaveKind) {
     setAttemptedKind(kind);
-    if (name.trim() !== '' && (kind === 'draft' || !findPublicationError())) saving.mutate(kind);
+    if (name.trim() !== '' && (kind === 'draft' || !findPublicationError())) saveMutation.mutate(kind);
   }
 
   const publicationError = attemptedKind === 'publication' ? findPublicationError() : undefined;
@@ -116,12 +116,12 @@ export function useWorkflowTemplateEditor(
     isDirty:
       edit !== null && (name !== stored.name || JSON.stringify(steps) !== JSON.stringify(stored.steps)),
     nameError: attemptedKind && name.trim() === '' ? t('editor.nameRequired') : undefined,
-    problem: publicationError ?? (saving.error ? getErrorMessage(saving.error) : undefined),
-    pendingKind: saving.isPending ? saving.variables : null,
+    saveError: publicationError ?? (saveMutation.error ? getErrorMessage(saveMutation.error) : undefined),
+    pendingKind: saveMutation.isPending ? saveMutation.variables : null,
     setName: (text: string) => setEdit((current) => ({ ...(current ?? stored), name: text })),
     updateSteps: (update: (current: Step[]) => Step[]) =>
       setEdit((current) => ({ ...(current ?? stored), steps: update((current ?? stored).steps) })),
-    save,
+    saveTemplate,
     deletion,
   };
 }

@@ -69,7 +69,7 @@ export function AlarmsTab() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tab: { flex: 1, backgroundColor: colors.background },
-  // With large text on a small phone, the banner would otherwise leave no room for the alarms.
+  // With large text on a small phone, the banner would otherwise fill the screen.
   heading: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   control: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 }));

@@ -26,7 +26,7 @@ export function NewConversationScreen({ route, navigation }: ScreenProps<'NewGro
   const discardGuard = useDiscardGuard(formState.isDirty && isFocused);
   const creation = useCreateConversation(discardGuard.allowLeaving);
 
-  const submit = handleSubmit((details) => {
+  const submitForm = handleSubmit((details) => {
     if (isOpen) creation.mutate({ ...details, kind, isOpen });
     else navigation.navigate('ChoosePeople', { ...details, kind });
   });
@@ -36,7 +36,7 @@ export function NewConversationScreen({ route, navigation }: ScreenProps<'NewGro
       error={creation.error && getErrorMessage(creation.error)}
       label={t(isOpen ? `form.submit.${kind}` : 'form.choosePeople')}
       isBusy={creation.isPending}
-      onPress={submit}
+      onPress={submitForm}
     />
   );
 

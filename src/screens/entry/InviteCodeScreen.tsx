@@ -41,7 +41,7 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
   const discardGuard = useDiscardGuard(formState.isDirty);
   const activation = useAuthentication(acceptInvite);
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
     if (!activation.isPending) activation.mutate({ ...values, displayName: values.displayName || undefined });
   });
@@ -54,7 +54,7 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
           refusal={{ title: t('errors.invite_code_invalid'), hint: t('invite.failedHint') }}
         />
       )}
-      <Button label={t('invite.submit')} isBusy={activation.isPending} onPress={submit} />
+      <Button label={t('invite.submit')} isBusy={activation.isPending} onPress={submitForm} />
     </BottomBar>
   );
 
@@ -108,7 +108,7 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
           autoComplete="new-password"
           maxLength={MAX_PASSWORD_LENGTH}
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
       </ScreenScrollView>
       <DiscardSheet {...discardGuard.sheetProps} />

@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
   });
   const signIn = useAuthentication(requestSignIn);
 
-  const submit = handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     Keyboard.dismiss();
     if (!signIn.isPending) signIn.mutate(values);
   });
@@ -77,7 +77,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
           autoComplete="current-password"
           maxLength={MAX_PASSWORD_LENGTH}
           returnKeyType="go"
-          onSubmitEditing={() => void submit()}
+          onSubmitEditing={() => void submitForm()}
         />
         {signIn.isError && (
           <AuthenticationFailure
@@ -86,7 +86,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
           />
         )}
         <View style={styles.actions}>
-          <Button label={t('signIn.submit')} isBusy={signIn.isPending} onPress={submit} />
+          <Button label={t('signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
           <Button label={t('signIn.useInviteCode')} variant="link" size="regular" onPress={openInviteCode} />
         </View>
       </ScreenScrollView>

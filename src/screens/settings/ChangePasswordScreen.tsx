@@ -36,7 +36,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           error={form.error}
           label={t('password.submit')}
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       }
     >
@@ -62,7 +62,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           autoComplete="new-password"
           maxLength={MAX_PASSWORD_LENGTH}
           returnKeyType="done"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
         <Banner icon="log-out-outline" message={t('password.notice')} />
       </ScreenScrollView>

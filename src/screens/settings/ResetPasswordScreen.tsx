@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
           label={t('members:reset.confirm')}
           variant="destructive"
           isBusy={form.isSubmitting}
-          onPress={form.submit}
+          onPress={form.submitForm}
         />
       }
     >

@@ -12,7 +12,7 @@ export function WorkflowTemplateScreen({ route, navigation }: ScreenProps<'Workf
   const { templateId } = route.params;
   const query = useLatestTemplates(useCurrentEcosystem().id);
 
-  // Without a stored template the editor holds a new one, so edits outlive another admin's deletion.
+  // Without a stored template the editor holds a new one, so edits survive another admin's deletion.
   if (!templateId || query.data) {
     return (
       <WorkflowTemplateEditor

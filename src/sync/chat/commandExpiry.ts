@@ -18,8 +18,8 @@ export function startCommandExpiry(): () => void {
     clearTimeout(timer);
     const command = useSendQueueStore.getState().messages.find(isUnsentCommand);
     if (!command) return;
-    const expire = () => runInBackground(expireCommand(command), 'Expiring a queued command');
-    timer = setTimeout(expire, Math.max(command.deadlineMs - Date.now(), 0));
+    const handleDeadline = () => runInBackground(expireCommand(command), 'Expiring a queued command');
+    timer = setTimeout(handleDeadline, Math.max(command.deadlineMs - Date.now(), 0));
   }
 
   scheduleNextExpiry();

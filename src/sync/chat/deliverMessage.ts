@@ -18,7 +18,10 @@ import { deleteLocalMedia, type LocalMedia } from '../../utils/localMedia';
 import { expireCommand, isUnsentCommand } from './commandExpiry';
 import { cacheMessage } from './messageCache';
 
-/** `continue`: the queue can go on at once. `retry`: the same message must be tried again after a delay. */
+/**
+ * `continue`: the worker proceeds without a delay. `retry`: the same message must be tried again after a
+ * delay.
+ */
 export type DeliveryOutcome = { kind: 'continue' } | { kind: 'retry'; error?: unknown };
 
 export async function removeFromQueue(clientId: string): Promise<void> {
@@ -104,9 +107,9 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
   return { kind: 'retry', error };
 }
 
-/** Takes one step for a queued message: uploads its next attachment, or submits it. */
+/** Performs one request for a queued message: uploads its next attachment, or submits it. */
 export async function deliverMessage(queued: QueuedMessage, signal: AbortSignal): Promise<DeliveryOutcome> {
-  // Holding a command back while offline is what lets the app say for certain that it was not sent.
+  // No request is made while offline, so that an expired command is known not to have been sent.
   if (isUnsentCommand(queued)) {
     if (Date.now() >= queued.deadlineMs) {
       await expireCommand(queued);

@@ -6,7 +6,7 @@ import { getDraft, getDraftKey, updateDraft } from '../../stores/draftStore';
 import { getSession, type Session } from '../../stores/sessionStore';
 import { getUserStorageKey } from '../../stores/userStorageKey';
 import { deleteLocalMedia, storeMedia, type LocalMedia, type PickedMedia } from '../../utils/localMedia';
-import { takeInterruptedPick } from '../../utils/mediaPicker';
+import { consumeInterruptedPick } from '../../utils/mediaPicker';
 
 /** Identifies a draft and the screen that shows it. */
 export interface DraftLocation {
@@ -55,7 +55,7 @@ export async function recoverInterruptedAttachments(session: Session): Promise<D
 
   await AsyncStorage.removeItem(storageKey);
   const location: DraftLocation = JSON.parse(json);
-  const pickedMedia = await takeInterruptedPick(getFreeAttachmentCount(location));
+  const pickedMedia = await consumeInterruptedPick(getFreeAttachmentCount(location));
   await addAttachments(session, location, pickedMedia);
   return pickedMedia.length > 0 ? location : null;
 }

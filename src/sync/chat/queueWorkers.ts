@@ -51,7 +51,7 @@ async function runWorker(conversationId: string): Promise<void> {
   workersByConversationId.delete(conversationId);
 }
 
-/** Starts sending a conversation's queue, or cuts its retry delay short. */
+/** Starts sending a conversation's queue, or ends its retry delay early. */
 export function wakeWorker(conversationId: string): void {
   const worker = workersByConversationId.get(conversationId);
   if (worker) worker.resume?.();
@@ -62,7 +62,7 @@ export function wakeAllWorkers(): void {
   useSendQueueStore.getState().messages.forEach(({ conversationId }) => wakeWorker(conversationId));
 }
 
-/** Aborts the request in flight for this message, if any. Its worker goes on with the queue as it is then. */
+/** Aborts the request in flight for this message, if any. Its worker continues with the updated queue. */
 export function abortAttempt({ conversationId, clientId }: QueuedMessage): void {
   const worker = workersByConversationId.get(conversationId);
   if (worker?.attempt?.clientId !== clientId) return;

@@ -67,7 +67,7 @@ export async function discardMessage(queued: QueuedMessage): Promise<void> {
   await removal;
 }
 
-/** Takes an attachment that has not been uploaded off its message. A message left empty is discarded. */
+/** Removes an attachment that has not been uploaded from its message. A message left empty is discarded. */
 export async function cancelAttachment(clientId: string, local: LocalMedia): Promise<void> {
   const queued = findQueuedMessage(clientId);
   if (!queued) return;

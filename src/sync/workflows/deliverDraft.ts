@@ -12,7 +12,7 @@ import {
 } from '../../utils/workflows/answers';
 import { cacheRun } from './runCache';
 
-/** With these codes the run has moved on, and the server's state wins over the phone's. */
+/** With these codes the run's state has changed on the server, and replaces the local state. */
 const SUPERSEDED_CODES = ['run_cancelled', 'run_completed', 'run_not_assignee', 'run_incomplete'];
 const REFUSED_FILE_CODES = ['file_missing', 'media_too_large', 'media_unsupported'];
 

@@ -4,7 +4,7 @@ import { getServerNow } from '../../api/serverClock';
 import { workflowLimits } from '../../api/workflowTemplates';
 import { ensureRunDraft, findRunDraft, updateRunDraft, type RunDraft } from '../../stores/runDraftStore';
 import { deleteLocalMedia, storeMedia, type PickedMedia } from '../../utils/localMedia';
-import { takeInterruptedPick } from '../../utils/mediaPicker';
+import { consumeInterruptedPick } from '../../utils/mediaPicker';
 import {
   EMPTY_ANSWER,
   getLocalMedia,
@@ -30,7 +30,10 @@ function getCurrentAnswer(run: Run, stepId: string): StepAnswer {
   return mergeAnswers(run, findRunDraft(run.id)?.answers)[stepId] ?? EMPTY_ANSWER;
 }
 
-/** The server keeps the newer of two answers, so an edit must postdate what it replaces even if the clock is slow. */
+/**
+ * The server keeps the newer of two answers, so an edit must postdate what it replaces even if the clock is
+ * slow.
+ */
 function getAnswerTime(run: Run, stepId: string): string {
   const replacedAnswers = [run.answers[stepId], findRunDraft(run.id)?.answers[stepId]];
   const minimumTimesMs = replacedAnswers.flatMap((answer) =>
@@ -63,7 +66,7 @@ export async function recoverInterruptedPick({ runId, pickerStepId }: RunDraft):
   await updateRunDraft(runId, () => ({ pickerStepId: null }));
   const run = await queryClient.ensureQueryData(getRunQuery(runId));
   const maxCount = workflowLimits.photoCount - getCurrentAnswer(run, pickerStepId).photos.length;
-  await addPhotos(run, pickerStepId, await takeInterruptedPick(maxCount));
+  await addPhotos(run, pickerStepId, await consumeInterruptedPick(maxCount));
 }
 
 export async function removePhoto(run: Run, stepId: string, photo: StepPhoto): Promise<void> {

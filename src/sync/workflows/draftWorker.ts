@@ -36,7 +36,7 @@ async function runWorker(runId: string, worker: Worker): Promise<void> {
   }
 }
 
-/** Replaces any earlier schedule. A running worker picks up new changes by itself. */
+/** Replaces any earlier schedule. A running worker reads the draft again after each request. */
 export function scheduleDelivery(runId: string, delayMs = 0): void {
   const worker = workersByRunId.get(runId) ?? { isRunning: false, failureCount: 0 };
   if (worker.isRunning) return;

@@ -16,7 +16,7 @@ async function deleteDraftAndPhotos({ runId, answers }: RunDraft): Promise<void>
 }
 
 /** Deletes the draft of a run that the user can no longer answer, unless part of it is still unsent. */
-async function releaseDraft(runId: string): Promise<void> {
+async function deleteDeliveredDraft(runId: string): Promise<void> {
   const draft = findRunDraft(runId);
   if (draft && !hasUnsentWork(draft) && draft.pickerStepId === null) await deleteDraftAndPhotos(draft);
 }
@@ -52,5 +52,6 @@ export function cacheRun(run: Run): void {
   if (!isRunOpen(run)) {
     void queryClient.invalidateQueries({ queryKey: getFinishedRunsQuery(run.ecosystemId).queryKey });
   }
-  if (!canAnswerRun(run, userId)) runInBackground(releaseDraft(run.id), 'Deleting the draft of a run');
+  if (!canAnswerRun(run, userId))
+    runInBackground(deleteDeliveredDraft(run.id), 'Deleting the draft of a run');
 }

@@ -55,7 +55,7 @@ export function buildActionEntries(actions: CardAction[], attempts: ActionAttemp
   ].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
 }
 
-/** The latest entry of each action while it is news. A failure stays longer than a success. */
+/** The latest entry of each action, until its notice duration has elapsed. */
 export function selectNotices(entries: ActionEntry[], nowMs: number): ActionEntry[] {
   return entries
     .filter((entry) => entries.find(({ actionId }) => actionId === entry.actionId) === entry)

@@ -4,7 +4,7 @@ import { getValueExtent, type Series, type SeriesPoint } from './series';
 
 export const CHART_HEIGHT = 152;
 export const CHART_LABEL_HEIGHT = 16;
-/** Room for the upper value label, the dot on the last point, and the time labels. */
+/** Space for the upper value label, the dot on the last point, and the time labels. */
 const PLOT_INSETS = { top: 10, right: 5, bottom: 26 };
 const VALUE_LABEL_CHARACTER_WIDTH = 8;
 const VALUE_LABEL_GAP = 6;
@@ -23,7 +23,7 @@ export interface PlotBox {
 /** The rounded value range that holds every point and threshold. */
 function getValueDomain(points: SeriesPoint[], thresholds: number[]): [number, number] {
   const extent = getValueExtent([...points.flatMap(({ min, max }) => [min, max]), ...thresholds]);
-  // The margin keeps lines off the axes, but does not take a quantity below zero.
+  // The margin keeps lines off the axes, but does not extend a non-negative range below zero.
   const margin = (extent[1] - extent[0]) * VALUE_MARGIN_FRACTION;
   const paddedMin = extent[0] >= 0 ? Math.max(0, extent[0] - margin) : extent[0] - margin;
   const paddedMax = extent[1] + margin;
@@ -72,7 +72,7 @@ export function listTimeTicks({ from, to }: Series, box: PlotBox): { time: numbe
   return isCrowded ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
 }
 
-/** Puts each label above its line, below it where that space is taken, or leaves it out. */
+/** Positions each label above its line, or below it if it would overlap. Omits it if both overlap. */
 export function positionLimitLabels<Limit extends { y: number }>(
   limits: Limit[],
 ): (Limit & { top: number })[] {

@@ -52,7 +52,7 @@ export function getFieldScale(field: CardField): FieldScale {
   return { min, max, getFraction: scaleLinear([min, max], [0, 1]).clamp(true) };
 }
 
-function pickFirst(fields: CardField[], count: number, getPriority: (field: CardField) => number) {
+function selectByPriority(fields: CardField[], count: number, getPriority: (field: CardField) => number) {
   const picked = [...fields]
     .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, count);
@@ -65,7 +65,7 @@ function getStatusPriority(field: CardField): number {
 
 /** The fields that fit in a chat, in the card's order. An abnormal one displaces a normal one. */
 export function selectCompactFields(fields: CardField[]): CardField[] {
-  return pickFirst(fields, COMPACT_FIELD_COUNT, getStatusPriority);
+  return selectByPriority(fields, COMPACT_FIELD_COUNT, getStatusPriority);
 }
 
 /** The charts that are open at first: the abnormal fields', or else the first trend's or number's. */
@@ -74,7 +74,7 @@ export function selectInitialChartKeys(fields: CardField[]): string[] {
   const abnormalFields = chartableFields.filter(isAbnormal);
   const initialFields =
     abnormalFields.length > 0
-      ? pickFirst(abnormalFields, DEFAULT_CHART_COUNT, getStatusPriority)
-      : pickFirst(chartableFields, 1, ({ displayType }) => Number(displayType === 'trend'));
+      ? selectByPriority(abnormalFields, DEFAULT_CHART_COUNT, getStatusPriority)
+      : selectByPriority(chartableFields, 1, ({ displayType }) => Number(displayType === 'trend'));
   return initialFields.map(({ key }) => key);
 }

@@ -24,7 +24,7 @@ export function isStale(field: CardField, staleAfterSeconds: number, nowMs: numb
   );
 }
 
-/** Names the first broken link on the way from the machine to this phone, starting at the phone. */
+/** Returns the first failure found, checking the app's connection, then the bot, then the machine. */
 export function getLiveness({ card, bot, isAppLive, nowMs }: LivenessInput): Liveness {
   if (card.botId === null) return 'static';
   if (card.isReadOnly || bot?.status === 'revoked') return 'botRevoked';

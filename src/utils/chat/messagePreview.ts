@@ -44,7 +44,7 @@ export function getQuotePreview(
   return t('message.alarm');
 }
 
-/** One line of plain text that stands for a message in a list. */
+/** A message as one line of plain text, for a list. */
 export function getMessagePreview(message: QuotableMessage, t: TFunction<'chat'>): string {
   return getQuotePreview(createQuote(message), t);
 }

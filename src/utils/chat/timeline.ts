@@ -20,8 +20,8 @@ export interface Timeline {
   /** Oldest first. */
   messages: Message[];
   /**
-   * No message up to this `createdAt` is missing. Only a fetch advances it: an event that follows a
-   * disconnection says nothing about the messages before it.
+   * No message up to this `createdAt` is missing. Only a fetch advances it: messages may be missing before an
+   * event that follows a disconnection.
    */
   syncedUntil: string;
   hasOlder: boolean;

@@ -1,13 +1,13 @@
 import type { Member } from '../../api/ecosystems';
 import type { MemberStatus } from '../../api/members';
 
-/** `unknown` means that nothing can be said about the member's phone. */
+/** `unknown`: the status has not loaded, or the server has no push provider. */
 export type MemberState =
   'invited' | 'passwordReset' | 'codeExpired' | 'unreachable' | 'reachable' | 'unknown';
 
 interface StateContext {
   nowMs: number;
-  /** False on a server without push credentials, where no phone is reachable and none is at fault. */
+  /** False on a server without push credentials, where reachability does not depend on the phone. */
   hasPushProvider: boolean;
 }
 

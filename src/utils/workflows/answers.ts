@@ -41,7 +41,7 @@ export function toStepAnswer({ value, comment, photos }: Answer): StepAnswer {
   };
 }
 
-/** The phone's answer wins, unless it was delivered and the server has a later one. */
+/** The local answer takes precedence, unless it was delivered and the server has a later one. */
 export function mergeAnswers(run: Run, localAnswers: Record<string, LocalAnswer> = {}): StepAnswers {
   const answers: StepAnswers = { ...localAnswers };
   for (const stored of Object.values(run.answers)) {
@@ -74,7 +74,7 @@ export function isOutOfRange({ min, max }: Step, { value }: Pick<StepAnswer, 'va
   return typeof value === 'number' && (value < (min ?? -Infinity) || value > (max ?? Infinity));
 }
 
-/** Returns null if the answer lets the run go on. */
+/** Returns null if `answer` is valid for `step`. */
 export function findAnswerError(step: Step, answer = EMPTY_ANSWER): AnswerError | null {
   switch (step.type) {
     case 'instruction':

@@ -8,7 +8,7 @@ export function createStep(id: string, type: Step['type']): Step {
   return { id, type, label: '', description: null, items: [], options: [], unit: null, min: null, max: null };
 }
 
-/** Names the property that keeps the step from being published, if any. */
+/** Returns the first property that publishing requires and `step` lacks, or null. */
 export function findMissingProperty(step: Step): 'label' | 'items' | 'options' | null {
   if (step.label === '') return 'label';
   if (step.type === 'checklist' && step.items.length === 0) return 'items';

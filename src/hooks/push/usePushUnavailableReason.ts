@@ -4,10 +4,10 @@ import { getPushStatusQuery } from '../../api/push';
 import { getServices } from '../../services/services';
 import { usePushStore } from '../../stores/pushStore';
 
-export type PushProblem = 'serverWithoutPush' | 'permissionDenied' | 'tokenUnavailable';
+export type PushUnavailableReason = 'serverWithoutPush' | 'permissionDenied' | 'tokenUnavailable';
 
 /** Returns why alarms cannot reach this phone while the app is closed, or null if no reason is known. */
-export function usePushProblem(): PushProblem | null {
+export function usePushUnavailableReason(): PushUnavailableReason | null {
   const { data: status } = useQuery(getPushStatusQuery());
   const { isPermissionDenied, isTokenUnavailable } = usePushStore();
 
