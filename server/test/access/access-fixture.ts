@@ -33,35 +33,35 @@ export function generateName(): string {
 }
 
 /**
- * An ecosystem with a private chat, and one caller of each kind. `founder` is an admin in the chat who
+ * An ecosystem with a private chat, and one caller of each kind. `setupAdmin` is an admin in the chat who
  * prepares the entities, and is not one of the callers.
  */
-export async function createAccessFixture(existingFounder?: Awaited<ReturnType<typeof createAccount>>) {
-  const founder = existingFounder ?? (await createAccount({ isServerAdmin: true }));
-  const createEcosystem = async () => (await getBody(founder.post('/ecosystems', { name: 'Line 3' }))).id;
+export async function createAccessFixture(existingSetupAdmin?: Awaited<ReturnType<typeof createAccount>>) {
+  const setupAdmin = existingSetupAdmin ?? (await createAccount({ isServerAdmin: true }));
+  const createEcosystem = async () => (await getBody(setupAdmin.post('/ecosystems', { name: 'Line 3' }))).id;
   const [ecosystemId, otherEcosystemId] = [await createEcosystem(), await createEcosystem()];
 
   async function addMember(role: string, targetEcosystemId = ecosystemId) {
     const account = await createAccount();
-    await getBody(founder.post(`/ecosystems/${targetEcosystemId}/members`, { userId: account.id, role }));
+    await getBody(setupAdmin.post(`/ecosystems/${targetEcosystemId}/members`, { userId: account.id, role }));
     return account;
   }
 
   const callers = {
     anonymous,
-    outsider: await addMember('admin', otherEcosystemId),
-    outsideServerAdmin: await createAccount({ isServerAdmin: true }),
+    nonMember: await addMember('admin', otherEcosystemId),
+    nonMemberServerAdmin: await createAccount({ isServerAdmin: true }),
     operatorOutsideChat: await addMember('operator'),
     adminOutsideChat: await addMember('admin'),
     operator: await addMember('operator'),
     supervisor: await addMember('supervisor'),
     admin: await addMember('admin'),
-    bot: await addBot(founder, ecosystemId, 'Press-07'),
-    revokedBot: await addBot(founder, ecosystemId, 'Press-01'),
+    bot: await addBot(setupAdmin, ecosystemId, 'Press-07'),
+    revokedBot: await addBot(setupAdmin, ecosystemId, 'Press-01'),
   };
-  await getBody(founder.post(`/bots/${callers.revokedBot.id}/revoke`));
+  await getBody(setupAdmin.post(`/bots/${callers.revokedBot.id}/revoke`));
   const chat = await getBody(
-    founder.post(`/ecosystems/${ecosystemId}/conversations`, {
+    setupAdmin.post(`/ecosystems/${ecosystemId}/conversations`, {
       kind: 'chat',
       title: 'Confidential',
       memberIds: [callers.operator.id, callers.supervisor.id, callers.admin.id],
@@ -69,7 +69,7 @@ export async function createAccessFixture(existingFounder?: Awaited<ReturnType<t
     }),
   );
 
-  return { ...callers, callers, founder, ecosystemId, chatId: chat.id as string, addMember };
+  return { ...callers, callers, setupAdmin, ecosystemId, chatId: chat.id as string, addMember };
 }
 
 export type AccessFixture = Awaited<ReturnType<typeof createAccessFixture>>;

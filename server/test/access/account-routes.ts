@@ -13,10 +13,10 @@ import {
   USERS,
 } from './policies.js';
 
-async function createInvite({ founder, ecosystemId }: AccessFixture) {
+async function createInvite({ setupAdmin, ecosystemId }: AccessFixture) {
   const userId = generateUserId();
   const { inviteCode } = await getBody(
-    founder.post(`/ecosystems/${ecosystemId}/members`, { userId, role: 'operator' }),
+    setupAdmin.post(`/ecosystems/${ecosystemId}/members`, { userId, role: 'operator' }),
   );
   return { userId, inviteCode };
 }
@@ -24,7 +24,7 @@ async function createInvite({ founder, ecosystemId }: AccessFixture) {
 export const accountRoutes: RouteTable = {
   'GET /health/live': [ANYONE],
   'GET /health/ready': [ANYONE],
-  'POST /auth/login': [ANYONE, ({ founder }) => ({ body: { userId: founder.id, password: PASSWORD } })],
+  'POST /auth/login': [ANYONE, ({ setupAdmin }) => ({ body: { userId: setupAdmin.id, password: PASSWORD } })],
   'POST /auth/accept-invite': [
     ANYONE,
     async (fixture) => ({ body: { ...(await createInvite(fixture)), password: PASSWORD } }),
@@ -37,11 +37,11 @@ export const accountRoutes: RouteTable = {
   'GET /me/sessions': [USERS],
   'DELETE /me/sessions/{id}': [
     { ...MEMBERS, operatorOutsideChat: 404, adminOutsideChat: 404, supervisor: 404, admin: 404 },
-    async ({ founder, operator }) => {
+    async ({ setupAdmin, operator }) => {
       const { token } = await getBody(
-        founder.post('/auth/login', { userId: operator.id, password: PASSWORD }),
+        setupAdmin.post('/auth/login', { userId: operator.id, password: PASSWORD }),
       );
-      const { items } = await getBody(founder.get('/me/sessions').set('Authorization', `Bearer ${token}`));
+      const { items } = await getBody(setupAdmin.get('/me/sessions').set('Authorization', `Bearer ${token}`));
       return { id: items[0].id };
     },
   ],
@@ -61,7 +61,7 @@ export const accountRoutes: RouteTable = {
     },
   ],
 
-  'GET /ecosystems': [{ ...USERS, outsideServerAdmin: 'empty' }],
+  'GET /ecosystems': [{ ...USERS, nonMemberServerAdmin: 'empty' }],
   'POST /ecosystems': [
     { ...USERS, operatorOutsideChat: 403, operator: 403, supervisor: 403 },
     () => ({ body: { name: 'Line 4' } }),
@@ -78,7 +78,7 @@ export const accountRoutes: RouteTable = {
   ],
   'GET /ecosystems/{id}/invitee': [
     ADMINS,
-    ({ ecosystemId, outsider }) => ({ id: ecosystemId, query: { userId: outsider.id } }),
+    ({ ecosystemId, nonMember }) => ({ id: ecosystemId, query: { userId: nonMember.id } }),
   ],
   'POST /ecosystems/{id}/members': [
     ADMINS,

@@ -36,7 +36,7 @@ export const alarmRoutes: RouteTable = {
     SUPERVISORS,
     async (fixture) => {
       const { id } = await createAlarm(fixture);
-      await getBody(fixture.founder.post(`/alarms/${id}/shelve`, SHELVING));
+      await getBody(fixture.setupAdmin.post(`/alarms/${id}/shelve`, SHELVING));
       return { id };
     },
   ],
@@ -45,7 +45,7 @@ export const alarmRoutes: RouteTable = {
     async (fixture) => {
       const bot = await createBot(fixture);
       const { id } = await createAlarm({ bot });
-      await getBody(fixture.founder.post(`/bots/${bot.id}/revoke`));
+      await getBody(fixture.setupAdmin.post(`/bots/${bot.id}/revoke`));
       return { id, body: { reason: 'Machine removed' } };
     },
   ],

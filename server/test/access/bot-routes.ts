@@ -108,7 +108,7 @@ export const botRoutes: RouteTable = {
     async (fixture) => {
       const { id } = await createCardTemplate(fixture);
       const { cards } = await getBody(
-        fixture.founder.post(`/card-templates/${id}/cards`, { botId: fixture.bot.id }),
+        fixture.setupAdmin.post(`/card-templates/${id}/cards`, { botId: fixture.bot.id }),
       );
       return { id, cardId: cards[0].id };
     },

@@ -11,8 +11,8 @@ import {
   SUPERVISORS,
 } from './policies.js';
 
-function addToChat({ founder, chatId }: AccessFixture, body: object) {
-  return getBody(founder.post(`/conversations/${chatId}/members`, body));
+function addToChat({ setupAdmin, chatId }: AccessFixture, body: object) {
+  return getBody(setupAdmin.post(`/conversations/${chatId}/members`, body));
 }
 
 export const conversationRoutes: RouteTable = {

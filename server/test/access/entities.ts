@@ -13,19 +13,21 @@ export const WORKFLOW_TEMPLATE = {
 };
 export const RUN_ANSWERS = { answers: { stop: { value: true } } };
 
-export function createBot({ founder, ecosystemId }: AccessFixture) {
-  return addBot(founder, ecosystemId, generateName());
+export function createBot({ setupAdmin, ecosystemId }: AccessFixture) {
+  return addBot(setupAdmin, ecosystemId, generateName());
 }
 
 export function createMessage(
-  { founder, chatId }: AccessFixture,
+  { setupAdmin, chatId }: AccessFixture,
   content: object = { body: 'Confidential' },
 ) {
-  return getBody(founder.post('/messages', { conversationId: chatId, clientId: randomUUID(), ...content }));
+  return getBody(
+    setupAdmin.post('/messages', { conversationId: chatId, clientId: randomUUID(), ...content }),
+  );
 }
 
 export async function createAttachment(fixture: AccessFixture) {
-  const media = await uploadImage(fixture.founder, fixture.ecosystemId);
+  const media = await uploadImage(fixture.setupAdmin, fixture.ecosystemId);
   await createMessage(fixture, { body: '', attachmentIds: [media.id] });
   return media;
 }
@@ -53,14 +55,14 @@ export async function createCardWithReading(fixture: AccessFixture) {
 export async function createCardWithAction(fixture: AccessFixture) {
   const card = await createCard(fixture);
   await getBody(
-    fixture.founder.post(`/cards/${card.id}/actions`, { actionId: 'reset', clientId: randomUUID() }),
+    fixture.setupAdmin.post(`/cards/${card.id}/actions`, { actionId: 'reset', clientId: randomUUID() }),
   );
   return card;
 }
 
-export function createCardTemplate({ founder, ecosystemId }: AccessFixture) {
+export function createCardTemplate({ setupAdmin, ecosystemId }: AccessFixture) {
   const template = { key: generateName(), name: generateName(), fields: CARD_FIELDS };
-  return getBody(founder.post(`/ecosystems/${ecosystemId}/card-templates`, template));
+  return getBody(setupAdmin.post(`/ecosystems/${ecosystemId}/card-templates`, template));
 }
 
 export function createAlarm({ bot }: Pick<AccessFixture, 'bot'>, overrides = {}) {
@@ -68,21 +70,21 @@ export function createAlarm({ bot }: Pick<AccessFixture, 'bot'>, overrides = {})
 }
 
 export function createWorkflowDraft(
-  { founder, ecosystemId }: AccessFixture,
+  { setupAdmin, ecosystemId }: AccessFixture,
   content: object = WORKFLOW_TEMPLATE,
 ) {
-  return getBody(founder.post(`/ecosystems/${ecosystemId}/workflow-templates`, content));
+  return getBody(setupAdmin.post(`/ecosystems/${ecosystemId}/workflow-templates`, content));
 }
 
 export async function createWorkflowTemplate(fixture: AccessFixture, content?: object) {
   const { id } = await createWorkflowDraft(fixture, content);
-  return getBody(fixture.founder.post(`/workflow-templates/${id}/publish`, {}));
+  return getBody(fixture.setupAdmin.post(`/workflow-templates/${id}/publish`, {}));
 }
 
 /** The operator is the assignee. */
 export async function createRun(fixture: AccessFixture, templateContent?: object) {
-  const { founder, operator, ecosystemId, chatId } = fixture;
+  const { setupAdmin, operator, ecosystemId, chatId } = fixture;
   const templateId = (await createWorkflowTemplate(fixture, templateContent)).id;
   const run = { templateId, asset: 'Press-07', assigneeId: operator.id, conversationId: chatId };
-  return getBody(founder.post(`/ecosystems/${ecosystemId}/runs`, run));
+  return getBody(setupAdmin.post(`/ecosystems/${ecosystemId}/runs`, run));
 }

@@ -18,8 +18,8 @@ type RequestBuilder = (own: AccessFixture, source: AccessFixture) => RouteReques
 
 const PHOTO_TEMPLATE = { name: 'Photo', steps: [{ id: 'photo', type: 'photo', label: 'Take a photo' }] };
 
-async function uploadFounderImage({ founder, ecosystemId }: AccessFixture) {
-  return (await uploadImage(founder, ecosystemId)).id;
+async function uploadSetupAdminImage({ setupAdmin, ecosystemId }: AccessFixture) {
+  return (await uploadImage(setupAdmin, ecosystemId)).id;
 }
 
 async function buildRuleFields(source: AccessFixture) {
@@ -67,7 +67,7 @@ export const foreignIdTable: Record<string, Record<string, RequestBuilder>> = {
   'POST /messages': {
     parentId: async (own, source) => buildMessage(own, { parentId: (await createMessage(source)).id }),
     attachmentIds: async (own, source) =>
-      buildMessage(own, { attachmentIds: [await uploadFounderImage(source)] }),
+      buildMessage(own, { attachmentIds: [await uploadSetupAdminImage(source)] }),
   },
   'POST /bot/messages': {
     conversationId: (_own, source) => ({ body: { body: 'Running', conversationId: source.chatId } }),
@@ -129,8 +129,11 @@ export const foreignIdTable: Record<string, Record<string, RequestBuilder>> = {
       const { body } = await buildRun(own, {
         templateId: (await createWorkflowTemplate(own, PHOTO_TEMPLATE)).id,
       });
-      const run = await own.founder.post(`/ecosystems/${own.ecosystemId}/runs`, body);
-      return { id: run.body.id, body: { answers: { photo: { value: [await uploadFounderImage(source)] } } } };
+      const run = await own.setupAdmin.post(`/ecosystems/${own.ecosystemId}/runs`, body);
+      return {
+        id: run.body.id,
+        body: { answers: { photo: { value: [await uploadSetupAdminImage(source)] } } },
+      };
     },
   },
 };

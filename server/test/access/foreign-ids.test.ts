@@ -29,8 +29,8 @@ test('the table has every ID that a request body in openapi.json can hold', () =
 // The caller is an admin of both ecosystems, so only the ecosystem of the ID can be the reason for a refusal.
 test.each(cases)("%s is accepted only from the request's ecosystem", async (_name, route, buildRequest) => {
   const own = await createAccessFixture();
-  const foreign = await createAccessFixture(own.founder);
-  const caller = route.includes(' /bot/') ? own.bot : own.founder;
+  const foreign = await createAccessFixture(own.setupAdmin);
+  const caller = route.includes(' /bot/') ? own.bot : own.setupAdmin;
 
   const foreignResponse = await sendRouteRequest(caller, route, await buildRequest(own, foreign));
   const ownResponse = await sendRouteRequest(caller, route, await buildRequest(own, own));

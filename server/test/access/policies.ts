@@ -20,8 +20,8 @@ export type RouteTable = Record<
 
 export const BOTS: Policy = {
   anonymous: 401,
-  outsider: 401,
-  outsideServerAdmin: 401,
+  nonMember: 401,
+  nonMemberServerAdmin: 401,
   operatorOutsideChat: 401,
   adminOutsideChat: 401,
   operator: 401,
@@ -33,8 +33,8 @@ export const BOTS: Policy = {
 
 export const USERS: Policy = {
   anonymous: 401,
-  outsider: 'allowed',
-  outsideServerAdmin: 'allowed',
+  nonMember: 'allowed',
+  nonMemberServerAdmin: 'allowed',
   operatorOutsideChat: 'allowed',
   adminOutsideChat: 'allowed',
   operator: 'allowed',
@@ -46,13 +46,13 @@ export const USERS: Policy = {
 
 export const ANYONE: Policy = { ...USERS, anonymous: 'allowed', bot: 'allowed', revokedBot: 'allowed' };
 
-export const MEMBERS: Policy = { ...USERS, outsider: 404, outsideServerAdmin: 404 };
+export const MEMBERS: Policy = { ...USERS, nonMember: 404, nonMemberServerAdmin: 404 };
 export const SUPERVISORS: Policy = { ...MEMBERS, operatorOutsideChat: 403, operator: 403 };
 export const ADMINS: Policy = { ...SUPERVISORS, supervisor: 403 };
 export const SERVER_ADMINS: Policy = {
   ...ADMINS,
-  outsider: 403,
-  outsideServerAdmin: 'allowed',
+  nonMember: 403,
+  nonMemberServerAdmin: 'allowed',
   adminOutsideChat: 403,
   admin: 403,
 };

@@ -19,7 +19,7 @@ import { socketEventNames } from './openapi.js';
 
 const CHAT = ['operator', 'supervisor', 'admin'];
 const ECOSYSTEM = ['operatorOutsideChat', 'adminOutsideChat', ...CHAT];
-const USER_NAMES = ['outsider', 'outsideServerAdmin', ...ECOSYSTEM];
+const USER_NAMES = ['nonMember', 'nonMemberServerAdmin', ...ECOSYSTEM];
 
 const barrierEvent = defineEvent('test:barrier', z.object({}));
 
@@ -27,20 +27,20 @@ const barrierEvent = defineEvent('test:barrier', z.object({}));
 const audienceTable: Record<string, [string[], (fixture: AccessFixture) => PromiseLike<unknown>]> = {
   'ecosystem:update': [
     ECOSYSTEM,
-    ({ founder, ecosystemId }) => founder.patch(`/ecosystems/${ecosystemId}`, { name: 'Line 4' }),
+    ({ setupAdmin, ecosystemId }) => setupAdmin.patch(`/ecosystems/${ecosystemId}`, { name: 'Line 4' }),
   ],
   'membership:update': [ECOSYSTEM, ({ addMember }) => addMember('operator')],
   'bot:status': [ECOSYSTEM, createBot],
   'alarm:new': [ECOSYSTEM, createAlarm],
   'alarm:update': [
     ECOSYSTEM,
-    async (fixture) => fixture.founder.post(`/alarms/${(await createAlarm(fixture)).id}/ack`, {}),
+    async (fixture) => fixture.setupAdmin.post(`/alarms/${(await createAlarm(fixture)).id}/ack`, {}),
   ],
   'message:new': [CHAT, createMessage],
   'message:update': [
     CHAT,
     async (fixture) =>
-      fixture.founder.patch(`/messages/${(await createMessage(fixture)).id}`, { pinned: true }),
+      fixture.setupAdmin.patch(`/messages/${(await createMessage(fixture)).id}`, { pinned: true }),
   ],
   'bot:reply': [
     CHAT,
@@ -51,7 +51,7 @@ const audienceTable: Record<string, [string[], (fixture: AccessFixture) => Promi
   'cardaction:status': [CHAT, createCardWithAction],
   'conversation:update': [
     CHAT,
-    ({ founder, chatId }) => founder.patch(`/conversations/${chatId}`, { title: 'Renamed' }),
+    ({ setupAdmin, chatId }) => setupAdmin.patch(`/conversations/${chatId}`, { title: 'Renamed' }),
   ],
   'conversation:read': [
     ['operator'],
@@ -62,7 +62,8 @@ const audienceTable: Record<string, [string[], (fixture: AccessFixture) => Promi
   ],
   'conversation:remove': [
     ['operator'],
-    ({ founder, operator, chatId }) => founder.delete(`/conversations/${chatId}/members/${operator.id}`),
+    ({ setupAdmin, operator, chatId }) =>
+      setupAdmin.delete(`/conversations/${chatId}/members/${operator.id}`),
   ],
   'run:update': [['adminOutsideChat', ...CHAT], createRun],
 };
@@ -111,7 +112,9 @@ test.each(Object.entries(audienceTable))(
 test('a member who is removed while connected receives no later alarm', async () => {
   const fixture = await createAccessFixture();
   const listRecipients = await connectUsers(fixture);
-  await getBody(fixture.founder.delete(`/ecosystems/${fixture.ecosystemId}/members/${fixture.operator.id}`));
+  await getBody(
+    fixture.setupAdmin.delete(`/ecosystems/${fixture.ecosystemId}/members/${fixture.operator.id}`),
+  );
 
   await createAlarm(fixture);
 
@@ -121,7 +124,9 @@ test('a member who is removed while connected receives no later alarm', async ()
 test('a member who is removed while connected receives no later message of their chat', async () => {
   const fixture = await createAccessFixture();
   const listRecipients = await connectUsers(fixture);
-  await getBody(fixture.founder.delete(`/ecosystems/${fixture.ecosystemId}/members/${fixture.operator.id}`));
+  await getBody(
+    fixture.setupAdmin.delete(`/ecosystems/${fixture.ecosystemId}/members/${fixture.operator.id}`),
+  );
 
   await createMessage(fixture);
 
@@ -132,7 +137,7 @@ test("an admin who is demoted while connected no longer receives others' runs", 
   const fixture = await createAccessFixture();
   const listRecipients = await connectUsers(fixture);
   const memberPath = `/ecosystems/${fixture.ecosystemId}/members/${fixture.adminOutsideChat.id}`;
-  await getBody(fixture.founder.patch(memberPath, { role: 'operator' }));
+  await getBody(fixture.setupAdmin.patch(memberPath, { role: 'operator' }));
 
   await createRun(fixture);
 

@@ -46,7 +46,7 @@ export const workflowRoutes: RouteTable = {
     SUPERVISORS,
     async (fixture) => ({
       id: fixture.ecosystemId,
-      body: { templateId: (await createWorkflowTemplate(fixture)).id, assigneeId: fixture.founder.id },
+      body: { templateId: (await createWorkflowTemplate(fixture)).id, assigneeId: fixture.setupAdmin.id },
     }),
   ],
   'GET /runs/{id}': [RUN_READERS, prepareRun()],
@@ -62,7 +62,7 @@ export const workflowRoutes: RouteTable = {
   ],
   'POST /runs/{id}/reassign': [
     SUPERVISORS,
-    async (fixture) => ({ id: (await createRun(fixture)).id, body: { assigneeId: fixture.founder.id } }),
+    async (fixture) => ({ id: (await createRun(fixture)).id, body: { assigneeId: fixture.setupAdmin.id } }),
   ],
   'POST /runs/{id}/cancel': [SUPERVISORS, prepareRun()],
 };

@@ -81,15 +81,21 @@ test('the event of an escalation says why it notifies', async () => {
   expect(await connection.waitForEvent('alarm:update')).toMatchObject({ notificationReason: 'escalated' });
 });
 
-test('an escalation asks for a new acknowledgement, which leaves the state escalated', async () => {
-  const { admin, supervisor, operator, postAlarm } = await createAlarmFixture();
-  const alarm = await postAlarm();
-  await performAction(operator, alarm, 'ack');
+test('an escalation asks for a new acknowledgement', async () => {
+  const { supervisor, operator, postAlarm } = await createAlarmFixture();
+  const alarm = await performAction(operator, await postAlarm(), 'ack');
 
   const escalated = await performAction(supervisor, alarm, 'escalate');
-  const acknowledged = await performAction(admin, alarm, 'ack');
 
   expect(escalated).toMatchObject({ state: 'escalated', acknowledgedBy: null });
+});
+
+test('acknowledging an escalated alarm records the name and leaves the state escalated', async () => {
+  const { admin, supervisor, postAlarm } = await createAlarmFixture();
+  const alarm = await performAction(supervisor, await postAlarm(), 'escalate');
+
+  const acknowledged = await performAction(admin, alarm, 'ack');
+
   expect(acknowledged).toMatchObject({ state: 'escalated', acknowledgedByName: 'Maya Okafor' });
 });
 

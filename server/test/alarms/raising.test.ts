@@ -169,12 +169,12 @@ test('the card snapshot keeps the values from the moment of raising', async () =
 test('a member of another ecosystem sees no alarm', async () => {
   const { ecosystemId, postAlarm } = await createAlarmFixture();
   const alarm = await postAlarm();
-  const outsider = await createAdmin();
+  const nonMember = await createAdmin();
 
-  expect((await getBody(outsider.get(`/ecosystems/${ecosystemId}/alarms`))).items).toEqual([]);
-  expect((await getBody(outsider.get('/me/critical-alarms'))).items).toEqual([]);
-  expect((await outsider.get(`/alarms/${alarm.id}`)).status).toBe(404);
-  expect((await outsider.post(`/alarms/${alarm.id}/ack`)).status).toBe(404);
+  expect((await getBody(nonMember.get(`/ecosystems/${ecosystemId}/alarms`))).items).toEqual([]);
+  expect((await getBody(nonMember.get('/me/critical-alarms'))).items).toEqual([]);
+  expect((await nonMember.get(`/alarms/${alarm.id}`)).status).toBe(404);
+  expect((await nonMember.post(`/alarms/${alarm.id}/ack`)).status).toBe(404);
 });
 
 test("the critical list holds only the unacknowledged critical alarms of the caller's ecosystems", async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createChat } from '../commands/command-fixture.js';
+import { createChat } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { addBot, createEcosystemFixture } from '../support/fixtures.js';
 
@@ -48,10 +48,10 @@ test.each([
   ['post', '/revoke'],
 ])('%s /bots/:id%s is for admins of the ecosystem', async (method, suffix) => {
   const { supervisor, bot } = await createEcosystemFixture();
-  const { admin: outsider } = await createEcosystemFixture();
+  const { admin: nonMember } = await createEcosystemFixture();
 
   const responses = await Promise.all(
-    [supervisor, outsider].map((user) => user[method](`/bots/${bot.id}${suffix}`)),
+    [supervisor, nonMember].map((user) => user[method](`/bots/${bot.id}${suffix}`)),
   );
 
   expect(responses.map(({ status }) => status)).toEqual([403, 404]);
@@ -59,7 +59,7 @@ test.each([
 
 test('an admin sees only the number of chats that they do not belong to', async () => {
   const { ecosystemId, admin, supervisor, bot } = await createEcosystemFixture();
-  await createChat(supervisor, ecosystemId, [bot.id]);
+  await createChat(supervisor, ecosystemId, { botIds: [bot.id] });
 
   const diagnostics = await getBody(admin.get(`/bots/${bot.id}/diagnostics`));
 

@@ -18,7 +18,7 @@ async function createHeartbeatFixture() {
   return { ...fixture, listOpenAlarms };
 }
 
-test('the first request announces the bot as online', async () => {
+test('the first request publishes the bot as online', async () => {
   const { operator, bot } = await createEcosystemFixture();
   const socket = await operator.connect();
 
@@ -28,7 +28,7 @@ test('the first request announces the bot as online', async () => {
   expect(payload).toMatchObject({ id: bot.id, lastSeenAt: expect.any(String) });
 });
 
-test('60 seconds of silence announce the bot as offline', async () => {
+test('60 seconds of silence publish the bot as offline', async () => {
   const { operator, bot } = await createEcosystemFixture();
   await getBody(bot.get('/bot/me'));
   const socket = await operator.connect();

@@ -49,12 +49,16 @@ test('a post without a key creates a new card each time', async () => {
   expect(new Set(cards.map(({ id }) => id)).size).toBe(3);
 });
 
-test("a field's key defaults to its label, and its posted value never turns stale", async () => {
+test('a field defaults to its label as the key and to a plain value', async () => {
+  const { card } = await createCardFixture([{ label: 'State' }]);
+
+  expect(card.fields).toMatchObject([{ key: 'State', displayType: 'value' }]);
+});
+
+test('a value that is posted with the card never turns stale', async () => {
   const { card } = await createCardFixture([{ label: 'State', value: 'Running', status: ' WARNING' }]);
 
-  expect(card.fields).toMatchObject([
-    { key: 'State', value: 'Running', status: 'warning', displayType: 'value', measuredAt: null },
-  ]);
+  expect(card.fields).toMatchObject([{ value: 'Running', status: 'warning', measuredAt: null }]);
 });
 
 test('declaring the card again without values keeps its readings', async () => {
@@ -106,10 +110,10 @@ test('a bot cannot post a card to an archived topic', async () => {
 
 test('a card and its history are unknown to another ecosystem', async () => {
   const { card } = await createCardFixture();
-  const { admin: outsider } = await createEcosystemFixture();
+  const { admin: nonMember } = await createEcosystemFixture();
 
   const paths = ['', '/history?fieldKey=oil', '/sparklines'];
-  const responses = await Promise.all(paths.map((path) => outsider.get(`/cards/${card.id}${path}`)));
+  const responses = await Promise.all(paths.map((path) => nonMember.get(`/cards/${card.id}${path}`)));
 
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404]);
 });

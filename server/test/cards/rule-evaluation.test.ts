@@ -20,7 +20,7 @@ const valuesArbitrary = fc.array(fc.option(fc.integer({ min: -10, max: 10 })), {
   size: 'max',
 });
 
-function evaluateAll(rules, values) {
+function evaluateValues(rules, values) {
   return values.reduce((states, value, second) => evaluateRules(rules, states, value, second * 1000), []);
 }
 
@@ -37,7 +37,7 @@ function isExpectedActive({ direction, threshold, deadband, delaySeconds }, valu
 test('the active rule is the most severe one that was past its threshold for its delay and has not come back', () => {
   fc.assert(
     fc.property(rulesArbitrary, valuesArbitrary, (rules, values) => {
-      const states = evaluateAll(rules, values);
+      const states = evaluateValues(rules, values);
 
       for (const direction of ['above', 'below'] as const) {
         const activeRules = rules.filter(
@@ -56,9 +56,9 @@ test('the active rule is the most severe one that was past its threshold for its
 test('a missing value neither activates nor clears a rule', () => {
   fc.assert(
     fc.property(rulesArbitrary, valuesArbitrary, (rules, values) => {
-      const activeStates = evaluateAll(rules, values).filter(({ isActive }) => isActive);
+      const activeStates = evaluateValues(rules, values).filter(({ isActive }) => isActive);
 
-      expect(evaluateAll(rules, [...values, null])).toEqual(activeStates);
+      expect(evaluateValues(rules, [...values, null])).toEqual(activeStates);
     }),
     PROPERTY_OPTIONS,
   );
@@ -67,5 +67,5 @@ test('a missing value neither activates nor clears a rule', () => {
 test('a decimal deadband clears at exactly its distance', () => {
   const rule = { direction: 'above', severity: 'warning', threshold: 0.3, deadband: 0.1, delaySeconds: 0 };
 
-  expect(evaluateAll([rule], [0.4, 0.2])).toEqual([]);
+  expect(evaluateValues([rule], [0.4, 0.2])).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { createChat } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { createEcosystemFixture } from '../support/fixtures.js';
-import { advanceSeconds, createChat, pollCommands } from './command-fixture.js';
+import { advanceSeconds, pollCommands } from './command-fixture.js';
 
 const CARD = {
   key: 'press',
@@ -93,9 +94,9 @@ test('two people who tap at once run the action once', async () => {
 
 test('concurrent requests with one clientId return the same action', async () => {
   const { operator, card } = await createCardFixture();
-  const tap = () => getBody(postAction(operator, card, 'reset', { clientId: 'tap-1' }));
+  const postReset = () => getBody(postAction(operator, card, 'reset', { clientId: 'tap-1' }));
 
-  const [first, second] = await Promise.all([tap(), tap()]);
+  const [first, second] = await Promise.all([postReset(), postReset()]);
 
   expect(second.id).toBe(first.id);
 });
@@ -167,7 +168,7 @@ test("a revoked bot's card takes no action", async () => {
 
 test('someone who sees a card only through an alarm cannot run its actions', async () => {
   const { ecosystemId, admin, operator, bot } = await createEcosystemFixture();
-  const chat = await createChat(admin, ecosystemId, [bot.id]);
+  const chat = await createChat(admin, ecosystemId, { botIds: [bot.id] });
   const card = await getBody(bot.post('/bot/cards', { ...CARD, conversationId: chat.id }));
   await getBody(bot.post('/bot/alarms', { severity: 'warning', cardKey: 'press' }));
 
@@ -178,7 +179,7 @@ test('someone who sees a card only through an alarm cannot run its actions', asy
 
 test('a card of another ecosystem is unknown', async () => {
   const { card } = await createCardFixture();
-  const { admin: outsider } = await createEcosystemFixture();
+  const { admin: nonMember } = await createEcosystemFixture();
 
-  expect((await postAction(outsider, card, 'reset')).status).toBe(404);
+  expect((await postAction(nonMember, card, 'reset')).status).toBe(404);
 });

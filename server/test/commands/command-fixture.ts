@@ -1,16 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { getBody } from '../support/clients.js';
 import { testServer } from '../support/test-server.js';
 import { advanceTime, SECOND_MS, waitForDueJobs } from '../support/time.js';
-
-export function postText(user, conversationId: string, body: string, extra = {}) {
-  return user.post('/messages', { conversationId, clientId: randomUUID(), body, ...extra });
-}
-
-export function sendText(user, conversationId: string, body: string, extra = {}) {
-  return getBody(postText(user, conversationId, body, extra));
-}
 
 export async function pollCommands(bot, timeoutSeconds = 0) {
   return (await getBody(bot.post('/bot/commands/poll', { timeoutSeconds }))).items;
@@ -38,9 +29,4 @@ export async function listBotMessages(user, conversationId: string) {
 export async function advanceSeconds(seconds: number) {
   advanceTime(seconds * SECOND_MS);
   await waitForDueJobs();
-}
-
-export function createChat(user, ecosystemId: string, botIds: string[], extra = {}) {
-  const chat = { kind: 'chat', title: 'Night shift', memberIds: [], botIds, ...extra };
-  return getBody(user.post(`/ecosystems/${ecosystemId}/conversations`, chat));
 }

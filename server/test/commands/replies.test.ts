@@ -1,23 +1,25 @@
 import { expect, test } from 'vitest';
+import { createTopic, sendMessage } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { addBot, createEcosystemFixture } from '../support/fixtures.js';
-import {
-  advanceSeconds,
-  createChat,
-  getCommandStates,
-  listBotMessages,
-  pollCommands,
-  sendText,
-} from './command-fixture.js';
+import { advanceSeconds, getCommandStates, listBotMessages, pollCommands } from './command-fixture.js';
 
 async function createDeliveredCommand() {
   const fixture = await createEcosystemFixture();
-  const message = await sendText(fixture.operator, fixture.bot.conversationId, '/status');
+  const message = await sendMessage(fixture.operator, fixture.bot.conversationId, '/status');
   const [command] = await pollCommands(fixture.bot);
   return { ...fixture, message, command, replyPath: `/bot/commands/${command.id}/reply` };
 }
 
-test("a reply becomes the bot's message and is announced as bot:reply", async () => {
+test("a reply becomes the bot's message", async () => {
+  const { bot, operator, replyPath } = await createDeliveredCommand();
+
+  await getBody(bot.post(replyPath, { status: 'done', body: 'Running' }));
+
+  expect(await listBotMessages(operator, bot.conversationId)).toMatchObject([{ body: 'Running' }]);
+});
+
+test('a reply is published as bot:reply', async () => {
   const { bot, operator, command, replyPath } = await createDeliveredCommand();
   const socket = await operator.connect();
 
@@ -28,7 +30,6 @@ test("a reply becomes the bot's message and is announced as bot:reply", async ()
     status: 'done',
     isLate: false,
   });
-  expect(await listBotMessages(operator, bot.conversationId)).toMatchObject([{ body: 'Running' }]);
 });
 
 test('a failed reply marks the command as a bot error', async () => {
@@ -53,9 +54,9 @@ test("a reply that quotes the bot's secret is shown without it", async () => {
 
 test('a repeated reply is shown once', async () => {
   const { bot, operator, replyPath } = await createDeliveredCommand();
-  const reply = () => getBody(bot.post(replyPath, { status: 'done', body: 'Running' }));
+  const postReply = () => getBody(bot.post(replyPath, { status: 'done', body: 'Running' }));
 
-  await Promise.all([reply(), reply()]);
+  await Promise.all([postReply(), postReply()]);
 
   expect(await listBotMessages(operator, bot.conversationId)).toHaveLength(1);
 });
@@ -90,8 +91,8 @@ test('a reply can show a card', async () => {
 
 test('a reply in a topic joins the thread of its command', async () => {
   const { ecosystemId, admin, bot } = await createEcosystemFixture();
-  const topic = await createChat(admin, ecosystemId, [bot.id], { kind: 'topic' });
-  const post = await sendText(admin, topic.id, '/status');
+  const topic = await createTopic(admin, ecosystemId, { botIds: [bot.id] });
+  const post = await sendMessage(admin, topic.id, '/status');
   const [command] = await pollCommands(bot);
 
   await getBody(bot.post(`/bot/commands/${command.id}/reply`, { status: 'done', body: 'Running' }));
@@ -111,7 +112,7 @@ test("a bot cannot answer another bot's command", async () => {
 test('the typical reply time is the median of recent replies', async () => {
   const { admin, bot } = await createEcosystemFixture();
   for (const seconds of [0, 30, 300]) {
-    await sendText(admin, bot.conversationId, '/status');
+    await sendMessage(admin, bot.conversationId, '/status');
     const [command] = await pollCommands(bot);
     await advanceSeconds(seconds);
     await getBody(bot.post(`/bot/commands/${command.id}/reply`, { status: 'done' }));

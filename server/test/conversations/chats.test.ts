@@ -112,16 +112,22 @@ test('a chat with several people needs a title', async () => {
   });
 });
 
-test('the creator renames a chat, and another operator cannot', async () => {
+test('an operator renames a chat that they created', async () => {
+  const { ecosystemId, operator } = await createEcosystemFixture();
+  const chat = await createChat(operator, ecosystemId);
+
+  const response = await operator.patch(`/conversations/${chat.id}`, { title: ' Late shift ' });
+
+  expect(response.body).toMatchObject({ title: 'Late shift', revision: 2 });
+});
+
+test('an operator cannot rename a chat that someone else created', async () => {
   const { ecosystemId, supervisor, operator } = await createEcosystemFixture();
-  const ownChat = await createChat(operator, ecosystemId);
-  const otherChat = await createChat(supervisor, ecosystemId, { memberIds: [operator.id] });
+  const chat = await createChat(supervisor, ecosystemId, { memberIds: [operator.id] });
 
-  const accepted = await operator.patch(`/conversations/${ownChat.id}`, { title: ' Late shift ' });
-  const refused = await operator.patch(`/conversations/${otherChat.id}`, { title: 'Late shift' });
+  const response = await operator.patch(`/conversations/${chat.id}`, { title: 'Late shift' });
 
-  expect(accepted.body).toMatchObject({ title: 'Late shift', revision: 2 });
-  expect(refused.status).toBe(403);
+  expect(response.status).toBe(403);
 });
 
 test("a bot's chat follows the bot's name", async () => {

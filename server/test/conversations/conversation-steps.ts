@@ -15,8 +15,12 @@ export function createTopic(user: TestUser, ecosystemId: string, overrides = {})
   return createChat(user, ecosystemId, { kind: 'topic', title: 'Safety', ...overrides });
 }
 
-export function sendMessage(user: TestUser, conversationId: string, body = 'Hello', parentId?: string) {
-  return getBody(user.post('/messages', { conversationId, clientId: randomUUID(), body, parentId }));
+export function postMessage(user: TestUser, conversationId: string, body = 'Hello', overrides = {}) {
+  return user.post('/messages', { conversationId, clientId: randomUUID(), body, ...overrides });
+}
+
+export function sendMessage(user: TestUser, conversationId: string, body = 'Hello', overrides = {}) {
+  return getBody(postMessage(user, conversationId, body, overrides));
 }
 
 export function getConversation(user: TestUser, conversationId: string) {

@@ -2,7 +2,8 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { getCommandStates, listBotMessages, sendText } from '../commands/command-fixture.js';
+import { getCommandStates, listBotMessages } from '../commands/command-fixture.js';
+import { sendMessage } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { createEcosystemFixture } from '../support/fixtures.js';
 import { testServer } from '../support/test-server.js';
@@ -15,7 +16,7 @@ const SCRIPT_PREFIX = 'curl() { command curl --silent --show-error --fail "$@"; 
 
 test('the curl examples of docs/bots.md raise and resolve an alarm and answer a command', async () => {
   const { ecosystemId, operator, bot } = await createEcosystemFixture();
-  const message = await sendText(operator, bot.conversationId, '/status');
+  const message = await sendMessage(operator, bot.conversationId, '/status');
   const env = {
     PATH: process.env.PATH,
     SHIFTWIRE_URL: testServer.url,

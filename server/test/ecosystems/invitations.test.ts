@@ -24,13 +24,13 @@ function acceptInvite(userId: string, inviteCode: string) {
 
 test('looking up an activated account returns only its ID and name', async () => {
   const { admin, ecosystemId } = await createEcosystemFixture();
-  const colleague = await createAdmin();
+  const otherUser = await createAdmin();
 
   const response = await admin
     .get(`/ecosystems/${ecosystemId}/invitee`)
-    .query({ userId: ` ${colleague.id.toUpperCase()} ` });
+    .query({ userId: ` ${otherUser.id.toUpperCase()} ` });
 
-  expect(response.body).toEqual({ userId: colleague.id, displayName: 'Maya Okafor' });
+  expect(response.body).toEqual({ userId: otherUser.id, displayName: 'Maya Okafor' });
 });
 
 test('looking up an unknown user ID returns no name', async () => {

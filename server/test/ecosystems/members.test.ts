@@ -20,9 +20,9 @@ test('a supervisor cannot create an ecosystem', async () => {
 
 test('the member list of a foreign ecosystem is empty, even for a server admin', async () => {
   const { ecosystemId } = await createEcosystemFixture();
-  const outsider = await createAdmin();
+  const nonMember = await createAdmin();
 
-  expect((await outsider.get(`/ecosystems/${ecosystemId}/members`)).body).toEqual({ items: [] });
+  expect((await nonMember.get(`/ecosystems/${ecosystemId}/members`)).body).toEqual({ items: [] });
 });
 
 test('an e-mail address becomes the user ID of a new account', async () => {
@@ -38,10 +38,10 @@ test('an e-mail address becomes the user ID of a new account', async () => {
 
 test('inviting an activated account gives no invite code', async () => {
   const { admin, ecosystemId } = await createEcosystemFixture();
-  const colleague = await createAdmin();
+  const otherUser = await createAdmin();
 
   const response = await admin.post(`/ecosystems/${ecosystemId}/members`, {
-    userId: colleague.id,
+    userId: otherUser.id,
     role: 'operator',
   });
 

@@ -91,10 +91,10 @@ test('a burst of events reaches a client complete and in order', async () => {
 
 test('a connected user receives the events of an ecosystem that they join', async () => {
   const { admin, ecosystemId } = await createEcosystemFixture();
-  const newcomer = await createAdmin();
-  const connection = await newcomer.connect();
+  const newMember = await createAdmin();
+  const connection = await newMember.connect();
 
-  await admin.post(`/ecosystems/${ecosystemId}/members`, { userId: newcomer.id, role: 'operator' });
+  await admin.post(`/ecosystems/${ecosystemId}/members`, { userId: newMember.id, role: 'operator' });
   await publishProbe('welcome', getEcosystemRoom(ecosystemId));
 
   expect(await connection.waitForEvent('probe')).toBe('welcome');

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { parseSettings } from '../../src/settings.js';
 
-const parseWith = (environment) => parseSettings({ DATABASE_URL: 'postgres://db/shiftwire', ...environment });
+const parseWithDatabaseUrl = (environment) =>
+  parseSettings({ DATABASE_URL: 'postgres://db/shiftwire', ...environment });
 
 test.each([
   ['1', 1],
@@ -9,13 +10,15 @@ test.each([
   ['loopback', ['loopback']],
   ['10.0.0.5, 10.1.0.0/16,fd00::/8', ['10.0.0.5', '10.1.0.0/16', 'fd00::/8']],
 ])('TRUST_PROXY=%j is accepted', (value, expected) => {
-  expect(parseWith({ TRUST_PROXY: value }).TRUST_PROXY).toEqual(expected);
+  expect(parseWithDatabaseUrl({ TRUST_PROXY: value }).TRUST_PROXY).toEqual(expected);
 });
 
 test.each(['true', '*', '-1', '0.0.0.0/0', 'proxy.example', '10.0.0.5,'])(
   'TRUST_PROXY=%j is refused',
   (value) => {
-    expect(() => parseWith({ TRUST_PROXY: value })).toThrow('TRUST_PROXY: expected the number of proxies');
+    expect(() => parseWithDatabaseUrl({ TRUST_PROXY: value })).toThrow(
+      'TRUST_PROXY: expected the number of proxies',
+    );
   },
 );
 
@@ -28,11 +31,11 @@ test.each([
     'S3_SECRET_ACCESS_KEY: required when S3_ACCESS_KEY_ID is set',
   ],
 ])('the incomplete settings %j are refused', (environment, expectedMessage) => {
-  expect(() => parseWith(environment)).toThrow(expectedMessage);
+  expect(() => parseWithDatabaseUrl(environment)).toThrow(expectedMessage);
 });
 
 test('an invalid DATABASE_URL is refused without repeating its password', () => {
-  expect(() => parseWith({ DATABASE_URL: 'mysql://root:hunter2@db/shiftwire' })).toThrow(
+  expect(() => parseWithDatabaseUrl({ DATABASE_URL: 'mysql://root:hunter2@db/shiftwire' })).toThrow(
     new Error('Invalid settings. DATABASE_URL: expected postgres://user:password@host/database'),
   );
 });

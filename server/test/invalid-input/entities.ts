@@ -3,8 +3,8 @@ import { getBody } from '../support/clients.js';
 import { addBot, addMember, createEcosystemFixture, generateUserId } from '../support/fixtures.js';
 import { uploadImage } from '../support/media.js';
 
-export const plant = await createEcosystemFixture();
-const { ecosystemId, admin, bot } = plant;
+export const fixture = await createEcosystemFixture();
+const { ecosystemId, admin, bot } = fixture;
 
 const createEntity = (collection: string, body: object) =>
   getBody(admin.post(`/ecosystems/${ecosystemId}/${collection}`, body));
@@ -45,7 +45,7 @@ export function createCardTemplate() {
 }
 
 export function createTopic() {
-  const members = { memberIds: [plant.operator.id], botIds: [bot.id] };
+  const members = { memberIds: [fixture.operator.id], botIds: [bot.id] };
   return createEntity('conversations', { kind: 'topic', title: 'Safety', ...members });
 }
 

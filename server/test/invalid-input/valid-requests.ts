@@ -6,23 +6,23 @@ import type { Operation } from './operations.js';
 import type { ApiRequest } from './send-request.js';
 
 const { ACTIONS, ANSWERS, FIELD, STEPS } = entities;
-const { ecosystemId, admin, operator, bot } = entities.plant;
+const { ecosystemId, admin, operator, bot } = entities.fixture;
 const cardContent = { fields: [FIELD], actions: ACTIONS };
 const workflowContent = { name: 'Round', steps: STEPS };
 
-const withBody = (body: object) => () => ({ body });
-const withQuery = (query: object) => () => ({ query });
-const withNewMember = async () => ({ params: { userId: (await entities.createMember()).id } });
+const createBodyFactory = (body: object) => () => ({ body });
+const createQueryFactory = (query: object) => () => ({ query });
+const createMemberParams = async () => ({ params: { userId: (await entities.createMember()).id } });
 
 /** What each operation needs beyond the entity in its path, whose ID is the argument. */
 const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Promise<Partial<ApiRequest>>> = {
-  signIn: withBody({ userId: operator.id, password: PASSWORD }),
+  signIn: createBodyFactory({ userId: operator.id, password: PASSWORD }),
   async acceptInvite() {
     const { member, inviteCode } = await entities.createInvitation();
     return { body: { userId: member.userId, inviteCode, password: PASSWORD } };
   },
   signOut: async () => ({ token: (await entities.createMember()).token }),
-  updateCurrentUser: withBody({ notificationSettings: {} }),
+  updateCurrentUser: createBodyFactory({ notificationSettings: {} }),
   async changePassword() {
     const { token } = await entities.createMember();
     return { token, body: { currentPassword: PASSWORD, newPassword: PASSWORD } };
@@ -31,38 +31,43 @@ const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Pro
     const member = await entities.createMember();
     return { token: member.token, params: { id: (await getBody(member.get('/me/sessions'))).items[0].id } };
   },
-  resetPassword: withNewMember,
-  registerDevice: withBody({ pushToken: 'token', platform: 'android' }),
+  resetPassword: createMemberParams,
+  registerDevice: createBodyFactory({ pushToken: 'token', platform: 'android' }),
   async sendTestAlarm() {
     await getBody(admin.put('/me/device', { pushToken: 'token', platform: 'android' }));
     return {};
   },
 
-  createEcosystem: withBody({ name: 'Line 4' }),
+  createEcosystem: createBodyFactory({ name: 'Line 4' }),
   inviteMember: () => ({ body: { userId: generateUserId(), role: 'operator' } }),
   updateMember: () => ({ params: { userId: operator.id }, body: { role: 'operator' } }),
-  removeMember: withNewMember,
+  removeMember: createMemberParams,
   reissueInvite: async () => ({ params: { userId: (await entities.createInvitation()).member.userId } }),
-  lookUpInvitee: withQuery({ userId: generateUserId() }),
+  lookUpInvitee: createQueryFactory({ userId: generateUserId() }),
 
-  createConversation: withBody({ kind: 'chat', title: 'Shift', memberIds: [operator.id], botIds: [bot.id] }),
-  markConversationRead: withBody({ lastReadAt: new Date().toISOString() }),
-  addConversationMembers: withBody({ memberIds: [operator.id], botIds: [bot.id] }),
+  createConversation: createBodyFactory({
+    kind: 'chat',
+    title: 'Shift',
+    memberIds: [operator.id],
+    botIds: [bot.id],
+  }),
+  markConversationRead: createBodyFactory({ lastReadAt: new Date().toISOString() }),
+  addConversationMembers: createBodyFactory({ memberIds: [operator.id], botIds: [bot.id] }),
   removeConversationMember: () => ({ params: { userId: operator.id } }),
   removeConversationBot: () => ({ params: { botId: bot.id } }),
-  searchEcosystem: withQuery({ q: 'oil' }),
+  searchEcosystem: createQueryFactory({ q: 'oil' }),
   async sendMessage() {
     const attachmentIds = [(await entities.createImage()).id];
     return {
       body: { conversationId: bot.conversationId, clientId: randomUUID(), body: '/status', attachmentIds },
     };
   },
-  updateMessage: withBody({ pinned: true }),
-  postBotMessage: withBody({ body: 'Running' }),
-  uploadMedia: withQuery({ ecosystemId }),
+  updateMessage: createBodyFactory({ pinned: true }),
+  postBotMessage: createBodyFactory({ body: 'Running' }),
+  uploadMedia: createQueryFactory({ ecosystemId }),
 
   registerBot: () => ({ body: { name: randomUUID() } }),
-  declareCommands: withBody({ commands: [{ name: 'status', description: 'Shows the status' }] }),
+  declareCommands: createBodyFactory({ commands: [{ name: 'status', description: 'Shows the status' }] }),
   // With a command waiting, the poll returns at once whatever its timeout.
   async pollCommands() {
     await entities.createMessage(bot.conversationId, '/status');
@@ -80,23 +85,23 @@ const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Pro
   async postReadings() {
     return { body: { cardKey: (await entities.createCard()).key, readings: [{ key: 'oil', value: 90 }] } };
   },
-  getFieldHistory: withQuery({ fieldKey: 'oil' }),
+  getFieldHistory: createQueryFactory({ fieldKey: 'oil' }),
   startCardAction: () => ({ body: { actionId: 'speed', clientId: randomUUID(), input: 5 } }),
   createCardTemplate: () => ({ body: { key: randomUUID(), name: 'Press', ...cardContent } }),
   async updateCardTemplate(id) {
     await getBody(admin.post(`/card-templates/${id}/cards`, { botId: bot.id }));
     return { body: { name: 'Press', ...cardContent } };
   },
-  attachCardTemplate: withBody({ botId: bot.id }),
+  attachCardTemplate: createBodyFactory({ botId: bot.id }),
   async detachCardTemplate(id) {
     const { cards } = await getBody(admin.post(`/card-templates/${id}/cards`, { botId: bot.id }));
     return { params: { cardId: cards[0].id } };
   },
 
   postBotAlarm: () => ({ body: { severity: 'critical', code: randomUUID() } }),
-  listAlarms: withQuery({ stateFilter: 'history' }),
-  commentOnAlarm: withBody({ comment: 'On my way' }),
-  shelveAlarm: withBody({ durationMinutes: 10, reason: 'Sensor fault' }),
+  listAlarms: createQueryFactory({ stateFilter: 'history' }),
+  commentOnAlarm: createBodyFactory({ comment: 'On my way' }),
+  shelveAlarm: createBodyFactory({ durationMinutes: 10, reason: 'Sensor fault' }),
   async unshelveAlarm(id) {
     await getBody(admin.post(`/alarms/${id}/shelve`, { durationMinutes: 10, reason: 'Sensor fault' }));
     return {};
@@ -108,17 +113,17 @@ const requestFactories: Record<string, (id: string) => Partial<ApiRequest> | Pro
     return { params: { id }, body: { reason: 'Machine removed' } };
   },
 
-  createWorkflowTemplate: withBody(workflowContent),
-  updateWorkflowTemplate: withBody(workflowContent),
-  publishWorkflowTemplate: withBody(workflowContent),
-  listRuns: withQuery({ stateFilter: 'finished' }),
+  createWorkflowTemplate: createBodyFactory(workflowContent),
+  updateWorkflowTemplate: createBodyFactory(workflowContent),
+  publishWorkflowTemplate: createBodyFactory(workflowContent),
+  listRuns: createQueryFactory({ stateFilter: 'finished' }),
   createRun: async () => ({ body: { templateId: (await entities.createPublishedTemplate()).id } }),
-  saveRunAnswers: withBody({ answers: ANSWERS }),
+  saveRunAnswers: createBodyFactory({ answers: ANSWERS }),
   async completeRun(id) {
     await getBody(admin.patch(`/runs/${id}`, { answers: ANSWERS }));
     return {};
   },
-  reassignRun: withBody({ assigneeId: operator.id }),
+  reassignRun: createBodyFactory({ assigneeId: operator.id }),
 };
 
 /** Returns a request that the operation accepts, on entities that no earlier request has changed. */

@@ -74,7 +74,7 @@ test('an upload that was never attached is deleted after 7 days', async () => {
   await expect(context.mediaStore.openStream(getMediaKey(media.id, 'original'))).rejects.toThrow('ENOENT');
 });
 
-test('attached media outlives the clean-up', async () => {
+test('attached media is kept by the clean-up', async () => {
   const { operator, media } = await createUpload({ isAttached: true });
   advanceTime(8 * DAY_MS);
 

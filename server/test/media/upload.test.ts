@@ -6,12 +6,12 @@ import { createImage, createIsoMediaFile, postMedia, uploadBotImage } from '../s
 
 const MEGABYTE = 1_048_576;
 const { operator, bot, ecosystemId } = await createEcosystemFixture();
-const upload = (content, fileName?) => postMedia(operator, ecosystemId, content, fileName);
+const postFile = (content, fileName?) => postMedia(operator, ecosystemId, content, fileName);
 const readMetadata = async (url) => sharp(await getBody(operator.get(url))).metadata();
 
 test.each([6, 8])('a JPEG with EXIF orientation %i is stored upright', async (orientation) => {
   const media = await getBody(
-    upload(await createImage(40, 20).withMetadata({ orientation }).jpeg().toBuffer()),
+    postFile(await createImage(40, 20).withMetadata({ orientation }).jpeg().toBuffer()),
   );
 
   expect(media).toMatchObject({ mime: 'image/jpeg', width: 20, height: 40 });
@@ -25,19 +25,19 @@ test('a stored photo has no location data', async () => {
     .toBuffer();
   expect((await sharp(photo).metadata()).exif).toBeDefined();
 
-  const media = await getBody(upload(photo));
+  const media = await getBody(postFile(photo));
 
   expect((await readMetadata(media.url)).exif).toBeUndefined();
 });
 
 test('an image gets a thumbnail of at most 720 pixels', async () => {
-  const media = await getBody(upload(await createImage(2000, 1000).png().toBuffer()));
+  const media = await getBody(postFile(await createImage(2000, 1000).png().toBuffer()));
 
   expect(await readMetadata(media.thumbnailUrl)).toMatchObject({ width: 720, height: 360 });
 });
 
 test('the type comes from the content, not from the file name', async () => {
-  const response = await upload(await createImage().png().toBuffer(), 'clip.mp4');
+  const response = await postFile(await createImage().png().toBuffer(), 'clip.mp4');
 
   expect(response.body.mime).toBe('image/png');
 });
@@ -47,7 +47,7 @@ test.each([
   ['SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
   ['empty', Buffer.alloc(0)],
 ])('a file that is %s gets a 415', async (_name, content) => {
-  const response = await upload(content, 'photo.jpg');
+  const response = await postFile(content, 'photo.jpg');
 
   expect([response.status, response.body.error.code]).toEqual([415, 'media_unsupported']);
 });
@@ -55,19 +55,19 @@ test.each([
 test('a truncated image gets a 415', async () => {
   const photo = await createImage(800, 800).jpeg().toBuffer();
 
-  const response = await upload(photo.subarray(0, photo.length / 2));
+  const response = await postFile(photo.subarray(0, photo.length / 2));
 
   expect(response.body.error.message).toBe('file: the image is damaged or incomplete');
 });
 
 test('an image of exactly 20 MB is accepted', async () => {
-  const response = await upload(Buffer.concat([await createImage().jpeg().toBuffer()], 20 * MEGABYTE));
+  const response = await postFile(Buffer.concat([await createImage().jpeg().toBuffer()], 20 * MEGABYTE));
 
   expect(response.status).toBe(201);
 });
 
 test('an image above 20 MB gets a 413 that names the limit', async () => {
-  const response = await upload(Buffer.concat([await createImage().jpeg().toBuffer()], 20 * MEGABYTE + 1));
+  const response = await postFile(Buffer.concat([await createImage().jpeg().toBuffer()], 20 * MEGABYTE + 1));
 
   expect([response.status, response.body.error.message]).toEqual([
     413,
@@ -76,7 +76,7 @@ test('an image above 20 MB gets a 413 that names the limit', async () => {
 });
 
 test('an image above 50 megapixels gets a 413 that names the limit', async () => {
-  const response = await upload(await createImage(8000, 6400).jpeg({ quality: 1 }).toBuffer());
+  const response = await postFile(await createImage(8000, 6400).jpeg({ quality: 1 }).toBuffer());
 
   expect(response.body.error.message).toBe('file: exceeds the limit of 50 megapixels');
 });
@@ -105,7 +105,7 @@ test('a part with another name gets a 400 that names the expected one', async ()
   expect([response.status, response.body.error.details.issues[0].path]).toEqual([400, 'file']);
 });
 
-test('an outsider cannot upload into the ecosystem', async () => {
+test('a non-member cannot upload into the ecosystem', async () => {
   const response = await postMedia(await createAdmin(), ecosystemId, await createImage().jpeg().toBuffer());
 
   expect(response.status).toBe(404);

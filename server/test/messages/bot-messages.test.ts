@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { createTopic } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { uploadBotImage } from '../support/media.js';
-import { createChatFixture, createConversation, getPage, listBodies } from './message-fixtures.js';
+import { createChatFixture, getPage, listBodies } from './message-fixture.js';
 
 test("a bot's message is the same in the response, the event and the history", async () => {
   const { bot, operator, chatId } = await createChatFixture();
@@ -71,10 +72,7 @@ test('an unknown cardKey is named in the error', async () => {
 
 test('a bot cannot post in a conversation that it does not belong to', async () => {
   const { bot, supervisor, ecosystemId } = await createChatFixture();
-  const conversationId = await createConversation(supervisor, ecosystemId, {
-    kind: 'topic',
-    title: 'Safety',
-  });
+  const { id: conversationId } = await createTopic(supervisor, ecosystemId);
 
   expect((await bot.post('/bot/messages', { body: 'Hello', conversationId })).status).toBe(404);
 });

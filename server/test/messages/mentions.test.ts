@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { matchMentions } from '../../src/features/messages/mentions.js';
+import { createChat, createDirectChat, sendMessage } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { registerDevice } from '../support/push.js';
 import { waitForDueJobs } from '../support/time.js';
-import { createChatFixture, createConversation, sendMessage } from './message-fixtures.js';
+import { createChatFixture } from './message-fixture.js';
 
 const candidates = ['Press', 'Press-07', 'Lena', 'Lena Brandt', 'José (B)'].map((name) => ({ name }));
 
@@ -42,21 +43,14 @@ test('a bot can mention a person', async () => {
 
 test('someone who cannot read the conversation is not mentioned', async () => {
   const { operator, admin, ecosystemId } = await createChatFixture();
-  const chatId = await createConversation(operator, ecosystemId, {
-    kind: 'chat',
-    title: 'Shift',
-    memberIds: [admin.id],
-  });
+  const { id: chatId } = await createChat(operator, ecosystemId, { memberIds: [admin.id] });
 
   expect(await sendMessage(operator, chatId, '@Lena Brandt')).toMatchObject({ mentions: [] });
 });
 
 test('every message of a direct chat pushes to the other person', async () => {
   const { operator, supervisor, ecosystemId } = await createChatFixture();
-  const chatId = await createConversation(operator, ecosystemId, {
-    kind: 'chat',
-    memberIds: [supervisor.id],
-  });
+  const { id: chatId } = await createDirectChat(operator, ecosystemId, supervisor);
   const [recipientDevice, senderDevice] = [await registerDevice(supervisor), await registerDevice(operator)];
 
   await sendMessage(operator, chatId, 'Got a minute?');

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { sendMessage } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
 import { uploadImage } from '../support/media.js';
-import { createChatFixture, getPage, listBodies, sendMessage } from './message-fixtures.js';
+import { createChatFixture, getPage, listBodies } from './message-fixture.js';
 
 /** Sends the messages "1" to "7". */
 async function createHistoryFixture() {

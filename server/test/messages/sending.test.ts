@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { createChat, postMessage, sendMessage } from '../conversations/conversation-steps.js';
 import { uploadImage } from '../support/media.js';
-import {
-  createChatFixture,
-  createConversation,
-  listBodies,
-  postMessage,
-  sendMessage,
-} from './message-fixtures.js';
+import { createChatFixture, listBodies } from './message-fixture.js';
 
 test('a message reaches the other members as an event', async () => {
   const { operator, supervisor, chatId } = await createChatFixture();
@@ -41,11 +36,7 @@ test('two senders may use the same clientId', async () => {
 
 test('a clientId reused in another conversation is refused instead of dropping the message', async () => {
   const { operator, supervisor, ecosystemId, chatId } = await createChatFixture();
-  const otherId = await createConversation(operator, ecosystemId, {
-    kind: 'chat',
-    title: 'Shift',
-    memberIds: [supervisor.id],
-  });
+  const { id: otherId } = await createChat(operator, ecosystemId, { memberIds: [supervisor.id] });
   await sendMessage(operator, chatId, 'First', { clientId: 'c1' });
 
   const response = await postMessage(operator, otherId, 'Second', { clientId: 'c1' });
@@ -120,11 +111,7 @@ test('a reply in a chat quotes the original', async () => {
 
 test('a message of another conversation cannot be quoted', async () => {
   const { operator, supervisor, admin, ecosystemId, chatId } = await createChatFixture();
-  const privateId = await createConversation(admin, ecosystemId, {
-    kind: 'chat',
-    title: 'Leads',
-    memberIds: [supervisor.id],
-  });
+  const { id: privateId } = await createChat(admin, ecosystemId, { memberIds: [supervisor.id] });
   const original = await sendMessage(admin, privateId, 'Confidential');
 
   expect((await postMessage(operator, chatId, 'What?', { parentId: original.id })).status).toBe(404);
@@ -132,11 +119,7 @@ test('a message of another conversation cannot be quoted', async () => {
 
 test('someone outside a limited chat can neither write nor read it', async () => {
   const { operator, supervisor, admin, ecosystemId } = await createChatFixture();
-  const privateId = await createConversation(admin, ecosystemId, {
-    kind: 'chat',
-    title: 'Leads',
-    memberIds: [supervisor.id],
-  });
+  const { id: privateId } = await createChat(admin, ecosystemId, { memberIds: [supervisor.id] });
   const message = await sendMessage(admin, privateId, 'Confidential');
 
   expect((await postMessage(operator, privateId, 'Hello')).status).toBe(404);

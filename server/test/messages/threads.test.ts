@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { postMessage, sendMessage } from '../conversations/conversation-steps.js';
 import { getBody } from '../support/clients.js';
-import { createTopicFixture, listBodies, postMessage, sendMessage } from './message-fixtures.js';
+import { createTopicFixture, listBodies } from './message-fixture.js';
 
 test("a reply raises its post's reply count for everyone", async () => {
   const { operator, admin, topicId, post } = await createTopicFixture();
@@ -43,8 +44,8 @@ test('posts and a thread are listed separately', async () => {
   expect(await listBodies(operator, topicId, { parentId: post.id })).toEqual(['Which size?']);
 });
 
-test('a pin by a supervisor is published and listed', async () => {
-  const { operator, supervisor, topicId, post } = await createTopicFixture();
+test('a pin by a supervisor is published', async () => {
+  const { operator, supervisor, post } = await createTopicFixture();
   const socket = await operator.connect();
 
   await getBody(supervisor.patch(`/messages/${post.id}`, { pinned: true }));
@@ -54,6 +55,14 @@ test('a pin by a supervisor is published and listed', async () => {
     pinned: true,
     revision: 2,
   });
+});
+
+test('the filter pinned lists only pinned posts', async () => {
+  const { operator, supervisor, topicId, post } = await createTopicFixture();
+  await sendMessage(operator, topicId, 'Not pinned');
+
+  await getBody(supervisor.patch(`/messages/${post.id}`, { pinned: true }));
+
   expect(await listBodies(operator, topicId, { filter: 'pinned' })).toEqual(['New gloves are in.']);
 });
 

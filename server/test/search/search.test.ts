@@ -63,7 +63,7 @@ test('a reply in a thread is found with its post', async () => {
   const { ecosystemId, supervisor } = await createEcosystemFixture();
   const topic = await createTopic(supervisor, ecosystemId);
   const post = await sendMessage(supervisor, topic.id, 'Near miss');
-  await sendMessage(supervisor, topic.id, 'Mirror ordered', post.id);
+  await sendMessage(supervisor, topic.id, 'Mirror ordered', { parentId: post.id });
 
   const { messages } = await requestSearch(supervisor, ecosystemId, 'mirror');
 

@@ -8,7 +8,7 @@ import {
   CHOICE_STEP,
   createWorkflowFixture,
   finishRun,
-  getRefusal,
+  getStatusAndCode,
   patchAnswers,
   PHOTO_STEP,
   READING_STEP,
@@ -48,7 +48,7 @@ test.each([
 ])('%s is invalid', async (_title, answers) => {
   const { operator, createRun } = await createWorkflowFixture([READING_STEP, CHOICE_STEP, PHOTO_STEP]);
 
-  expect(await getRefusal(patchAnswers(operator, await createRun(), answers))).toEqual([
+  expect(await getStatusAndCode(patchAnswers(operator, await createRun(), answers))).toEqual([
     400,
     'invalid_input',
   ]);
@@ -104,8 +104,8 @@ test('a supervisor can neither start nor answer the run of another member', asyn
   const { supervisor, createRun } = await createWorkflowFixture();
   const run = await createRun();
 
-  expect(await getRefusal(supervisor.post(`/runs/${run.id}/start`))).toEqual([403, 'run_not_assignee']);
-  expect(await getRefusal(patchAnswers(supervisor, run, { drop: { value: 5 } }))).toEqual([
+  expect(await getStatusAndCode(supervisor.post(`/runs/${run.id}/start`))).toEqual([403, 'run_not_assignee']);
+  expect(await getStatusAndCode(patchAnswers(supervisor, run, { drop: { value: 5 } }))).toEqual([
     403,
     'run_not_assignee',
   ]);
@@ -113,13 +113,13 @@ test('a supervisor can neither start nor answer the run of another member', asyn
 
 test('only the readers of a run can download its photos', async () => {
   const { ecosystemId, admin, supervisor, operator, createRun } = await createWorkflowFixture([PHOTO_STEP]);
-  const colleague = await addMember(admin, ecosystemId, 'operator');
+  const otherUser = await addMember(admin, ecosystemId, 'operator');
   const photo = await uploadImage(operator, ecosystemId);
 
   await getBody(patchAnswers(operator, await createRun(), { filter: { value: [photo.id] } }));
 
   expect((await supervisor.get(photo.url)).status).toBe(200);
-  expect((await colleague.get(photo.url)).status).toBe(404);
+  expect((await otherUser.get(photo.url)).status).toBe(404);
 });
 
 test("a new assignee can add to the former assignee's photos", async () => {

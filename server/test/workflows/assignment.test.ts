@@ -3,16 +3,23 @@ import { getBody } from '../support/clients.js';
 import { addMember, generateUserId } from '../support/fixtures.js';
 import { registerDevice } from '../support/push.js';
 import { waitForDueJobs } from '../support/time.js';
-import { createWorkflowFixture, finishRun, getRefusal } from './workflow-fixture.js';
+import { createWorkflowFixture, finishRun, getStatusAndCode } from './workflow-fixture.js';
 
-test('an assignment arrives live and by push', async () => {
+test('an assignment arrives live', async () => {
   const { supervisor, operator, createRun } = await createWorkflowFixture();
   const connection = await operator.connect();
+
+  await createRun(supervisor, { assigneeId: operator.id });
+
+  expect(await connection.waitForEvent('run:update')).toMatchObject({ state: 'assigned', name: 'Oil check' });
+});
+
+test('an assignment is pushed with its name and asset', async () => {
+  const { supervisor, operator, createRun } = await createWorkflowFixture();
   const device = await registerDevice(operator);
 
   await createRun(supervisor, { assigneeId: operator.id, asset: 'Press-07' });
 
-  expect(await connection.waitForEvent('run:update')).toMatchObject({ state: 'assigned', name: 'Oil check' });
   await expect.poll(() => device.pushes).toMatchObject([{ body: 'Oil check · Press-07' }]);
 });
 
@@ -42,9 +49,9 @@ test('an operator cannot assign, reassign or cancel', async () => {
 
 test('a run cannot be assigned outside the ecosystem', async () => {
   const { supervisor, postRun } = await createWorkflowFixture();
-  const { operator: outsider } = await createWorkflowFixture();
+  const { operator: nonMember } = await createWorkflowFixture();
 
-  expect(await getRefusal(postRun(supervisor, { assigneeId: outsider.id }))).toEqual([
+  expect(await getStatusAndCode(postRun(supervisor, { assigneeId: nonMember.id }))).toEqual([
     409,
     'assignee_not_member',
   ]);
@@ -66,28 +73,35 @@ test('a repeated request returns its run after the template has been deleted', a
   expect(await createRun(operator, { clientId: 'tap-1' })).toEqual(run);
 });
 
-test("the assignee's first open starts the run, and later ones change nothing", async () => {
+test("the assignee's first open starts the run", async () => {
   const { operator, createRun } = await createWorkflowFixture();
   const run = await createRun();
 
   const started = await getBody(operator.post(`/runs/${run.id}/start`));
 
   expect(started).toMatchObject({ state: 'in_progress', startedAt: expect.any(String) });
+});
+
+test('opening a started run changes nothing', async () => {
+  const { operator, createRun } = await createWorkflowFixture();
+  const run = await createRun();
+  const started = await getBody(operator.post(`/runs/${run.id}/start`));
+
   expect(await getBody(operator.post(`/runs/${run.id}/start`))).toEqual(started);
 });
 
 test('a run without a chat is visible to its assignee and to supervisors only', async () => {
   const { ecosystemId, admin, supervisor, runsPath, createRun } = await createWorkflowFixture();
-  const colleague = await addMember(admin, ecosystemId, 'operator');
-  const connection = await colleague.connect();
+  const otherUser = await addMember(admin, ecosystemId, 'operator');
+  const connection = await otherUser.connect();
 
   const run = await createRun();
-  const ownRun = await createRun(colleague);
+  const ownRun = await createRun(otherUser);
 
   await connection.waitForEvent('run:update');
   expect(connection.getPayloads('run:update')).toMatchObject([{ id: ownRun.id }]);
-  expect((await colleague.get(`/runs/${run.id}`)).status).toBe(404);
-  expect((await getBody(colleague.get(runsPath))).items).toHaveLength(1);
+  expect((await otherUser.get(`/runs/${run.id}`)).status).toBe(404);
+  expect((await getBody(otherUser.get(runsPath))).items).toHaveLength(1);
   expect((await getBody(supervisor.get(runsPath))).items).toHaveLength(2);
 });
 
@@ -97,7 +111,7 @@ test("the creator must belong to the run's chat", async () => {
     admin.post(`/ecosystems/${ecosystemId}/conversations`, { kind: 'chat', memberIds: [supervisor.id] }),
   );
 
-  expect(await getRefusal(postRun(operator, { conversationId: chat.id }))).toEqual([404, 'not_found']);
+  expect(await getStatusAndCode(postRun(operator, { conversationId: chat.id }))).toEqual([404, 'not_found']);
 });
 
 test("a removed member's open run waits for reassignment", async () => {

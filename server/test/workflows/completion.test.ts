@@ -5,7 +5,7 @@ import {
   CHOICE_STEP,
   createWorkflowFixture,
   finishRun,
-  getRefusal,
+  getStatusAndCode,
   patchAnswers,
   READING_STEP,
 } from './workflow-fixture.js';
@@ -43,7 +43,7 @@ test('of two concurrent runs from an alarm, one is created', async () => {
   const alarm = await raiseAlarm();
 
   const results = await Promise.all(
-    [operator, supervisor].map((user) => getRefusal(postRun(user, { alarmId: alarm.id }))),
+    [operator, supervisor].map((user) => getStatusAndCode(postRun(user, { alarmId: alarm.id }))),
   );
 
   expect(results.sort()).toEqual([
@@ -57,7 +57,7 @@ test('a run from an alarm cannot be a quick task', async () => {
 
   const request = { alarmId: (await raiseAlarm()).id, templateId: (await getQuickTask()).id };
 
-  expect(await getRefusal(postRun(operator, request))).toEqual([400, 'invalid_input']);
+  expect(await getStatusAndCode(postRun(operator, request))).toEqual([400, 'invalid_input']);
 });
 
 test('cancelling leaves the alarm open for another run', async () => {
@@ -68,11 +68,16 @@ test('cancelling leaves the alarm open for another run', async () => {
   expect(await createRun(supervisor, { alarmId: alarm.id })).toMatchObject({ state: 'assigned' });
 });
 
-test('completion resolves the alarm and posts a summary with the flagged step', async () => {
-  const { operator, supervisor, run, getAlarm, listSummaries } = await createAlarmRun([
-    READING_STEP,
-    CHOICE_STEP,
-  ]);
+test('completion resolves the alarm', async () => {
+  const { operator, run, getAlarm } = await createAlarmRun();
+
+  await finishRun(operator, run);
+
+  expect(await getAlarm()).toMatchObject({ state: 'resolved', resolution: 'run' });
+});
+
+test('completion posts a summary with the flagged step', async () => {
+  const { operator, supervisor, run, listSummaries } = await createAlarmRun([READING_STEP, CHOICE_STEP]);
 
   await finishRun(operator, run, FLAGGED_ANSWERS);
 
@@ -84,7 +89,6 @@ test('completion resolves the alarm and posts a summary with the flagged step', 
       { value: 'Clogged filter', status: 'ok' },
     ],
   });
-  expect(await getAlarm()).toMatchObject({ state: 'resolved', resolution: 'run' });
 });
 
 test("the alarm's timeline names the run", async () => {
@@ -166,7 +170,10 @@ test('an operator cannot create a task from a message', async () => {
   const { operator, bot, postRun } = await createWorkflowFixture();
   const message = await getBody(bot.post('/bot/messages', { body: 'Batch ready' }));
 
-  expect(await getRefusal(postRun(operator, { sourceMessageId: message.id }))).toEqual([403, 'forbidden']);
+  expect(await getStatusAndCode(postRun(operator, { sourceMessageId: message.id }))).toEqual([
+    403,
+    'forbidden',
+  ]);
 });
 
 test('an archived topic receives no summary', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { getBody } from '../support/clients.js';
-import { createWorkflowFixture, getRefusal } from './workflow-fixture.js';
+import { createWorkflowFixture, getStatusAndCode } from './workflow-fixture.js';
 
 function createFields(workflowTemplateId: string) {
   return [
@@ -27,7 +27,7 @@ test('an alarm cannot link a draft', async () => {
 
   const request = bot.post('/bot/alarms', { severity: 'critical', workflowTemplateId: draft.id });
 
-  expect(await getRefusal(request)).toEqual([400, 'invalid_input']);
+  expect(await getStatusAndCode(request)).toEqual([400, 'invalid_input']);
 });
 
 test("nothing can link another ecosystem's template", async () => {
@@ -63,7 +63,7 @@ test('an admin cannot link a deleted template', async () => {
     fields: createFields(template.id),
   });
 
-  expect(await getRefusal(request)).toEqual([400, 'invalid_input']);
+  expect(await getStatusAndCode(request)).toEqual([400, 'invalid_input']);
 });
 
 test('a card template stays editable after its linked template is deleted', async () => {

@@ -4,7 +4,7 @@ import {
   CHOICE_STEP,
   createWorkflowFixture,
   finishRun,
-  getRefusal,
+  getStatusAndCode,
   READING_STEP,
 } from './workflow-fixture.js';
 
@@ -47,6 +47,13 @@ test('an open run keeps its steps when the template is republished', async () =>
     templateVersion: 1,
     steps: [READING_STEP],
   });
+});
+
+test('a new run uses the republished version', async () => {
+  const { admin, template, createRun } = await createWorkflowFixture();
+
+  await getBody(admin.post(`/workflow-templates/${template.id}/publish`, EDIT));
+
   expect(await createRun()).toMatchObject({ templateVersion: 2, steps: [CHOICE_STEP] });
 });
 
@@ -69,7 +76,7 @@ test.each([
   const { admin, templatesPath } = await createWorkflowFixture();
   const draft = await getBody(admin.post(templatesPath, { name: 'Draft', steps }));
 
-  const refusal = await getRefusal(admin.post(`/workflow-templates/${draft.id}/publish`));
+  const refusal = await getStatusAndCode(admin.post(`/workflow-templates/${draft.id}/publish`));
 
   expect(refusal).toEqual([400, 'workflow_template_incomplete']);
 });
@@ -82,7 +89,7 @@ test.each([
 ])('a template with %s is invalid', async (_title, steps) => {
   const { admin, templatesPath } = await createWorkflowFixture();
 
-  expect(await getRefusal(admin.post(templatesPath, { name: 'Draft', steps }))).toEqual([
+  expect(await getStatusAndCode(admin.post(templatesPath, { name: 'Draft', steps }))).toEqual([
     400,
     'invalid_input',
   ]);
@@ -96,7 +103,7 @@ test('an edit of an outdated revision is refused', async () => {
     revision: template.revision - 1,
   });
 
-  expect(await getRefusal(request)).toEqual([409, 'workflow_template_changed']);
+  expect(await getStatusAndCode(request)).toEqual([409, 'workflow_template_changed']);
 });
 
 test('an operator lists only published templates and "Quick task"', async () => {
@@ -111,7 +118,7 @@ test('an operator lists only published templates and "Quick task"', async () => 
 test('a supervisor cannot edit a template', async () => {
   const { supervisor, template } = await createWorkflowFixture();
 
-  expect(await getRefusal(supervisor.put(`/workflow-templates/${template.id}`, EDIT))).toEqual([
+  expect(await getStatusAndCode(supervisor.put(`/workflow-templates/${template.id}`, EDIT))).toEqual([
     403,
     'forbidden',
   ]);
@@ -121,7 +128,7 @@ test('an admin cannot edit "Quick task"', async () => {
   const { admin, getQuickTask } = await createWorkflowFixture();
   const { id } = await getQuickTask();
 
-  expect(await getRefusal(admin.put(`/workflow-templates/${id}`, EDIT))).toEqual([404, 'not_found']);
+  expect(await getStatusAndCode(admin.put(`/workflow-templates/${id}`, EDIT))).toEqual([404, 'not_found']);
 });
 
 test('a deleted template starts no run, and its open run can be completed', async () => {
@@ -130,6 +137,6 @@ test('a deleted template starts no run, and its open run can be completed', asyn
 
   await getBody(admin.delete(`/workflow-templates/${template.id}`));
 
-  expect(await getRefusal(postRun(operator))).toEqual([409, 'workflow_template_unpublished']);
+  expect(await getStatusAndCode(postRun(operator))).toEqual([409, 'workflow_template_unpublished']);
   expect(await finishRun(operator, run)).toMatchObject({ state: 'completed' });
 });

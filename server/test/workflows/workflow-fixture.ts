@@ -60,7 +60,7 @@ export async function finishRun(user, run, answers: object = { drop: { value: 5 
   return getBody(user.post(`/runs/${run.id}/complete`));
 }
 
-export async function getRefusal(request) {
+export async function getStatusAndCode(request) {
   const { status, body } = await request;
   return [status, body.error?.code];
 }
