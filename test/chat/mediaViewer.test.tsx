@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { renderScreen, services } from '../support';
 import { createMedia } from './messageFactories';
 
@@ -33,4 +34,15 @@ test('a video that failed to load can be retried', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByLabelText('Video')).toBeOnTheScreen();
+});
+
+test('a video pauses when another screen covers it', async () => {
+  const player = { play: jest.fn(), pause: jest.fn(), addListener: () => ({ remove: jest.fn() }) };
+  jest.spyOn(jest.requireMock('expo-video'), 'useVideoPlayer').mockReturnValue(player);
+  await renderScreen('MediaViewer', { items: [VIDEO], initialIndex: 0 });
+  await waitFor(() => expect(player.play).toHaveBeenCalled());
+
+  act(() => navigationRef.navigate('ChangePassword'));
+
+  await waitFor(() => expect(player.pause).toHaveBeenCalledTimes(1));
 });

@@ -1,5 +1,6 @@
-import { queryOptions } from '@tanstack/react-query';
+import { InfiniteQueryObserver, queryOptions } from '@tanstack/react-query';
 
+import { loadNextPage } from '../../src/api/pagination';
 import { queryClient } from '../../src/api/queryClient';
 import { updateCachedData } from '../../src/sync/cacheUpdates';
 import { acceptRevision, removeByRevision, upsertByRevision } from '../../src/sync/revisions';
@@ -76,4 +77,21 @@ test('a revision below one that was accepted is refused', () => {
   acceptRevision({ id: 'a', revision: 3 });
 
   expect(acceptRevision({ id: 'a', revision: 2 })).toBe(false);
+});
+
+test('the next page loads after a running refetch instead of cancelling it', async () => {
+  let revision = 1;
+  const observer = new InfiniteQueryObserver(queryClient, {
+    queryKey: ['pages'],
+    queryFn: async ({ pageParam }) => `page ${pageParam} at revision ${revision}`,
+    initialPageParam: 1,
+    getNextPageParam: (_page, pages) => pages.length + 1,
+  });
+  await observer.refetch();
+  revision = 2;
+  void observer.refetch();
+
+  await loadNextPage(observer.getCurrentResult());
+
+  expect(observer.getCurrentResult().data?.pages).toEqual(['page 1 at revision 2', 'page 2 at revision 2']);
 });

@@ -4,9 +4,7 @@ import { createThemedStyles, maxFontScales, spacing, typography } from '../../th
 import { Field } from './Field';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
-import { useFieldStyles } from './useFieldStyles';
-import { useInputFocus } from './useInputFocus';
-import { useInputText } from './useInputText';
+import { useFieldInput } from './useFieldInput';
 
 export interface NumberFieldProps extends Omit<TextFieldProps, 'isSecure' | 'trailingIcon' | 'multiline'> {
   /** `large` is the reading input of a step or an action; `regular` matches a TextField in a form. */
@@ -30,13 +28,7 @@ export function NumberField({ size = 'large', ...fieldProps }: NumberFieldProps)
 function LargeField({ label, isLabelHidden, hint, error, style, unit, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const hasError = Boolean(error);
-  const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
-  const textProps = useInputText(inputProps, isFocused);
-  const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({
-    isFocused,
-    hasError,
-    isDisabled: inputProps.editable === false,
-  });
+  const { boxStyle, inputStyle, textInputProps } = useFieldInput(inputProps, hasError);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -45,11 +37,9 @@ function LargeField({ label, isLabelHidden, hint, error, style, unit, ...inputPr
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={maxFontScales.fixed}
-          {...inputColorProps}
-          {...inputProps}
-          {...textProps}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
+
+          {...textInputProps}
+
           style={[inputStyle, styles.input, hasError && styles.inputWithError]}
         />
         {unit ? (

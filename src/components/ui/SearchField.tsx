@@ -11,9 +11,7 @@ import {
 import { radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useFieldStyles } from './useFieldStyles';
-import { useInputFocus } from './useInputFocus';
-import { useInputText } from './useInputText';
+import { useFieldInput } from './useFieldInput';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label, and the default placeholder. */
@@ -25,9 +23,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation('ui');
-  const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
-  const textProps = useInputText(inputProps, isFocused);
-  const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({ isFocused });
+  const { boxStyle, inputStyle, textInputProps } = useFieldInput(inputProps);
 
   return (
     <View style={[boxStyle, styles.box, style]}>
@@ -39,11 +35,9 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        {...inputColorProps}
-        {...inputProps}
-        {...textProps}
-        onFocus={handleFocus}
-        onBlur={handleBlur}
+
+        {...textInputProps}
+
         style={[inputStyle, styles.input]}
       />
       {inputProps.value !== '' && (

@@ -1,5 +1,5 @@
 import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -57,14 +57,17 @@ function PresentedSheet({
     };
   }, []);
 
+  const handleBackPress = useEffectEvent(() => {
+    if (isDismissible) modalRef.current?.dismiss();
+    return true;
+  });
+
+  // Subscribes once: the newest listener runs first, and it must be that of the topmost sheet.
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isDismissible) modalRef.current?.dismiss();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [isDismissible]);
+  }, []);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (

@@ -7,9 +7,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useFieldStyles } from './useFieldStyles';
-import { useInputFocus } from './useInputFocus';
-import { useInputText } from './useInputText';
+import { useFieldInput } from './useFieldInput';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'secureTextEntry'> {
   /** Masks the text and adds a button that reveals it. */
@@ -34,13 +32,7 @@ export function TextField({
 }: TextFieldProps) {
   const { t } = useTranslation('ui');
   const [isRevealed, setIsRevealed] = useState(false);
-  const { isFocused, handleFocus, handleBlur } = useInputFocus(inputProps);
-  const textProps = useInputText(inputProps, isFocused);
-  const { boxStyle, inputStyle, inputColorProps } = useFieldStyles({
-    isFocused,
-    hasError: Boolean(error),
-    isDisabled: inputProps.editable === false,
-  });
+  const { boxStyle, inputStyle, textInputProps } = useFieldInput(inputProps, Boolean(error));
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
@@ -48,13 +40,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          {...inputColorProps}
           {...(isSecure && SECURE_INPUT_PROPS)}
-          {...inputProps}
-          {...textProps}
+          {...textInputProps}
           secureTextEntry={isSecure && !isRevealed}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
           style={[inputStyle, inputProps.multiline && styles.multiline]}
         />
         {unit ? (

@@ -5,10 +5,10 @@ import type { WorkflowTemplate } from '../../api/workflowTemplates';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useWorkflowTemplateEditor } from '../../hooks/workflows/useWorkflowTemplateEditor';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { AppScreen } from '../layout/AppScreen';
+import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { DiscardSheet } from '../layout/DiscardSheet';
-import { Banner, BottomBar, Button, ConfirmSheet, type HeaderAction } from '../ui';
+import { Banner, BottomBar, Button, type HeaderAction } from '../ui';
 import { TemplateHeading } from './TemplateHeading';
 import { TemplateSteps } from './TemplateSteps';
 
@@ -22,7 +22,7 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
   const { t } = useTranslation(['workflows', 'common']);
   const navigation = useAppNavigation();
   const editor = useWorkflowTemplateEditor(template, onCreated);
-  const { name, steps, isDirty, pendingKind, saveError, deletion } = editor;
+  const { name, steps, isDirty, pendingKind, saveError } = editor;
   const guard = useDiscardGuard(isDirty);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
 
@@ -77,16 +77,13 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
         header={<TemplateHeading template={template} editor={editor} />}
         footer={deleteButton}
       />
-      {template && (
-        <ConfirmSheet
-          isVisible={isDeleteSheetVisible}
+      {template && isDeleteSheetVisible && (
+        <ConfirmRequestSheet
           title={t('editor.deleteTitle', { name: template.name })}
           description={t('editor.deleteMessage')}
           confirmLabel={t('common:actions.delete')}
           confirmVariant="destructive"
-          isBusy={deletion.isPending}
-          error={deletion.error ? getErrorMessage(deletion.error) : undefined}
-          onConfirm={() => deletion.mutate(template, { onSuccess: leaveScreen })}
+          request={() => editor.deleteTemplate(template).then(leaveScreen)}
           onClose={() => setIsDeleteSheetVisible(false)}
         />
       )}

@@ -85,14 +85,12 @@ export function useWorkflowTemplateEditor(
     },
   });
 
-  const deletion = useMutation({
-    mutationFn: deleteWorkflowTemplate,
-    onSuccess(_result, deleted) {
-      // The content stays on screen while the screen slides out.
-      setEdit(edit ?? stored);
-      updateLists((templates) => removeByRevision(templates, deleted));
-    },
-  });
+  async function deleteTemplate(deleted: WorkflowTemplate): Promise<void> {
+    await deleteWorkflowTemplate(deleted);
+    // Keeps the content rendered during the screen's exit transition.
+    setEdit(edit ?? stored);
+    updateLists((templates) => removeByRevision(templates, deleted));
+  }
 
   function findPublicationError(): string | undefined {
     if (steps.length === 0) return t('editor.stepsRequired');
@@ -122,7 +120,7 @@ export function useWorkflowTemplateEditor(
     updateSteps: (update: (current: Step[]) => Step[]) =>
       setEdit((current) => ({ ...(current ?? stored), steps: update((current ?? stored).steps) })),
     saveTemplate,
-    deletion,
+    deleteTemplate,
   };
 }
 

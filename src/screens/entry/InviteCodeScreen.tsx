@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -10,11 +10,8 @@ import {
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '../../api/accounts';
-import {
-  serverAddressInputProps,
-  userIdInputProps,
-  verbatimInputProps,
-} from '../../components/entry/accountInputProps';
+import { AccountFields } from '../../components/entry/AccountFields';
+import { verbatimInputProps } from '../../components/entry/accountInputProps';
 import { AuthenticationFailure } from '../../components/entry/AuthenticationFailure';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
 import {
@@ -34,10 +31,11 @@ import type { EntryRoutes } from '../../navigation/routes';
 export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRoutes, 'InviteCode'>) {
   const { t } = useTranslation('entry');
   const { inviteSchema } = useEntrySchemas();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(inviteSchema),
     defaultValues: { ...route.params, inviteCode: '', displayName: '', password: '' },
   });
+  const { control, handleSubmit, setFocus, formState } = form;
   const discardGuard = useDiscardGuard(formState.isDirty);
   const activation = useAuthentication(acceptInvite);
 
@@ -65,21 +63,9 @@ export function InviteCodeScreen({ navigation, route }: StackScreenProps<EntryRo
     >
       <ScreenScrollView>
         <Text tone="secondary">{t('invite.introduction')}</Text>
-        <ControlledTextField
-          {...serverAddressInputProps}
-          control={control}
-          name="serverAddress"
-          label={t('fields.server')}
-          trailingIcon="lock-closed-outline"
-          onSubmitEditing={() => setFocus('userId')}
-        />
-        <ControlledTextField
-          {...userIdInputProps}
-          control={control}
-          name="userId"
-          label={t('fields.userId')}
-          onSubmitEditing={() => setFocus('inviteCode')}
-        />
+        <FormProvider {...form}>
+          <AccountFields onSubmitEditing={() => setFocus('inviteCode')} />
+        </FormProvider>
         <ControlledTextField
           {...verbatimInputProps}
           control={control}

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { StackScreenProps } from '@react-navigation/stack';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_PASSWORD_LENGTH, requestSignIn } from '../../api/accounts';
-import { serverAddressInputProps, userIdInputProps } from '../../components/entry/accountInputProps';
+import { AccountFields } from '../../components/entry/AccountFields';
 import { AuthenticationFailure } from '../../components/entry/AuthenticationFailure';
 import { EntryNotice } from '../../components/entry/EntryNotice';
 import { SignInBrand } from '../../components/entry/SignInBrand';
@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const lastServerAddress = usePreferencesStore((state) => state.lastServerAddress);
   const { signInSchema } = useEntrySchemas();
-  const { control, handleSubmit, getValues, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: {
       serverAddress: lastServerAddress ?? getServices().defaultServerAddress,
@@ -35,6 +35,7 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
       password: '',
     },
   });
+  const { control, handleSubmit, getValues, setFocus } = form;
   const signIn = useAuthentication(requestSignIn);
 
   const submitForm = handleSubmit((values) => {
@@ -54,21 +55,10 @@ export function SignInScreen({ navigation }: StackScreenProps<EntryRoutes, 'Sign
         {hasExpired && signIn.isIdle && (
           <EntryNotice tone="info" title={t('signIn.expired')} hint={t('signIn.expiredHint')} />
         )}
-        <ControlledTextField
-          {...serverAddressInputProps}
-          control={control}
-          name="serverAddress"
-          label={t('fields.server')}
-          trailingIcon="lock-closed-outline"
-          onSubmitEditing={() => setFocus('userId')}
-        />
-        <ControlledTextField
-          {...userIdInputProps}
-          control={control}
-          name="userId"
-          label={t('fields.userId')}
-          onSubmitEditing={() => setFocus('password')}
-        />
+
+        <FormProvider {...form}>
+          <AccountFields onSubmitEditing={() => setFocus('password')} />
+        </FormProvider>
         <ControlledTextField
           control={control}
           name="password"
