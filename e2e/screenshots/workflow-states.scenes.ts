@@ -68,7 +68,7 @@ test('workflows: nothing to show, and offline', async ({ openDevice }) => {
   const { page, goOffline } = await openDevice(operator);
   await openTab(page, 'Alarms');
   await page.getByTestId('alarm-list').getByText('Belt slip').click();
-  await getButton(page, t('alarms:actions.startRun')).click();
+  await getButton(page, t('workflows:tasks.start')).click();
   await page.getByText(t('workflows:newRun.noTemplates.title')).waitFor();
   await captureScreen(page, 'workflows/new-run-no-templates');
   await getButton(page, t('actions.close')).click();

@@ -1,5 +1,7 @@
 import type { Alarm, AlarmListName, AlarmSeverity } from '../api/alarms';
 
+const RULE_CODE_PREFIX = 'rule:';
+
 const severityRanks: Record<AlarmSeverity, number> = { critical: 0, warning: 1, info: 2 };
 
 export function needsAcknowledgement(alarm: Alarm): boolean {
@@ -19,6 +21,18 @@ export function getAlarmListName(alarm: Alarm): AlarmListName | null {
 /** A resolved alarm is displayed with its `peakSeverity`. */
 export function getDisplayedSeverity(alarm: Alarm): AlarmSeverity {
   return alarm.state === 'resolved' ? alarm.peakSeverity : alarm.severity;
+}
+
+/** A resolved alarm shows its worst value, because the last one is often already back within the limit. */
+export function getDisplayedReading(alarm: Alarm): Pick<Alarm, 'value' | 'threshold' | 'unit'> {
+  const { value, threshold, peakValue, peakThreshold, unit } = alarm;
+  if (alarm.state !== 'resolved') return { value, threshold, unit };
+  return { value: peakValue ?? value, threshold: peakThreshold ?? threshold, unit };
+}
+
+/** The server raises such an alarm from readings, and repeats it with every reading. */
+export function isLimitAlarm({ code }: Pick<Alarm, 'code'>): boolean {
+  return code?.startsWith(RULE_CODE_PREFIX) ?? false;
 }
 
 /** Critical, warning, info, and newest first within each. */

@@ -13,7 +13,7 @@ import {
   renderScreen,
   server,
 } from '../support';
-import { ACKNOWLEDGED, createAlarm, createAlarmDetail, serveAlarmLists } from './alarmFactories';
+import { ACKNOWLEDGED, createAlarm, createAlarmDetail, RESOLVED, serveAlarmLists } from './alarmFactories';
 
 async function renderDetail(detail = createAlarmDetail(), role: Role = 'supervisor') {
   server.handle('GET /alarms/:id', detail);
@@ -29,7 +29,7 @@ async function openShelveSheet() {
 }
 
 test('an operator can acknowledge and start the workflow, but not escalate', async () => {
-  await renderDetail(createAlarmDetail(), 'operator');
+  await renderDetail(createAlarmDetail({ workflowTemplateId: 'template-1' }), 'operator');
 
   expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start linked workflow' })).toBeOnTheScreen();
@@ -40,7 +40,31 @@ test('an alarm with a run offers that run instead of a new one', async () => {
   await renderDetail(createAlarmDetail({ ...ACKNOWLEDGED, runId: 'run-1' }));
 
   expect(screen.getByRole('button', { name: 'Open workflow' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Start linked workflow' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Start/ })).toBeNull();
+});
+
+test('an alarm without a linked template offers to start any workflow', async () => {
+  await renderDetail(createAlarmDetail({ workflowTemplateId: null }));
+
+  expect(screen.getByRole('button', { name: 'Start a workflow' })).toBeOnTheScreen();
+});
+
+test('a resolved alarm shows its peak value and the limit of that value', async () => {
+  const readings = { value: 74.8, threshold: 76, peakValue: 92, peakThreshold: 80 };
+
+  await renderDetail(createAlarmDetail({ ...RESOLVED, ...readings }));
+
+  expect(screen.getByText('92 °C')).toBeOnTheScreen();
+  expect(screen.getByText('Limit 80 °C')).toBeOnTheScreen();
+});
+
+test.each([
+  { code: 'E17', rowCount: 1 },
+  { code: 'rule:press:oil:above', rowCount: 0 },
+])('an alarm with the code $code has $rowCount timeline rows for its repeats', async ({ code, rowCount }) => {
+  await renderDetail(createAlarmDetail({ code, occurrenceCount: 100 }));
+
+  expect(screen.queryAllByText(/^Repeated 99 times/)).toHaveLength(rowCount);
 });
 
 test('"Last time" names who fixed it, how long it took and what they wrote', async () => {

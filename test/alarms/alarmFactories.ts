@@ -31,6 +31,8 @@ export function createAlarm(overrides: Partial<Alarm> = {}): Alarm {
     peakSeverity: overrides.severity ?? 'critical',
     value: 92,
     threshold: 80,
+    peakValue: null,
+    peakThreshold: null,
     unit: '°C',
     state: 'active',
     occurrenceCount: 1,

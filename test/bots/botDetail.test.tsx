@@ -34,6 +34,15 @@ test('newer successes do not hide the reason for a refusal', async () => {
   expect(await screen.findByText('“value” must be a number')).toBeOnTheScreen();
 });
 
+test('a bot leads to the card templates, where its limits are set', async () => {
+  server.handle('GET /ecosystems/:id/card-templates', { items: [] });
+  await renderBotDetail();
+
+  await pressText('Add a card with limits');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('CardTemplates'));
+});
+
 test('the activity sheet shows the error that the bot received', async () => {
   await renderBotDetail(createBotDiagnostics({ activities: [refusedActivity] }));
 

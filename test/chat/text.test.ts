@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import type { Mention } from '../../src/api/messages';
 import { getCommandParameters } from '../../src/utils/chat/getCommandParameters';
-import { addressCommandTo, addressesBot, getSuggestions } from '../../src/utils/chat/suggestions';
+import {
+  addressCommandTo,
+  addressesBot,
+  getSuggestions,
+  suggestAskingBot,
+} from '../../src/utils/chat/suggestions';
 import { splitText } from '../../src/utils/chat/textSegments';
 import { createBot } from '../bots/botFactories';
 import { createMember } from '../support/factories';
@@ -53,6 +58,15 @@ test('the segments of any text join to that text', () => {
     }),
     { seed: 6 },
   );
+});
+
+test.each([
+  { body: 'How hot is the oil?', completions: ['@Press-07 How hot is the oil?'] },
+  { body: 'The oil is hot.', completions: [] },
+  { body: '@Lena Brandt can you come?', completions: [] },
+  { body: '/status?', completions: [] },
+])("in a bot's own chat, $body is completed to $completions", ({ body, completions }) => {
+  expect(suggestAskingBot(body, press, '').map(({ completedText }) => completedText)).toEqual(completions);
 });
 
 test("a slash suggests the commands that the user's role allows", () => {

@@ -23,6 +23,11 @@ test.each([
     { ownerBotId: 'bot' },
     { senderType: 'bot' as const, senderId: 'bot', body: '', cardTitle: 'Status' },
   ],
+  [
+    'Alarm: Guard open',
+    { title: 'Press-07', ownerBotId: 'bot' },
+    { senderType: 'bot' as const, senderId: 'bot', body: 'Press-07 · Guard open', alarmId: 'alarm-1' },
+  ],
 ])('a row previews the last message as %j', async (preview, conversation, message) => {
   await renderChats([createConversation({ ...conversation, lastMessage: createMessage(1, message) })]);
 

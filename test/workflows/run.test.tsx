@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listRunDrafts } from '../../src/stores/runDraftStore';
+import { createStep } from '../../src/utils/workflows/steps';
 import { pressButton } from '../screenSteps';
 import { CREATED_AT, ErrorResponse, server } from '../support';
 import { finishRun, getSentAnswers, renderRun, typeReading } from './runSteps';
@@ -12,6 +13,15 @@ test("the assignee's first open starts the run", async () => {
   await renderRun({ state: 'assigned' });
 
   await waitFor(() => expect(server.getRequests('POST /runs/:id/start')).toHaveLength(1));
+});
+
+test('a run of one instruction finishes without a review', async () => {
+  await renderRun({ steps: [createStep('task', 'instruction')] });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'I have done this' }));
+  await pressButton('Finish');
+
+  await waitFor(() => expect(server.getRequests('POST /runs/:id/complete')).toHaveLength(1));
 });
 
 test('a reading outside its range blocks Next until it has a non-blank comment', async () => {

@@ -18,6 +18,13 @@ async function storeBotSecrets(database: Queryable, plant: DemoPlant): Promise<v
   }
 }
 
+/** Without a push token, a member is listed as not reachable. */
+async function registerPhones(plant: DemoPlant): Promise<void> {
+  for (const { userId, api } of Object.values(plant.people)) {
+    await api.put('/me/device', { pushToken: `demo-phone-${userId.replace('.', '-')}`, platform: 'android' });
+  }
+}
+
 /** Fills the empty database at DATABASE_URL with the demo plant and its last week. */
 runProgram(async () => {
   const server = await startDevServer();
@@ -35,7 +42,7 @@ runProgram(async () => {
   ]);
 
   await setReadMarks(context.database);
-  for (const person of Object.values(plant.people)) await person.api.post('/auth/logout');
+  await registerPhones(plant);
   await storeBotSecrets(context.database, plant);
   await server.stop();
 });

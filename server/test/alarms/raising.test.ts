@@ -60,6 +60,30 @@ test('a repeat updates value and count, and keeps the acknowledgement and the ti
   ]);
 });
 
+test.each([
+  { threshold: 80, values: [82, 91, 85, 60], peakValue: 91 },
+  { threshold: 6, values: [5.8, 5.1, 5.5, 9], peakValue: 5.1 },
+])(
+  'the peak of $values against the threshold $threshold is $peakValue',
+  async ({ threshold, values, peakValue }) => {
+    const { postAlarm, listAlarms } = await createAlarmFixture();
+
+    for (const value of values) await postAlarm({ value, threshold });
+
+    expect(await listAlarms()).toMatchObject([{ peakValue, peakThreshold: threshold }]);
+  },
+);
+
+test('the peak keeps the value and the threshold of the highest severity', async () => {
+  const { postAlarm, listAlarms } = await createAlarmFixture();
+
+  await postAlarm({ severity: 'warning', value: 77, threshold: 76 });
+  await postAlarm({ severity: 'critical', value: 92, threshold: 80 });
+  await postAlarm({ severity: 'warning', value: 75, threshold: 76 });
+
+  expect(await listAlarms()).toMatchObject([{ value: 75, threshold: 76, peakValue: 92, peakThreshold: 80 }]);
+});
+
 test('rapid repeats are published about once a second, and end with the last value', async () => {
   const { operator, postAlarm } = await createAlarmFixture();
   const connection = await operator.connect();

@@ -19,7 +19,7 @@ function AlarmTime({ alarm }: AlarmBandProps) {
   const nowMs = useNow();
   return (
     <Text variant="small" weight="medium" tone={getFillTextTone(alarm)}>
-      {alarm.resolvedAt ? formatDateTime(alarm.resolvedAt, nowMs) : formatAge(alarm.raisedAt, nowMs)}
+      {alarm.resolvedAt ? formatDateTime(alarm.raisedAt, nowMs) : formatAge(alarm.raisedAt, nowMs)}
     </Text>
   );
 }

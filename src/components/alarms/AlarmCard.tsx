@@ -7,7 +7,7 @@ import { openAlarm, performAlarmAction } from '../../hooks/alarms/alarmActions';
 import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { createThemedStyles, opacities, sizes, spacing } from '../../theme';
-import { getAlarmListName } from '../../utils/alarmRules';
+import { getAlarmListName, getDisplayedReading } from '../../utils/alarmRules';
 import { Button, Chip, Surface, Text } from '../ui';
 import { AlarmBand } from './AlarmBand';
 import { AlarmStatusLine } from './AlarmStatusLine';
@@ -30,7 +30,8 @@ export const AlarmCard = memo(function AlarmCard({ alarm, onLongPress }: AlarmCa
   const { getTitle, getValue, getLimit, getName } = useAlarmTexts();
   const status = useAlarmStatus(alarm);
   const isOpen = getAlarmListName(alarm) === 'open';
-  const [title, value, limit] = [getTitle(alarm), getValue(alarm), getLimit(alarm)];
+  const reading = getDisplayedReading(alarm);
+  const [title, value, limit] = [getTitle(alarm), getValue(reading), getLimit(reading)];
 
   return (
     <Surface isPadded={false} testID="alarm-card">

@@ -7,7 +7,7 @@ import { useAlarmStatus } from '../../hooks/alarms/useAlarmStatus';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { spacing } from '../../theme';
-import { getDisplayedSeverity } from '../../utils/alarmRules';
+import { getDisplayedReading, getDisplayedSeverity } from '../../utils/alarmRules';
 import { CardSnapshot } from '../cards/CardSnapshot';
 import { FieldHistoryChart } from '../cards/FieldHistoryChart';
 import { Banner, ScreenScrollView, SectionLabel, Skeleton, SkeletonGroup, Surface, Text } from '../ui';
@@ -29,7 +29,8 @@ export function AlarmDetailContent({ alarm, detailQuery }: AlarmDetailContentPro
   const status = useAlarmStatus(alarm);
   const name = useAlarmTexts().getName(alarm);
   const { data: detail, isError, refetch } = detailQuery;
-  const { cardId, fieldKey, threshold } = alarm;
+  const { cardId, fieldKey } = alarm;
+  const { threshold } = getDisplayedReading(alarm);
   const previousOccurrence = detail?.previousOccurrence;
 
   return (

@@ -8,7 +8,7 @@ import type { Alarm } from '../../api/alarms';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { useNow } from '../../hooks/useNow';
 import { maxFontScales, sizes, spacing, type TextVariant } from '../../theme';
-import { getDisplayedSeverity } from '../../utils/alarmRules';
+import { getDisplayedReading, getDisplayedSeverity } from '../../utils/alarmRules';
 import { useFormatter } from '../../utils/formatter';
 import { ScreenHeader, statusIcons, Text } from '../ui';
 import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
@@ -48,7 +48,8 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
     tone: hasGradientFill(alarm) ? tone : 'primary',
     numberOfLines: 2,
   } as const;
-  const [title, limit, value] = [getTitle(alarm), getLimit(alarm), formatNumber(alarm.value)];
+  const reading = getDisplayedReading(alarm);
+  const [title, limit, value] = [getTitle(alarm), getLimit(reading), formatNumber(reading.value)];
 
   return (
     <AlarmFill alarm={alarm} style={{ paddingTop: insets.top }}>
@@ -72,7 +73,7 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
             </Text>
             {title && <Text {...nameProps}>{title}</Text>}
           </View>
-          {alarm.value !== null && (
+          {reading.value !== null && (
             <Text
               {...textProps}
               variant={getValueVariant(value)}

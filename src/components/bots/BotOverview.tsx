@@ -19,9 +19,11 @@ interface BotOverviewProps {
   diagnosticsQuery: ReturnType<typeof useBotDiagnostics>;
   isAppOffline: boolean;
   onOpenConversation: (conversation: BotConversation) => void;
+  onOpenCardTemplates: () => void;
 }
 
-export function BotOverview({ bot, diagnosticsQuery, isAppOffline, onOpenConversation }: BotOverviewProps) {
+export function BotOverview(props: BotOverviewProps) {
+  const { bot, diagnosticsQuery, isAppOffline, onOpenConversation, onOpenCardTemplates } = props;
   const { t } = useTranslation(['bots', 'common']);
   const { formatDateTime } = useFormatter();
   const [openSheet, setOpenSheet] = useState<'activity' | 'chats' | 'commands' | null>(null);
@@ -79,6 +81,9 @@ export function BotOverview({ bot, diagnosticsQuery, isAppOffline, onOpenConvers
           value={String(bot.commands.length)}
           onPress={() => setOpenSheet('commands')}
         />
+        {isActive && (
+          <ListRow icon="speedometer-outline" title={t('detail.addCard')} onPress={onOpenCardTemplates} />
+        )}
         {isActive && <HeartbeatRow bot={bot} />}
       </Surface>
 

@@ -18,7 +18,14 @@ interface ConversationRowProps {
   onPress: (conversation: Conversation) => void;
 }
 
-function usePreview({ kind, description, isDirect, ownerBotId, lastMessage: message }: Conversation): string {
+function usePreview({
+  title,
+  kind,
+  description,
+  isDirect,
+  ownerBotId,
+  lastMessage: message,
+}: Conversation): string {
   const { t } = useTranslation('conversations');
   const { t: translateChat } = useTranslation('chat');
   const userId = useCurrentUser().id;
@@ -29,7 +36,9 @@ function usePreview({ kind, description, isDirect, ownerBotId, lastMessage: mess
       ? t('row.card', { title: message.cardTitle })
       : getMessagePreview(message, translateChat);
   if (message.senderType === 'bot') {
-    return message.senderId === ownerBotId ? text : t('row.sender', { name: message.senderName, text });
+    if (message.senderId !== ownerBotId) return t('row.sender', { name: message.senderName, text });
+    // An alarm's text starts with its asset, which usually repeats the row's title.
+    return message.alarmId ? t('row.alarm', { text: text.replace(`${title} · `, '') }) : text;
   }
   if (message.senderId === userId) return t('row.sender', { name: t('row.you'), text });
   return isDirect ? text : t('row.sender', { name: message.senderName.split(' ')[0], text });

@@ -61,8 +61,8 @@ export function NewRunForm({ source }: { source: NewRunSource }) {
         {alarm && (
           <Banner icon="notifications-outline" message={t('newRun.alarmHint', { chat: alarm.botName })} />
         )}
-        <NewRunFields source={source} state={state} />
         {isSupervisor && <AssigneeField assigneeId={assigneeId} />}
+        <NewRunFields source={source} state={state} />
       </ScreenScrollView>
       <DiscardSheet {...guard.sheetProps} />
     </AppScreen>

@@ -14,6 +14,8 @@ interface StepNavigationBarProps {
   editor: StepEditor;
   /** Makes the main button lead to the review instead of the next step. */
   returnsToReview: boolean;
+  /** Makes the main button finish the run. */
+  skipsReview: boolean;
   allowsSkipping: boolean;
 }
 
@@ -21,6 +23,7 @@ export function StepNavigationBar({
   steps,
   editor,
   returnsToReview,
+  skipsReview,
   allowsSkipping,
 }: StepNavigationBarProps) {
   const { t } = useTranslation(['workflows', 'common']);
@@ -37,7 +40,7 @@ export function StepNavigationBar({
 
   function goForward() {
     playHaptic('success');
-    if (step) showStep(returnsToReview ? steps.length : stepIndex + 1);
+    if (step && !skipsReview) showStep(returnsToReview ? steps.length : stepIndex + 1);
     else editor.finish();
   }
 
@@ -55,7 +58,7 @@ export function StepNavigationBar({
     }
     return (
       <Button
-        label={t(returnsToReview ? 'run.backToReview' : 'run.next')}
+        label={skipsReview ? t('run.finish') : t(returnsToReview ? 'run.backToReview' : 'run.next')}
         isDisabled={Boolean(answerError)}
         onPress={goForward}
         style={styles.mainButton}

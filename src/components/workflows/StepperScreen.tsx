@@ -40,6 +40,8 @@ export function StepperScreen({
 }: StepperScreenProps) {
   const { stepIndex } = editor;
   const step = steps[stepIndex];
+  // A lone instruction, as in a quick task, has no answer to check. The review also warns of resolving an alarm.
+  const skipsReview = steps.length === 1 && step?.type === 'instruction' && !resolvesAlarm;
   const [hasLeftReview, setHasLeftReview] = useState(false);
 
   function correctStep(index: number) {
@@ -56,16 +58,19 @@ export function StepperScreen({
           steps={steps}
           editor={editor}
           returnsToReview={hasLeftReview}
+          skipsReview={skipsReview}
           allowsSkipping={allowsSkipping}
         />
       }
     >
       {/* The key returns the scroll position to the top for each step. */}
       <ScreenScrollView key={stepIndex} bottomOffset={FOCUSED_FIELD_OFFSET}>
-        <StepProgress
-          stepCount={steps.length}
-          doneCount={step ? stepIndex + CURRENT_STEP_FRACTION : stepIndex}
-        />
+        {!skipsReview && (
+          <StepProgress
+            stepCount={steps.length}
+            doneCount={step ? stepIndex + CURRENT_STEP_FRACTION : stepIndex}
+          />
+        )}
         {stepIndex === 0 && introduction}
         {step ? (
           <StepView step={step} stepCount={steps.length} editor={editor} />

@@ -12,7 +12,7 @@ export function useAlarmButtons(
   alarm: Alarm,
   onOpenSheet: (kind: 'comment' | 'escalate') => void,
 ): ButtonProps[] {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation(['alarms', 'workflows']);
   const navigation = useAppNavigation();
   const isSupervisor = useHasRole('supervisor');
   const { id: alarmId, runId, state } = alarm;
@@ -32,7 +32,8 @@ export function useAlarmButtons(
   if (runId) {
     buttons.push({ label: t('actions.openRun'), onPress: () => navigation.navigate('Run', { runId }) });
   } else if (state !== 'resolved') {
-    buttons.push({ label: t('actions.startRun'), onPress: () => navigation.navigate('NewRun', { alarmId }) });
+    const label = t(alarm.workflowTemplateId ? 'actions.startRun' : 'workflows:tasks.start');
+    buttons.push({ label, onPress: () => navigation.navigate('NewRun', { alarmId }) });
   }
   if (isSupervisor && (state === 'active' || state === 'acknowledged')) {
     buttons.push({ label: t('actions.escalate'), icon: 'arrow-up', onPress: () => onOpenSheet('escalate') });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../api/alarms';
+import { isLimitAlarm } from '../../utils/alarmRules';
 import { useFormatter } from '../../utils/formatter';
 
 const HEARTBEAT_CODE = 'heartbeat_timeout';
-const RULE_CODE_PREFIX = 'rule:';
 
 type AlarmName = Pick<Alarm, 'asset' | 'title' | 'code'>;
 
@@ -16,7 +16,7 @@ export function useAlarmTexts() {
   function getTitle({ title, code }: AlarmName): string | null {
     if (code === HEARTBEAT_CODE) return t('titles.heartbeat');
     if (title || !code) return title;
-    return code.startsWith(RULE_CODE_PREFIX) ? t('titles.rule') : t('titles.code', { code });
+    return isLimitAlarm({ code }) ? t('titles.rule') : t('titles.code', { code });
   }
 
   /** "95 °C" */
@@ -25,7 +25,7 @@ export function useAlarmTexts() {
   }
 
   /** "Limit 80 °C" */
-  function getLimit({ threshold, unit }: Alarm): string | null {
+  function getLimit({ threshold, unit }: Pick<Alarm, 'threshold' | 'unit'>): string | null {
     return threshold === null ? null : t('limit', { value: formatValue(threshold, { unit }) });
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { AlarmDetail, AlarmTimelineEntry } from '../../api/alarms';
 import { statusIcons, type IconName } from '../../components/ui';
 import type { TextTone } from '../../theme';
+import { isLimitAlarm } from '../../utils/alarmRules';
 import { useAlarmTexts } from './useAlarmTexts';
 
 interface TimelineRow {
@@ -31,7 +32,10 @@ const entryIcons: Record<Exclude<AlarmTimelineEntry['kind'], 'raised' | 'severit
 
 const POSITIVE_KINDS: readonly AlarmTimelineEntry['kind'][] = ['acknowledged', 'run_completed', 'resolved'];
 
-/** The timeline as display rows, newest first. All repeats share one row, at the time of the last. */
+/**
+ * The timeline as display rows, newest first. All repeats share one row, at the time of the last. The
+ * repeats of a limit alarm are only its readings, so they have no row.
+ */
 export function useTimelineRows(alarm: AlarmDetail): TimelineRow[] {
   const { t } = useTranslation(['alarms', 'common']);
   const { getValue } = useAlarmTexts();
@@ -64,7 +68,7 @@ export function useTimelineRows(alarm: AlarmDetail): TimelineRow[] {
     time: entry.createdAt,
   }));
 
-  if (alarm.occurrenceCount > 1) {
+  if (alarm.occurrenceCount > 1 && !isLimitAlarm(alarm)) {
     const value = getValue(alarm);
     const event = t('timeline.repeated', { count: alarm.occurrenceCount - 1 });
     const text = value

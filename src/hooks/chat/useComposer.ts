@@ -6,6 +6,7 @@ import { EMPTY_DRAFT, getDraft, updateDraft } from '../../stores/draftStore';
 import {
   addressesBot,
   getSuggestions,
+  suggestAskingBot,
   type Participants,
   type Suggestion,
 } from '../../utils/chat/suggestions';
@@ -55,7 +56,10 @@ export function useComposer({ draftKey, participants, sendMessage }: ComposerOpt
     draft,
     validationError,
     canSend: validationError === null && (body !== '' || draft.attachments.length > 0),
-    suggestions: getSuggestions(draft.text, caretIndex, participants, role),
+    suggestions: [
+      ...getSuggestions(draft.text, caretIndex, participants, role),
+      ...suggestAskingBot(body, participants.ownerBot, t('composer.askBot')),
+    ],
     setCaretIndex,
     chooseSuggestion,
     sendDraft,

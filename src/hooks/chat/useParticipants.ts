@@ -10,15 +10,16 @@ export function useParticipants(conversation: Conversation) {
   const userId = useCurrentUser().id;
   const members = useQuery(getConversationMembersQuery(conversation.id)).data;
   const allBots = useBots(conversation.ecosystemId).data;
-  const { botIds, memberCount } = conversation;
+  const { botIds, memberCount, ownerBotId } = conversation;
 
   return useMemo(() => {
     const bots = allBots?.filter(({ id, status }) => status === 'active' && botIds.includes(id));
     return {
       people: members?.filter((member) => member.userId !== userId) ?? [],
       bots: bots ?? [],
+      ownerBot: bots?.find(({ id }) => id === ownerBotId),
       memberCount: memberCount ?? members?.length ?? null,
       mayHaveBot: (bots ?? botIds).length > 0,
     };
-  }, [members, allBots, botIds, memberCount, userId]);
+  }, [members, allBots, botIds, memberCount, ownerBotId, userId]);
 }

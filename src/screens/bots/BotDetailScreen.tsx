@@ -87,6 +87,7 @@ export function BotDetailScreen({ navigation, route }: ScreenProps<'BotDetail'>)
               diagnosticsQuery={diagnosticsQuery}
               isAppOffline={isOffline}
               onOpenConversation={openConversation}
+              onOpenCardTemplates={() => navigation.navigate('CardTemplates')}
             />
           ) : (
             <EmptyState icon="help-circle-outline" title={t('detail.notFound')} />

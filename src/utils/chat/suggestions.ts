@@ -10,6 +10,7 @@ const MAX_SUGGESTION_COUNT = 20;
 const COMMAND_QUERY_PATTERN = /^\/(\S*)$/;
 /** Names contain spaces, so the query runs from the "@" to the caret. */
 const MENTION_QUERY_PATTERN = /(?<![\p{L}\p{N}])@([^@\n]{0,60})$/u;
+const PLAIN_QUESTION_PATTERN = /^[^/@][^@]*\?$/;
 const COMMAND_NAME_PATTERN = /^\/[\p{L}\p{N}_-]*(?![\p{L}\p{N}_@-])/u;
 
 export interface Suggestion {
@@ -28,6 +29,8 @@ export interface Participants {
   people: readonly ConversationMember[];
   /** The conversation's active bots. */
   bots: readonly Bot[];
+  /** The active bot whose own chat this is. */
+  ownerBot?: Bot;
   /** False only if the conversation is known to have no bot. */
   mayHaveBot: boolean;
 }
@@ -78,6 +81,13 @@ export function getSuggestions(text: string, caretIndex: number, participants: P
   if (!match) return [];
   const suggestions = suggestMentions(match[1] ?? '', text.slice(0, match.index), suffix, participants);
   return suggestions.slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** A bot receives only commands and mentions, so a plain question in its own chat would get no answer. */
+export function suggestAskingBot(body: string, bot: Bot | undefined, description: string): Suggestion[] {
+  if (!bot || !PLAIN_QUESTION_PATTERN.test(body)) return [];
+  const title = `@${bot.name}`;
+  return [{ key: bot.id, kind: 'bot', title, description, completedText: `${title} ${body}` }];
 }
 
 export function addressesBot(body: string, bots: readonly Bot[]): boolean {

@@ -27,6 +27,7 @@ export const ALARM_COLUMNS = `
   a.id, a.ecosystem_id as "ecosystemId", a.bot_id as "botId", b.name as "botName",
   b.conversation_id as "conversationId", a.asset, nullif(a.code, '') as code, a.title, a.severity,
   a.peak_severity as "peakSeverity", a.value, a.threshold, a.unit, a.state,
+  coalesce(a.peak_value, a.value) as "peakValue", coalesce(a.peak_threshold, a.threshold) as "peakThreshold",
   a.occurrence_count as "occurrenceCount", a.card_id as "cardId", a.field_key as "fieldKey",
   a.workflow_template_id as "workflowTemplateId", a.run_id as "runId", a.is_recurrence as "isRecurrence",
   a.raised_at as "raisedAt", a.last_seen_at as "lastSeenAt", a.acknowledged_by as "acknowledgedBy",
@@ -112,7 +113,8 @@ export function updateAlarm(transaction: Queryable, alarm: AlarmRecord): Promise
          occurrence_count = $9, last_seen_at = $10, workflow_template_id = $11, run_id = $12,
          acknowledgement_requested_at = $13, reminded_at = $14, acknowledged_by = $15, acknowledged_at = $16,
          first_acknowledged_at = $17, shelved_until = $18, shelve_reason = $19, resolution = $20,
-         resolved_by = $21, resolved_at = $22, revision = a.revision + 1
+         resolved_by = $21, resolved_at = $22, peak_value = $23, peak_threshold = $24,
+         revision = a.revision + 1
      from bots b
      where a.id = $1 and b.id = a.bot_id
      returning ${RECORD_COLUMNS}`,
@@ -121,7 +123,7 @@ export function updateAlarm(transaction: Queryable, alarm: AlarmRecord): Promise
       ...[alarm.threshold, alarm.unit, alarm.occurrenceCount, alarm.lastSeenAt, alarm.workflowTemplateId],
       ...[alarm.runId, alarm.acknowledgementRequestedAt, alarm.remindedAt, alarm.acknowledgedBy],
       ...[alarm.acknowledgedAt, alarm.firstAcknowledgedAt, alarm.shelvedUntil, alarm.shelveReason],
-      ...[alarm.resolution, alarm.resolvedBy, alarm.resolvedAt],
+      ...[alarm.resolution, alarm.resolvedBy, alarm.resolvedAt, alarm.peakValue, alarm.peakThreshold],
     ],
   );
 }

@@ -40,6 +40,8 @@ function toCsvRecord(alarm: ExportedAlarm, texts: ExportTexts, dateTimeFormat: I
   return {
     ...alarm,
     severity: texts.severities[alarm.peakSeverity],
+    value: alarm.peakValue,
+    threshold: alarm.peakThreshold,
     state: texts.states[alarm.state],
     raisedAt: formatTime(alarm.raisedAt),
     acknowledgedAt: formatTime(alarm.firstAcknowledgedAt),

@@ -20,6 +20,8 @@ export const alarmSchema = z
     peakSeverity: severitySchema,
     value: z.number().nullable(),
     threshold: z.number().nullable(),
+    peakValue: z.number().nullable().describe('The value farthest past the threshold at `peakSeverity`'),
+    peakThreshold: z.number().nullable().describe('The threshold that applied to `peakValue`'),
     unit: z.string().nullable(),
     state: z.enum(['active', 'acknowledged', 'escalated', 'resolved']),
     occurrenceCount: z.number().describe('1, plus the number of repeats'),

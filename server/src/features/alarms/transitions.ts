@@ -21,8 +21,18 @@ function createAcknowledgementReset(): Partial<AlarmRecord> {
   };
 }
 
+/** Without a threshold no direction is known, so the latest value at the peak severity is the peak. */
+function isNewPeak({ peakSeverity, peakValue, peakThreshold }: Alarm, { severity, value }: AlarmObservation) {
+  if (severity !== peakSeverity) return getSeverityRank(severity) > getSeverityRank(peakSeverity);
+  if (value === undefined || value === null) return false;
+  if (peakValue === null || peakThreshold === null || peakValue === peakThreshold) return true;
+  return peakValue > peakThreshold ? value > peakValue : value < peakValue;
+}
+
 export function createRepeatTransition(alarm: Alarm, observation: AlarmObservation): Transition {
   const { severity } = observation;
+  const value = observation.value ?? alarm.value;
+  const threshold = observation.threshold ?? alarm.threshold;
   const hasSeverityRisen = getSeverityRank(severity) > getSeverityRank(alarm.peakSeverity);
   const endsShelving = alarm.shelvedUntil !== null && severity === 'critical';
   const staysShelved = alarm.shelvedUntil !== null && !endsShelving;
@@ -35,12 +45,13 @@ export function createRepeatTransition(alarm: Alarm, observation: AlarmObservati
     changes: {
       severity,
       title: observation.title ?? alarm.title,
-      value: observation.value ?? alarm.value,
-      threshold: observation.threshold ?? alarm.threshold,
+      value,
+      threshold,
       unit: observation.unit ?? alarm.unit,
       workflowTemplateId: observation.workflowTemplateId ?? alarm.workflowTemplateId,
       occurrenceCount: alarm.occurrenceCount + 1,
       lastSeenAt: new Date().toISOString(),
+      ...(isNewPeak(alarm, observation) && { peakValue: value, peakThreshold: threshold }),
       ...(endsShelving && UNSHELVED),
       ...(hasSeverityRisen && {
         ...createAcknowledgementReset(),

@@ -55,6 +55,7 @@ export const bots: typeof english = {
     typicalReply: 'Übliche Antwortzeit',
     milliseconds: 'ms',
     previousSecret: 'Der alte Schlüssel gilt bis {{time}}.',
+    addCard: 'Karte mit Grenzwerten hinzufügen',
     revokedNotice:
       'Dieser Bot ist gesperrt. Registrieren Sie einen neuen Bot, um die Maschine wieder zu verbinden.',
   },

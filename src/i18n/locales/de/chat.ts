@@ -77,6 +77,7 @@ export const chat: typeof english = {
     cancelReply: 'Antwort verwerfen',
     tooLong_one: '{{count}} Zeichen zu lang',
     tooLong_other: '{{count}} Zeichen zu lang',
+    askBot: 'Diese Frage an die Maschine senden',
     noBot: 'Kein Bot in diesem Chat',
     suggestions: 'Vorschläge',
     attachFailed:

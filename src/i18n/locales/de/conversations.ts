@@ -29,6 +29,7 @@ export const conversations: typeof english = {
     notSent: 'Nicht gesendet:',
     pending: 'Ausstehend:',
     sender: '{{name}}: {{text}}',
+    alarm: 'Alarm: {{text}}',
     card: 'Karte: {{title}}',
     you: 'Sie',
     draft: 'Entwurf:',

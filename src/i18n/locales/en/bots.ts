@@ -52,6 +52,7 @@ export const bots = {
     typicalReply: 'Typical reply',
     milliseconds: 'ms',
     previousSecret: 'The old secret works until {{time}}.',
+    addCard: 'Add a card with limits',
     revokedNotice: 'This bot is revoked. To connect the machine again, register a new bot.',
   },
   activity: {

@@ -74,6 +74,7 @@ export const chat = {
     cancelReply: 'Cancel reply',
     tooLong_one: '{{count}} character too long',
     tooLong_other: '{{count}} characters too long',
+    askBot: 'Send this question to the machine',
     noBot: 'No bot in this chat',
     suggestions: 'Suggestions',
     attachFailed: 'The photo or video could not be saved on the phone. Free up some storage and try again.',

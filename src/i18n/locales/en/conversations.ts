@@ -24,6 +24,7 @@ export const conversations = {
     notSent: 'Not sent:',
     pending: 'Pending:',
     sender: '{{name}}: {{text}}',
+    alarm: 'Alarm: {{text}}',
     card: 'Card: {{title}}',
     you: 'You',
     draft: 'Draft:',

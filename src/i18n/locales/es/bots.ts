@@ -54,6 +54,7 @@ export const bots: typeof english = {
     typicalReply: 'Respuesta habitual',
     milliseconds: 'ms',
     previousSecret: 'La clave anterior funciona hasta el {{time}}.',
+    addCard: 'Añadir una tarjeta con límites',
     revokedNotice: 'Este bot está revocado. Para volver a conectar la máquina, registre un bot nuevo.',
   },
   activity: {

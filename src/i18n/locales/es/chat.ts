@@ -76,6 +76,7 @@ export const chat: typeof english = {
     cancelReply: 'Cancelar respuesta',
     tooLong_one: 'Sobra {{count}} carácter',
     tooLong_other: 'Sobran {{count}} caracteres',
+    askBot: 'Enviar esta pregunta a la máquina',
     noBot: 'No hay ningún bot en este chat',
     suggestions: 'Sugerencias',
     attachFailed:

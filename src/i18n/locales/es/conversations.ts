@@ -26,6 +26,7 @@ export const conversations: typeof english = {
     notSent: 'No enviado:',
     pending: 'Pendiente:',
     sender: '{{name}}: {{text}}',
+    alarm: 'Alarma: {{text}}',
     card: 'Tarjeta: {{title}}',
     you: 'Usted',
     draft: 'Borrador:',
