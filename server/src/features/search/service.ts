@@ -1,4 +1,5 @@
 import type { Queryable } from '../../database/database.js';
+import { createPage } from '../../database/pagination.js';
 import { createNotFoundError } from '../../http/errors.js';
 import type { MemberCaller } from '../ecosystems/access.js';
 import { findReadableMessage } from '../messages/queries.js';
@@ -12,7 +13,7 @@ import type { SearchQuery, SearchResults } from './schemas.js';
 
 const PAGE_SIZE = 20;
 
-/** A word that cannot fill a page from the recent messages is rare enough for the word index. */
+/** The word index is needed only if the recent messages cannot fill a page. */
 async function searchMessages(database: Queryable, request: SearchRequest) {
   const recentMatches = await searchRecentMessages(database, request);
   return recentMatches.length === request.limit ? recentMatches : searchAllMessages(database, request);
@@ -31,7 +32,6 @@ export async function searchEcosystem(
     before ? [] : searchConversations(database, request),
     searchMessages(database, { ...request, limit: PAGE_SIZE + 1 }),
   ]);
-  const messages = matches.slice(0, PAGE_SIZE);
-  const nextCursor = matches.length > PAGE_SIZE ? (messages.at(-1)?.id ?? null) : null;
+  const { items: messages, nextCursor } = createPage(matches, PAGE_SIZE, ({ id }) => id);
   return { conversations, messages, nextCursor };
 }
