@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { listLocalDays } from '../../src/features/alarms/local-time.js';
 import { getBody } from '../support/clients.js';
+import { testServer } from '../support/test-server.js';
 import { advanceTime, DAY_MS, HOUR_MS, MINUTE_MS } from '../support/time.js';
 import { createAlarmFixture, performAction } from './alarm-fixture.js';
 
@@ -95,6 +96,22 @@ test('the export keeps formulas as text and negative values as numbers', async (
   const [, row] = await getCsvLines();
 
   expect(row).toContain(`"Critical","Press-07","'=SUM(A1)","'@""high"", hot",,-18.5,`);
+});
+
+test.each([0, 500, 501])('an export of %i alarms has one header and a row for each', async (alarmCount) => {
+  const { ecosystemId, bot, getCsvLines } = await createReportFixture();
+  await testServer.context.database.execute(
+    `insert into alarms (id, ecosystem_id, bot_id, asset, asset_key, is_asset_implicit, code, severity,
+                         peak_severity, is_recurrence, raised_at, last_seen_at, acknowledgement_requested_at)
+     select gen_random_uuid(), $1, $2, 'Press', 'press', false, index, 'info', 'info', false, $4, $4, $4
+     from generate_series(1, $3::integer) as index`,
+    [ecosystemId, bot.id, alarmCount, new Date()],
+  );
+
+  const [header, ...rows] = await getCsvLines();
+
+  expect(header).toMatch(/^\uFEFF"Raised",/);
+  expect(rows.filter((row) => row !== '')).toHaveLength(alarmCount);
 });
 
 test('a German export has semicolons and decimal commas', async () => {

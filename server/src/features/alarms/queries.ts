@@ -22,12 +22,16 @@ export interface AlarmObservation {
   workflowTemplateId?: string | null;
 }
 
+/** The worst state that the alarm `a` has been in. */
+export const PEAK_COLUMNS = `
+  a.peak_severity as "peakSeverity", coalesce(a.peak_value, a.value) as "peakValue",
+  coalesce(a.peak_threshold, a.threshold) as "peakThreshold"`;
+
 /** The columns of an `Alarm`, from `alarms a` and `bots b`. */
 export const ALARM_COLUMNS = `
   a.id, a.ecosystem_id as "ecosystemId", a.bot_id as "botId", b.name as "botName",
   b.conversation_id as "conversationId", a.asset, nullif(a.code, '') as code, a.title, a.severity,
-  a.peak_severity as "peakSeverity", a.value, a.threshold, a.unit, a.state,
-  coalesce(a.peak_value, a.value) as "peakValue", coalesce(a.peak_threshold, a.threshold) as "peakThreshold",
+  a.value, a.threshold, a.unit, a.state, ${PEAK_COLUMNS},
   a.occurrence_count as "occurrenceCount", a.card_id as "cardId", a.field_key as "fieldKey",
   a.workflow_template_id as "workflowTemplateId", a.run_id as "runId", a.is_recurrence as "isRecurrence",
   a.raised_at as "raisedAt", a.last_seen_at as "lastSeenAt", a.acknowledged_by as "acknowledgedBy",

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/database.js';
 import type { LocalDay } from './local-time.js';
-import { ALARM_COLUMNS } from './queries.js';
+import { PEAK_COLUMNS } from './queries.js';
 import type { AlarmReport, RankedAlarm } from './report-schemas.js';
 import type { Alarm } from './schemas.js';
 
@@ -9,7 +9,18 @@ const MIN_QUICK_RETURN_COUNT = 3;
 
 type Totals = Omit<AlarmReport, 'days' | 'mostFrequent' | 'chattering'>;
 
-export interface ExportedAlarm extends Alarm {
+/** The columns that the export formats. The query's other columns are written as they are. */
+export interface ExportedAlarm extends Pick<
+  Alarm,
+  | 'id'
+  | 'state'
+  | 'peakSeverity'
+  | 'peakValue'
+  | 'peakThreshold'
+  | 'raisedAt'
+  | 'firstAcknowledgedAt'
+  | 'resolvedAt'
+> {
   comments: string | null;
 }
 
@@ -74,7 +85,11 @@ export function listExportedAlarms(
   limit: number,
 ): Promise<ExportedAlarm[]> {
   return database.queryRows<ExportedAlarm>(
-    `select ${ALARM_COLUMNS},
+    `select a.id, b.name as "botName", a.asset, a.title, nullif(a.code, '') as code, a.unit, a.state,
+            a.occurrence_count as "occurrenceCount", ${PEAK_COLUMNS}, a.raised_at as "raisedAt",
+            a.first_acknowledged_at as "firstAcknowledgedAt", a.resolved_at as "resolvedAt",
+            (select display_name from users where id = a.acknowledged_by) as "acknowledgedByName",
+            (select display_name from users where id = a.resolved_by) as "resolvedByName",
             (select string_agg(u.display_name || ': ' || e.comment, e'\\n' order by e.id)
              from alarm_timeline_entries e
              join users u on u.id = e.user_id

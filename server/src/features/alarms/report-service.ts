@@ -1,6 +1,6 @@
-import type { Writable } from 'node:stream';
+import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import type { Queryable } from '../../database/database.js';
 import { type ExportTexts, exportTexts } from './export-texts.js';
 import { createDateTimeFormat, listLocalDays, type LocalDay } from './local-time.js';
@@ -49,39 +49,50 @@ function toCsvRecord(alarm: ExportedAlarm, texts: ExportTexts, dateTimeFormat: I
   };
 }
 
-async function* generateCsvRecords(database: Queryable, ecosystemId: string, query: ExportQuery) {
-  const dateTimeFormat = createDateTimeFormat(query.timeZone);
-  const since = getPeriodStart(listLocalDays(query.days, query.timeZone));
-
+/** Yields at least one batch, which may be empty. */
+async function* generateAlarmBatches(database: Queryable, ecosystemId: string, since: Date) {
   let after: { raisedAt: string; id: string } | undefined = {
     raisedAt: since.toISOString(),
     id: LOWEST_UUID,
   };
   while (after) {
     const alarms: ExportedAlarm[] = await listExportedAlarms(database, ecosystemId, after, EXPORT_BATCH_SIZE);
-    yield* alarms.map((alarm) => toCsvRecord(alarm, exportTexts[query.language], dateTimeFormat));
+    yield alarms;
     after = alarms[EXPORT_BATCH_SIZE - 1];
   }
 }
 
-/** Streams one row per alarm. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
+/** Yields one chunk per batch. Text that a spreadsheet would run as a formula gets a leading apostrophe. */
+async function* generateCsvChunks(batches: AsyncIterable<ExportedAlarm[]>, query: ExportQuery) {
+  const texts = exportTexts[query.language];
+  const dateTimeFormat = createDateTimeFormat(query.timeZone);
+  let isFirstChunk = true;
+  for await (const alarms of batches) {
+    const records = alarms.map((alarm) => toCsvRecord(alarm, texts, dateTimeFormat));
+    yield stringify(records, {
+      bom: isFirstChunk,
+      header: isFirstChunk,
+      columns: texts.columns,
+      delimiter: texts.delimiter,
+      record_delimiter: 'windows',
+      // A program that splits at the other delimiter must not find a formula inside a cell.
+      quoted_string: true,
+      escape_formulas: true,
+      cast: { number: (value) => String(value).replace('.', texts.decimalSeparator) },
+    });
+    isFirstChunk = false;
+  }
+}
+
+/** Streams one row per alarm. */
 export function writeAlarmCsv(
   database: Queryable,
   ecosystemId: string,
   query: ExportQuery,
   output: Writable,
 ) {
-  const { columns, delimiter, decimalSeparator } = exportTexts[query.language];
-  const csvStream = stringify({
-    bom: true,
-    header: true,
-    columns,
-    delimiter,
-    record_delimiter: 'windows',
-    // A program that splits at the other delimiter must not find a formula inside a cell.
-    quoted_string: true,
-    escape_formulas: true,
-    cast: { number: (value) => String(value).replace('.', decimalSeparator) },
-  });
-  return pipeline(generateCsvRecords(database, ecosystemId, query), csvStream, output);
+  const since = getPeriodStart(listLocalDays(query.days, query.timeZone));
+  // The stream reads one batch ahead, so PostgreSQL selects a batch while the previous one is formatted.
+  const batches = Readable.from(generateAlarmBatches(database, ecosystemId, since));
+  return pipeline(generateCsvChunks(batches, query), output);
 }
