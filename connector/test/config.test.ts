@@ -31,6 +31,15 @@ test('a syntax error is reported with its line', () => {
   expect(() => parseConfig('server:\n\turl: x', 'press.yaml')).toThrow('press.yaml:2: Tabs are not allowed');
 });
 
+test.each(['\u00a0\u00a0url: x', '  url:\u00a0x'])(
+  'the no-break space in %j is named as the cause',
+  (line) => {
+    expect(() => parseConfig(`server:\n${line}`, 'press.yaml')).toThrow(
+      'press.yaml:2: expected a space, not a no-break space',
+    );
+  },
+);
+
 test('an unquoted value that starts with an asterisk is reported with its remedy', () => {
   expect(() => parseConfig('card:\n  title: *Press*', 'press.yaml')).toThrow(
     /^press\.yaml: .*Press\*; quote a value that starts with \*$/,

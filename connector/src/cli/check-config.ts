@@ -55,7 +55,8 @@ export async function checkConfig(config: Config, source: Source, timeoutMs: num
 }
 
 function describeProblem(state: TagState | null, silenceTimeoutMs: number, timeoutMs: number): string | null {
-  if (!state) return `no value arrived within ${timeoutMs / 1000} s; check its address or raise --timeout`;
+  if (!state)
+    return `no value arrived within ${timeoutMs / 1000} s; check that the source has a value for it, or raise --timeout`;
   if (state.value === null) return state.failureReason;
   const ageMs = performance.now() - state.observedAtMs;
   if (ageMs <= silenceTimeoutMs) return null;

@@ -7,6 +7,9 @@ import { ConfigError } from './config-error.js';
 import { type Config, configSchema } from './config-schema.js';
 import { type ConfigIssue, findConflicts } from './find-conflicts.js';
 
+/** Text copied from a web page has no-break spaces, which YAML reads as part of a key or value. */
+const STRUCTURAL_NO_BREAK_SPACE_PATTERN = /^[ -]*(\w+: *)?\u00a0/m;
+
 export async function loadConfig(filePath: string): Promise<Config> {
   const bytes = await readFile(filePath).catch((error: unknown) => {
     throw new ConfigError(`Cannot read ${filePath}: ${getErrorMessage(error)}`, { cause: error });
@@ -24,6 +27,12 @@ export function parseConfig(text: string, filePath: string): Config {
         .map(({ offset, message }) => `${filePath}:${lineCounter.linePos(offset).line}: ${message}`)
         .join('\n'),
     );
+  const noBreakSpaceOffset = text.search(STRUCTURAL_NO_BREAK_SPACE_PATTERN);
+  if (noBreakSpaceOffset >= 0) {
+    throw createError([
+      { offset: noBreakSpaceOffset, message: 'expected a space, not a no-break space (U+00A0)' },
+    ]);
+  }
   if (document.errors.length > 0) {
     throw createError(document.errors.map(({ pos, message }) => ({ offset: pos[0], message })));
   }
