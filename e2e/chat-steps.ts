@@ -59,7 +59,7 @@ export function createPhoto(index: number) {
   return { name: `photo-${index}.png`, mimeType: 'image/png', buffer: PNG.sync.write(image) };
 }
 
-/** Records half a second of a canvas in the browser. */
+/** Records 30 frames of a canvas in the browser. */
 export async function recordVideo(page: Page) {
   const bytes = await page.evaluate(async () => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 320, height: 240 });
@@ -68,12 +68,19 @@ export async function recordVideo(page: Page) {
     const recording = new Promise<Blob>(
       (resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)),
     );
-    recorder.start();
-    for (let frame = 0; frame < 30; frame++) {
-      context.fillStyle = `hsl(${frame * 6} 30% 50%)`;
+    let hue = 0;
+    function drawFrame() {
+      context.fillStyle = `hsl(${(hue += 6)} 30% 50%)`;
       context.fillRect(0, 0, 320, 240);
-      await new Promise(requestAnimationFrame);
+      return new Promise(requestAnimationFrame);
     }
+
+    // The encoder starts asynchronously, and a recording that stops before then is empty.
+    let hasStarted = false;
+    recorder.onstart = () => (hasStarted = true);
+    recorder.start();
+    while (!hasStarted) await drawFrame();
+    for (let frameIndex = 0; frameIndex < 30; frameIndex++) await drawFrame();
     recorder.stop();
     return [...new Uint8Array(await (await recording).arrayBuffer())];
   });
