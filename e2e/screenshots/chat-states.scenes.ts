@@ -73,7 +73,7 @@ test('chat: media that fails to load', async ({ openDevice }) => {
   await captureScreen(page, 'chat/media-error');
 
   await pressButton(page, t('chat:media.openPhoto'));
-  await page.getByRole('button', { name: t('chat:viewer.zoom') }).waitFor();
+  await page.getByText(t('chat:viewer.loadFailed')).waitFor();
   await captureScreen(page, 'chat/viewer-error');
   await pressButton(page, t('chat:viewer.next'));
   await page.getByText(t('chat:media.videoFailed')).waitFor();

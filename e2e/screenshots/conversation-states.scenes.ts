@@ -116,6 +116,6 @@ test('conversations: searching without results', async ({ openDevice }) => {
   await captureScreen(page, 'conversations/search-loading');
   await failRequests('GET /ecosystems/:id/search');
   await page.getByRole('searchbox').fill('pres');
-  await page.getByText(t('errors.internal_error')).waitFor();
+  await page.getByText(t('conversations:search.failed')).waitFor();
   await captureScreen(page, 'conversations/search-error');
 });

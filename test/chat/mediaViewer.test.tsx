@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { renderScreen, services } from '../support';
@@ -24,6 +25,18 @@ test('a single photo has no paging controls', async () => {
 
   expect(screen.queryByText('1 of 1')).not.toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next' })).not.toBeOnTheScreen();
+});
+
+test('a photo that failed to load can be retried', async () => {
+  await renderScreen('MediaViewer', { items: [PHOTO], initialIndex: 0 });
+  await screen.findByRole('img', { name: 'Photo' });
+  const [, original] = screen.UNSAFE_getAllByType(Image);
+  act(() => original.props.onError());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.UNSAFE_getAllByType(Image)).toHaveLength(2);
+  expect(screen.queryByText('Could not load the full photo.')).not.toBeOnTheScreen();
 });
 
 test('a video that failed to load can be retried', async () => {

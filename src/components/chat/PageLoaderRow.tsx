@@ -15,6 +15,7 @@ export function PageLoaderRow({ loader }: { loader: PageLoader }) {
         <StatusLine
           icon="cloud-offline-outline"
           text={t('stream.loadFailed')}
+          align="center"
           onRetry={async () => loader.load()}
         />
       ) : (
@@ -29,6 +30,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.row,
-    paddingHorizontal: spacing.gutter,
+    padding: spacing.gutter,
   },
 });

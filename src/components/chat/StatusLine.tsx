@@ -12,7 +12,7 @@ interface StatusLineProps {
   /** Without an icon the line shows a spinner. */
   icon?: IconName;
   tone?: 'tertiary' | 'warning' | 'critical';
-  align?: 'left' | 'right';
+  align?: 'left' | 'center' | 'right';
   /** Makes VoiceOver read the line when it appears or changes. */
   isAnnounced?: boolean;
   /** Adds "Try again", and makes the whole line its target. */
@@ -33,10 +33,9 @@ export function StatusLine({
   const { colors } = useTheme();
   const { isPending, handlePress } = usePressGuard(() => onRetry?.());
   useIosAnnouncement(isAnnounced ? [text, detail].filter(Boolean).join('. ') : undefined);
-  const alignment = align === 'right' && styles.alignedRight;
 
   const content = (
-    <View aria-live="polite" style={[styles.lines, alignment]}>
+    <View aria-live="polite" style={[styles.lines, styles[align]]}>
       <View style={styles.line}>
         {icon ? (
           <Icon name={icon} size="xs" tone={tone} />
@@ -76,7 +75,9 @@ export function StatusLine({
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, maxWidth: '100%' },
-  alignedRight: { justifyContent: 'flex-end' },
+  left: { justifyContent: 'flex-start' },
+  center: { justifyContent: 'center' },
+  right: { justifyContent: 'flex-end' },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs, maxWidth: '100%' },
   text: { flexShrink: 1 },
   detail: { width: '100%' },

@@ -5,7 +5,6 @@ import { loadNextPage } from '../../api/pagination';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
 import { useSearch, type SearchRow } from '../../hooks/conversations/useSearch';
 import { useIsOffline } from '../../hooks/useConnection';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
 import { Banner, EmptyState, FilteredList, ListSectionLabel, ListSkeleton, QueryBoundary } from '../ui';
 import { ConversationRow } from './ConversationRow';
@@ -73,7 +72,7 @@ export function SearchResults({ typedText }: { typedText: string }) {
     const retry = results.isFetchNextPageError ? results.fetchNextPage : results.refetch;
     return (
       <Banner
-        message={getErrorMessage(results.error)}
+        message={t('search.failed')}
         action={{ label: t('common:actions.retry'), onPress: () => void retry() }}
         style={styles.banner}
       />

@@ -12,6 +12,8 @@ interface MediaImageProps {
   media: ViewableMedia;
   quality?: MediaQuality;
   contentFit?: ImageContentFit;
+  /** Replaces the icon that marks a failure: the owner shows the failure itself. */
+  onLoadEnd?: (isLoaded: boolean) => void;
   /** Must give the image its size. */
   style?: StyleProp<ViewStyle>;
 }
@@ -24,19 +26,32 @@ function canDrawAtFullSize({ width, height }: ViewableMedia): boolean {
 }
 
 /** Loads with the user's token. An image that failed is loaded again when the connection returns. */
-export function MediaImage({ media, quality = 'thumbnail', contentFit = 'cover', style }: MediaImageProps) {
+export function MediaImage({
+  media,
+  quality = 'thumbnail',
+  contentFit = 'cover',
+  onLoadEnd,
+  style,
+}: MediaImageProps) {
   const { t } = useTranslation('chat');
   const source = useMediaSource(media, quality);
   const attemptKey = `${source.uri} ${useIsOffline()}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
+  const hasFailed = failedAttemptKey === attemptKey;
+
+  function handleLoadEnd(isLoaded: boolean) {
+    setFailedAttemptKey(isLoaded ? null : attemptKey);
+    onLoadEnd?.(isLoaded);
+  }
 
   return (
     <View style={[styles.frame, style]}>
-      {failedAttemptKey === attemptKey ? (
+      {hasFailed && !onLoadEnd && (
         <View accessible role="img" aria-label={t('media.unavailable')}>
           <Icon name="image-outline" size="lg" tone="tertiary" />
         </View>
-      ) : (
+      )}
+      {!hasFailed && (
         <Image
           source={source}
           recyclingKey={source.uri}
@@ -44,8 +59,8 @@ export function MediaImage({ media, quality = 'thumbnail', contentFit = 'cover',
           cachePolicy="memory-disk"
           allowDownscaling={quality === 'thumbnail' || !canDrawAtFullSize(media)}
           transition={motion.fastMs}
-          onError={() => setFailedAttemptKey(attemptKey)}
-          onLoad={() => setFailedAttemptKey(null)}
+          onError={() => handleLoadEnd(false)}
+          onLoad={() => handleLoadEnd(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -24,9 +24,8 @@ interface ScreenHeaderProps {
   tone?: TextTone;
 }
 
-const TITLE_PROPS = { variant: 'heading', maxFontSizeMultiplier: maxFontScales.large } as const;
 /** A title with an icon states a status, and is smaller so that no word of it is truncated. */
-const STATUS_TITLE_PROPS = { weight: 'medium', maxFontSizeMultiplier: maxFontScales.fixed } as const;
+const STATUS_TITLE_PROPS = { variant: 'body', weight: 'medium' } as const;
 
 export function ScreenHeader({
   title,
@@ -55,9 +54,11 @@ export function ScreenHeader({
           {titleIcon && <Icon name={titleIcon} tone={tone} />}
           <Text
             role="heading"
-            {...(titleIcon ? STATUS_TITLE_PROPS : TITLE_PROPS)}
+            variant="heading"
             tone={tone}
             numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.fixed}
+            {...(titleIcon && STATUS_TITLE_PROPS)}
             style={styles.title}
           >
             {title}

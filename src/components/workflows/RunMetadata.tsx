@@ -79,6 +79,12 @@ export function RunMetadata({ run }: { run: Run }) {
 }
 
 const styles = StyleSheet.create({
-  entries: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.lg },
+  entries: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    columnGap: spacing.xl,
+    padding: spacing.lg,
+  },
   entry: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  titles: { flexGrow: 1, flexBasis: '55%' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -102,6 +102,7 @@ export const chat: typeof english = {
     tooMany_other: 'Es war nur noch Platz für {{count}} Dateien.',
   },
   viewer: {
+    loadFailed: 'Das Originalfoto konnte nicht geladen werden.',
     position: '{{position}} von {{total}}',
     previous: 'Zurück',
     next: 'Weiter',

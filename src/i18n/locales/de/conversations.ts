@@ -121,6 +121,7 @@ export const conversations: typeof english = {
     noMatch: { title: 'Keine Treffer', message: 'In Ihren Chats und Themen passt nichts zu „{{text}}“.' },
     conversations: 'Chats und Themen',
     messages: 'Nachrichten',
+    failed: 'Die Nachrichten konnten nicht durchsucht werden.',
     threadSender: '{{name}} in einer Antwort',
     offline: 'Nachrichten lassen sich durchsuchen, sobald der Server erreichbar ist.',
   },

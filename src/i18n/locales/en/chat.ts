@@ -98,6 +98,7 @@ export const chat = {
     tooMany_other: 'There was room for only {{count}} more.',
   },
   viewer: {
+    loadFailed: 'Could not load the full photo.',
     position: '{{position}} of {{total}}',
     previous: 'Previous',
     next: 'Next',

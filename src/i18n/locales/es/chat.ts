@@ -101,6 +101,7 @@ export const chat: typeof english = {
     tooMany_other: 'Solo cabían {{count}} archivos más.',
   },
   viewer: {
+    loadFailed: 'No se pudo cargar la foto original.',
     position: '{{position}} de {{total}}',
     previous: 'Anterior',
     next: 'Siguiente',
