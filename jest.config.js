@@ -43,5 +43,9 @@ function createProject(platform) {
   };
 }
 
-// With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 300_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  maxWorkers: '100%',
+  // With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
+  testTimeout: 300_000,
+};

@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/curl/**', 'test/faults/**'],
     globalSetup: 'test/support/global-setup.ts',
+    maxWorkers: '100%',
     isolate: false,
     setupFiles: 'test/support/reset-modules.ts',
     testTimeout: 60_000,
