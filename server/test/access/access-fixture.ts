@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { hashPassword } from '../../src/features/accounts/passwords.js';
 import { createSession } from '../../src/features/accounts/service.js';
 import { connectSocket, createClient, getBody } from '../support/clients.js';
-import { addBot, anonymous, generateUserId, PASSWORD } from '../support/fixtures.js';
+import { addBot, anonymousClient, generateUserId, PASSWORD } from '../support/fixtures.js';
 import { testServer } from '../support/test-server.js';
 
 const { database } = testServer.context;
@@ -48,7 +48,7 @@ export async function createAccessFixture(existingSetupAdmin?: Awaited<ReturnTyp
   }
 
   const callers = {
-    anonymous,
+    anonymous: anonymousClient,
     nonMember: await addMember('admin', otherEcosystemId),
     nonMemberServerAdmin: await createAccount({ isServerAdmin: true }),
     operatorOutsideChat: await addMember('operator'),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createServerAdmin } from '../../src/features/accounts/invites.js';
-import { anonymous, generateUserId, PASSWORD } from '../support/fixtures.js';
+import { anonymousClient, generateUserId, PASSWORD } from '../support/fixtures.js';
 import { testServer } from '../support/test-server.js';
 import { advanceTime, HOUR_MS } from '../support/time.js';
 
@@ -9,7 +9,8 @@ async function createInvite() {
   return { userId, inviteCode: await createServerAdmin(testServer.context, { userId, displayName: 'Maya' }) };
 }
 
-const postAcceptInvite = (body) => anonymous.post('/auth/accept-invite', { password: PASSWORD, ...body });
+const postAcceptInvite = (body) =>
+  anonymousClient.post('/auth/accept-invite', { password: PASSWORD, ...body });
 
 test('an invite code is accepted in lowercase and with spaces instead of hyphens', async () => {
   const { userId, inviteCode } = await createInvite();
@@ -49,7 +50,7 @@ test('a short password is refused without being echoed', async () => {
 test('an account that has not accepted its invite cannot sign in', async () => {
   const { userId, inviteCode } = await createInvite();
 
-  const response = await anonymous.post('/auth/login', { userId, password: inviteCode });
+  const response = await anonymousClient.post('/auth/login', { userId, password: inviteCode });
 
   expect(response.status).toBe(401);
 });

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { getBody } from '../support/clients.js';
 import {
   addMember,
-  anonymous,
+  anonymousClient,
   createAdmin,
   createEcosystemFixture,
   PASSWORD,
@@ -16,7 +16,7 @@ function changePassword(user, currentPassword = PASSWORD) {
 }
 
 async function getSignInStatus(userId: string, password: string) {
-  return (await anonymous.post('/auth/login', { userId, password })).status;
+  return (await anonymousClient.post('/auth/login', { userId, password })).status;
 }
 
 test('after a password change only the new password signs in', async () => {
@@ -69,7 +69,7 @@ test('a reset code works for an account that is locked out by failed sign-ins', 
   await Promise.all(Array.from({ length: 11 }, () => getSignInStatus(operator.id, 'guess')));
   const { userId, inviteCode } = await getBody(admin.post(`/users/${operator.id}/reset-password`));
 
-  const response = await anonymous.post('/auth/accept-invite', {
+  const response = await anonymousClient.post('/auth/accept-invite', {
     userId,
     inviteCode,
     password: NEW_PASSWORD,

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { anonymous, PASSWORD } from '../support/fixtures.js';
+import { anonymousClient, PASSWORD } from '../support/fixtures.js';
 import { testServer } from '../support/test-server.js';
 
 const PROCESS_TIMEOUT_MS = 60_000;
@@ -24,7 +24,7 @@ test(
     const lastLine = await runServerCommand('reset-password', '--user-id', ' First.Admin ');
 
     const inviteCode = lastLine.replace('Invite code: ', '');
-    const response = await anonymous.post('/auth/accept-invite', {
+    const response = await anonymousClient.post('/auth/accept-invite', {
       userId: 'first.admin',
       inviteCode,
       password: PASSWORD,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createClient, getBody } from '../support/clients.js';
 import {
-  anonymous,
+  anonymousClient,
   createAdmin,
   createEcosystemFixture,
   PASSWORD,
@@ -18,7 +18,7 @@ async function getSessionId(user) {
 test('the list of sign-ins starts with the current one', async () => {
   const user = await createAdmin();
   const { token } = await getBody(
-    anonymous.post('/auth/login', { userId: user.id, password: PASSWORD, deviceName: 'Pixel 9' }),
+    anonymousClient.post('/auth/login', { userId: user.id, password: PASSWORD, deviceName: 'Pixel 9' }),
   );
 
   const { items } = await getBody(createClient(testServer.url, token).get('/me/sessions'));

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { anonymous, createAdmin, PASSWORD, signInAgain } from '../support/fixtures.js';
+import { anonymousClient, createAdmin, PASSWORD, signInAgain } from '../support/fixtures.js';
 import { testServer } from '../support/test-server.js';
 import { advanceTime, DAY_MS, MINUTE_MS } from '../support/time.js';
 
-const postLogin = (userId, password) => anonymous.post('/auth/login', { userId, password });
+const postLogin = (userId, password) => anonymousClient.post('/auth/login', { userId, password });
 
 async function failSignIn(userId, attemptCount) {
   for (let attempt = 0; attempt < attemptCount; attempt++) await postLogin(userId, 'wrong password');

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getBody } from '../support/clients.js';
 import {
-  anonymous,
+  anonymousClient,
   createAdmin,
   createEcosystemFixture,
   generateUserId,
@@ -19,7 +19,7 @@ async function createPendingInvite() {
 }
 
 function acceptInvite(userId: string, inviteCode: string) {
-  return anonymous.post('/auth/accept-invite', { userId, inviteCode, password: PASSWORD });
+  return anonymousClient.post('/auth/accept-invite', { userId, inviteCode, password: PASSWORD });
 }
 
 test('looking up an activated account returns only its ID and name', async () => {

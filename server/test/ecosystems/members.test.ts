@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { getBody } from '../support/clients.js';
-import { addMember, anonymous, createAdmin, createEcosystemFixture, PASSWORD } from '../support/fixtures.js';
+import {
+  addMember,
+  anonymousClient,
+  createAdmin,
+  createEcosystemFixture,
+  PASSWORD,
+} from '../support/fixtures.js';
 
 test('the creator of an ecosystem becomes its admin', async () => {
   const admin = await createAdmin();
@@ -69,7 +75,7 @@ test('removing a pending member invalidates the invite code', async () => {
   await admin.delete(`/ecosystems/${ecosystemId}/members/${userId}`);
 
   expect(
-    (await anonymous.post('/auth/accept-invite', { userId, inviteCode, password: PASSWORD })).status,
+    (await anonymousClient.post('/auth/accept-invite', { userId, inviteCode, password: PASSWORD })).status,
   ).toBe(401);
 });
 

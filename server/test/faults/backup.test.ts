@@ -8,7 +8,7 @@ import { sendCommand } from './support/requests.js';
 import { runProgram } from './support/run-program.js';
 
 /** Backs up a running deployment and restores it on a new cluster, by the documented commands. */
-async function restoreElsewhere(deployment) {
+async function restoreOnNewCluster(deployment) {
   const cwd = await createTemporaryDirectory();
   await runProgram('sh', ['-ec', getExample('Back up')], { cwd, env: deployment.environment });
   await deployment.servers[0].kill();
@@ -25,7 +25,7 @@ test('a restored backup holds the sign-ins, messages, search index and media', a
   const message = await getBody(bot.post('/bot/messages', { body: 'Oil leak', attachmentIds: [image.id] }));
   const imageContent = await getBody(operator.get(image.url));
 
-  const restoredOperator = createClient((await restoreElsewhere(deployment)).url, operator.token);
+  const restoredOperator = createClient((await restoreOnNewCluster(deployment)).url, operator.token);
 
   const search = await getBody(restoredOperator.get(`/ecosystems/${ecosystemId}/search?q=leak`));
   expect(search.messages).toMatchObject([{ id: message.id }]);
@@ -42,7 +42,7 @@ test('after a restore, pending deadlines fire and new events arrive, but no old 
   await getBody(bot.post('/bot/messages', { body: 'Before the backup' }));
   const command = await sendCommand(operator, bot);
 
-  const { url } = await restoreElsewhere(deployment);
+  const { url } = await restoreOnNewCluster(deployment);
 
   const connection = await connectSocket(url, operator.token);
   await getBody(createClient(url, bot.secret).post('/bot/messages', { body: 'After the restore' }));

@@ -34,16 +34,16 @@ test('across a restart and a crash under load, each accepted message is stored o
 
 test('while the database is down the answer is 503, and nobody is signed out', async () => {
   const { servers, postgres, operator, bot } = await createDeployment();
-  const anonymous = createClient(servers[0].url);
+  const anonymousClient = createClient(servers[0].url);
 
   await postgres.shutDown();
 
   const responses = await Promise.all([
     operator.get('/me'),
     bot.post('/bot/alarms', { severity: 'critical' }),
-    anonymous.post('/auth/login', { userId: operator.id, password: PASSWORD }),
-    anonymous.get('/health/ready'),
-    anonymous.get('/health/live'),
+    anonymousClient.post('/auth/login', { userId: operator.id, password: PASSWORD }),
+    anonymousClient.get('/health/ready'),
+    anonymousClient.get('/health/live'),
   ]);
   expect(responses.map((response) => response.status)).toEqual([503, 503, 503, 503, 200]);
   await expect(operator.connect()).rejects.toMatchObject({ data: { code: 'database_unavailable' } });
@@ -68,10 +68,10 @@ test('a reminder fires after a database restart', async () => {
 test('a job whose completion is lost in a database crash is released, and the server keeps running', async () => {
   const { servers, postgres, fcm, operator } = await createDeployment({ serverCount: 1 });
   await registerPhone(operator, 'phone');
-  fcm.intercept = async () => void (await postgres.crash());
+  fcm.interceptMessage = async () => void (await postgres.crash());
   await getBody(operator.post('/me/test-alarm'));
   await expect.poll(() => servers[0].process.getOutput()).toContain('Unhandled rejection');
-  fcm.intercept = async () => {};
+  fcm.interceptMessage = async () => {};
 
   await postgres.start();
 

@@ -70,14 +70,14 @@ test('a push job that a killed server holds is sent by the next server', async (
   const { servers, fcm, operator, bot } = await createDeployment({ serverCount: 1 });
   await registerPhone(operator, 'phone');
   const kill = new Promise((resolve) => {
-    fcm.intercept = async () => {
+    fcm.interceptMessage = async () => {
       resolve(await servers[0].kill());
       return { status: 503 };
     };
   });
   await getBody(bot.post('/bot/alarms', { severity: 'critical' }));
   await kill;
-  fcm.intercept = async () => {};
+  fcm.interceptMessage = async () => {};
 
   await servers[0].restart();
 

@@ -15,14 +15,14 @@ test.each(Object.keys(outages))(
     await registerPhone(operator, 'first');
     await registerPhone(supervisor, 'second');
     const connection = await connectSocket(servers[1].url, operator.token);
-    fcm.intercept = outages[outage];
+    fcm.interceptMessage = outages[outage];
 
     await getBody(bot.post('/bot/alarms', { severity: 'critical' }));
     await connection.waitForEvent('alarm:new');
     await expect
       .poll(() => servers.map((server) => server.process.getOutput()).join())
       .toContain('Push failed');
-    fcm.intercept = async () => {};
+    fcm.interceptMessage = async () => {};
 
     const listPushJobs = () =>
       postgres.queryRows(`select id from graphile_worker.jobs where task_identifier like '%push'`);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anonymous, createAdmin } from '../support/fixtures.js';
+import { anonymousClient, createAdmin } from '../support/fixtures.js';
 
 const admin = await createAdmin();
 
@@ -49,9 +49,11 @@ test('a secret in a parameter is not echoed', async () => {
 });
 
 test('the readiness route reports a reachable database', async () => {
-  expect((await anonymous.get('/health/ready')).body).toEqual({ status: 'ok' });
+  expect((await anonymousClient.get('/health/ready')).body).toEqual({ status: 'ok' });
 });
 
 test('the OpenAPI document is served', async () => {
-  expect((await anonymous.get('/openapi.json')).body.paths['/auth/login'].post.operationId).toBe('signIn');
+  expect((await anonymousClient.get('/openapi.json')).body.paths['/auth/login'].post.operationId).toBe(
+    'signIn',
+  );
 });

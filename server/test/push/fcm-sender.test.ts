@@ -19,7 +19,7 @@ beforeEach(async () => {
 afterEach(() => fcm.stop());
 
 function sendWithFailure(failure) {
-  fcm.intercept = async () => failure;
+  fcm.interceptMessage = async () => failure;
   return sender.send('device-token', notification);
 }
 

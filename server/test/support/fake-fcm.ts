@@ -25,7 +25,9 @@ export async function startFakeFcm() {
     /** The messages that were answered with 200. */
     acceptedMessages: [],
     /** Replace it to answer with an error, or to delay the answer. Returning nothing accepts the message. */
-    intercept: async (_message): Promise<{ status: number; headers?: object; error?: object } | void> => {},
+    interceptMessage: async (
+      _message,
+    ): Promise<{ status: number; headers?: object; error?: object } | void> => {},
     async stop() {
       server.closeAllConnections();
       await once(server.close(), 'close');
@@ -53,7 +55,7 @@ export async function startFakeFcm() {
     express.json({ limit: 4096 }),
     async (request, response) => {
       if (!request.get('Authorization')?.startsWith('Bearer access-')) return void response.sendStatus(401);
-      const failure = await fcm.intercept(request.body.message);
+      const failure = await fcm.interceptMessage(request.body.message);
       if (failure)
         return void response
           .status(failure.status)

@@ -12,7 +12,7 @@ import { getTestServer, testServer } from './test-server.js';
 
 export * from './accounts.js';
 
-export const anonymous = createClient(testServer.url);
+export const anonymousClient = createClient(testServer.url);
 
 const passwordHash = await hashPassword(PASSWORD);
 

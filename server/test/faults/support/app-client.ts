@@ -31,7 +31,7 @@ export function startAppClient(serverUrl: string, token: string, conversationId:
     getSortedBodies: () => [...messagesById.values()].map((message) => message.body).sort(),
   };
 
-  async function catchUp() {
+  async function fetchMissedMessages() {
     let page;
     do {
       const path = `/conversations/${conversationId}/messages?limit=100&after=${cursor}`;
@@ -42,7 +42,7 @@ export function startAppClient(serverUrl: string, token: string, conversationId:
     client.connectionCount++;
   }
 
-  socket.on('connect', catchUp);
+  socket.on('connect', fetchMissedMessages);
   socket.on('message:new', (message) => {
     messagesById.set(message.id, message);
     client.eventBodies.push(message.body);
