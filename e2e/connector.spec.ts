@@ -46,26 +46,21 @@ async function connectModbusDevice(bot, registerValue: number, tag: object) {
   });
 }
 
-/** Starts the machines of `npm run dev`, whose press is a Modbus device behind the connector. */
-async function startSimulatedPlant() {
-  const plant = await createPlant();
-  const otherBots = await Promise.all(
-    ['Curing oven', 'Conveyor 2', 'Compressor'].map((name) => plant.addBot(name)),
-  );
-  const secrets = Object.fromEntries([plant.bot, ...otherBots].map((bot) => [bot.name, bot.secret]));
+/** Starts the press of `npm run dev`, a Modbus device behind the connector. */
+async function startSimulatedPress(bot) {
   const secretsPath = test.info().outputPath('bot-secrets.json');
-  await writeFile(secretsPath, JSON.stringify(secrets));
+  await writeFile(secretsPath, JSON.stringify({ [bot.name]: bot.secret }));
   // A recent run leaves no history to backfill.
   await writeFile(test.info().outputPath('machines-last-run'), '');
   startScript('dev/machines/main.ts', {
     env: { SHIFTWIRE_SERVER_URL: getServerUrl(), SHIFTWIRE_BOT_SECRETS_FILE: secretsPath },
   });
-  return plant;
 }
 
 /** Resolves once the press's card shows its first readings. */
 async function openPressChat(openDevice) {
-  const { operator } = await startSimulatedPlant();
+  const { operator, bot } = await createPlant();
+  await startSimulatedPress(bot);
   const { page } = await openDevice(operator);
   await openChat(page, 'Press-07');
   await expect(page.getByText('Running')).toBeVisible({ timeout: PROCESS_START_TIMEOUT_MS });

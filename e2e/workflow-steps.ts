@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { drawGaugePhoto } from '../server/dev/demo/gauge-photo';
+import { createPhoto } from './chat-steps';
 import { createPlant, getButton, openTab, t } from './support';
 
 export const STEPS = {
@@ -88,7 +88,7 @@ export async function tickAll(page: Page, labels: string[]): Promise<void> {
 }
 
 export async function addStepPhotos(page: Page, count: number): Promise<void> {
-  const photo = { name: 'gauge.jpg', mimeType: 'image/jpeg', buffer: await drawGaugePhoto() };
+  const photo = createPhoto(0);
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, t('workflows:run.choosePhotos')).click();
   await (await fileChooser).setFiles(Array.from({ length: count }, () => photo));

@@ -1,5 +1,4 @@
-import { drawGaugePhoto } from '../../server/dev/demo/gauge-photo';
-import { openChat, postMessage, sendText } from '../chat-steps';
+import { createPhoto, openChat, postMessage, sendText } from '../chat-steps';
 import { createConversation, searchFor } from '../conversation-steps';
 import {
   captureScreen,
@@ -98,7 +97,7 @@ test('conversations: shared media and added people', async ({ openDevice }) => {
   const { ecosystem, operator } = await createPlant();
   const chat = await createConversation(operator, ecosystem.id, { kind: 'chat', title: LONG_TITLE });
   const form = new FormData();
-  form.set('file', new Blob([new Uint8Array(await drawGaugePhoto())]), 'gauge.jpg');
+  form.set('file', new Blob([new Uint8Array(createPhoto(0).buffer)]), 'photo.png');
   const photos = await Promise.all(
     Array.from({ length: 5 }, () => operator.api.post(`/media?ecosystemId=${ecosystem.id}`, form)),
   );
