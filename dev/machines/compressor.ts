@@ -83,7 +83,7 @@ export function createCompressor(): SimulatedMachine {
       },
     ],
     runAction(actionId) {
-      if (actionId === 'drain') return { status: 'done', body: 'Drained **0.4 l** of water.' };
+      if (actionId === 'drain') return { status: 'done', body: 'Drained **0.4 L** of water.' };
       filterChangeTime = Date.now();
       return { status: 'done' };
     },

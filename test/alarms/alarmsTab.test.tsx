@@ -53,6 +53,14 @@ test('a second person sees who acknowledged the alarm', async () => {
   expect(await screen.findByText('Already acknowledged by Lena Brandt')).toBeOnTheScreen();
 });
 
+test('an admin without bots is offered to register one', async () => {
+  server.handle('GET /ecosystems/:id/bots', { items: [] });
+
+  await renderInboxTab('Alarms', { role: 'admin' });
+
+  expect(await screen.findByRole('button', { name: 'Register bot' })).toBeOnTheScreen();
+});
+
 test('"No active alarms" is hidden while offline', async () => {
   await renderInboxTab('Alarms');
   await screen.findByText('No active alarms');

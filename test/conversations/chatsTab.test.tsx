@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as serverClock from '../../src/api/serverClock';
 import * as inboxRowModule from '../../src/components/conversations/InboxRow';
 import { createMedia, createMessage } from '../chat/messageFactories';
-import { ECOSYSTEM_ID, ErrorResponse, renderInboxTab, server, USER_ID } from '../support';
+import { createMember, ECOSYSTEM_ID, ErrorResponse, renderInboxTab, server, USER_ID } from '../support';
 import { createConversation } from './conversationFactories';
 
 const LIST_ROUTE = 'GET /ecosystems/:id/conversations';
@@ -16,6 +16,7 @@ async function renderChats(items) {
 
 test.each([
   ['Jonas: Done', {}, { body: 'Done' }],
+  ['Jonas: Completed “Die change”', {}, { body: '', cardTitle: 'Die change' }],
   ['Done', { isDirect: true }, { body: 'Done' }],
   ['You: Photo', {}, { senderId: USER_ID, body: '', attachments: [createMedia('photo')] }],
   [
@@ -87,6 +88,25 @@ test('a conversation that the user is removed from disappears', async () => {
 
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
 });
+
+test.each([
+  { memberCount: 1, buttonCount: 1 },
+  { memberCount: 2, buttonCount: 0 },
+])(
+  'an admin among $memberCount members without chats sees $buttonCount invite buttons',
+  async ({ memberCount, buttonCount }) => {
+    const members = [createMember({ userId: USER_ID }), createMember({ userId: 'j.weber' })];
+    server.handle('GET /ecosystems/:id/members', { items: members.slice(0, memberCount) });
+    server.handle(LIST_ROUTE, { items: [] });
+
+    await renderInboxTab('Chats', { role: 'admin' });
+
+    await screen.findByText('No chats yet');
+    await waitFor(() =>
+      expect(screen.queryAllByRole('button', { name: 'Invite member' })).toHaveLength(buttonCount),
+    );
+  },
+);
 
 test('a failed load can be retried', async () => {
   server.handle(LIST_ROUTE, new ErrorResponse(400, 'invalid_input'));

@@ -4,7 +4,11 @@ import { createMessage } from '../chat/messageFactories';
 import { goOffline, renderScreen, server } from '../support';
 import { createConversation } from './conversationFactories';
 
-const post = createMessage(1, { body: 'Near miss at bay 2', replyCount: 1 });
+const post = createMessage(1, {
+  body: 'Near miss at bay 2',
+  replyCount: 1,
+  lastReplyAt: createMessage(2).createdAt,
+});
 const reply = createMessage(2, { body: 'A mirror is ordered', parentId: post.id });
 
 function serveTopic(overrides = {}) {
@@ -27,6 +31,16 @@ test('a post that is pinned appears above the discussion', async () => {
   server.emit('message:update', { ...post, pinned: true, revision: 2 });
 
   expect(await screen.findByText('Pinned post')).toBeOnTheScreen();
+});
+
+test('opening a thread removes the "New" mark of its post', async () => {
+  serveTopic({ unreadCount: 1, lastReadAt: post.createdAt, lastMessage: reply });
+  await renderScreen('Topic', { conversationId: 'conversation-1' });
+
+  fireEvent.press(await screen.findByText('New'));
+
+  await screen.findByText('A mirror is ordered');
+  expect(screen.queryByText('New', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a link to a reply opens its thread', async () => {

@@ -53,7 +53,7 @@ const coolantTank = {
     {
       key: 'level',
       label: 'Level',
-      unit: 'l',
+      unit: 'L',
       displayType: 'gauge',
       min: 0,
       max: 400,

@@ -9,7 +9,7 @@ export const chatScripts: ConversationScript[] = [
     kind: 'chat',
     title: 'Shift crew',
     description: 'Who is where, and what runs next.',
-    people: ['lena', 'maya', 'jonas', 'priya', 'tomas'],
+    people: ['lena'],
     bot: 'press',
     messages: [
       createMessage(getShiftTime(6, 4), 'lena', 'Order 4468 first, 24,000 brackets on die 12.'),

@@ -64,6 +64,7 @@ async function createConversation(plant: DemoPlant, script: ConversationScript):
     kind,
     title,
     description,
+    isOpen: people.length === 1,
     memberIds: people.slice(1).map((key) => plant.people[key].userId),
     botIds: bot ? [plant.bots[bot].id] : [],
   });

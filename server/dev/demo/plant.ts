@@ -21,6 +21,7 @@ export async function createDemoPlant({ context, port }: RunningServer) {
       userId: person.userId,
       inviteCode,
       password: DEMO_PASSWORD,
+      deviceName: 'Zebra TC58',
     });
     return { ...person, api: createApiClient(serverUrl, token) };
   }

@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useAlarmCount, useAlarmHistory } from '../../hooks/alarms/useAlarmLists';
 import { useBots } from '../../hooks/bots/useBots';
-import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
+import { useCurrentEcosystem, useHasRole } from '../../hooks/session/useCurrentEcosystem';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { useFormatter } from '../../utils/formatter';
 import { EmptyState } from '../ui';
 
 /** The empty state of the open list, with the bots' status. Render it only while the data is live. */
 export function NoOpenAlarms() {
-  const { t } = useTranslation('alarms');
+  const { t } = useTranslation(['alarms', 'bots']);
+  const navigation = useAppNavigation();
+  const isAdmin = useHasRole('admin');
   const { formatAgo } = useFormatter();
   const nowMs = useNow(millisecondsInMinute);
   const bots = useBots(useCurrentEcosystem().id).data?.filter((bot) => bot.status === 'active');
@@ -31,12 +34,19 @@ export function NoOpenAlarms() {
     lastResolvedAt && t('empty.lastResolved', { ago: formatAgo(lastResolvedAt, nowMs) }),
   ];
 
+  const registerAction = {
+    icon: 'add',
+    label: t('bots:register.title'),
+    onPress: () => navigation.navigate('RegisterBot'),
+  } as const;
+
   return (
     <EmptyState
       icon="shield-checkmark-outline"
       tone={offlineCount > 0 ? 'neutral' : 'ok'}
       title={t('empty.open')}
       message={sentences.filter(Boolean).join('\n')}
+      action={isAdmin && bots?.length === 0 ? registerAction : undefined}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/messages';
 import type { StreamFocus } from '../../hooks/chat/useStreamFocus';
+import { useOpenedThreads } from '../../hooks/chat/useOpenedThreads';
 import { useStreamScroll } from '../../hooks/chat/useStreamScroll';
 import type { PageLoader } from '../../hooks/chat/useTimeline';
 import { spacing } from '../../theme';
@@ -46,7 +47,8 @@ function getNewestTime(rows: readonly StreamRow[]): string | undefined {
 }
 
 export function MessageList(props: MessageListProps) {
-  const { rows, focus, older, newer, header, onOpenThread, onMessageSeen, onTrim } = props;
+  const { rows, focus, older, newer, header, onMessageSeen, onTrim } = props;
+  const { openedPostIds, openThread } = useOpenedThreads(props.onOpenThread);
   const { listRef, isFollowingRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView } =
     useStreamScroll(rows, focus, newer.hasMore);
   const showsLatest = isNearEnd && !newer.hasMore;
@@ -77,10 +79,10 @@ export function MessageList(props: MessageListProps) {
             layout={row.layout}
             isGroupStart={row.isGroupStart}
             isGroupEnd={row.isGroupEnd}
-            hasNewReplies={row.hasNewReplies}
+            hasNewReplies={row.hasNewReplies && !openedPostIds.includes(row.message.id)}
             focus={row.message.id === focus.messageId ? focus : undefined}
             isReadOnly={props.isReadOnly}
-            onOpenThread={onOpenThread}
+            onOpenThread={openThread}
           />
         );
     }

@@ -31,9 +31,10 @@ function usePreview({
   const userId = useCurrentUser().id;
   if (!message) return description ?? t(kind === 'topic' ? 'row.noPosts' : 'row.noMessages');
 
+  // The only card that a person sends is a run's summary.
   const text =
     message.cardTitle && message.body === ''
-      ? t('row.card', { title: message.cardTitle })
+      ? t(message.senderType === 'bot' ? 'row.card' : 'row.summary', { title: message.cardTitle })
       : getMessagePreview(message, translateChat);
   if (message.senderType === 'bot') {
     if (message.senderId !== ownerBotId) return t('row.sender', { name: message.senderName, text });

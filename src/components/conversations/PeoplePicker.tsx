@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePeopleFilter } from '../../hooks/conversations/usePeopleFilter';
+import { useInviteAction } from '../../hooks/members/useInviteAction';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useMembers } from '../../hooks/session/useMembers';
 import type { Person } from '../../hooks/usePeopleSearch';
@@ -42,6 +43,7 @@ function PeopleList({
     return members.filter(({ userId }) => !excluded.has(userId));
   }, [members, excludedIds]);
   const filter = usePeopleFilter(people);
+  const inviteAction = useInviteAction();
 
   function renderPerson({ item: person }: { item: Person }) {
     const rowProps = {
@@ -82,6 +84,7 @@ function PeopleList({
             icon="people-outline"
             title={t(people.length === 0 ? 'people.empty.title' : 'people.noMatch.title')}
             message={t(people.length === 0 ? 'people.empty.message' : 'people.noMatch.message')}
+            action={inviteAction}
           />
         }
       />

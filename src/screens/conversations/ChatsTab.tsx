@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConversationList } from '../../components/conversations/ConversationList';
+import { NoChats } from '../../components/conversations/NoChats';
 import { UndeliverableMessageBanner } from '../../components/conversations/UndeliverableMessageBanner';
-import { EmptyState, PageTitle, QueryBoundary } from '../../components/ui';
+import { PageTitle, QueryBoundary } from '../../components/ui';
 import { useConversations } from '../../hooks/conversations/useConversations';
 import { useTimelinePrefetch } from '../../hooks/conversations/useTimelinePrefetch';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
@@ -26,14 +27,10 @@ export function ChatsTab() {
       <QueryBoundary query={query}>
         {(conversations) => {
           const chats = conversations.filter(({ kind }) => kind === 'chat');
-          if (chats.length > 0) return <ConversationList conversations={chats} />;
-          return (
-            <EmptyState
-              icon="chatbubbles-outline"
-              title={t('chats.empty.title')}
-              message={t('chats.empty.message')}
-              action={createAction}
-            />
+          return chats.length > 0 ? (
+            <ConversationList conversations={chats} />
+          ) : (
+            <NoChats createAction={createAction} />
           );
         }}
       </QueryBoundary>

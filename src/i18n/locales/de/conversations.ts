@@ -8,6 +8,8 @@ export const conversations: typeof english = {
       title: 'Noch keine Chats',
       message: 'Schreiben Sie jemandem oder starten Sie eine Gruppe für Ihre Schicht.',
     },
+    setupHint:
+      'Laden Sie zuerst Ihr Team ein. Registrieren Sie dann für jede Maschine einen Bot; er bekommt hier einen Chat.',
     createGroup: 'Neue Gruppe',
   },
   topics: {
@@ -30,6 +32,7 @@ export const conversations: typeof english = {
     pending: 'Ausstehend:',
     sender: '{{name}}: {{text}}',
     alarm: 'Alarm: {{text}}',
+    summary: '„{{title}}“ abgeschlossen',
     card: 'Karte: {{title}}',
     you: 'Sie',
     draft: 'Entwurf:',

@@ -193,7 +193,7 @@ export const workflows: typeof english = {
   editor: {
     title: 'Workflow-Vorlage',
     name: 'Name',
-    namePlaceholder: 'Prüfung bei Ölüberhitzung',
+    namePlaceholder: 'Zum Beispiel Werkzeugwechsel',
     nameRequired: 'Geben Sie der Vorlage einen Namen.',
     rename: 'Umbenennen',
     noSteps: 'Fügen Sie den ersten Schritt hinzu. Jeder Schritt erscheint auf einer eigenen Seite.',

@@ -24,8 +24,8 @@ export const cardTemplates = {
   },
   editor: {
     edit: 'Edit template',
-    affectedCards_one: 'Saving changes {{count}} card',
-    affectedCards_other: 'Saving changes {{count}} cards',
+    affectedCards_one: 'Saving will change {{count}} card',
+    affectedCards_other: 'Saving will change {{count}} cards',
     name: 'Card title',
     nameExample: 'Hydraulic unit',
     sections: {

@@ -3,6 +3,7 @@ export const conversations = {
     title: 'Chats',
     create: 'New chat',
     empty: { title: 'No chats yet', message: 'Write to a colleague or start a group for your shift.' },
+    setupHint: 'Start by inviting your team. Then register a bot for each machine, and it gets a chat here.',
     createGroup: 'New group',
   },
   topics: {
@@ -25,6 +26,7 @@ export const conversations = {
     pending: 'Pending:',
     sender: '{{name}}: {{text}}',
     alarm: 'Alarm: {{text}}',
+    summary: 'Completed “{{title}}”',
     card: 'Card: {{title}}',
     you: 'You',
     draft: 'Draft:',

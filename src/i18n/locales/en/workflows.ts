@@ -174,7 +174,7 @@ export const workflows = {
   editor: {
     title: 'Workflow template',
     name: 'Name',
-    namePlaceholder: 'Oil overheating check',
+    namePlaceholder: 'Such as Die change',
     nameRequired: 'Give the template a name.',
     rename: 'Rename',
     noSteps: 'Add the first step. Workers see one step on each screen.',

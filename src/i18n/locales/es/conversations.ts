@@ -5,6 +5,8 @@ export const conversations: typeof english = {
     title: 'Chats',
     create: 'Nuevo chat',
     empty: { title: 'Aún no hay chats', message: 'Escriba a un compañero o cree un grupo para su turno.' },
+    setupHint:
+      'Empiece por invitar a su equipo. Luego registre un bot por cada máquina y tendrá su chat aquí.',
     createGroup: 'Nuevo grupo',
   },
   topics: {
@@ -27,6 +29,7 @@ export const conversations: typeof english = {
     pending: 'Pendiente:',
     sender: '{{name}}: {{text}}',
     alarm: 'Alarma: {{text}}',
+    summary: 'Completó «{{title}}»',
     card: 'Tarjeta: {{title}}',
     you: 'Usted',
     draft: 'Borrador:',

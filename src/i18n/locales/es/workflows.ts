@@ -188,7 +188,7 @@ export const workflows: typeof english = {
   editor: {
     title: 'Plantilla de flujo',
     name: 'Nombre',
-    namePlaceholder: 'Revisión por aceite caliente',
+    namePlaceholder: 'Por ejemplo, Cambio de troquel',
     nameRequired: 'Ponga un nombre a la plantilla.',
     rename: 'Cambiar nombre',
     noSteps: 'Añada el primer paso. Cada paso se muestra en su propia pantalla.',
