@@ -9,18 +9,21 @@ const MIN_QUICK_RETURN_COUNT = 3;
 
 type Totals = Omit<AlarmReport, 'days' | 'mostFrequent' | 'chattering'>;
 
-/** The columns that the export formats. The query's other columns are written as they are. */
-export interface ExportedAlarm extends Pick<
+type ExportedNames = Pick<
   Alarm,
-  | 'id'
-  | 'state'
-  | 'peakSeverity'
-  | 'peakValue'
-  | 'peakThreshold'
-  | 'raisedAt'
-  | 'firstAcknowledgedAt'
-  | 'resolvedAt'
-> {
+  'botName' | 'asset' | 'title' | 'code' | 'acknowledgedByName' | 'resolvedByName'
+>;
+type ExportedValues = Pick<
+  Alarm,
+  'state' | 'peakSeverity' | 'peakValue' | 'peakThreshold' | 'unit' | 'occurrenceCount'
+>;
+
+/** Times are numbers, which the export formats without parsing them. */
+export interface ExportedAlarm extends ExportedNames, ExportedValues {
+  id: string;
+  raisedAtMs: number;
+  firstAcknowledgedAtMs: number | null;
+  resolvedAtMs: number | null;
   comments: string | null;
 }
 
@@ -81,13 +84,15 @@ export function rankAlarms(database: Queryable, ecosystemId: string, since: Date
 export function listExportedAlarms(
   database: Queryable,
   ecosystemId: string,
-  after: Pick<Alarm, 'raisedAt' | 'id'>,
+  after: Pick<ExportedAlarm, 'raisedAtMs' | 'id'>,
   limit: number,
 ): Promise<ExportedAlarm[]> {
   return database.queryRows<ExportedAlarm>(
     `select a.id, b.name as "botName", a.asset, a.title, nullif(a.code, '') as code, a.unit, a.state,
-            a.occurrence_count as "occurrenceCount", ${PEAK_COLUMNS}, a.raised_at as "raisedAt",
-            a.first_acknowledged_at as "firstAcknowledgedAt", a.resolved_at as "resolvedAt",
+            a.occurrence_count as "occurrenceCount", ${PEAK_COLUMNS},
+            floor(extract(epoch from a.raised_at) * 1000)::bigint as "raisedAtMs",
+            floor(extract(epoch from a.first_acknowledged_at) * 1000)::bigint as "firstAcknowledgedAtMs",
+            floor(extract(epoch from a.resolved_at) * 1000)::bigint as "resolvedAtMs",
             (select display_name from users where id = a.acknowledged_by) as "acknowledgedByName",
             (select display_name from users where id = a.resolved_by) as "resolvedByName",
             (select string_agg(u.display_name || ': ' || e.comment, e'\\n' order by e.id)
@@ -99,6 +104,6 @@ export function listExportedAlarms(
      where a.ecosystem_id = $1 and (a.raised_at, a.id) > ($2, $3)
      order by a.raised_at, a.id
      limit $4`,
-    [ecosystemId, after.raisedAt, after.id, limit],
+    [ecosystemId, new Date(after.raisedAtMs), after.id, limit],
   );
 }

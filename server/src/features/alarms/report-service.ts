@@ -16,6 +16,8 @@ import type { AlarmReport, ExportQuery, ReportQuery } from './report-schemas.js'
 const EXPORT_BATCH_SIZE = 500;
 const LOWEST_UUID = '00000000-0000-0000-0000-000000000000';
 
+type CsvRecord = Record<keyof ExportTexts['columns'], string | number | null>;
+
 function getPeriodStart(days: LocalDay[]): Date {
   return new Date(Math.min(...days.map((day) => day.startsAt.getTime())));
 }
@@ -35,24 +37,36 @@ export async function getAlarmReport(
   return { ...totals, days, ...rankings };
 }
 
-function toCsvRecord(alarm: ExportedAlarm, texts: ExportTexts, dateTimeFormat: Intl.DateTimeFormat) {
-  const formatTime = (time: string | null) => time && dateTimeFormat.format(new Date(time));
+function toCsvRecord(
+  alarm: ExportedAlarm,
+  texts: ExportTexts,
+  dateTimeFormat: Intl.DateTimeFormat,
+): CsvRecord {
+  const formatTime = (timeMs: number | null) => (timeMs === null ? null : dateTimeFormat.format(timeMs));
   return {
-    ...alarm,
+    raisedAt: formatTime(alarm.raisedAtMs),
     severity: texts.severities[alarm.peakSeverity],
+    botName: alarm.botName,
+    asset: alarm.asset,
+    title: alarm.title,
+    code: alarm.code,
     value: alarm.peakValue,
     threshold: alarm.peakThreshold,
+    unit: alarm.unit,
+    occurrenceCount: alarm.occurrenceCount,
     state: texts.states[alarm.state],
-    raisedAt: formatTime(alarm.raisedAt),
-    acknowledgedAt: formatTime(alarm.firstAcknowledgedAt),
-    resolvedAt: formatTime(alarm.resolvedAt),
+    acknowledgedAt: formatTime(alarm.firstAcknowledgedAtMs),
+    acknowledgedByName: alarm.acknowledgedByName,
+    resolvedAt: formatTime(alarm.resolvedAtMs),
+    resolvedByName: alarm.resolvedByName,
+    comments: alarm.comments,
   };
 }
 
 /** Yields at least one batch, which may be empty. */
 async function* generateAlarmBatches(database: Queryable, ecosystemId: string, since: Date) {
-  let after: { raisedAt: string; id: string } | undefined = {
-    raisedAt: since.toISOString(),
+  let after: { raisedAtMs: number; id: string } | undefined = {
+    raisedAtMs: since.getTime(),
     id: LOWEST_UUID,
   };
   while (after) {
