@@ -11,8 +11,8 @@ const SELECT_CARD_ACTIONS = `
   from commands c
   join users u on u.id = c.user_id`;
 
-export function getCardAction(database: Queryable, commandId: string): Promise<CardAction> {
-  return database.queryRow<CardAction>(`${SELECT_CARD_ACTIONS} where c.id = $1`, [commandId]);
+export function findCardAction(database: Queryable, commandId: string) {
+  return database.queryOptionalRow<CardAction>(`${SELECT_CARD_ACTIONS} where c.id = $1`, [commandId]);
 }
 
 export function findCardActionByClientId(database: Queryable, userId: string, clientId: string) {
@@ -29,21 +29,22 @@ export function listRecentCardActions(database: Queryable, cardId: string): Prom
   );
 }
 
-/** Returns a conversation that holds the card, is not archived, and has both the user and the bot in it. */
+/** Returns a conversation that holds the card, is not archived, and has both the user and its bot in it. */
 export async function findActionConversationId(
   database: Queryable,
-  { cardId, botId, userId }: { cardId: string; botId: string; userId: string },
+  cardId: string,
+  userId: string,
 ): Promise<string | null> {
   const conversation = await database.queryOptionalRow<{ id: string }>(
     `select c.id
      from conversation_bots cb
      join conversations c on c.id = cb.conversation_id
      join conversation_readers reader on reader.conversation_id = c.id
-     where cb.bot_id = $2 and reader.user_id = $3 and not c.archived
+     where cb.bot_id = (select bot_id from cards where id = $1) and reader.user_id = $2 and not c.archived
        and exists (select from messages where card_id = $1 and conversation_id = c.id)
      order by c.created_at
      limit 1`,
-    [cardId, botId, userId],
+    [cardId, userId],
   );
   return conversation?.id ?? null;
 }

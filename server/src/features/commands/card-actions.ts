@@ -26,19 +26,18 @@ async function findRepeatedAction(
 }
 
 /** Authorizes and validates the request. The command text comes from the card, never from the client. */
-async function buildActionCommand(
-  database: Queryable,
+function buildActionCommand(
   { userId, role }: MemberCaller,
   { id: cardId, botId, key: cardKey, isReadOnly, actions }: Card,
   { actionId, clientId, ...request }: CardActionRequest,
-): Promise<NewCommand> {
+  conversationId: string | null,
+): NewCommand {
   if (isReadOnly || botId === null || cardKey === null) {
     throw new ApiError('card_read_only', `Card "${cardId}" has no active bot`);
   }
   const action = actions.find(({ id }) => id === actionId);
   if (!action) throw createNotFoundError('actionId', actionId);
   assertRole(role, action.minRole);
-  const conversationId = await findActionConversationId(database, { cardId, botId, userId });
   if (!conversationId) {
     throw new ApiError(
       'action_unavailable',
@@ -65,21 +64,22 @@ export async function startCardAction(
   cardId: string,
   request: CardActionRequest,
 ): Promise<CardAction> {
-  const [repeatedAction, card] = await Promise.all([
+  const [repeatedAction, card, conversationId] = await Promise.all([
     findRepeatedAction(context.database, caller.userId, cardId, request),
     getCard(context.database, cardId),
+    findActionConversationId(context.database, cardId, caller.userId),
   ]);
   if (repeatedAction) return repeatedAction;
-  const command = await buildActionCommand(context.database, caller, card, request);
+  const command = buildActionCommand(caller, card, request, conversationId);
 
   return runTransaction(context, async (transaction) => {
-    if (await insertCommand(transaction, command)) {
-      const [action] = await Promise.all([
-        publishCardAction(transaction, cardId, command.id),
-        scheduleCommand(transaction, command),
-      ]);
-      return action;
-    }
+    // If a concurrent request prevents the insert, the poll and the timeout find no command and do nothing.
+    const [, action] = await Promise.all([
+      insertCommand(transaction, command),
+      publishCardAction(transaction, cardId, command.id),
+      scheduleCommand(transaction, command),
+    ]);
+    if (action) return action;
     const concurrentAction = await findRepeatedAction(transaction, caller.userId, cardId, request);
     if (concurrentAction) return concurrentAction;
     throw new ApiError('action_in_progress', `actionId ${JSON.stringify(request.actionId)} is in flight`);

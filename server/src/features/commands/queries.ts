@@ -37,10 +37,10 @@ export interface ClaimedCommand extends Pick<Command, 'id' | 'conversationId' | 
   user: DeliveredCommand['user'];
 }
 
-/** Returns false for a card action that repeats a `clientId` or is already in flight. */
-export async function insertCommand(database: Queryable, command: NewCommand): Promise<boolean> {
+/** Skips a card action that repeats a `clientId` or is already in flight. */
+export async function insertCommand(database: Queryable, command: NewCommand): Promise<void> {
   const { id, botId, conversationId, userId, content, expiresAt, messageId, action } = command;
-  const rowCount = await database.execute(
+  await database.execute(
     `insert into commands (id, bot_id, conversation_id, user_id, kind, content, created_at, expires_at,
                            message_id, card_id, action_id, action_label, client_id)
      values ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
@@ -61,7 +61,6 @@ export async function insertCommand(database: Queryable, command: NewCommand): P
       action?.clientId,
     ],
   );
-  return rowCount === 1;
 }
 
 /**

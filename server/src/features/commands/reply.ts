@@ -61,17 +61,17 @@ export async function replyToCommand(
     const { messageId, conversationId } = command;
     const isLate = command.status !== 'sent' || Date.parse(command.expiresAt) <= Date.now();
     const reply = { status: request.status, body: request.body, isLate };
-    const conversation = await findBotConversation(transaction, bot.id, conversationId);
+    const [conversation, savedCommand] = await Promise.all([
+      findBotConversation(transaction, bot.id, conversationId),
+      saveReply(transaction, commandId, reply, getFailureReason(reply)),
+    ]);
     if (conversation) {
       if (messageId)
         await postReplyMessage(transaction, bot, conversation, { ...request, messageId, isLate });
       const payload = { ...reply, commandId, botId: bot.id, conversationId };
       publishEvent(transaction, botReplyEvent, payload, [getConversationRoom(conversation)]);
     }
-    await publishCommandState(
-      transaction,
-      await saveReply(transaction, commandId, reply, getFailureReason(reply)),
-    );
+    await publishCommandState(transaction, savedCommand);
     return command;
   });
   if (answeredCommand) recordBotActivity(context, bot.id, describeActivity(answeredCommand));

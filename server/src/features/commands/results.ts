@@ -4,21 +4,22 @@ import { publishEvent } from '../../realtime/event.js';
 import { listCardRooms } from '../cards/audience.js';
 import { messageCommandSchema } from '../messages/command-schema.js';
 import { updateMessageCommand } from '../messages/updates.js';
-import { getCardAction } from './action-queries.js';
+import { findCardAction } from './action-queries.js';
 import { cardActionStatusEvent } from './events.js';
 import { type Command, markCommandTimedOut } from './queries.js';
 import type { CardAction } from './schemas.js';
 
+/** Returns null, and publishes nothing, if the command does not exist. */
 export async function publishCardAction(
   transaction: Transaction,
   cardId: string,
   commandId: string,
-): Promise<CardAction> {
+): Promise<CardAction | null> {
   const [action, rooms] = await Promise.all([
-    getCardAction(transaction, commandId),
+    findCardAction(transaction, commandId),
     listCardRooms(transaction, cardId),
   ]);
-  publishEvent(transaction, cardActionStatusEvent, action, rooms);
+  if (action) publishEvent(transaction, cardActionStatusEvent, action, rooms);
   return action;
 }
 
