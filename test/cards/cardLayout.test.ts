@@ -63,6 +63,12 @@ test("a chart's axis holds every spike and limit", () => {
   expect(domain).toEqual([0, 160]);
 });
 
+test("a chart's axis has whole bounds for a constant count", () => {
+  const series = { from: 0, to: 1, segments: [[{ time: 0, average: 2, min: 2, max: 2 }]] };
+
+  expect(createChartLayout(series, [], 320, String).domain).toEqual([1, 3]);
+});
+
 test('the labels of two close limits go above and below their lines', () => {
   expect(positionLimitLabels([{ y: 56 }, { y: 50 }]).map(({ top }) => top)).toEqual([33, 57]);
 });

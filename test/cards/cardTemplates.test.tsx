@@ -61,13 +61,13 @@ test('a key that another field has is refused beside its input', async () => {
 test('an action with a choice takes one option per line', async () => {
   await openEditor();
 
-  fireEvent.press(await screen.findByText('Actions 0'));
+  fireEvent.press(await screen.findByText('Actions · 0'));
   await pressButton('New action');
   await enterText('Button text', 'Set mode');
   fireEvent.press(screen.getByText('Choice'));
   await enterText('Options', ' Automatic \n\nSet-up\nAutomatic');
   await pressButton('Add action');
-  await screen.findByText('Actions 1');
+  await screen.findByText('Actions · 1');
 
   expect((await saveTemplate()).actions).toMatchObject([
     { id: 'set_mode', command: 'set_mode', input: { type: 'choice', options: ['Automatic', 'Set-up'] } },

@@ -30,13 +30,13 @@ test('a failed status request is stated, so that nobody appears reachable', asyn
 
   await renderScreen('Members', undefined, { role: 'admin' });
 
-  expect(await screen.findByText('Could not check whose phones alarms reach.')).toBeOnTheScreen();
+  expect(await screen.findByText('Could not check who is reachable.')).toBeOnTheScreen();
 });
 
 test('the search ignores case and accents', async () => {
   await renderMembers();
 
-  await enterText('Search name, user ID or profile', ' RUIZ ');
+  await enterText('Search members', ' RUIZ ');
 
   await waitFor(() => expect(screen.queryByText('Jonas Weber')).toBeNull());
   expect(screen.getByText('Ana Ruíz')).toBeOnTheScreen();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Bot, BotConversation } from '../../api/bots';
 import type { useBotDiagnostics } from '../../hooks/bots/useBotDiagnostics';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useFormatter } from '../../utils/formatter';
 import { Banner, ListRow, ListSkeleton, ScreenScrollView, Surface } from '../ui';
 import { BotActivitySheet } from './BotActivitySheet';
@@ -56,13 +55,13 @@ export function BotOverview(props: BotOverviewProps) {
       )}
       {!diagnostics && error && (
         <Banner
-          message={t('activity.loadFailed', { reason: getErrorMessage(error) })}
+          message={t('activity.loadFailed')}
           action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
         />
       )}
       {!diagnostics && !error && (
         <Surface isPadded={false}>
-          <ListSkeleton rowCount={2} />
+          <ListSkeleton rowCount={2} avatarShape="none" />
         </Surface>
       )}
       <Surface isPadded={false}>

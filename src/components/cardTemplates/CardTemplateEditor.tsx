@@ -74,7 +74,7 @@ export function CardTemplateEditor({ editor }: CardTemplateEditorProps) {
       <SegmentedControl
         options={SECTIONS.map((value) => ({
           value,
-          label: `${t(`editor.sections.${value}`)} ${draft[value].length}`,
+          label: `${t(`editor.sections.${value}`)} · ${draft[value].length}`,
         }))}
         value={section}
         onChange={setSection}

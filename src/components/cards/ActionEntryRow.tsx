@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing, type TextTone } from '../../theme';
 import type { ActionEntry, ActionOutcome } from '../../utils/cards/actionEntries';
 import { useFormatter } from '../../utils/formatter';
-import { Button, Icon, Text, useIosAnnouncement, type IconName } from '../ui';
+import { Button, LineIcon, Text, useIosAnnouncement, type IconName } from '../ui';
 
 interface ActionEntryRowProps {
   entry: ActionEntry;
@@ -44,7 +44,7 @@ export function ActionEntryRow({ entry, nowMs, isAnnounced = false, onRetry }: A
   return (
     <View style={styles.row}>
       <View accessible style={styles.content}>
-        <Icon name={icon} tone={tone} />
+        <LineIcon name={icon} tone={tone} />
         <View style={styles.texts}>
           <Text variant="small">
             {`${title} · `}

@@ -13,7 +13,7 @@ import { Banner, BottomBar, EmptyState, ScreenScrollView, SegmentedControl, Text
 import { useCardActions } from '../../hooks/cards/useCardActions';
 import { useLiveness } from '../../hooks/cards/useLiveness';
 import { useNow } from '../../hooks/useNow';
-import { radii, spacing } from '../../theme';
+import { maxFontScales, radii, spacing } from '../../theme';
 import { isChartable } from '../../utils/cards/fields';
 import { useFormatter } from '../../utils/formatter';
 
@@ -42,7 +42,8 @@ export function CardDetail({ card }: CardDetailProps) {
   const isExplained = isInterrupted || liveness === 'waiting' || liveness === 'botRevoked';
   const subtitle = liveness === 'static' ? t('updated', { age }) : t(`liveness.${liveness}`);
   const fitsHeader =
-    card.title.length * HEADER_CHARACTER_WIDTH * fontScale <= windowWidth - HEADER_BUTTONS_WIDTH;
+    card.title.length * HEADER_CHARACTER_WIDTH * Math.min(fontScale, maxFontScales.fixed) <=
+    windowWidth - HEADER_BUTTONS_WIDTH;
   const hasHiddenActions =
     liveness !== 'botRevoked' && card.actions.length > 0 && actionsState.actions.length === 0;
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasErrorStatus } from '../../api/apiError';
 import { useCard } from '../../hooks/cards/useCard';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
 import { Banner, Skeleton, SkeletonGroup, Surface } from '../ui';
 import { RunSummaryCard } from '../workflows/RunSummaryCard';
@@ -27,13 +26,7 @@ export function CardMessage({ cardId, onLongPress }: CardMessageProps) {
   if (card) return <CompactCard key={card.id} card={card} onLongPress={onLongPress} />;
   if (error) {
     const action = { label: t('common:actions.retry'), onPress: () => void refetch() };
-    return (
-      <Banner
-        icon="speedometer-outline"
-        message={t('loadFailed', { reason: getErrorMessage(error) })}
-        action={action}
-      />
-    );
+    return <Banner icon="speedometer-outline" message={t('loadFailed')} action={action} />;
   }
   return (
     <Surface>

@@ -80,7 +80,12 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
         </ChartLabel>
       ))}
       {positionLimitLabels(limits).map(({ threshold, top }) => (
-        <ChartLabel key={threshold} tone="secondary" style={{ top, left: box.left + spacing.xxs }}>
+        <ChartLabel
+          key={threshold}
+          tone="secondary"
+          allowFontScaling={false}
+          style={{ top, left: box.left + spacing.xxs }}
+        >
           {t('chart.limit', { value: formatValue(threshold, { unit }) })}
         </ChartLabel>
       ))}

@@ -10,7 +10,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { opacities, spacing } from '../../theme';
 import { selectCompactFields } from '../../utils/cards/fields';
-import { isVideo } from '../../utils/localMedia';
 import { MediaTile } from '../media/MediaTile';
 import { Icon, Surface, Text } from '../ui';
 import { CardActionBar } from './CardActionBar';
@@ -35,13 +34,7 @@ export function CompactCard({ card, onLongPress }: CompactCardProps) {
 
   return (
     <Surface isPadded={false} testID="card">
-      {card.media && (
-        <MediaTile
-          media={card.media}
-          onLongPress={onLongPress}
-          style={[styles.media, isVideo(card.media) && styles.video]}
-        />
-      )}
+      {card.media && <MediaTile media={card.media} onLongPress={onLongPress} style={styles.media} />}
       <Pressable
         role="button"
         accessibilityHint={t('openHint')}
@@ -78,8 +71,6 @@ export function CompactCard({ card, onLongPress }: CompactCardProps) {
 
 const styles = StyleSheet.create({
   media: { aspectRatio: 16 / 9, borderRadius: 0 },
-  // A video has no preview image, so its tile is shorter.
-  video: { aspectRatio: 4 },
   content: { gap: spacing.md, padding: spacing.lg },
   pressed: { opacity: opacities.pressed },
   moreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -14,7 +14,8 @@ interface FieldGridProps {
 
 /** Fields in their compact layout. */
 export function FieldGrid({ fields, sparklines, staleAfterSeconds, getStaleAge }: FieldGridProps) {
-  const getCellStyle = useFieldCells();
+  // Three columns would leave the fourth field alone in its row.
+  const getCellStyle = useFieldCells(fields.length === 4 ? 2 : 3);
   if (fields.length === 0) return null;
 
   return (

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { hasErrorStatus } from '../../api/apiError';
 import type { CardField, HistoryRange } from '../../api/cards';
 import { useFieldSeries } from '../../hooks/cards/useFieldSeries';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { opacities, spacing } from '../../theme';
 import { CHART_HEIGHT } from '../../utils/cards/chartLayout';
 import { Button, Icon, Skeleton, SkeletonGroup, Text } from '../ui';
@@ -54,7 +53,7 @@ export function FieldHistoryChart({
     <View style={styles.notice}>
       <Icon name={isEmpty ? 'analytics-outline' : 'cloud-offline-outline'} size="lg" tone="tertiary" />
       <Text variant="small" tone="secondary" align="center">
-        {isEmpty ? t('chart.empty') : getErrorMessage(error)}
+        {t(isEmpty ? 'chart.empty' : 'chart.loadFailed')}
       </Text>
       {!isEmpty && <Button label={t('common:actions.retry')} variant="link" onPress={refetch} />}
     </View>

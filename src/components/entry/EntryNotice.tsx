@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon, statusIcons, Text, useIosAnnouncement } from '../ui';
+import { LineIcon, statusIcons, Text, useIosAnnouncement } from '../ui';
 
 interface EntryNoticeProps {
   tone: 'critical' | 'info';
@@ -15,7 +15,7 @@ export function EntryNotice({ tone, title, hint }: EntryNoticeProps) {
 
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, { backgroundColor: colors.tint[tone] }]}>
-      <Icon name={statusIcons[tone]} tone={tone} />
+      <LineIcon name={statusIcons[tone]} tone={tone} />
       <View style={styles.texts}>
         <Text variant="small" weight="semibold" tone={tone}>
           {title}

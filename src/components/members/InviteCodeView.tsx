@@ -4,7 +4,7 @@ import { Share, StyleSheet, View } from 'react-native';
 import type { IssuedCode } from '../../api/members';
 import { useSession } from '../../hooks/session/useSession';
 import { useOneTimeSecretGuard } from '../../hooks/useOneTimeSecretGuard';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import { AppScreen } from '../layout/AppScreen';
 import {
   Avatar,
@@ -79,7 +79,12 @@ export function InviteCodeView({ code, onDone }: InviteCodeViewProps) {
           <Divider />
           <View style={styles.detail}>
             <SectionLabel>{t('entry:fields.inviteCode')}</SectionLabel>
-            <Text variant="reading" selectable testID="invite-code">
+            <Text
+              variant="reading"
+              selectable
+              maxFontSizeMultiplier={maxFontScales.fixed}
+              testID="invite-code"
+            >
               {code.inviteCode}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNotificationSettings } from '../../hooks/push/useNotificationSettings';
-import { Button, SectionLabel, Surface, SwitchRow } from '../ui';
+import { Button, Section, Surface, SwitchRow } from '../ui';
 import { PushBanner } from './PushBanner';
 
 const TOGGLES = [
@@ -16,8 +16,7 @@ export function NotificationSettings() {
   const { settings, updateSettings, sendTestAlarm, isSendingTestAlarm } = useNotificationSettings();
 
   return (
-    <>
-      <SectionLabel>{t('settings.heading')}</SectionLabel>
+    <Section title={t('settings.heading')}>
       <PushBanner />
       <Surface isPadded={false}>
         <SwitchRow
@@ -46,6 +45,6 @@ export function NotificationSettings() {
         isBusy={isSendingTestAlarm}
         onPress={sendTestAlarm}
       />
-    </>
+    </Section>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getServerInfoQuery } from '../../api/profile';
 import { useSession } from '../../hooks/session/useSession';
 import { MISSING_VALUE } from '../../utils/numberFormatter';
-import { ListRow, SectionLabel, Surface } from '../ui';
+import { ListRow, Section, Surface } from '../ui';
 
 export function AboutSection() {
   const { t } = useTranslation('settings');
@@ -13,8 +13,7 @@ export function AboutSection() {
   const { data: serverInfo } = useQuery(getServerInfoQuery());
 
   return (
-    <>
-      <SectionLabel>{t('sections.about')}</SectionLabel>
+    <Section title={t('sections.about')}>
       <Surface isPadded={false}>
         <ListRow icon="globe-outline" title={t('about.server')} subtitle={serverAddress} hasDivider />
         <ListRow
@@ -29,6 +28,6 @@ export function AboutSection() {
           value={Constants.expoConfig?.version ?? MISSING_VALUE}
         />
       </Surface>
-    </>
+    </Section>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDeviceLanguage, LANGUAGES, type Language } from '../../i18n/languages';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
-import { ListRow, OptionSheet, SectionLabel, Surface } from '../ui';
+import { ListRow, OptionSheet, Section, Surface } from '../ui';
 
 /** Each in its own language, so that anyone finds theirs on a shared phone. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', de: 'Deutsch', es: 'Español' };
@@ -28,8 +28,7 @@ export function AppearanceSettings() {
   ];
 
   return (
-    <>
-      <SectionLabel>{t('sections.phone')}</SectionLabel>
+    <Section title={t('sections.phone')}>
       <Surface isPadded={false}>
         <ListRow
           icon="language-outline"
@@ -62,6 +61,6 @@ export function AppearanceSettings() {
         value={theme}
         onChange={(value) => updatePreferences({ theme: value })}
       />
-    </>
+    </Section>
   );
 }

@@ -63,7 +63,12 @@ export function Banner({
             onPress={() => action.onPress()}
             style={({ pressed }) => [styles.action, !isStrip && styles.cardAction, pressed && styles.pressed]}
           >
-            <Text variant="small" weight="semibold" tone={tone} align="center">
+            <Text
+              variant="small"
+              weight="semibold"
+              tone={tone === 'neutral' ? 'accent' : tone}
+              align="center"
+            >
               {action.label}
             </Text>
           </Pressable>

@@ -68,7 +68,7 @@ export function ListRow({
         ) : null}
       </View>
       {value ? (
-        <Text variant="small" tone="secondary" align="right" numberOfLines={2} style={styles.value}>
+        <Text variant="small" tone="secondary" align="right" numberOfLines={3} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -112,5 +112,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.raised },
   disabled: { opacity: opacities.disabled },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '50%' },
 }));

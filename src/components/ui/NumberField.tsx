@@ -43,7 +43,14 @@ function LargeField({ label, isLabelHidden, hint, error, style, unit, ...inputPr
           style={[inputStyle, styles.input, hasError && styles.inputWithError]}
         />
         {unit ? (
-          <Text variant="heading" weight="medium" tone="secondary" numberOfLines={2} style={styles.unit}>
+          <Text
+            variant="heading"
+            weight="medium"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.fixed}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         ) : null}

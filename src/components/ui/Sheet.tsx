@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, type R
 import { BackHandler, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { motion, sizes, spacing } from '../../theme';
+import { maxFontScales, motion, sizes, spacing } from '../../theme';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetLayer, useOpenSheetId } from './SheetLayer';
 import { Text } from './Text';
@@ -24,6 +24,8 @@ export interface SheetProps {
 }
 
 const ANIMATION_CONFIG = { duration: motion.standardMs };
+/** A longer title, such as one that holds a long name, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 40;
 
 export function Sheet({ isVisible, ...sheetProps }: SheetProps) {
   return isVisible ? <PresentedSheet {...sheetProps} /> : null;
@@ -110,7 +112,11 @@ function PresentedSheet({
         >
           {title ? (
             <View style={styles.header}>
-              <Text role="heading" variant="title">
+              <Text
+                role="heading"
+                variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+                maxFontSizeMultiplier={maxFontScales.fixed}
+              >
                 {title}
               </Text>
               {description ? (
@@ -128,6 +134,6 @@ function PresentedSheet({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   paddedContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

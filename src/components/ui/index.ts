@@ -43,6 +43,7 @@ export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScreenScrollView';
 export * from './SearchField';
+export * from './Section';
 export * from './SectionLabel';
 export * from './SegmentedControl';
 export * from './SelectField';

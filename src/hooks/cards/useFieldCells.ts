@@ -14,10 +14,12 @@ const CELL_BASES = {
 } as const;
 
 /** Returns the style of a field's cell in a wrapping row. Long values and large text take more of the row. */
-export function useFieldCells(): (field: CardField, isFullWidth?: boolean) => ViewStyle {
+export function useFieldCells(
+  maxColumnCount: 2 | 3 = 3,
+): (field: CardField, isFullWidth?: boolean) => ViewStyle {
   const { width, fontScale } = useWindowDimensions();
   const { formatValue } = useFormatter();
-  const bases = CELL_BASES[width >= sizes.maxContentWidth ? 'tablet' : 'phone'];
+  const bases = CELL_BASES[width >= sizes.maxContentWidth && maxColumnCount === 3 ? 'tablet' : 'phone'];
 
   return (field, isFullWidth = false) => {
     const textLength = formatValue(field.value, { decimalPlaces: field.decimalPlaces }).length;

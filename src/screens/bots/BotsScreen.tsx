@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BotList } from '../../components/bots/BotList';
 import { AppScreen } from '../../components/layout/AppScreen';
-import { BottomBar, Button, QueryBoundary } from '../../components/ui';
+import { BottomBar, Button, ListSkeleton, QueryBoundary } from '../../components/ui';
 import { useBots } from '../../hooks/bots/useBots';
 import { useCurrentEcosystem } from '../../hooks/session/useCurrentEcosystem';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -26,7 +26,7 @@ export function BotsScreen({ navigation }: ScreenProps<'Bots'>) {
         </BottomBar>
       }
     >
-      <QueryBoundary query={botsQuery}>
+      <QueryBoundary query={botsQuery} skeleton={<ListSkeleton avatarShape="square" />}>
         {(bots) => <BotList bots={bots} isAppOffline={isOffline} onOpen={openBot} />}
       </QueryBoundary>
     </AppScreen>

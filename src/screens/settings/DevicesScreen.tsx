@@ -5,11 +5,11 @@ import { getDeviceSessionsQuery, type DeviceSession } from '../../api/profile';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DeviceRow } from '../../components/settings/DeviceRow';
 import {
-  CardSkeleton,
   ListRow,
+  ListSkeleton,
   QueryBoundary,
   ScreenScrollView,
-  SectionLabel,
+  Section,
   Surface,
   Text,
 } from '../../components/ui';
@@ -21,17 +21,19 @@ function DeviceList({ sessions }: { sessions: readonly DeviceSession[] }) {
 
   return (
     <ScreenScrollView>
-      <SectionLabel>{t('sections.phone')}</SectionLabel>
-      <Surface isPadded={false}>{currentSession && <DeviceRow session={currentSession} />}</Surface>
-      <SectionLabel>{t('devices.others')}</SectionLabel>
-      <Surface isPadded={false}>
-        {otherSessions.length === 0 && (
-          <ListRow icon="checkmark-circle-outline" tone="secondary" title={t('devices.noOthers')} />
-        )}
-        {otherSessions.map((session, index) => (
-          <DeviceRow key={session.id} session={session} hasDivider={index < otherSessions.length - 1} />
-        ))}
-      </Surface>
+      <Section title={t('sections.phone')}>
+        <Surface isPadded={false}>{currentSession && <DeviceRow session={currentSession} />}</Surface>
+      </Section>
+      <Section title={t('devices.others')}>
+        <Surface isPadded={false}>
+          {otherSessions.length === 0 && (
+            <ListRow icon="checkmark-circle-outline" tone="secondary" title={t('devices.noOthers')} />
+          )}
+          {otherSessions.map((session, index) => (
+            <DeviceRow key={session.id} session={session} hasDivider={index < otherSessions.length - 1} />
+          ))}
+        </Surface>
+      </Section>
       <Text variant="small" tone="secondary">
         {t('devices.hint')}
       </Text>
@@ -45,7 +47,7 @@ export function DevicesScreen() {
 
   return (
     <AppScreen title={t('devices.title')}>
-      <QueryBoundary query={query} skeleton={<CardSkeleton cardCount={2} />}>
+      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} avatarShape="none" />}>
         {(sessions) => <DeviceList sessions={sessions} />}
       </QueryBoundary>
     </AppScreen>

@@ -8,7 +8,7 @@ import { NotificationSettings } from '../../components/push/NotificationSettings
 import { AboutSection } from '../../components/settings/AboutSection';
 import { AppearanceSettings } from '../../components/settings/AppearanceSettings';
 import { DisplayNameRow } from '../../components/settings/DisplayNameRow';
-import { BottomBar, Button, ListRow, ScreenScrollView, SectionLabel, Surface } from '../../components/ui';
+import { BottomBar, Button, ListRow, ScreenScrollView, Section, Surface } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/session/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -50,8 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <AppearanceSettings />
         <NotificationSettings />
         {user.isServerAdmin && (
-          <>
-            <SectionLabel>{t('sections.serverAdmin')}</SectionLabel>
+          <Section title={t('sections.serverAdmin')}>
             <Surface isPadded={false}>
               <ListRow
                 icon="lock-open-outline"
@@ -59,7 +58,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
                 onPress={() => navigation.navigate('ResetPassword')}
               />
             </Surface>
-          </>
+          </Section>
         )}
         <AboutSection />
       </ScreenScrollView>

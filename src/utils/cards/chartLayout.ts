@@ -20,15 +20,16 @@ export interface PlotBox {
   bottom: number;
 }
 
-/** The rounded value range that holds every point and threshold. */
+/** The rounded value range that holds every point and threshold. Whole values get whole bounds. */
 function getValueDomain(points: SeriesPoint[], thresholds: number[]): [number, number] {
-  const extent = getValueExtent([...points.flatMap(({ min, max }) => [min, max]), ...thresholds]);
+  const values = [...points.flatMap(({ min, max }) => [min, max]), ...thresholds];
+  const extent = getValueExtent(values);
   // The margin keeps lines off the axes, but does not extend a non-negative range below zero.
   const margin = (extent[1] - extent[0]) * VALUE_MARGIN_FRACTION;
   const paddedMin = extent[0] >= 0 ? Math.max(0, extent[0] - margin) : extent[0] - margin;
   const paddedMax = extent[1] + margin;
   const [min = paddedMin, max = paddedMax] = scaleLinear().domain([paddedMin, paddedMax]).nice(8).domain();
-  return [min, max];
+  return values.every(Number.isInteger) ? [Math.floor(min), Math.ceil(max)] : [min, max];
 }
 
 export type ChartLayout = ReturnType<typeof createChartLayout>;

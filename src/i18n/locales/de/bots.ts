@@ -19,7 +19,7 @@ export const bots: typeof english = {
   },
   form: {
     name: 'Name',
-    nameHint: 'So heißt die Maschine im Betrieb, etwa Presse-07.',
+    nameHint: 'So heißt die Maschine im Betrieb, etwa Presse\u00A07.',
     nameRequired: 'Geben Sie einen Namen ein.',
     description: 'Beschreibung',
     descriptionHint: 'Optional: was es ist und wo es steht.',
@@ -63,7 +63,7 @@ export const bots: typeof english = {
     title: 'Letzte Aktivität',
     hint: 'Neueste zuerst. Bei Ablehnungen steht der Fehler, den der Bot erhalten hat.',
     empty: 'Noch nichts angekommen. Falls der Bot läuft, prüfen Sie Serveradresse und Schlüssel.',
-    loadFailed: 'Aktivität nicht geladen: {{reason}}',
+    loadFailed: 'Die Aktivität konnte nicht geladen werden.',
     accepted: 'OK',
     refused: 'Abgelehnt',
     repetitions: '{{total}}-mal, zuletzt {{time}}',

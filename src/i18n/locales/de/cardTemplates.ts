@@ -2,7 +2,7 @@ import type { cardTemplates as english } from '../en/cardTemplates';
 
 export const cardTemplates: typeof english = {
   title: 'Kartenvorlage',
-  deleted: 'Diese Vorlage wurde gelöscht.',
+  deleted: 'Diese Vorlage wurde gelöscht',
   unit: 'Einheit',
   min: 'Minimum',
   max: 'Maximum',
@@ -17,7 +17,7 @@ export const cardTemplates: typeof english = {
     new: 'Neue Vorlage',
     notAttached: 'Noch kein Bot',
     emptyTitle: 'Noch keine Kartenvorlagen',
-    emptyMessage: 'Eine Vorlage gibt einer Maschine, die nur eine Zahl senden kann, Anzeigen und Alarme.',
+    emptyMessage: 'Mit einer Vorlage erhält auch eine Maschine, die nur Zahlen sendet, Anzeigen und Alarme.',
   },
   preview: {
     title: 'Vorschau mit Beispielwerten',
@@ -29,7 +29,7 @@ export const cardTemplates: typeof english = {
     affectedCards_one: 'Speichern ändert {{count}} Karte',
     affectedCards_other: 'Speichern ändert {{count}} Karten',
     name: 'Kartentitel',
-    nameExample: 'Hydraulikaggregat',
+    nameExample: 'z. B. Hydraulikaggregat',
     sections: {
       fields: 'Felder',
       actions: 'Aktionen',
@@ -38,7 +38,7 @@ export const cardTemplates: typeof english = {
       fields: 'Eine Karte hat höchstens {{max}} Felder.',
       actions: 'Eine Karte hat höchstens {{max}} Aktionen.',
     },
-    staleAfter: 'Werte werden grau nach',
+    staleAfter: 'Werte ausgrauen nach',
     staleAfterHint: 'Wählen Sie mehr als die Zeit zwischen zwei Messwerten.',
     actionsHint:
       'Eine Aktion ist eine Schaltfläche auf der Karte. Sie funktioniert mit einem Bot, der Befehle abholt.',
@@ -50,7 +50,7 @@ export const cardTemplates: typeof english = {
     edit: 'Feld bearbeiten',
     add: 'Feld hinzufügen',
     label: 'Bezeichnung',
-    labelExample: 'Öltemperatur',
+    labelExample: 'z. B. Öltemperatur',
     decimalPlaces: 'Dezimalen',
     automatic: 'Auto',
     displayType: 'Darstellung',
@@ -97,7 +97,7 @@ export const cardTemplates: typeof english = {
     edit: 'Aktion bearbeiten',
     add: 'Aktion hinzufügen',
     label: 'Text der Schaltfläche',
-    labelExample: 'Zähler zurücksetzen',
+    labelExample: 'z. B. Zähler zurücksetzen',
     minRole: 'Niedrigste erlaubte Rolle',
     input: 'Eingabe',
     inputTypes: {
@@ -123,7 +123,7 @@ export const cardTemplates: typeof english = {
     title: 'Einem Bot zuweisen',
     description: 'Die Karte erscheint im Chat des Bots, und ihre Grenzwerte gelten ab dem nächsten Messwert.',
     confirm: 'Zuweisen',
-    noBots: 'Es gibt keinen Bot ohne diese Karte.',
+    noBots: 'Kein weiterer Bot verfügbar.',
     registerBot: 'Neuer Bot',
   },
   request: {
@@ -133,10 +133,10 @@ export const cardTemplates: typeof english = {
     openCard: 'Karte öffnen',
   },
   detach: {
-    title: 'Von {{botName}} lösen?',
+    title: 'Zuweisung an {{botName}} aufheben?',
     description:
       'Die Karte behält Werte und Verlauf. Sie verliert Grenzwerte und Aktionen, und die Alarme dieser Grenzwerte gelten als behoben.',
-    confirm: 'Vorlage lösen',
+    confirm: 'Zuweisung aufheben',
   },
   delete: {
     title: '{{name}} löschen?',
@@ -162,6 +162,6 @@ export const cardTemplates: typeof english = {
     card_template_key_taken:
       'Eine Vorlage mit diesem Titel wurde gerade erstellt. Speichern Sie erneut, um Ihre zusätzlich anzulegen.',
     card_template_conflict:
-      'Dieser Bot hat eine gleichnamige Karte aus einer anderen Vorlage. Lösen Sie diese zuerst.',
+      'Dieser Bot hat eine gleichnamige Karte aus einer anderen Vorlage. Heben Sie zuerst deren Zuweisung auf.',
   },
 };

@@ -2,9 +2,9 @@ import type { cards as english } from '../en/cards';
 
 export const cards: typeof english = {
   title: 'Karte',
-  empty: 'Diese Karte zeigt noch nichts an.',
+  empty: 'Diese Karte zeigt noch nichts an',
   unavailable: 'Diese Karte ist für Sie nicht verfügbar.',
-  loadFailed: 'Die Karte konnte nicht geladen werden. {{reason}}',
+  loadFailed: 'Die Karte konnte nicht geladen werden.',
   openHint: 'Öffnet alle Werte und ihren Verlauf',
   moreFields_one: '{{count}} weiterer Wert',
   moreFields_other: '{{count}} weitere Werte',
@@ -43,6 +43,7 @@ export const cards: typeof english = {
     now: 'jetzt',
     summary: 'Diagramm mit Werten von {{min}} bis {{max}}',
     empty: 'Keine Messwerte in diesem Zeitraum',
+    loadFailed: 'Das Diagramm konnte nicht geladen werden.',
     show: 'Zeigt das Diagramm',
     hide: 'Blendet das Diagramm aus',
   },

@@ -3,7 +3,7 @@ import type { members as english } from '../en/members';
 export const members: typeof english = {
   list: {
     title: 'Mitglieder',
-    search: 'Name, ID oder Profil suchen',
+    search: 'Mitglieder suchen',
     you: '{{name}} (Sie)',
     filters: {
       unreachable: 'Nicht erreichbar · {{total}}',
@@ -162,7 +162,7 @@ export const members: typeof english = {
       card_template_updated: 'Kartenvorlage {{name}} geändert',
       card_template_deleted: 'Kartenvorlage {{name}} gelöscht',
       card_template_attached: 'Kartenvorlage {{name}} dem Bot {{botName}} zugewiesen',
-      card_template_detached: 'Kartenvorlage {{name}} von {{botName}} gelöst',
+      card_template_detached: 'Zuweisung der Kartenvorlage {{name}} an {{botName}} aufgehoben',
     },
   },
   errors: {

@@ -59,7 +59,7 @@ export const bots = {
     title: 'Recent activity',
     hint: 'Newest first. A refusal shows the error that the bot received.',
     empty: 'Nothing has arrived yet. If the bot is running, check its server address and its secret.',
-    loadFailed: 'Could not load the activity: {{reason}}',
+    loadFailed: 'Could not load the activity.',
     accepted: 'OK',
     refused: 'Refused',
     repetitions: '{{total}} times, most recently {{time}}',

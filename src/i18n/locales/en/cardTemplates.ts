@@ -1,6 +1,6 @@
 export const cardTemplates = {
   title: 'Card template',
-  deleted: 'This template was deleted.',
+  deleted: 'This template was deleted',
   unit: 'Unit',
   min: 'Minimum',
   max: 'Maximum',
@@ -27,7 +27,7 @@ export const cardTemplates = {
     affectedCards_one: 'Saving will change {{count}} card',
     affectedCards_other: 'Saving will change {{count}} cards',
     name: 'Card title',
-    nameExample: 'Hydraulic unit',
+    nameExample: 'e.g. Hydraulic unit',
     sections: {
       fields: 'Fields',
       actions: 'Actions',
@@ -47,7 +47,7 @@ export const cardTemplates = {
     edit: 'Edit field',
     add: 'Add field',
     label: 'Label',
-    labelExample: 'Oil temperature',
+    labelExample: 'e.g. Oil temperature',
     decimalPlaces: 'Decimals',
     automatic: 'Auto',
     displayType: 'Show as',
@@ -94,7 +94,7 @@ export const cardTemplates = {
     edit: 'Edit action',
     add: 'Add action',
     label: 'Button text',
-    labelExample: 'Reset counter',
+    labelExample: 'e.g. Reset counter',
     minRole: 'Lowest role that may run it',
     input: 'Input',
     inputTypes: {

@@ -1,8 +1,8 @@
 export const cards = {
   title: 'Card',
-  empty: 'This card has nothing to show yet.',
+  empty: 'This card has nothing to show yet',
   unavailable: 'This card is not available to you.',
-  loadFailed: 'The card could not be loaded. {{reason}}',
+  loadFailed: 'The card could not be loaded.',
   openHint: 'Opens all values and their history',
   moreFields_one: '{{count}} more value',
   moreFields_other: '{{count}} more values',
@@ -40,6 +40,7 @@ export const cards = {
     now: 'now',
     summary: 'Chart with values from {{min}} to {{max}}',
     empty: 'No readings in this period',
+    loadFailed: 'The chart could not be loaded.',
     show: 'Shows the chart',
     hide: 'Hides the chart',
   },

@@ -1,7 +1,7 @@
 export const members = {
   list: {
     title: 'Members',
-    search: 'Search name, user ID or profile',
+    search: 'Search members',
     you: '{{name}} (you)',
     filters: {
       unreachable: 'Not reachable · {{total}}',
@@ -15,7 +15,7 @@ export const members = {
     showAll: 'Show everyone',
     alone: 'Only you so far',
     aloneHint: 'Invite the people who work here.',
-    statusesFailed: 'Could not check whose phones alarms reach.',
+    statusesFailed: 'Could not check who is reachable.',
     serverWithoutPush:
       'This server sends no notifications. Alarms reach members only while their app is open.',
   },

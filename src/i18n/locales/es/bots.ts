@@ -61,7 +61,7 @@ export const bots: typeof english = {
     title: 'Actividad reciente',
     hint: 'Lo más reciente primero. Un rechazo muestra el error que recibió el bot.',
     empty: 'Aún no ha llegado nada. Si el bot está en marcha, revise la dirección del servidor y la clave.',
-    loadFailed: 'No se pudo cargar la actividad: {{reason}}',
+    loadFailed: 'No se pudo cargar la actividad.',
     accepted: 'OK',
     refused: 'Rechazo',
     repetitions: '{{total}} veces, la última: {{time}}',

@@ -2,7 +2,7 @@ import type { cardTemplates as english } from '../en/cardTemplates';
 
 export const cardTemplates: typeof english = {
   title: 'Plantilla de tarjeta',
-  deleted: 'Esta plantilla se ha eliminado.',
+  deleted: 'Esta plantilla se ha eliminado',
   unit: 'Unidad',
   min: 'Mínimo',
   max: 'Máximo',
@@ -29,7 +29,7 @@ export const cardTemplates: typeof english = {
     affectedCards_one: 'Al guardar cambia {{count}} tarjeta',
     affectedCards_other: 'Al guardar cambian {{count}} tarjetas',
     name: 'Título de la tarjeta',
-    nameExample: 'Grupo hidráulico',
+    nameExample: 'p. ej., Grupo hidráulico',
     sections: {
       fields: 'Campos',
       actions: 'Acciones',
@@ -49,7 +49,7 @@ export const cardTemplates: typeof english = {
     edit: 'Editar campo',
     add: 'Añadir campo',
     label: 'Etiqueta',
-    labelExample: 'Temperatura del aceite',
+    labelExample: 'p. ej., Temperatura del aceite',
     decimalPlaces: 'Decimales',
     automatic: 'Auto',
     displayType: 'Mostrar como',
@@ -96,7 +96,7 @@ export const cardTemplates: typeof english = {
     edit: 'Editar acción',
     add: 'Añadir acción',
     label: 'Texto del botón',
-    labelExample: 'Reiniciar contador',
+    labelExample: 'p. ej., Reiniciar contador',
     minRole: 'Rol mínimo para ejecutarla',
     input: 'Entrada',
     inputTypes: {

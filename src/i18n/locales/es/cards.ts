@@ -2,9 +2,9 @@ import type { cards as english } from '../en/cards';
 
 export const cards: typeof english = {
   title: 'Tarjeta',
-  empty: 'Esta tarjeta aún no muestra nada.',
+  empty: 'Esta tarjeta aún no muestra nada',
   unavailable: 'Esta tarjeta no está disponible para usted.',
-  loadFailed: 'No se pudo cargar la tarjeta. {{reason}}',
+  loadFailed: 'No se pudo cargar la tarjeta.',
   openHint: 'Abre todos los valores y su historial',
   moreFields_one: '{{count}} valor más',
   moreFields_other: '{{count}} valores más',
@@ -43,6 +43,7 @@ export const cards: typeof english = {
     now: 'ahora',
     summary: 'Gráfico con valores de {{min}} a {{max}}',
     empty: 'No hay lecturas en este periodo',
+    loadFailed: 'No se pudo cargar el gráfico.',
     show: 'Muestra el gráfico',
     hide: 'Oculta el gráfico',
   },

@@ -3,7 +3,7 @@ import type { members as english } from '../en/members';
 export const members: typeof english = {
   list: {
     title: 'Miembros',
-    search: 'Buscar nombre, ID o perfil',
+    search: 'Buscar miembros',
     you: '{{name}} (usted)',
     filters: {
       unreachable: 'No localizables · {{total}}',
