@@ -7,6 +7,7 @@ import { runInBackground } from '../../services/reportError';
 import { updateDraft } from '../../stores/draftStore';
 import { removeAttachment, type DraftLocation } from '../../sync/chat/draftAttachments';
 import { createThemedStyles, maxFontScales, sizes, spacing, typography } from '../../theme';
+import type { LocalMedia } from '../../utils/localMedia';
 import { Banner, IconButton } from '../ui';
 import { useFieldStyles } from '../ui/useFieldStyles';
 import { AttachButton } from './AttachButton';
@@ -47,6 +48,10 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
     if (draft.quote && draft.quote !== restoredQuoteRef.current) inputRef.current?.focus();
   }, [draft.quote]);
 
+  function handleRemoveAttachment(media: LocalMedia) {
+    runInBackground(removeAttachment(draftKey, media), 'Deleting an attachment');
+  }
+
   return (
     <View style={styles.composer}>
       <SuggestionList
@@ -69,10 +74,7 @@ export function Composer({ location, placeholder, ...options }: ComposerProps) {
           />
         </View>
       )}
-      <DraftAttachments
-        attachments={draft.attachments}
-        onRemove={(media) => runInBackground(removeAttachment(draftKey, media), 'Deleting an attachment')}
-      />
+      <DraftAttachments attachments={draft.attachments} onRemove={handleRemoveAttachment} />
       <View style={styles.pill}>
         <AttachButton location={location} />
         <TextInput
