@@ -17,7 +17,7 @@ const WRITE_DELAY_MS = 500;
 const MAX_PERSISTED_PAGE_COUNT = 2;
 // Android cannot read an entry above about 2 MB, and a character takes up to 3 bytes.
 const STORAGE_LIMITS = { maxEntryLength: 600_000, maxTotalLength: 4_000_000 };
-/** In characters. It leaves room for the query's key and state. */
+/** In characters. The remainder is for the query's key and state. */
 const MAX_LIST_LENGTH = STORAGE_LIMITS.maxEntryLength - 1_000;
 
 const infiniteDataSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });

@@ -107,7 +107,7 @@ test('opening an alarm from its banner closes the sheet that would cover it', as
   await screen.findByText('Deutsch');
   server.emit('alarm:new', createAlarm({ severity: 'warning' }));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open' }));
+  fireEvent.press(await screen.findByText('View'));
 
   await screen.findByText('Warning · Active');
   await waitFor(() => expect(screen.queryByText('Deutsch')).toBeNull());

@@ -1,6 +1,6 @@
 import { InfiniteQueryObserver, queryOptions } from '@tanstack/react-query';
 
-import { loadNextPage } from '../../src/api/pagination';
+import { createNextPageLoader } from '../../src/api/pagination';
 import { queryClient } from '../../src/api/queryClient';
 import { updateCachedData } from '../../src/sync/cacheUpdates';
 import { acceptRevision, removeByRevision, upsertByRevision } from '../../src/sync/revisions';
@@ -87,11 +87,13 @@ test('the next page loads after a running refetch instead of cancelling it', asy
     initialPageParam: 1,
     getNextPageParam: (_page, pages) => pages.length + 1,
   });
+  const unsubscribe = observer.subscribe(() => {});
   await observer.refetch();
   revision = 2;
   void observer.refetch();
 
-  await loadNextPage(observer.getCurrentResult());
+  await createNextPageLoader(observer.getCurrentResult())();
 
   expect(observer.getCurrentResult().data?.pages).toEqual(['page 1 at revision 2', 'page 2 at revision 2']);
+  unsubscribe();
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import {
   CodeBlock,
@@ -127,4 +127,53 @@ test.each([
   fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+describe("Android's back button", () => {
+  let listeners: (() => boolean | null | undefined)[];
+  let restoreMocks: () => void;
+  const pressBack = () => act(async () => listeners.at(-1)?.());
+
+  beforeEach(() => {
+    listeners = [];
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+      listeners.push(listener);
+      return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
+    });
+    restoreMocks = () => {
+      platform.restore();
+      addListener.mockRestore();
+    };
+  });
+
+  afterEach(() => restoreMocks());
+
+  test('closes only the topmost sheet, also after the lower one has changed', async () => {
+    const [closeLower, closeUpper] = [jest.fn(), jest.fn()];
+    const createSheets = (isLowerDismissible: boolean) => (
+      <>
+        {createConfirmSheet({ onClose: closeLower, isDismissible: isLowerDismissible })}
+        {createConfirmSheet({ onClose: closeUpper, title: 'Upper' })}
+      </>
+    );
+    renderUi(createSheets(false));
+    await screen.findByText('Upper');
+    screen.rerender(createSheets(true));
+
+    await pressBack();
+
+    await waitFor(() => expect(closeUpper).toHaveBeenCalledTimes(1));
+    expect(closeLower).not.toHaveBeenCalled();
+  });
+
+  test('leaves neither a sheet with typed text nor its screen', async () => {
+    renderUi(createConfirmSheet({ isDismissible: false }));
+    await screen.findByText('Revoke bot?');
+
+    const isHandled = await pressBack();
+
+    expect(isHandled).toBe(true);
+    expect(screen.getByText('Revoke bot?')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { listRunDrafts } from '../../src/stores/runDraftStore';
 import { createStep } from '../../src/utils/workflows/steps';
@@ -138,4 +139,14 @@ test('a run that is cancelled while it is open shows its record', async () => {
 
   expect(await screen.findByText(/^Lena Brandt · /)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+});
+
+test('a screen reader announces the label of the next step', async () => {
+  await renderRun({ steps: [READING_STEP, CHECKLIST_STEP] });
+  typeReading('5');
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await pressButton('Next');
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Inspect the cooler'));
 });

@@ -14,7 +14,7 @@ import { AlarmStatusLine } from './AlarmStatusLine';
 
 /** A longer value is set smaller, to stay on one line with its unit. */
 const MAX_LARGE_VALUE_LENGTH = 9;
-/** With less room for the asset and the title, the value moves below them. */
+/** With less width for the asset and the title, the value moves below them. */
 const MIN_NAMES_WIDTH = 120;
 
 interface AlarmCardProps {

@@ -17,7 +17,7 @@ import { AlarmFill, getFillTextTone, hasGradientFill } from './AlarmFill';
 const MAX_TITLE_ASSET_LENGTH = 16;
 const MAX_DISPLAY_VALUE_LENGTH = 4;
 const MAX_TITLE_VALUE_LENGTH = 7;
-/** With less room for the asset and the title, the value moves below them. */
+/** With less width for the asset and the title, the value moves below them. */
 const MIN_NAMES_WIDTH = 160;
 
 function getValueVariant(value: string): TextVariant {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AlarmHistoryFilter } from '../../api/alarms';
-import { loadNextPage } from '../../api/pagination';
+import { createNextPageLoader } from '../../api/pagination';
 import { useAlarmHistory } from '../../hooks/alarms/useAlarmLists';
 import { CardSkeleton, EmptyState, NextPageFooter, QueryBoundary } from '../ui';
 import { AlarmHistoryFilters } from './AlarmHistoryFilters';
@@ -39,7 +39,7 @@ export function AlarmHistory() {
           <AlarmList
             alarms={alarms}
             emptyState={emptyState}
-            onEndReached={() => loadNextPage(query)}
+            onEndReached={createNextPageLoader(query)}
             ListFooterComponent={
               <NextPageFooter
                 query={query}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { loadNextPage } from '../../api/pagination';
+import { createNextPageLoader } from '../../api/pagination';
 import { useOpenConversation } from '../../hooks/conversations/useOpenConversation';
 import { useSearch, type SearchRow } from '../../hooks/conversations/useSearch';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -87,7 +87,7 @@ export function SearchResults({ typedText }: { typedText: string }) {
       getItemType={(row) => row.type}
       renderItem={renderRow}
 
-      onEndReached={() => loadNextPage(results)}
+      onEndReached={createNextPageLoader(results)}
       ListFooterComponent={renderFooter()}
     />
   );

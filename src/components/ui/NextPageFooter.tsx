@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { loadNextPage } from '../../api/pagination';
+import { createNextPageLoader } from '../../api/pagination';
 import { spacing } from '../../theme';
 import { Banner } from './Banner';
 
@@ -16,13 +16,14 @@ interface NextPageFooterProps {
 /** The footer of a paged list: `skeleton` while a page is left, or a retry after that page failed to load. */
 export function NextPageFooter({ query, skeleton, errorMessage }: NextPageFooterProps) {
   const { t } = useTranslation();
+  const loadNextPage = createNextPageLoader(query);
 
   if (!query.hasNextPage) return null;
   if (!query.isFetchNextPageError || query.isFetching) return skeleton;
   return (
     <Banner
       message={errorMessage}
-      action={{ label: t('actions.retry'), onPress: () => void loadNextPage(query) }}
+      action={{ label: t('actions.retry'), onPress: () => void loadNextPage() }}
       style={styles.error}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { loadNextPage } from '../../api/pagination';
+import { createNextPageLoader } from '../../api/pagination';
 import { useFinishedRuns } from '../../hooks/workflows/useRunLists';
 import { CardSkeleton, EmptyState, NextPageFooter, QueryBoundary } from '../ui';
 import { RunList } from './RunList';
@@ -24,7 +24,7 @@ export function FinishedRuns() {
         <RunList
           runs={runs}
           emptyState={emptyState}
-          onEndReached={() => loadNextPage(query)}
+          onEndReached={createNextPageLoader(query)}
           ListFooterComponent={
             <NextPageFooter
               query={query}

@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { workflowLimits, type Step } from '../../api/workflowTemplates';
 import type { StepEditor } from '../../hooks/workflows/stepEditor';
@@ -20,6 +20,12 @@ export function StepView({ step, stepCount, editor }: StepViewProps) {
   const [isCommentOpen, setIsCommentOpen] = useState(false);
   const answer = editor.answers[step.id] ?? EMPTY_ANSWER;
   const needsComment = isOutOfRange(step, answer);
+  const title = step.label || t('editor.untitled');
+
+  // A screen reader's focus stays on the Next button when the step changes.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <>
@@ -32,7 +38,7 @@ export function StepView({ step, stepCount, editor }: StepViewProps) {
           })}
         </SectionLabel>
         <Text role="heading" variant="title">
-          {step.label || t('editor.untitled')}
+          {title}
         </Text>
         {step.description && <Text tone="secondary">{step.description}</Text>}
       </View>

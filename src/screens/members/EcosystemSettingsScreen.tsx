@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { loadNextPage } from '../../api/pagination';
+import { createNextPageLoader } from '../../api/pagination';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { AuditEntryRow } from '../../components/members/AuditEntryRow';
 import { AutoEscalationRow } from '../../components/members/AutoEscalationRow';
@@ -46,7 +46,7 @@ export function EcosystemSettingsScreen() {
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <AuditEntryRow entry={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => loadNextPage(log)}
+        onEndReached={createNextPageLoader(log)}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryBoundary query={log} skeleton={<ListSkeleton avatarShape="none" />}>
