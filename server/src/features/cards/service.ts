@@ -9,7 +9,6 @@ import { lockConversation } from '../messages/queries.js';
 import { assertNotArchived } from '../messages/write-once.js';
 import type { Reading } from './field-states.js';
 import { recordReadings } from './readings.js';
-import type { Card } from './schemas.js';
 import { type CardDefinition, type StoredCard, updateCardDefinition } from './write-queries.js';
 
 export function getTemplateDefinition(template: CardTemplateRow): CardDefinition {
