@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     columnGap: spacing.md,
     rowGap: spacing.sm,
     paddingVertical: LINE_PADDING,

@@ -35,13 +35,17 @@ export function AlarmDetailScreen({ route, navigation }: ScreenProps<'AlarmDetai
           onOpenMenu={() => setOpenSheet('menu')}
         />
       }
-      footer={<AlarmActionBar alarm={alarm} onOpenSheet={setOpenSheet} />}
+      footer={
+        <>
+          <CriticalAlarmStrip isOnScreen={({ id }) => id === alarm.id} />
+          <AlarmActionBar alarm={alarm} onOpenSheet={setOpenSheet} />
+        </>
+      }
       edges={['bottom']}
       hidesAlarmStrip
       testID="alarm-detail"
     >
       <AlarmDetailContent alarm={alarm} detailQuery={detailQuery} />
-      <CriticalAlarmStrip isOnScreen={({ id }) => id === alarm.id} />
       {openSheet === 'menu' && <AlarmMenu alarm={alarm} onClose={closeSheet} onOpenSheet={setOpenSheet} />}
       {openSheet && openSheet !== 'menu' && (
         <AlarmActionSheet alarmId={alarm.id} kind={openSheet} onClose={closeSheet} />
