@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { listRunDrafts } from '../../src/stores/runDraftStore';
@@ -23,6 +23,12 @@ test('a run of one instruction finishes without a review', async () => {
   await pressButton('Finish');
 
   await waitFor(() => expect(server.getRequests('POST /runs/:id/complete')).toHaveLength(1));
+});
+
+test('Next is in the bar that moves up with the keyboard', async () => {
+  await renderRun();
+
+  expect(within(screen.getByTestId('keyboard-sticky-bar')).getByText('Next')).toBeOnTheScreen();
 });
 
 test('a reading outside its range blocks Next until it has a non-blank comment', async () => {

@@ -16,7 +16,11 @@ export function BottomBar({ hasBorder = true, children }: BottomBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.bar, hasBorder && styles.border]}>
+    <KeyboardStickyView
+      testID="keyboard-sticky-bar"
+      offset={{ opened: insets.bottom }}
+      style={[styles.bar, hasBorder && styles.border]}
+    >
       <View style={styles.content}>{children}</View>
     </KeyboardStickyView>
   );
