@@ -28,13 +28,17 @@ export async function runPress(
   const device = await startPressDevice(model);
   const configPath = path.join(dataDirectory, 'press-07.yaml');
   const config = createPressConfig(serverUrl, device.port, oilCheckTemplateId);
+  if (lastRunTime === 0) {
+    // History that arrives before the connector's card would be refused, and show in the bot's activity.
+    const fields = config.tags.map(({ key, label }) => ({ key, label, value: null }));
+    await client.postCard({ ...config.card, fields });
+  }
   // JSON is valid YAML.
   await writeFile(configPath, JSON.stringify(config, null, 2));
   const connector = fork(path.join(repositoryDirectory, 'connector/src/main.ts'), ['run', configPath], {
     env: { ...process.env, SHIFTWIRE_BOT_SECRET: secret, LOG_LEVEL: 'warn' },
   });
 
-  // The server refuses the history until the connector has posted the card.
   const backfill = () => backfillHistory(client, PRESS_CARD_KEY, model.getValues, lastRunTime);
   await retryUntilAborted(backfill, { signal, onFailure: () => {} });
 
