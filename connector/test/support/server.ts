@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { createDatabase, dropDatabase, getDatabaseUrl, runQuery } from '../../../dev/scripts/database.js';
+import { waitForUrl } from '../../../dev/scripts/processes.js';
 import { createTemporaryDirectory } from './config.js';
 import { findFreePort, startProcess } from './processes.js';
 
@@ -29,7 +30,9 @@ export async function startPlant() {
       cwd: SERVER_DIRECTORY,
       env,
     });
-    await expect.poll(async () => (await fetch(`${url}/health/ready`)).ok).toBe(true);
+    await waitForUrl(`${url}/health/ready`, serverProcess.child).catch((cause) => {
+      throw new Error(`The server did not start:\n${serverProcess.lines.join('\n')}`, { cause });
+    });
   }
 
   async function sendRequest(method, route, body) {
