@@ -1,6 +1,7 @@
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import { addMilliseconds } from 'date-fns';
 
+import { isOwnMessage } from '../utils/chat/isOwnMessage';
 import {
   applyMessages,
   EPOCH,
@@ -105,15 +106,26 @@ export function getTimelineQuery(scope: TimelineScope) {
   });
 }
 
+/** The user's own messages can follow the read mark, but are not unread. */
+async function fetchFirstUnreadMessage(scope: TimelineScope, unreadAfter: string, userId: string) {
+  let after: string | null = unreadAfter;
+  while (after !== null) {
+    const page = await fetchTimelinePage(scope, { after });
+    const unreadMessage = page.items.find((message) => !isOwnMessage(message, userId));
+    if (unreadMessage) return unreadMessage;
+    after = page.newerCursor;
+  }
+  return undefined;
+}
+
 /**
- * If the first message after `unreadAfter` is older than the newest range, loads a range around it and returns
- * its ID, which is that range's `anchorId`.
+ * If the first unread message is older than the newest range, loads a range around it and returns its ID,
+ * which is that range's `anchorId`.
  */
-export async function loadFirstUnreadRange(scope: TimelineScope, unreadAfter: string) {
+export async function loadFirstUnreadRange(scope: TimelineScope, unreadAfter: string, userId: string) {
   if (!startsAfter(await queryClient.fetchQuery(getTimelineQuery(scope)), unreadAfter)) return undefined;
 
-  const { items } = await fetchTimelinePage(scope, { after: unreadAfter, limit: 1 });
-  const anchorId = items[0]?.id;
+  const anchorId = (await fetchFirstUnreadMessage(scope, unreadAfter, userId))?.id;
   await queryClient.fetchQuery(getTimelineQuery({ ...scope, anchorId }));
   return anchorId;
 }

@@ -6,7 +6,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import * as textSegments from '../../src/utils/chat/textSegments';
 import { changeAppState, server } from '../support';
 import { getPostedRequests, LIST_ROUTE, renderChat, sendText, stubListLayout } from './chatSteps';
-import { createMessage, createMessages, FROM_BOT, getMessageTime } from './messageFactories';
+import { createMessage, createMessages, FROM_BOT, FROM_USER, getMessageTime } from './messageFactories';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -122,6 +122,17 @@ test('a chat opens at its first unread message, also when that is older than the
   expect(await screen.findByText('New messages')).toBeOnTheScreen();
   expect(screen.getByText('Message 201')).toBeOnTheScreen();
   expect(getReadMarks()).not.toContain(getMessageTime(500));
+});
+
+test("the user's own messages after the read mark are skipped to reach the first unread one", async () => {
+  const ownMessages = createMessages(120).map((message) => ({ ...message, ...FROM_USER }));
+
+  await renderChat({
+    messages: [...ownMessages, createMessage(121)],
+    conversation: { lastReadAt: getMessageTime(0), unreadCount: 1 },
+  });
+
+  expect(await screen.findByText('Message 121')).toBeOnTheScreen();
 });
 
 test('jumping from the first unread message to the latest marks the chat as read', async () => {

@@ -6,6 +6,7 @@ import { showErrorToast } from '../../components/ui';
 import { runInBackground } from '../../services/reportError';
 import { isOffline } from '../../stores/connectionStore';
 import type { TimelineScope } from '../../utils/chat/timeline';
+import { useCurrentUser } from '../session/useSession';
 
 /** Where a stream should scroll. Each request is a new object, also for the same message. */
 export interface StreamFocus {
@@ -31,12 +32,13 @@ export function useStreamFocus(scope: TimelineScope, unreadAfter: string | null,
     initialMessageId ? getMessageFocus(scope, initialMessageId) : { isFirstUnread: unreadAfter !== null },
   );
   const [isLookupDone, setIsLookupDone] = useState(isOffline);
+  const { id: userId } = useCurrentUser();
   const { anchorId } = focus;
   const isLocatingUnread = focus.isFirstUnread === true && !isLookupDone;
 
   useEffect(() => {
     if (!isLocatingUnread || unreadAfter === null) return;
-    const lookup = loadFirstUnreadRange(scope, unreadAfter)
+    const lookup = loadFirstUnreadRange(scope, unreadAfter, userId)
       .then((unreadId) =>
         setFocus((current) =>
           unreadId && current.isFirstUnread ? { isFirstUnread: true, anchorId: unreadId } : current,
@@ -44,7 +46,7 @@ export function useStreamFocus(scope: TimelineScope, unreadAfter: string | null,
       )
       .finally(() => setIsLookupDone(true));
     runInBackground(lookup, 'Loading the first unread message');
-  }, [isLocatingUnread, scope, unreadAfter]);
+  }, [isLocatingUnread, scope, unreadAfter, userId]);
 
   const showMessage = useCallback(
     (messageId: string) => {
