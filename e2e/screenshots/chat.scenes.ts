@@ -9,7 +9,7 @@ import {
   postMessage,
   sendText,
 } from '../chat-steps';
-import { captureScreen, createPlant, t, test } from '../support';
+import { captureScreen, createPlant, enterEcosystem, signIn, t, test } from '../support';
 
 const PRESS_CARD = {
   key: 'press',
@@ -159,7 +159,17 @@ test('chat: a video', async ({ openDevice }) => {
   await captureScreen(page, 'chat/video-player');
 });
 
-test('chat: loading, error and unread history', async ({ openDevice }) => {
+test('chat: loading', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  const { page, delayRequests } = await openDevice();
+  await delayRequests('GET /conversations/:id/messages');
+  await signIn(page, operator);
+  await enterEcosystem(page, 'Line 3');
+  await openChat(page, bot.name);
+  await captureScreen(page, 'chat/loading');
+});
+
+test('chat: error and unread history', async ({ openDevice }) => {
   const { operator, supervisor, bot } = await createPlant();
   const device = await openDevice(operator);
   const { page } = device;
@@ -170,8 +180,6 @@ test('chat: loading, error and unread history', async ({ openDevice }) => {
       await operator.api.post(`/conversations/${bot.conversationId}/read`, { lastReadAt: createdAt });
   }
   await openChat(page, bot.name);
-  await captureScreen(page, 'chat/loading');
-
   const retryButton = page.getByRole('button', { name: t('common:actions.retry') });
   await retryButton.waitFor();
   await captureScreen(page, 'chat/error');

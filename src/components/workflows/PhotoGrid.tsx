@@ -20,7 +20,7 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
   if (photos.length === 0) return null;
 
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, onRemove && styles.largeGrid]}>
       {photos.map((photo, index) => (
         <View key={index} style={onRemove ? styles.largeCell : styles.smallCell}>
           <MediaTile media={photo.media} gallery={gallery} style={styles.tile} />
@@ -42,6 +42,7 @@ export function PhotoGrid({ photos, onRemove }: PhotoGridProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  largeGrid: { justifyContent: 'space-between' },
   largeCell: { width: '48.5%' },
   smallCell: { width: THUMBNAIL_SIZE },
   tile: { width: '100%', aspectRatio: 1 },

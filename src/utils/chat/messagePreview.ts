@@ -17,7 +17,10 @@ type QuotableMessage = Pick<
 type PreviewContent = Pick<Quote, 'senderType' | 'excerpt'> & { attachment?: { mime: string } | null };
 
 function truncateText(text: string): string {
-  return [...text].slice(0, MAX_EXCERPT_LENGTH).join('');
+  const codePoints = [...text];
+  return codePoints.length > MAX_EXCERPT_LENGTH
+    ? `${codePoints.slice(0, MAX_EXCERPT_LENGTH).join('')}…`
+    : text;
 }
 
 export function createQuote(message: QuotableMessage): Quote {
