@@ -1,7 +1,7 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 
 import { pushTargetSchema, type PushTarget } from '../api/push';
+import { closeAllSheets } from '../components/ui';
 import type { NotificationTap } from '../services/push';
 import { getServices } from '../services/services';
 import { getSession } from '../stores/sessionStore';
@@ -35,17 +35,15 @@ function acceptTap({ id, data }: NotificationTap): PushTarget | undefined {
 
 /** Opens what a tapped notification is about. */
 export function PushNavigation() {
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
-
   useEffect(() => {
     const { push } = getServices();
     push.setForegroundFilter(shouldAlertInForeground);
     return push.addTapListener((tap) => {
       const target = acceptTap(tap);
       if (!target) return;
-      dismissSheets();
+      closeAllSheets();
       navigateInEcosystem(target.ecosystemId, () => openTarget(target));
     });
-  }, [dismissSheets]);
+  }, []);
   return null;
 }

@@ -44,7 +44,7 @@ function PresentedSheet({
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
-  const sheetId = useOpenSheetId();
+  const sheetId = useOpenSheetId(onClose);
   const { scrollViewRef, contentRef } = useFocusedInputScroll();
 
   // In a layout effect `dismiss` precedes the portal's cleanup, which skips a sheet that has not opened yet.
@@ -60,7 +60,7 @@ function PresentedSheet({
   }, []);
 
   const handleBackPress = useEffectEvent(() => {
-    if (isDismissible) modalRef.current?.dismiss();
+    if (isDismissible) onClose();
     return true;
   });
 

@@ -1,23 +1,35 @@
-import { useEffect, useId, type Ref } from 'react';
+import { useEffect, useEffectEvent, useId, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
+interface OpenSheet {
+  id: string;
+  onClose: () => void;
+}
+
 /** The topmost sheet is last. */
-const useOpenSheetStore = create<{ sheetIds: string[] }>(() => ({ sheetIds: [] }));
+const useOpenSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
 /** Lists a sheet as open while the caller is mounted, and returns its ID. */
-export function useOpenSheetId(): string {
-  const sheetId = useId();
+export function useOpenSheetId(onClose: () => void): string {
+  const id = useId();
+  const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
-    useOpenSheetStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    const sheet = { id, onClose: () => handleClose() };
+    useOpenSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
     return () =>
-      useOpenSheetStore.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
-  }, [sheetId]);
+      useOpenSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
+  }, [id]);
 
-  return sheetId;
+  return id;
+}
+
+/** Call it before navigating from outside a screen: an open sheet would cover the new screen. */
+export function closeAllSheets(): void {
+  useOpenSheetStore.getState().sheets.forEach(({ onClose }) => onClose());
 }
 
 interface SheetLayerProps extends ViewProps {
@@ -29,7 +41,7 @@ interface SheetLayerProps extends ViewProps {
 /** Hides its content from VoiceOver and TalkBack while a sheet covers it. Both ignore `aria-modal` on a View. */
 export function SheetLayer({ sheetId, ...viewProps }: SheetLayerProps) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const isHidden = useOpenSheetStore(({ sheetIds }) => isScreenReaderEnabled && sheetIds.at(-1) !== sheetId);
+  const isHidden = useOpenSheetStore(({ sheets }) => isScreenReaderEnabled && sheets.at(-1)?.id !== sheetId);
 
   return (
     <View

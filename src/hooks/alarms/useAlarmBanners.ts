@@ -1,9 +1,8 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../api/alarms';
-import { showToast } from '../../components/ui';
+import { closeAllSheets, showToast } from '../../components/ui';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAlarmArrivalStore } from '../../stores/alarmArrivalStore';
 import { playHaptic } from '../../utils/haptics';
@@ -20,19 +19,17 @@ function isAlarmOnScreen(alarm: Alarm, selectedEcosystemId: string | undefined):
   return name === 'AlarmDetail' && 'alarmId' in params && params.alarmId === alarm.id;
 }
 
+function openFromBanner(alarm: Alarm): void {
+  closeAllSheets();
+  openAlarm(alarm);
+}
+
 /** Shows a banner for a warning or info alarm if the user's toggle for that severity is on. */
 export function useAlarmBanners(): void {
   const { t } = useTranslation(['alarms', 'common']);
   const { getSummary } = useAlarmTexts();
   const { notificationSettings } = useCurrentUser();
   const ecosystem = useOptionalEcosystem();
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
-
-  // A sheet lies above every screen, so it would cover the alarm.
-  function openFromBanner(alarm: Alarm) {
-    dismissSheets();
-    openAlarm(alarm);
-  }
 
   const showBanner = useEffectEvent((alarm: Alarm) => {
     const { severity } = alarm;
