@@ -1,7 +1,22 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
-import { createThemedStyles, opacities, sizes, spacing, type FontWeight, type TextTone } from '../../theme';
+import {
+  createThemedStyles,
+  maxFontScales,
+  opacities,
+  sizes,
+  spacing,
+  type FontWeight,
+  type TextTone,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -52,13 +67,17 @@ export function ListRow({
   const rowStyle = [styles.row, hasDivider && styles.divider, style];
   // The subtitle keeps its contrast, because it says why the row is disabled.
   const disabledStyle = isDisabled && styles.disabled;
+  // A locked switch still applies, so only its track is dimmed.
+  const titleStyle = rowProps.role !== 'switch' && disabledStyle;
+  // Large text leaves no room for `value` beside the title.
+  const isValueStacked = useWindowDimensions().fontScale > maxFontScales.fixed;
 
   const content = (
     <>
-      {icon && <Icon name={icon} tone={tone ?? 'secondary'} style={disabledStyle} />}
+      {icon && <Icon name={icon} tone={tone ?? 'secondary'} style={titleStyle} />}
       {leading}
       <View style={styles.texts}>
-        <Text tone={tone} weight={titleWeight} numberOfLines={3} style={disabledStyle}>
+        <Text tone={tone} weight={titleWeight} numberOfLines={3} style={titleStyle}>
           {title}
         </Text>
         {subtitle ? (
@@ -66,8 +85,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isValueStacked ? (
+          <Text variant="small" tone="secondary">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text variant="small" tone="secondary" align="right" numberOfLines={3} style={styles.value}>
           {value}
         </Text>
@@ -112,5 +136,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.raised },
   disabled: { opacity: opacities.disabled },
   texts: { flex: 1 },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '40%' },
 }));
