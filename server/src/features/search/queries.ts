@@ -99,7 +99,7 @@ export function searchRecentMessages(database: Queryable, request: SearchRequest
  */
 export async function searchAllMessages(database: Queryable, request: SearchRequest) {
   // Otherwise each lookup of a partition would scan all keys that recent inserts left pending.
-  await database.execute(`select gin_clean_pending_list('messages_search_keys_index')`);
+  await database.execute('select merge_pending_search_keys()');
 
   const idsSql = `
     with recursive scopes as materialized (${SELECT_SCOPES}),
