@@ -15,6 +15,7 @@ import { es } from 'date-fns/locale/es';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../i18n/languages';
+import { UNIT_SEPARATOR } from './numberFormatter';
 
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 export type Timestamp = string | number | Date;
@@ -84,7 +85,7 @@ export function createTimeFormatter(language: Language, t: TFunction<'ui'>) {
   /** "2 s", "18 min", "3 h" or "12 days". */
   function formatDuration(durationMs: number): string {
     const { value, unit } = getDurationParts(durationMs);
-    return `${value} ${unit}`;
+    return value + UNIT_SEPARATOR + unit;
   }
 
   /** The duration since `time`: "18 min". */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { Mention } from '../../src/api/messages';
 import { getCommandParameters } from '../../src/utils/chat/getCommandParameters';
+import { createQuote } from '../../src/utils/chat/messagePreview';
 import {
   addressCommandTo,
   addressesBot,
@@ -114,3 +115,13 @@ test.each([
 ])('the usage %p of /set has the parameters %p', (usage, expectedParameters) => {
   expect(getCommandParameters({ name: 'set', usage })).toBe(expectedParameters);
 });
+
+test.each([
+  [160, 'a'.repeat(160)],
+  [161, `${'a'.repeat(160)}…`],
+])(
+  'the excerpt of %d characters ends in an ellipsis only when it is truncated',
+  (length, expectedExcerpt) => {
+    expect(createQuote({ body: 'a'.repeat(length), attachments: [] }).excerpt).toBe(expectedExcerpt);
+  },
+);

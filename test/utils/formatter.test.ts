@@ -51,21 +51,21 @@ test.each([
 });
 
 test.each([
-  [-500, '0 s'],
-  [59_999, '59 s'],
-  [60_000, '1 min'],
-  [10_800_000, '3 h'],
-  [86_400_000, '1 day'],
-  [1_036_800_000, '12 days'],
+  [-500, '0\u00A0s'],
+  [59_999, '59\u00A0s'],
+  [60_000, '1\u00A0min'],
+  [10_800_000, '3\u00A0h'],
+  [86_400_000, '1\u00A0day'],
+  [1_036_800_000, '12\u00A0days'],
 ])('a duration of %d ms is "%s"', (durationMs, expectedText) => {
   expect(getFormatter('en').formatDuration(durationMs)).toBe(expectedText);
 });
 
 test.each([
-  ['2027-01-10T14:42:00', 'en', '18 min ago'],
+  ['2027-01-10T14:42:00', 'en', '18\u00A0min ago'],
   ['2027-01-10T15:00:05', 'en', 'just now'],
-  ['2026-12-29T15:00:00', 'de', 'vor 12 Tagen'],
-  ['2027-01-10T12:00:00', 'es', 'hace 3 h'],
+  ['2026-12-29T15:00:00', 'de', 'vor 12\u00A0Tagen'],
+  ['2027-01-10T12:00:00', 'es', 'hace 3\u00A0h'],
 ])('the relative time of %s in %s is "%s"', (time, language, expectedText) => {
   expect(getFormatter(language).formatAgo(time, NOW)).toBe(expectedText);
 });
