@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { pushTargetSchema, type PushTarget } from '../api/push';
-import { closeAllSheets } from '../components/ui';
+import { dismissSheets } from '../components/ui';
 import type { NotificationTap } from '../services/push';
 import { getServices } from '../services/services';
 import { getSession } from '../stores/sessionStore';
@@ -41,7 +41,7 @@ export function PushNavigation() {
     return push.addTapListener((tap) => {
       const target = acceptTap(tap);
       if (!target) return;
-      closeAllSheets();
+      dismissSheets();
       navigateInEcosystem(target.ecosystemId, () => openTarget(target));
     });
   }, []);

@@ -5,6 +5,7 @@ import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import {
   CodeBlock,
   ConfirmSheet,
+  dismissSheets,
   hideToast,
   ReorderableList,
   SelectField,
@@ -48,6 +49,16 @@ test('a sheet that its owner hides leaves the screen without calling onClose', a
   screen.rerender(createConfirmSheet({ onClose, isVisible: false }));
 
   await waitFor(() => expect(screen.queryByText('Revoke bot?')).not.toBeOnTheScreen());
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('navigation from outside a screen keeps a sheet that holds typed text', async () => {
+  const onClose = jest.fn();
+  renderUi(createConfirmSheet({ onClose, isDismissible: false }));
+  await screen.findByText('Revoke bot?');
+
+  dismissSheets();
+
   expect(onClose).not.toHaveBeenCalled();
 });
 

@@ -44,7 +44,9 @@ function PresentedSheet({
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
-  const sheetId = useOpenSheetId(onClose);
+  const sheetId = useOpenSheetId(() => {
+    if (isDismissible) onClose();
+  });
   const { scrollViewRef, contentRef } = useFocusedInputScroll();
 
   // In a layout effect `dismiss` precedes the portal's cleanup, which skips a sheet that has not opened yet.

@@ -6,19 +6,19 @@ import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 interface OpenSheet {
   id: string;
-  onClose: () => void;
+  onDismissRequest: () => void;
 }
 
 /** The topmost sheet is last. */
 const useOpenSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
 /** Lists a sheet as open while the caller is mounted, and returns its ID. */
-export function useOpenSheetId(onClose: () => void): string {
+export function useOpenSheetId(onDismissRequest: () => void): string {
   const id = useId();
-  const handleClose = useEffectEvent(onClose);
+  const handleDismissRequest = useEffectEvent(onDismissRequest);
 
   useEffect(() => {
-    const sheet = { id, onClose: () => handleClose() };
+    const sheet = { id, onDismissRequest: () => handleDismissRequest() };
     useOpenSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
     return () =>
       useOpenSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
@@ -27,9 +27,12 @@ export function useOpenSheetId(onClose: () => void): string {
   return id;
 }
 
-/** Call it before navigating from outside a screen: an open sheet would cover the new screen. */
-export function closeAllSheets(): void {
-  useOpenSheetStore.getState().sheets.forEach(({ onClose }) => onClose());
+/**
+ * Call it before navigating from outside a screen: an open sheet would cover the new screen. A sheet that is
+ * not dismissible stays, so that its typed text is not lost.
+ */
+export function dismissSheets(): void {
+  useOpenSheetStore.getState().sheets.forEach(({ onDismissRequest }) => onDismissRequest());
 }
 
 interface SheetLayerProps extends ViewProps {

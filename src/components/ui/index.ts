@@ -61,5 +61,5 @@ export * from './TextField';
 export * from './UiProviders';
 export * from './useIosAnnouncement';
 export * from './Wordmark';
-export { closeAllSheets } from './SheetLayer';
+export { dismissSheets } from './SheetLayer';
 export { hideToast, showErrorToast, showToast } from './toast';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Alarm } from '../../api/alarms';
-import { closeAllSheets, showToast } from '../../components/ui';
+import { dismissSheets, showToast } from '../../components/ui';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAlarmArrivalStore } from '../../stores/alarmArrivalStore';
 import { playHaptic } from '../../utils/haptics';
@@ -20,7 +20,7 @@ function isAlarmOnScreen(alarm: Alarm, selectedEcosystemId: string | undefined):
 }
 
 function openFromBanner(alarm: Alarm): void {
-  closeAllSheets();
+  dismissSheets();
   openAlarm(alarm);
 }
 
