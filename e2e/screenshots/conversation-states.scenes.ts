@@ -67,7 +67,10 @@ test('conversations: pinned posts and an offline thread', async ({ openDevice })
   await cancelSheet(page);
 
   await goOffline();
-  await page.getByText(t('navigation:connection.offlineSince', { time: '' })).last().waitFor();
+  await page
+    .getByText(t('navigation:connection.offlineSince', { time: '' }))
+    .last()
+    .waitFor();
   await captureScreen(page, 'conversations/topic-long-offline');
   await page.getByTestId('message-list').getByText(PINNED_POSTS[1]).click();
   await page.getByText(t('chat:stream.loadFailed')).waitFor();
