@@ -26,7 +26,9 @@ export function BotOverview(props: BotOverviewProps) {
   const { t } = useTranslation(['bots', 'common']);
   const { formatDateTime } = useFormatter();
   const [openSheet, setOpenSheet] = useState<'activity' | 'chats' | 'commands' | null>(null);
-  const { data: diagnostics, error, refetch } = diagnosticsQuery;
+  const { data: diagnostics, error, errorUpdateCount, refetch } = diagnosticsQuery;
+  // Each poll resets `error` while there is no data, which would bring the skeleton back.
+  const hasFailed = errorUpdateCount > 0;
   const isActive = bot.status === 'active';
   const closeSheet = () => setOpenSheet(null);
 
@@ -53,13 +55,13 @@ export function BotOverview(props: BotOverviewProps) {
       {diagnostics && (isActive || diagnostics.activities.length > 0) && (
         <RecentBotActivity activities={diagnostics.activities} onOpen={() => setOpenSheet('activity')} />
       )}
-      {!diagnostics && error && (
+      {!diagnostics && hasFailed && (
         <Banner
           message={t('activity.loadFailed')}
           action={{ label: t('common:actions.retry'), onPress: () => void refetch() }}
         />
       )}
-      {!diagnostics && !error && (
+      {!diagnostics && !hasFailed && (
         <Surface isPadded={false}>
           <ListSkeleton rowCount={2} avatarShape="none" />
         </Surface>
