@@ -154,6 +154,19 @@ test('the strip opens a critical alarm of another ecosystem', async ({ openDevic
   await expect(page.getByTestId('alarm-detail').getByText('Raised by Booth 1')).toBeVisible();
 });
 
+test('a toast appears below the critical alarm strip', async ({ openDevice }) => {
+  const { operator, bot } = await createPlant();
+  await bot.api.post('/bot/alarms', OIL_ALARM);
+  const { page } = await openDevice(operator);
+  await openTab(page, 'Chats');
+  const stripBox = await getButton(page, /^Critical alarm:/).boundingBox();
+
+  await bot.api.post('/bot/alarms', { severity: 'warning', asset: 'Infeed', title: 'Guard open' });
+
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  expect(toastBox!.y).toBeGreaterThanOrEqual(stripBox!.y + stripBox!.height);
+});
+
 test('500 open alarms mount only the rows near the screen', async ({ openDevice }) => {
   const { operator, addBot } = await createPlant();
   // Five bots, because one may post 100 alarms a second.

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ComponentProps, type ReactNode } from 'react';
 
 import { Screen, ScreenHeader, type HeaderAction } from '../ui';
+import { AlarmStripLayout } from './AlarmStripLayout';
 import { ConnectionStrip } from './ConnectionStrip';
 
 /** Holds the critical-alarm strip, which the navigator supplies while an ecosystem is selected. */
@@ -51,11 +52,10 @@ export function AppScreen({
   const alarmStrip = useContext(AlarmStripContext);
 
   const header = (
-    <>
+    <AlarmStripLayout alarmStrip={!hidesAlarmStrip && alarmStrip}>
       {'header' in headerProps ? headerProps.header : <StandardHeader {...headerProps} />}
       <ConnectionStrip offlineMessage={offlineMessage} />
-      {!hidesAlarmStrip && alarmStrip}
-    </>
+    </AlarmStripLayout>
   );
 
   return (

@@ -18,7 +18,7 @@ const EXITING = FadeOut.duration(motion.fastMs);
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, minTop } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -32,10 +32,11 @@ export function ToastHost() {
 
   return (
     <Animated.View
+      testID="toast"
       entering={ENTERING}
       exiting={EXITING}
       pointerEvents={action ? 'box-none' : 'none'}
-      style={[styles.host, { top: insets.top + spacing.xs }]}
+      style={[styles.host, { top: Math.max(insets.top, minTop) + spacing.xs }]}
     >
       <View role="alert" style={styles.toast}>
         {tone !== 'neutral' && <Icon name={statusIcons[tone]} tone={tone} />}

@@ -62,4 +62,4 @@ export * from './UiProviders';
 export * from './useIosAnnouncement';
 export * from './Wordmark';
 export { dismissSheets } from './SheetLayer';
-export { hideToast, showErrorToast, showToast } from './toast';
+export { hideToast, setToastMinTop, showErrorToast, showToast } from './toast';

@@ -13,7 +13,13 @@ export interface Toast extends ToastOptions {
   message: string;
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The smallest distance between the top of the window and a toast. */
+  minTop: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, minTop: 0 }));
 
 /** Shows `message` over every screen and sheet, replacing the current toast. Callable outside React. */
 export function showToast(message: string, options: ToastOptions = {}): void {
@@ -23,6 +29,11 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), { tone: 'critical' });
+}
+
+/** Keeps toasts out of the top `minTop` points of the window. */
+export function setToastMinTop(minTop: number): void {
+  useToastStore.setState({ minTop });
 }
 
 export function hideToast(): void {
