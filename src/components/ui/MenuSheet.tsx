@@ -15,6 +15,8 @@ export interface MenuItem {
 
 interface MenuSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'title' | 'description'> {
   items: readonly MenuItem[];
+  /** Defaults to "Cancel". */
+  closeLabel?: string;
 }
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {

@@ -14,7 +14,7 @@ import { RunSteps } from './RunSteps';
 
 /** The assignee of an open run gets its steps; everyone else gets its record. */
 export function RunView({ run }: { run: Run }) {
-  const { t } = useTranslation('workflows');
+  const { t } = useTranslation(['workflows', 'common']);
   const navigation = useAppNavigation();
   const { canAnswer, isWaitingToSync } = useRunProgress(run);
   const canManage = useHasRole('supervisor') && isRunOpen(run) && !isWaitingToSync;
@@ -49,6 +49,7 @@ export function RunView({ run }: { run: Run }) {
           { ...reassign, icon: 'person-outline' },
           { ...cancel, icon: 'close-circle-outline', isDestructive: true },
         ]}
+        closeLabel={t('common:actions.close')}
         onClose={() => setSheet(null)}
       />
       {sheet === 'cancel' && <CancelRunSheet runId={run.id} onClose={() => setSheet(null)} />}
