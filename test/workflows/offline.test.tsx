@@ -110,6 +110,18 @@ test('a refused photo reopens its step instead of completing the run', async () 
   expect(server.getRequests('POST /runs/:id/complete')).toEqual([]);
 });
 
+test('a photo over the daily upload limit shows the reason until it has uploaded', async () => {
+  await renderRun({ steps: [PHOTO_STEP] });
+  server.handle('POST /media', new ErrorResponse(429, 'upload_limit_reached'));
+  await takePhotos(1);
+  await screen.findByText(/reached your daily limit/);
+
+  server.handle('POST /media', { id: 'media-1' });
+
+  expect(await screen.findByText('Answers saved')).toBeOnTheScreen();
+  expect(screen.queryByText(/reached your daily limit/)).toBeNull();
+});
+
 test('a photo that the server has deleted is uploaded again', async () => {
   const { updateRun } = await renderRun({ steps: [PHOTO_STEP] });
   server.handle('PATCH /runs/:id', ({ body }) =>

@@ -11,13 +11,14 @@ import { Banner, IconCaption } from '../ui';
 
 /** Shows whether the user's answers are on the server or stored only on this phone. */
 export function SyncStatus({ run }: { run: Run }) {
-  const { t } = useTranslation(['workflows', 'common']);
+  const { t } = useTranslation(['workflows', 'chat', 'common']);
   const { draft, canAnswer, isWaitingToSync } = useRunProgress(run);
   if (!draft) return null;
 
   const answers = Object.values(draft.answers);
   const isSynced = answers.every((answer) => answer.isSynced);
-  const uploadCount = answers.flatMap(({ photos }) => photos).filter(needsUpload).length;
+  const pendingPhotos = answers.flatMap(({ photos }) => photos).filter(needsUpload);
+  const uploadCount = pendingPhotos.length;
 
   if (draft.error) {
     const reason = getErrorMessage(restoreApiError(draft.error));
@@ -29,6 +30,9 @@ export function SyncStatus({ run }: { run: Run }) {
         action={{ label: t('common:actions.retry'), onPress: retrySync }}
       />
     );
+  }
+  if (pendingPhotos.some(({ isOverUploadLimit }) => isOverUploadLimit)) {
+    return <Banner tone="warning" message={t('chat:errors.upload_limit_reached')} />;
   }
   if (isWaitingToSync) {
     const uploads = uploadCount > 0 ? ` ${t('sync.uploading', { count: uploadCount })}` : '';

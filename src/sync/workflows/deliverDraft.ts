@@ -36,6 +36,9 @@ async function uploadPhoto({ runId, ecosystemId }: RunDraft, media: LocalMedia):
     const { id } = await uploadMedia(ecosystemId, media);
     await updatePhoto(runId, media, { mediaId: id });
   } catch (error) {
+    // This wait can last for hours, so the run shows its reason.
+    if (hasErrorCode(error, 'upload_limit_reached'))
+      await updatePhoto(runId, media, { isOverUploadLimit: true });
     if (!isRefusal(error) || !REFUSED_FILE_CODES.includes(error.code)) throw error;
     // The run reopens at the photo's step, so that it is never completed with a photo missing.
     await updateRunDraft(runId, ({ answers, needsCompletion }) => ({

@@ -9,6 +9,8 @@ export interface StepPhoto {
   mediaId: string | null;
   /** True if the server refused the file, or the phone's copy is gone. */
   isRefused: boolean;
+  /** True once the daily upload limit has delayed this photo's upload. */
+  isOverUploadLimit?: boolean;
 }
 
 /** The content of a step's inputs. */
