@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getBotDiagnosticsQuery } from '../../src/api/bots';
+import { queryClient } from '../../src/api/queryClient';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createConversation } from '../conversations/conversationFactories';
 import { EMPTY_MESSAGE_PAGE } from '../chat/messageFactories';
@@ -59,6 +61,19 @@ test('activity that failed to load can be loaded again', async () => {
   await pressText('Try again');
 
   expect(await screen.findByText('Came online')).toBeOnTheScreen();
+});
+
+test('a load failure stays on screen while the next request is pending', async () => {
+  await renderBotDetail(new ErrorResponse(409, 'conflict'));
+  await screen.findByText(/Could not load the activity/);
+  const { queryKey } = getBotDiagnosticsQuery('bot-1');
+  server.handle('GET /bots/:id/diagnostics', () => new Promise(() => {}));
+  const requestCount = server.getRequests('GET /bots/:id/diagnostics').length;
+
+  void queryClient.refetchQueries({ queryKey });
+
+  await waitFor(() => expect(server.getRequests('GET /bots/:id/diagnostics')).toHaveLength(requestCount + 1));
+  expect(screen.getByText(/Could not load the activity/)).toBeOnTheScreen();
 });
 
 test.each([

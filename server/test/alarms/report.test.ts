@@ -98,6 +98,16 @@ test('the export keeps formulas as text and negative values as numbers', async (
   expect(row).toContain(`"Critical","Press-07","'=SUM(A1)","'@""high"", hot",,-18.5,`);
 });
 
+test("the export has an alarm's peak value and its threshold, not the last ones", async () => {
+  const { postAlarm, getCsvLines } = await createReportFixture();
+  await postAlarm({ severity: 'critical', value: 92, threshold: 80 });
+  await postAlarm({ severity: 'warning', value: 77, threshold: 76 });
+
+  const [, row] = await getCsvLines();
+
+  expect(row).toContain(',92,80,');
+});
+
 test.each([0, 500, 501])('an export of %i alarms has one header and a row for each', async (alarmCount) => {
   const { ecosystemId, bot, getCsvLines } = await createReportFixture();
   await testServer.context.database.execute(
