@@ -88,6 +88,27 @@ test('spikes within one request leave one resolved alarm', async () => {
   expect(await listAlarms('history')).toMatchObject([{ value: 95 }]);
 });
 
+test.each([
+  { requests: [[82, 99, 85]], value: 85 },
+  { requests: [[82], [99, 85]], value: 85 },
+  { requests: [[95, 79], [99], [78]], value: 78 },
+])('the requests $requests keep their worst reading as the peak', async ({ requests, value }) => {
+  const { postReadings, listAlarms } = await createRuleFixture({ ...CRITICAL_ABOVE_80, deadband: 5 });
+
+  for (const values of requests) await postReadings(values.map((value) => ({ key: 'oil', value })));
+
+  expect(await listAlarms()).toMatchObject([{ value, peakValue: 99 }]);
+});
+
+test('a request that resolves an alarm keeps its worst reading as the peak', async () => {
+  const { postOil, postReadings, listAlarms } = await createRuleFixture(CRITICAL_ABOVE_80);
+  await postOil(82);
+
+  await postReadings([99, 60].map((value) => ({ key: 'oil', value })));
+
+  expect(await listAlarms('history')).toMatchObject([{ peakValue: 99 }]);
+});
+
 test('a boolean counts as 0 or 1', async () => {
   const alarmRules = [{ direction: 'below', threshold: 1, severity: 'warning' }];
   const { postReadings, listAlarms } = await createCardFixture([{ label: 'Guard closed', alarmRules }]);
@@ -106,6 +127,17 @@ test('a delayed rule raises when its delay has passed, without a further reading
   await waitForDueJobs();
 
   expect(await listAlarms()).toMatchObject([{ value: 92 }]);
+});
+
+test('a delayed warning that activates during a critical alarm leaves the alarm as it is', async () => {
+  const delayedWarning = { ...WARNING_ABOVE_70, delaySeconds: 30 };
+  const { postOil, listAlarms } = await createRuleFixture(delayedWarning, CRITICAL_ABOVE_80);
+  await postOil(92);
+
+  advanceTime(30 * SECOND_MS);
+  await waitForDueJobs();
+
+  expect(await listAlarms()).toMatchObject([{ severity: 'critical', occurrenceCount: 1 }]);
 });
 
 test.each([

@@ -9,33 +9,40 @@ export interface OpenRuleAlarm {
   value: number | null;
 }
 
-export interface RuleActivation {
+/** A rule that is active, and the value of its field at that time. */
+export interface RuleViolation {
   rule: AlarmRule;
   value: number | null;
 }
 
-/** A field's state after a request, with the rules that became active during it. */
+/** A field's state after a request, with the violations during it, in request order. */
 export interface FieldOutcome {
   field: FieldDefinition;
   state: FieldState;
-  activations: RuleActivation[];
+  violations: RuleViolation[];
 }
 
 /** `updateValue` changes only the value of an open alarm. */
 export type AlarmChange =
-  | ({ type: 'raise' | 'updateValue'; code: string; field: FieldDefinition } & RuleActivation)
+  | ({ type: 'raise' | 'updateValue'; code: string; field: FieldDefinition } & RuleViolation)
   | { type: 'resolve'; code: string };
 
 export function getRuleAlarmCode(cardKey: string, fieldKey: string, direction: RuleDirection): string {
   return `rule:${cardKey}:${fieldKey}:${direction}`;
 }
 
-export function listActivations(field: FieldDefinition, before: FieldState, after: FieldState) {
-  const isActiveIn = ({ ruleStates }: FieldState, rule: AlarmRule) =>
-    ruleStates.some((state) => state.isActive && isSameRule(rule, state));
-  return field.alarmRules
-    .filter((rule) => isActiveIn(after, rule) && !isActiveIn(before, rule))
-    .map((rule): RuleActivation => ({ rule, value: getValidNumber(after.value, after.reportedStatus) }));
+function isRuleActive({ ruleStates }: FieldState, rule: AlarmRule): boolean {
+  return ruleStates.some((state) => state.isActive && isSameRule(rule, state));
+}
+
+function listViolations(field: FieldDefinition, state: FieldState): RuleViolation[] {
+  const value = getValidNumber(state.value, state.reportedStatus);
+  if (value === null) return [];
+  return field.alarmRules.filter((rule) => isRuleActive(state, rule)).map((rule) => ({ rule, value }));
+}
+
+export function listNewViolations(field: FieldDefinition, before: FieldState, after: FieldState) {
+  return listViolations(field, after).filter(({ rule }) => !isRuleActive(before, rule));
 }
 
 /** Applies one field's readings in request order. `closedDirections` are those without an open alarm. */
@@ -49,41 +56,49 @@ export function applyFieldReadings(
     ...initialState,
     ruleStates: closedDirections.reduce(rearmRules, initialState.ruleStates),
   };
-  const activations: RuleActivation[] = [];
+  const violations: RuleViolation[] = [];
   let state: FieldState = rearmedState;
   for (const reading of readings) {
     const nextState = applyReading(field, state, reading);
-    activations.push(...listActivations(field, state, nextState));
+    if (nextState !== state) violations.push(...listViolations(field, nextState));
     state = nextState;
   }
-  return { field, state: state === rearmedState ? initialState : state, activations };
+  return { field, state: state === rearmedState ? initialState : state, violations };
+}
+
+/** Returns the most severe violation and, among equals, the one whose value is farthest in `direction`. */
+function findPeak(violations: RuleViolation[], direction: RuleDirection): RuleViolation | undefined {
+  const sign = direction === 'above' ? 1 : -1;
+  return violations.toSorted(
+    (first, second) =>
+      getSeverityRank(second.rule.severity) - getSeverityRank(first.rule.severity) ||
+      sign * (Number(second.value) - Number(first.value)),
+  )[0];
 }
 
 function planDirection(
-  { field, state, activations }: FieldOutcome,
+  { field, state, violations: fieldViolations }: FieldOutcome,
   direction: RuleDirection,
   code: string,
   openAlarm: OpenRuleAlarm | undefined,
 ): AlarmChange[] {
+  const violations = fieldViolations.filter(({ rule }) => rule.direction === direction);
+  if (!openAlarm && violations.length === 0) return [];
+
   const activeRule = findActiveRule(field.alarmRules, state.ruleStates, direction);
-  const value = getValidNumber(state.value, state.reportedStatus) ?? openAlarm?.value ?? null;
-  const [peak] = activations
-    .filter(({ rule }) => rule.direction === direction)
-    .sort((first, second) => getSeverityRank(second.rule.severity) - getSeverityRank(first.rule.severity));
-  if (!openAlarm && !peak) return [];
+  const finalValue =
+    getValidNumber(state.value, state.reportedStatus) ?? violations.at(-1)?.value ?? openAlarm?.value ?? null;
+  const finalViolation = activeRule && { rule: activeRule, value: finalValue };
+  const peak = findPeak(finalViolation ? [...violations, finalViolation] : violations, direction);
 
   const changes: AlarmChange[] = [];
-  const finalRank = Math.max(getSeverityRank(openAlarm?.severity), getSeverityRank(activeRule?.severity));
-  if (peak && getSeverityRank(peak.rule.severity) > finalRank) {
-    changes.push({ type: 'raise', code, field, ...peak });
+  let alarm = openAlarm;
+  for (const { rule, value } of [peak, finalViolation].filter((violation) => violation !== undefined)) {
+    if (alarm?.severity !== rule.severity) changes.push({ type: 'raise', code, field, rule, value });
+    else if (alarm.value !== value) changes.push({ type: 'updateValue', code, field, rule, value });
+    alarm = { code, severity: rule.severity, value };
   }
-  if (!activeRule) return [...changes, { type: 'resolve', code }];
-
-  const finalState = { code, field, rule: activeRule, value };
-  if (changes.length > 0 || openAlarm?.severity !== activeRule.severity) {
-    return [...changes, { type: 'raise', ...finalState }];
-  }
-  return openAlarm.value === value ? [] : [{ type: 'updateValue', ...finalState }];
+  return activeRule ? changes : [...changes, { type: 'resolve', code }];
 }
 
 /**

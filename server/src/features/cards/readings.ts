@@ -10,7 +10,7 @@ import {
   applyFieldReadings,
   type FieldOutcome,
   getRuleAlarmCode,
-  listActivations,
+  listNewViolations,
   type OpenRuleAlarm,
 } from './alarm-plan.js';
 import { evaluateRules } from './alarm-rules.js';
@@ -71,7 +71,7 @@ export async function recordReadings(
 async function tryRecordReadingsWithoutLock(database: Queryable, card: StoredCard, readings: Reading[]) {
   if (card.fieldStates.some(({ ruleStates }) => ruleStates.length > 0)) return false;
   const outcomes = evaluateReadings(card, readings, []);
-  if (outcomes.some(({ state, activations }) => state.ruleStates.length > 0 || activations.length > 0))
+  if (outcomes.some(({ state, violations }) => state.ruleStates.length > 0 || violations.length > 0))
     return false;
   return storeOutcomes(database, card, outcomes, readings);
 }
@@ -121,13 +121,13 @@ export async function finishRuleDelay(context: ServerContext, job: { cardId: str
     const bot = await getBot(transaction, card.botId);
     const outcomes = card.fields.map((field) => {
       const stored = getFieldState(field, card.fieldStates);
-      if (field.key !== job.fieldKey) return { field, state: stored, activations: [] };
+      if (field.key !== job.fieldKey) return { field, state: stored, violations: [] };
       const value = getValidNumber(stored.value, stored.reportedStatus);
       const ruleStates = evaluateRules(field.alarmRules, stored.ruleStates, value, Date.now());
       const state = { ...stored, ruleStates };
-      return { field, state, activations: listActivations(field, stored, state) };
+      return { field, state, violations: listNewViolations(field, stored, state) };
     });
-    if (bot.status === 'revoked' || outcomes.every(({ activations }) => activations.length === 0)) return;
+    if (bot.status === 'revoked' || outcomes.every(({ violations }) => violations.length === 0)) return;
 
     const openAlarms = await loadOpenRuleAlarms(transaction, card);
     await storeOutcomes(transaction, card, outcomes, []);
