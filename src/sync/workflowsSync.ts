@@ -5,15 +5,15 @@ import { hasUnsentWork, listRunDrafts, loadRunDrafts, unloadRunDrafts } from '..
 import { useSessionStore, type Session } from '../stores/sessionStore';
 import type { AreaSync } from './areaSync';
 import { retryDelivery, stopDeliveries } from './workflows/draftWorker';
-import { cacheRun, discardUndeliverableDraft } from './workflows/runCache';
+import { cacheRun, discardDraftIfRemoved } from './workflows/runCache';
 
-/** Deletes the run's delivered draft if the run has ended or is no longer visible. */
+/** Deletes the run's delivered draft if the run has ended or the user has been removed. */
 async function refreshRun(runId: string): Promise<void> {
   try {
     cacheRun(await fetchRun(runId));
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
-    await discardUndeliverableDraft(runId);
+    await discardDraftIfRemoved(runId);
   }
 }
 

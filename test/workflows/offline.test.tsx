@@ -4,6 +4,7 @@ import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
 import { listRunDrafts } from '../../src/stores/runDraftStore';
 import { getSession } from '../../src/stores/sessionStore';
 import { signOut, startSession } from '../../src/sync/sessionLifecycle';
+import { discardDraftIfRemoved } from '../../src/sync/workflows/runCache';
 import { pressButton } from '../screenSteps';
 import {
   CREATED_AT,
@@ -167,11 +168,25 @@ test("a removed member's unsent answers and photos are deleted from the phone", 
   await takePhotos(1);
   for (const route of ['POST /media', 'GET /runs/:id'])
     server.handle(route, new ErrorResponse(404, 'not_found'));
+  server.handle('GET /ecosystems', { items: [] });
 
   await goOnline();
 
   await waitFor(() => expect(services.fileStorage.sourceUrisByName.size).toBe(0));
   expect(listRunDrafts()).toEqual([]);
+});
+
+test('a member keeps their unsent photos when the server responds with not_found', async () => {
+  await renderRun({ steps: [PHOTO_STEP] });
+  await goOffline();
+  await takePhotos(1);
+  server.handle('POST /media', new ErrorResponse(404, 'not_found'));
+
+  await goOnline();
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  await act(() => discardDraftIfRemoved(listRunDrafts()[0]!.runId));
+  expect(services.fileStorage.sourceUrisByName.size).toBe(1);
 });
 
 test("unsent answers wait for their user's next sign-in", async () => {

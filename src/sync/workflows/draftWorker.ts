@@ -3,7 +3,7 @@ import { reportError, runInBackground } from '../../services/reportError';
 import { findRunDraft, hasUnsentWork, updateRunDraft } from '../../stores/runDraftStore';
 import { getRetryDelayMs } from '../../utils/retryDelay';
 import { deliverNextPart } from './deliverDraft';
-import { discardUndeliverableDraft } from './runCache';
+import { discardDraftIfRemoved } from './runCache';
 
 /** Delivers one run's draft, one request at a time. */
 interface Worker {
@@ -27,9 +27,10 @@ async function runWorker(runId: string, worker: Worker): Promise<void> {
   } catch (error) {
     if (isStopped()) return;
     worker.isRunning = false;
-    if (hasErrorCode(error, 'not_found')) return discardUndeliverableDraft(runId);
     if (isRefusal(error)) {
-      return updateRunDraft(runId, () => ({ error: { code: error.code, status: error.status } }));
+      await updateRunDraft(runId, () => ({ error: { code: error.code, status: error.status } }));
+      if (hasErrorCode(error, 'not_found')) await discardDraftIfRemoved(runId);
+      return;
     }
     reportError(error, 'Delivering the draft of a run');
     scheduleDelivery(runId, getRetryDelayMs(worker.failureCount++, error));

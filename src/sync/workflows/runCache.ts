@@ -1,3 +1,4 @@
+import { getEcosystemsQuery } from '../../api/ecosystems';
 import { queryClient } from '../../api/queryClient';
 import { getFinishedRunsQuery, getOpenRunsQuery, getRunQuery, type Run } from '../../api/runs';
 import { runInBackground } from '../../services/reportError';
@@ -22,10 +23,14 @@ async function deleteDeliveredDraft(runId: string): Promise<void> {
 }
 
 /**
- * Deletes the draft of a run that the server hides from the user, as it does from a removed member.
- * The query must fail first, because a screen that still showed the run would create a new draft.
+ * Deletes the run's draft if the server confirms that the user is no longer a member of its ecosystem.
+ * `not_found` alone is no proof: it is also the response to every request that a proxy sends to a wrong path.
  */
-export async function discardUndeliverableDraft(runId: string): Promise<void> {
+export async function discardDraftIfRemoved(runId: string): Promise<void> {
+  const ecosystems = await queryClient.fetchQuery({ ...getEcosystemsQuery(), staleTime: 0 });
+  if (ecosystems.some(({ id }) => id === findRunDraft(runId)?.ecosystemId)) return;
+
+  // The query must fail first, because a screen that still showed the run would create a new draft.
   await queryClient.invalidateQueries({ queryKey: getRunQuery(runId).queryKey });
   const draft = findRunDraft(runId);
   if (draft) await deleteDraftAndPhotos(draft);
