@@ -5,7 +5,10 @@ import type { ElementReader } from './video-element.js';
 import { readWebmElement } from './webm-elements.js';
 
 const MAX_HEADER_BYTES = 16;
-/** Bounds the work for a crafted file. A recording has a few elements, or about two per second if fragmented. */
+/**
+ * Bounds the work for a crafted file. A recording has a few elements, about two per second if it is fragmented,
+ * or one per frame if it is a WebM stream with clusters of unknown size.
+ */
 const MAX_ELEMENT_COUNT = 100_000;
 const ZERO_CHUNK = Buffer.alloc(65_536);
 
