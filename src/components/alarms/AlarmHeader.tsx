@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Alarm } from '../../api/alarms';
 import { useAlarmTexts } from '../../hooks/alarms/useAlarmTexts';
 import { useNow } from '../../hooks/useNow';
+import { useToastExclusion } from '../../hooks/useToastExclusion';
 import { maxFontScales, sizes, spacing, type TextVariant } from '../../theme';
 import { getDisplayedReading, getDisplayedSeverity } from '../../utils/alarmRules';
 import { useFormatter } from '../../utils/formatter';
@@ -41,6 +42,7 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
   const isFocused = useIsFocused();
 
   const severity = getDisplayedSeverity(alarm);
+  const handleLayout = useToastExclusion(severity === 'critical');
   const tone = getFillTextTone(alarm);
   const textProps = { tone, maxFontSizeMultiplier: maxFontScales.fixed };
   const nameProps = {
@@ -52,7 +54,7 @@ export function AlarmHeader({ alarm, onBack, onOpenMenu }: AlarmHeaderProps) {
   const [title, limit, value] = [getTitle(alarm), getLimit(reading), formatNumber(reading.value)];
 
   return (
-    <AlarmFill alarm={alarm} style={{ paddingTop: insets.top }}>
+    <AlarmFill alarm={alarm} onLayout={handleLayout} style={{ paddingTop: insets.top }}>
       {isFocused && hasGradientFill(alarm) && <StatusBar style={severity === 'warning' ? 'dark' : 'light'} />}
       <ScreenHeader
         title={`${t(`common:severities.${severity}`)} · ${t(`states.${alarm.shelvedUntil ? 'shelved' : alarm.state}`)}`}

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { setToastMinTop } from '../ui';
+import { useToastExclusion } from '../../hooks/useToastExclusion';
 
 interface AlarmStripLayoutProps {
   alarmStrip: ReactNode;
@@ -11,19 +10,11 @@ interface AlarmStripLayoutProps {
 
 /** Renders `alarmStrip` below `children` at the top of a screen. While the strip shows, toasts appear below it. */
 export function AlarmStripLayout({ alarmStrip, children }: AlarmStripLayoutProps) {
-  const [bottom, setBottom] = useState(0);
   const [isStripVisible, setIsStripVisible] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isStripVisible) return;
-      setToastMinTop(bottom);
-      return () => setToastMinTop(0);
-    }, [isStripVisible, bottom]),
-  );
+  const handleLayout = useToastExclusion(isStripVisible);
 
   return (
-    <View onLayout={({ nativeEvent: { layout } }) => setBottom(layout.y + layout.height)}>
+    <View onLayout={handleLayout}>
       {children}
       <View onLayout={({ nativeEvent: { layout } }) => setIsStripVisible(layout.height > 0)}>
         {alarmStrip}

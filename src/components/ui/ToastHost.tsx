@@ -11,6 +11,8 @@ import { hideToast, useToastStore } from './toast';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 6_000;
+/** An action narrows the message, which with large text would otherwise reach the strips at the bottom. */
+const MAX_LINE_COUNT_WITH_ACTION = 3;
 const ENTERING = FadeInUp.duration(motion.fastMs);
 const EXITING = FadeOut.duration(motion.fastMs);
 
@@ -40,7 +42,12 @@ export function ToastHost() {
     >
       <View role="alert" style={styles.toast}>
         {tone !== 'neutral' && <Icon name={statusIcons[tone]} tone={tone} />}
-        <Text variant="small" weight="medium" style={styles.message}>
+        <Text
+          variant="small"
+          weight="medium"
+          numberOfLines={action && MAX_LINE_COUNT_WITH_ACTION}
+          style={styles.message}
+        >
           {message}
         </Text>
         {action && (
@@ -74,5 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, marginVertical: spacing.md },
 }));
