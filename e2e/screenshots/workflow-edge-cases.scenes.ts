@@ -1,6 +1,17 @@
 import { openChat, sendText } from '../chat-steps';
 import { openSettings } from '../member-steps';
-import { captureScreen, expect, getButton, goBack, openDrawerEntry, openTab, pressButton, t, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  fillInput,
+  getButton,
+  goBack,
+  openDrawerEntry,
+  openTab,
+  pressButton,
+  t,
+  test,
+} from '../support';
 import { addStepPhotos, createWorkflowPlant, openFirstTask, STEPS } from '../workflow-steps';
 import { delayThenFail, failNextPage } from './response-faults';
 
@@ -87,11 +98,29 @@ test('edge cases: a full template, deleted while open', async ({ openDevice }) =
   const limitNotice = page.getByText(t('workflows:editor.stepLimit', { limit: MAX_STEP_COUNT }));
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText(`Tighten bolt ${MAX_STEP_COUNT}`)).toBeAttached({ timeout: 500 });
     await expect(limitNotice).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [100] });
   await captureScreen(page, 'workflows/step-limit');
+  await goBack(page);
 
+  await page.getByText(template.name).click();
+  await getButton(page, t('workflows:editor.rename')).click();
+  await fillInput(page, t('workflows:editor.name'), 'Bolt check');
   await admin.api.delete(`/workflow-templates/${template.id}`);
-  await limitNotice.waitFor({ state: 'detached' });
+  await getButton(page, t('workflows:editor.saveDraft')).click();
+  await page.getByText(t('workflows:editor.deletedWhileEditing')).waitFor();
+  await captureScreen(page, 'workflows/template-deleted-while-editing');
+});
+
+test('edge cases: a template that was deleted while offline', async ({ openDevice }) => {
+  const { admin, template } = await createWorkflowPlant();
+  const { page, goOffline, goOnline } = await openDevice(admin);
+  await openDrawerEntry(page, 'workflowTemplates');
+  await page.getByText(template.name).click();
+  await goOffline();
+  await admin.api.delete(`/workflow-templates/${template.id}`);
+  await goOnline();
+  await page.getByText(t('workflows:editor.deleted'), { exact: true }).waitFor();
   await captureScreen(page, 'workflows/template-deleted');
 });

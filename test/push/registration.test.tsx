@@ -49,7 +49,7 @@ test('denied permission shows a banner on the Alarms tab that leads to Settings'
   await renderInboxTab('Alarms');
   await screen.findByText(DENIED_BANNER);
 
-  fireEvent.press(screen.getByText('Settings'));
+  fireEvent.press(screen.getByText('Turn on'));
 
   expect(services.systemSettings.open).toHaveBeenCalled();
 });

@@ -61,6 +61,32 @@ test("after another admin's change, the edit is kept and a second save replaces 
   );
 });
 
+test("after another admin's deletion, the edit is kept and a second save creates a template", async () => {
+  await renderEditor();
+  await renameTemplate('Oil and filter check');
+  server.handle('GET /ecosystems/:id/workflow-templates', { items: [] });
+  server.handle('PUT /workflow-templates/:id', new ErrorResponse(404, 'not_found'));
+  server.handle('POST /ecosystems/:id/workflow-templates', createTemplate());
+  await pressButton('Save draft');
+  await screen.findByText(/^Another admin has deleted/);
+
+  await pressButton('Save draft');
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /ecosystems/:id/workflow-templates')).toMatchObject([
+      { body: { name: 'Oil and filter check' } },
+    ]),
+  );
+});
+
+test('a deleted template without edits says that it was deleted', async () => {
+  server.handle('GET /ecosystems/:id/workflow-templates', { items: [] });
+
+  await renderScreen('WorkflowTemplate', { templateId: createTemplate().id }, { role: 'admin' });
+
+  expect(await screen.findByText('This template was deleted')).toBeOnTheScreen();
+});
+
 test('the preview shows the range as the worker sees it', async () => {
   await renderEditor();
 

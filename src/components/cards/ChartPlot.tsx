@@ -38,11 +38,16 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
   const formatTick = series.to - series.from > MAX_CLOCK_AXIS_SPAN_MS ? formatWeekday : formatTime;
   const tickTop = box.bottom + spacing.sm;
   const horizontalSpan = { x1: box.left, x2: box.right };
+  const limitLabels = positionLimitLabels(limits);
+  // A grid line behind a limit's label would strike it through.
+  const gridLineYs = [box.top, box.bottom].filter(
+    (y) => !limitLabels.some(({ top }) => y > top && y < top + CHART_LABEL_HEIGHT),
+  );
 
   return (
     <>
       <Svg width={width} height={CHART_HEIGHT} style={styles.svg}>
-        {[box.top, box.bottom].map((y) => (
+        {gridLineYs.map((y) => (
           <Line key={y} {...horizontalSpan} y1={y} y2={y} stroke={colors.border} />
         ))}
         {markedTime !== undefined && (
@@ -79,7 +84,7 @@ function ChartPlotContent({ series, layout, color, unit, markedTime, endsNow }: 
           {formatNumber(value)}
         </ChartLabel>
       ))}
-      {positionLimitLabels(limits).map(({ threshold, top }) => (
+      {limitLabels.map(({ threshold, top }) => (
         <ChartLabel
           key={threshold}
           tone="secondary"

@@ -40,7 +40,7 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
               ) : null}
             </Text>
             {suggestion.description !== '' && (
-              <Text variant="caption" tone="secondary" numberOfLines={1}>
+              <Text variant="caption" tone="secondary" numberOfLines={2}>
                 {suggestion.description}
               </Text>
             )}

@@ -8,17 +8,19 @@ import { useWorkflowTemplateEditor } from '../../hooks/workflows/useWorkflowTemp
 import { AppScreen } from '../layout/AppScreen';
 import { ConfirmRequestSheet } from '../layout/ConfirmRequestSheet';
 import { DiscardSheet } from '../layout/DiscardSheet';
-import { Banner, BottomBar, Button, type HeaderAction } from '../ui';
+import { Banner, BottomBar, Button, EmptyState, type HeaderAction } from '../ui';
 import { TemplateHeading } from './TemplateHeading';
 import { TemplateSteps } from './TemplateSteps';
 
 interface WorkflowTemplateEditorProps {
   /** Undefined until a new template is first saved. */
   template: WorkflowTemplate | undefined;
+  /** True if the opened template no longer exists. */
+  isDeleted: boolean;
   onCreated: (templateId: string) => void;
 }
 
-export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplateEditorProps) {
+export function WorkflowTemplateEditor({ template, isDeleted, onCreated }: WorkflowTemplateEditorProps) {
   const { t } = useTranslation(['workflows', 'common']);
   const navigation = useAppNavigation();
   const editor = useWorkflowTemplateEditor(template, onCreated);
@@ -30,6 +32,14 @@ export function WorkflowTemplateEditor({ template, onCreated }: WorkflowTemplate
     setIsDeleteSheetVisible(false);
     guard.allowLeaving();
     navigation.goBack();
+  }
+
+  if (isDeleted && !isDirty) {
+    return (
+      <AppScreen title={t('editor.title')}>
+        <EmptyState icon="trash-outline" title={t('editor.deleted')} />
+      </AppScreen>
+    );
   }
 
   const previewAction: HeaderAction = {

@@ -78,8 +78,9 @@ export function useWorkflowTemplateEditor(
       });
     },
     async onError(error) {
-      if (!hasErrorCode(error, 'workflow_template_changed')) return;
-      // The error has reported the other admin's change, so the next save overwrites it.
+      if (!hasErrorCode(error, 'workflow_template_changed') && !hasErrorCode(error, 'not_found')) return;
+      // The error has reported the other admin's change or deletion, so the next save overwrites the
+      // template or creates a new one.
       await queryClient.invalidateQueries({ queryKey: getWorkflowTemplatesKey(ecosystemId) });
       setEdit((current) => current && { ...current, revision: undefined });
     },
@@ -102,6 +103,11 @@ export function useWorkflowTemplateEditor(
     })[0];
   }
 
+  function getSaveErrorMessage(error: Error | null): string | undefined {
+    if (!error) return undefined;
+    return hasErrorCode(error, 'not_found') ? t('editor.deletedWhileEditing') : getErrorMessage(error);
+  }
+
   function saveTemplate(kind: SaveKind) {
     setAttemptedKind(kind);
     if (name.trim() !== '' && (kind === 'draft' || !findPublicationError())) saveMutation.mutate(kind);
@@ -114,7 +120,7 @@ export function useWorkflowTemplateEditor(
     isDirty:
       edit !== null && (name !== stored.name || JSON.stringify(steps) !== JSON.stringify(stored.steps)),
     nameError: attemptedKind && name.trim() === '' ? t('editor.nameRequired') : undefined,
-    saveError: publicationError ?? (saveMutation.error ? getErrorMessage(saveMutation.error) : undefined),
+    saveError: publicationError ?? getSaveErrorMessage(saveMutation.error),
     pendingKind: saveMutation.isPending ? saveMutation.variables : null,
     setName: (text: string) => setEdit((current) => ({ ...(current ?? stored), name: text })),
     updateSteps: (update: (current: Step[]) => Step[]) =>

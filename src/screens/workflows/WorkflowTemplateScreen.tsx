@@ -14,9 +14,11 @@ export function WorkflowTemplateScreen({ route, navigation }: ScreenProps<'Workf
 
   // Without a stored template the editor holds a new one, so edits survive another admin's deletion.
   if (!templateId || query.data) {
+    const template = query.data?.find(({ id }) => id === templateId);
     return (
       <WorkflowTemplateEditor
-        template={query.data?.find(({ id }) => id === templateId)}
+        template={template}
+        isDeleted={templateId !== undefined && !template}
         onCreated={(id) => navigation.setParams({ templateId: id })}
       />
     );

@@ -12,7 +12,7 @@ export const push: typeof english = {
     tokenUnavailable:
       'Dieses Telefon konnte sich nicht für Mitteilungen anmelden. Lassen Sie die App für Alarme geöffnet.',
   },
-  openSettings: 'Einstellungen',
+  openSettings: 'Einschalten',
   settings: {
     heading: 'Mitteilungen',
     critical: { title: 'Kritische Alarme', subtitle: 'Nicht abschaltbar' },

@@ -229,6 +229,9 @@ export const workflows: typeof english = {
     publish: 'Version {{version}} veröffentlichen',
     published: 'Version {{version}} ist veröffentlicht',
     delete: 'Vorlage löschen',
+    deleted: 'Diese Vorlage wurde gelöscht',
+    deletedWhileEditing:
+      'Ein anderer Admin hat diese Vorlage gelöscht. Speichern Sie erneut, um Ihre Fassung als neue Vorlage zu behalten.',
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage:
       'Niemand kann sie mehr starten, auch nicht aus verknüpften Alarmen. Offene und beendete Aufgaben behalten ihre Schritte.',

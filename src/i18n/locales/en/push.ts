@@ -9,7 +9,7 @@ export const push = {
     serverWithoutPush: 'This server sends no notifications. Alarms arrive only while the app is open.',
     tokenUnavailable: 'This phone could not sign up for notifications. Keep the app open to get alarms.',
   },
-  openSettings: 'Settings',
+  openSettings: 'Turn on',
   settings: {
     heading: 'Notifications',
     critical: { title: 'Critical alarms', subtitle: 'Cannot be turned off' },

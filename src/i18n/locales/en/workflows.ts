@@ -210,6 +210,9 @@ export const workflows = {
     publish: 'Publish version {{version}}',
     published: 'Version {{version}} is published',
     delete: 'Delete template',
+    deleted: 'This template was deleted',
+    deletedWhileEditing:
+      'Another admin has deleted this template. Save again to keep your version as a new one.',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage:
       'Nobody can start it any more, also from linked alarms. Open and finished tasks keep their steps.',

@@ -12,7 +12,7 @@ export const push: typeof english = {
     tokenUnavailable:
       'Este teléfono no pudo registrarse para las notificaciones. Deje la app abierta para recibir alarmas.',
   },
-  openSettings: 'Ajustes',
+  openSettings: 'Activar',
   settings: {
     heading: 'Notificaciones',
     critical: { title: 'Alarmas críticas', subtitle: 'No se pueden desactivar' },

@@ -224,6 +224,9 @@ export const workflows: typeof english = {
     publish: 'Publicar la versión {{version}}',
     published: 'La versión {{version}} está publicada',
     delete: 'Eliminar plantilla',
+    deleted: 'Esta plantilla se ha eliminado',
+    deletedWhileEditing:
+      'Otro administrador ha eliminado esta plantilla. Guarde de nuevo para conservar su versión como una nueva.',
     deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage:
       'Nadie podrá iniciarla, tampoco desde las alarmas vinculadas. Las tareas abiertas y terminadas conservan sus pasos.',
