@@ -44,7 +44,7 @@ test('edge cases: the admin log, and items removed while open', async ({ openDev
     name: 'Hydraulic unit',
     fields: [{ key: 'oil', label: 'Oil temperature' }],
   });
-  const { page, failRequests, goOffline, goOnline } = await openDevice(admin);
+  const { page, failRequests } = await openDevice(admin);
   await failNextPage(page, /\/audit-entries/);
   await openDrawerEntry(page, 'ecosystemSettings');
   await page.getByText(t('members:log.hint')).hover();
@@ -65,10 +65,12 @@ test('edge cases: the admin log, and items removed while open', async ({ openDev
 
   await openDrawerEntry(page, 'cardTemplates');
   await pressButton(page, template.name);
-  await getButton(page, t('cardTemplates:editor.edit')).waitFor();
-  await goOffline();
+  await getButton(page, t('cardTemplates:editor.edit')).click();
   await admin.api.delete(`/card-templates/${template.id}`);
-  await goOnline();
+  await getButton(page, t('actions.save')).click();
+  await page.getByText(t('cardTemplates:editor.deletedWhileEditing')).waitFor();
+  await captureScreen(page, 'card-templates/deleted-while-editing');
+  await getButton(page, t('actions.close')).click();
   await page.getByText(t('cardTemplates:deleted')).waitFor();
   await captureScreen(page, 'card-templates/deleted');
   await goBack(page);

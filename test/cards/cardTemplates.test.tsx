@@ -97,6 +97,25 @@ test("another admin's change is reported, and the draft can then replace it", as
   expect(await saveTemplate(2)).toMatchObject({ name: 'Mine', revision: 2 });
 });
 
+test("another admin's deletion is reported, and the draft is then saved as a new template", async () => {
+  await openEditor();
+  await enterText('Card title', 'Mine');
+  server.handle(LIST_TEMPLATES, { items: [] });
+  server.handle(UPDATE_TEMPLATE, new ErrorResponse(404, 'not_found'));
+  server.handle('POST /ecosystems/:id/card-templates', ({ body }) =>
+    createCardTemplate({ ...body, id: 'new' }),
+  );
+  await saveTemplate();
+  await screen.findByText(/^Another admin has deleted this template/);
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Edit template' })).toBeOnTheScreen();
+  expect(server.getRequests('POST /ecosystems/:id/card-templates')).toMatchObject([
+    { body: { name: 'Mine' } },
+  ]);
+});
+
 test('leaving with unsaved changes asks first', async () => {
   await openEditor();
   await enterText('Card title', 'Mine');

@@ -37,7 +37,7 @@ export function Sparkline({ series, tone, height }: SparklineProps) {
           {series && firstPoint && points.length > 1 ? (
             <SeriesPaths
               segments={series.segments}
-              getX={scaleLinear([firstPoint.time, series.to], [1, width - INSET])}
+              getX={scaleLinear([firstPoint.time, series.to], [INSET, width - INSET])}
               getY={scaleLinear(getDomain(points.map(({ average }) => average)), [height - INSET, INSET])}
               bottom={height}
               color={colors.text[tone]}

@@ -21,6 +21,8 @@ import { useInputSchemas } from '../useInputSchemas';
 import { useCardTemplates } from './useCardTemplates';
 
 const EMPTY_CONTENT: CardTemplateContent = { name: '', fields: [], actions: [], staleAfterSeconds: 120 };
+/** With these codes the cached templates are outdated. */
+const CONFLICT_CODES = ['card_template_changed', 'card_template_key_taken', 'not_found'] as const;
 
 export type CardTemplateEditorState = ReturnType<typeof useCardTemplateEditor>;
 
@@ -52,7 +54,8 @@ export function useCardTemplateEditor(
 
   const mutation = useMutation({
     mutationFn: (content: CardTemplateContent) => {
-      if (template) return updateCardTemplate(template.id, baseRevision, content);
+      const isStored = templatesQuery.data?.some(({ id }) => id === template?.id);
+      if (template && isStored) return updateCardTemplate(template.id, baseRevision, content);
       const usedKeys = templatesQuery.data?.map(({ key }) => key) ?? [];
       return createCardTemplate(ecosystem.id, createKey(content.name, usedKeys, 'card'), content);
     },
@@ -61,10 +64,10 @@ export function useCardTemplateEditor(
       discardGuard.allowLeaving();
       onSaved(saved);
     },
-    // The error has reported the other admin's change, so the next save overwrites it.
+    // The error has reported the other admin's change or deletion, so the next save overwrites the
+    // template or creates a new one.
     onError: async (error) => {
-      if (!hasErrorCode(error, 'card_template_changed') && !hasErrorCode(error, 'card_template_key_taken'))
-        return;
+      if (!CONFLICT_CODES.some((code) => hasErrorCode(error, code))) return;
       const { data: templates } = await templatesQuery.refetch();
       setBaseRevision(templates?.find(({ id }) => id === template?.id)?.revision ?? baseRevision);
     },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/apiError';
 import { CardTemplateEditor } from '../../components/cardTemplates/CardTemplateEditor';
 import { AppScreen } from '../../components/layout/AppScreen';
 import { DiscardSheet } from '../../components/layout/DiscardSheet';
@@ -17,12 +18,15 @@ export function CardTemplateEditorScreen({ navigation, route }: ScreenProps<'Car
   const [template] = useState(() => templates?.find(({ id }) => id === route.params.templateId));
   const editor = useCardTemplateEditor(template, ({ id: templateId }) => {
     hideToast();
-    if (template) navigation.goBack();
-    else navigation.replace('CardTemplate', { templateId });
+    if (!template) navigation.replace('CardTemplate', { templateId });
+    else if (template.id === templateId) navigation.goBack();
+    else navigation.popTo('CardTemplate', { templateId });
   });
   const nameError = editor.errors.name && t('validation.nameRequired');
-  const error =
-    nameError ?? editor.errors.fields?.message ?? (editor.saveError && getErrorMessage(editor.saveError));
+  const saveError = hasErrorCode(editor.saveError, 'not_found')
+    ? t('editor.deletedWhileEditing')
+    : editor.saveError && getErrorMessage(editor.saveError);
+  const error = nameError ?? editor.errors.fields?.message ?? saveError;
   const cardCount = template?.cards.length ?? 0;
 
   return (

@@ -25,6 +25,8 @@ export const cardTemplates: typeof english = {
     empty: 'Jedes Feld, das Sie hinzufügen, erscheint hier.',
   },
   editor: {
+    deletedWhileEditing:
+      'Ein anderer Admin hat diese Vorlage gelöscht. Speichern Sie erneut, um Ihre Fassung als neue Vorlage zu behalten.',
     edit: 'Vorlage bearbeiten',
     affectedCards_one: 'Speichern ändert {{count}} Karte',
     affectedCards_other: 'Speichern ändert {{count}} Karten',

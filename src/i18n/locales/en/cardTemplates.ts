@@ -23,6 +23,8 @@ export const cardTemplates = {
     empty: 'Each field that you add appears here.',
   },
   editor: {
+    deletedWhileEditing:
+      'Another admin has deleted this template. Save again to keep your version as a new one.',
     edit: 'Edit template',
     affectedCards_one: 'Saving will change {{count}} card',
     affectedCards_other: 'Saving will change {{count}} cards',

@@ -25,6 +25,8 @@ export const cardTemplates: typeof english = {
     empty: 'Cada campo que añada aparecerá aquí.',
   },
   editor: {
+    deletedWhileEditing:
+      'Otro administrador ha eliminado esta plantilla. Guarde de nuevo para conservar su versión como una nueva.',
     edit: 'Editar plantilla',
     affectedCards_one: 'Al guardar cambia {{count}} tarjeta',
     affectedCards_other: 'Al guardar cambian {{count}} tarjetas',
