@@ -13,7 +13,7 @@ const packagesShippedUntranspiled = [
   'internmap',
 ];
 
-function createProject(platform) {
+function createProject(platform, testFilePattern) {
   // The preset's caller names no engine, for which Babel would compile for a JavaScript older than Hermes.
   const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   const babelTransformer = ['babel-jest', { caller }];
@@ -21,7 +21,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/test/**/${testFilePattern}`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
@@ -44,7 +44,8 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  // A .ts test renders no component, so one platform is enough for it.
+  projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
   maxWorkers: '100%',
   // With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
   testTimeout: 300_000,
