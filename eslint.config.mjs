@@ -127,6 +127,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['src/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Import by subpath: Metro would bundle every function of the package.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.tsx'],
     plugins: { i18next },
     rules: {
