@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, inject } from 'vitest';
+import { afterAll, inject, vi } from 'vitest';
 import type { ServerContext } from '../../src/context.js';
 import { createLogger } from '../../src/logger.js';
 import { type ServerOptions, startServer } from '../../src/server.js';
@@ -11,7 +11,10 @@ import { createTestDatabase, dropTestDatabase, getDatabaseUrl } from './database
 const ERROR_LOG_LEVEL = 50;
 
 const databaseName = await createTestDatabase(inject('templateDatabaseName'));
-const mediaDirectory = await mkdtemp(join(tmpdir(), 'shiftwire-media-'));
+const temporaryDirectory = await mkdtemp(join(tmpdir(), 'shiftwire-test-'));
+const mediaDirectory = join(temporaryDirectory, 'media');
+// A server whose clock has been advanced would delete the running uploads of other test files as abandoned.
+vi.stubEnv('TMPDIR', temporaryDirectory);
 const serversByUrl = new Map<string, { context: ServerContext; stop: () => Promise<void> }>();
 
 /** Starts a server on this test file's database. `environment` overrides its settings. */
@@ -49,5 +52,6 @@ export const testServer = await startTestServer();
 afterAll(async () => {
   await Promise.all([...serversByUrl.values()].map(({ stop }) => stop()));
   await dropTestDatabase(databaseName);
-  await rm(mediaDirectory, { recursive: true });
+  vi.unstubAllEnvs();
+  await rm(temporaryDirectory, { recursive: true });
 });
