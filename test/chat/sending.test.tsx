@@ -92,6 +92,27 @@ test('a deleted unsent message is never sent', async () => {
   await waitFor(() => expect(messages).toMatchObject([{ body: 'Right chat' }]));
 });
 
+test('a message written offline makes no request that could outlast its deletion', async () => {
+  await renderChat();
+  await goOffline();
+
+  await sendText('Wrong chat');
+  await screen.findByText('pending');
+
+  expect(useSendQueueStore.getState().messages).toMatchObject([{ state: 'waiting' }]);
+});
+
+test('the menu of a message whose response was lost says that it may have arrived', async () => {
+  await renderChat();
+  server.handle('POST /messages', DROP_RESPONSE);
+  await sendText('Wrong chat');
+  await waitFor(() => expect(getPostedRequests()).not.toEqual([]));
+
+  fireEvent(screen.getByText('Wrong chat'), 'longPress');
+
+  expect(await screen.findByText('It may have arrived already. If so, it stays.')).toBeOnTheScreen();
+});
+
 test('a message that cannot be stored stays in the field and is not sent', async () => {
   await renderChat();
   const setItem = jest.mocked(AsyncStorage.setItem);

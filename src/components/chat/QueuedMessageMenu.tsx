@@ -19,6 +19,7 @@ export function QueuedMessageMenu({ clientId, onClose }: QueuedMessageMenuProps)
   );
   if (!queued) return null;
 
+  const mayHaveArrived = queued.state === 'sending' || queued.state === 'unconfirmed';
   const items: (MenuItem | false)[] = [
     queued.body !== '' && {
       label: t('menu.copy'),
@@ -27,6 +28,7 @@ export function QueuedMessageMenu({ clientId, onClose }: QueuedMessageMenuProps)
     },
     {
       label: t('menu.discard'),
+      description: mayHaveArrived ? t('menu.mayHaveArrived') : undefined,
       icon: 'trash-outline',
       isDestructive: true,
       onPress: () => runInBackground(discardMessage(queued), 'Discarding a queued message'),

@@ -109,14 +109,12 @@ async function handleFailure({ clientId }: QueuedMessage, error: unknown): Promi
 
 /** Performs one request for a queued message: uploads its next attachment, or submits it. */
 export async function deliverMessage(queued: QueuedMessage, signal: AbortSignal): Promise<DeliveryOutcome> {
-  // No request is made while offline, so that an expired command is known not to have been sent.
-  if (isUnsentCommand(queued)) {
-    if (Date.now() >= queued.deadlineMs) {
-      await expireCommand(queued);
-      return { kind: 'continue' };
-    }
-    if (isOffline()) return { kind: 'retry' };
+  if (isUnsentCommand(queued) && Date.now() >= queued.deadlineMs) {
+    await expireCommand(queued);
+    return { kind: 'continue' };
   }
+  // An aborted request can still arrive. With none made offline, a deleted or expired message never does.
+  if (isOffline()) return { kind: 'retry' };
 
   try {
     const nextUpload = queued.attachments.find(({ uploaded }) => !uploaded);

@@ -57,6 +57,7 @@ export const chat: typeof english = {
     createTask: 'Aufgabe aus Nachricht erstellen',
     queuedTitle: 'Nicht gesendet',
     discard: 'Nachricht löschen',
+    mayHaveArrived: 'Sie ist vielleicht schon angekommen. Dann bleibt sie.',
   },
   mention: {
     sendMessage: 'Nachricht senden',

@@ -54,6 +54,7 @@ export const chat = {
     createTask: 'Create task from message',
     queuedTitle: 'Unsent message',
     discard: 'Delete unsent message',
+    mayHaveArrived: 'It may have arrived already. If so, it stays.',
   },
   mention: {
     sendMessage: 'Send a message',

@@ -56,6 +56,7 @@ export const chat: typeof english = {
     createTask: 'Crear tarea a partir del mensaje',
     queuedTitle: 'Mensaje no enviado',
     discard: 'Eliminar mensaje no enviado',
+    mayHaveArrived: 'Puede que ya haya llegado. En ese caso, se conserva.',
   },
   mention: {
     sendMessage: 'Enviar un mensaje',
