@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { z } from 'zod';
-import { migrateDatabase } from '../src/database/migrations.js';
+import { migrateDatabase } from '../src/database/migrate.js';
 import { createServerAdmin } from '../src/features/accounts/invites.js';
 import { displayNameSchema, newUserIdSchema } from '../src/features/accounts/schemas.js';
 import { SERVER_TIME_HEADER } from '../src/http/app.js';

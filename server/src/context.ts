@@ -63,6 +63,6 @@ export async function createContext({
     pollRegistry: createPollRegistry(),
     cardUpdateThrottle: createCardUpdateThrottle(),
     mediaStore: await createConfiguredStore(settings),
-    pushSenders: pushSenders ?? createConfiguredSenders(settings),
+    pushSenders: pushSenders ?? (await createConfiguredSenders(settings)),
   };
 }

@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../database/migrations.js';
+import { migrateDatabase } from '../database/migrate.js';
 import { createLogger } from '../logger.js';
 import { parseSettings } from '../settings.js';
 import { runProgram } from './process.js';

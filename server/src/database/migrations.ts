@@ -1,26 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { runMigrations as migrateJobQueue } from 'graphile-worker';
-import { runner } from 'node-pg-migrate';
-import type { Logger } from 'pino';
-import { createWorkerLogger } from '../jobs/worker-logger.js';
 import type { Queryable } from './database.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-
-export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  await migrateJobQueue({ connectionString: databaseUrl, logger: createWorkerLogger(logger) });
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    singleTransaction: true,
-    advisoryLockMode: 'wait',
-    log: (message) => logger.debug(message),
-  });
-}
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 async function listAppliedMigrations(database: Queryable): Promise<string[]> {
   const { tableExists } = await database.queryRow<{ tableExists: boolean }>(

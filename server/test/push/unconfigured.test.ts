@@ -16,8 +16,10 @@ test('a server without credentials refuses a test alarm', async () => {
   expect((await admin.post('/me/test-alarm')).body.error.code).toBe('push_unavailable');
 });
 
-test('incomplete APNs settings are an error', () => {
-  expect(() => createConfiguredSenders({ ...testServer.context.settings, APNS_KEY_ID: 'KEY123' })).toThrow(
+test('incomplete APNs settings are an error', async () => {
+  const settings = { ...testServer.context.settings, APNS_KEY_ID: 'KEY123' };
+
+  await expect(createConfiguredSenders(settings)).rejects.toThrow(
     'Set APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID together',
   );
 });

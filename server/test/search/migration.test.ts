@@ -1,7 +1,7 @@
 import { runner } from 'node-pg-migrate';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase } from '../../src/database/database.js';
-import { migrateDatabase } from '../../src/database/migrations.js';
+import { migrateDatabase } from '../../src/database/migrate.js';
 import { searchAllMessages } from '../../src/features/search/queries.js';
 import { createLogger } from '../../src/logger.js';
 import { createTestDatabase, dropTestDatabase, getDatabaseUrl } from '../support/databases.js';

@@ -1,5 +1,5 @@
 import type { TestProject } from 'vitest/node';
-import { migrateDatabase } from '../../src/database/migrations.js';
+import { migrateDatabase } from '../../src/database/migrate.js';
 import { createLogger } from '../../src/logger.js';
 import { createTestDatabase, dropTestDatabase, getDatabaseUrl } from './databases.js';
 

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import type { Settings } from '../../settings.js';
-import { createApnsSender } from './apns-sender.js';
 import { serviceAccountSchema } from './fcm-access-token.js';
 import { createFcmSender } from './fcm-sender.js';
 import type { PushSender, PushSenders } from './sender.js';
@@ -14,12 +13,14 @@ function createAndroidSender({ FCM_CREDENTIALS_FILE, FCM_BASE_URL }: Settings): 
   return createFcmSender(account.data, FCM_BASE_URL);
 }
 
-function createIosSender(settings: Settings): PushSender | undefined {
+async function createIosSender(settings: Settings): Promise<PushSender | undefined> {
   const { APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID, APNS_BUNDLE_ID } = settings;
   if (!APNS_KEY_FILE && !APNS_KEY_ID && !APNS_TEAM_ID && !APNS_BUNDLE_ID) return undefined;
   if (!APNS_KEY_FILE || !APNS_KEY_ID || !APNS_TEAM_ID || !APNS_BUNDLE_ID) {
     throw new Error('Set APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID together');
   }
+  // Imported on demand, so that a server without APNs credentials does not hold the library in memory.
+  const { createApnsSender } = await import('./apns-sender.js');
   return createApnsSender({
     provider: {
       token: { key: readFileSync(APNS_KEY_FILE), keyId: APNS_KEY_ID, teamId: APNS_TEAM_ID },
@@ -31,6 +32,6 @@ function createIosSender(settings: Settings): PushSender | undefined {
 }
 
 /** Creates a sender for each platform whose credentials are set. */
-export function createConfiguredSenders(settings: Settings): PushSenders {
-  return { android: createAndroidSender(settings), ios: createIosSender(settings) };
+export async function createConfiguredSenders(settings: Settings): Promise<PushSenders> {
+  return { android: createAndroidSender(settings), ios: await createIosSender(settings) };
 }
