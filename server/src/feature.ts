@@ -13,8 +13,11 @@ export interface Feature {
   socketEvents?: EventDefinition[];
   /** Reports the 404 of a request that matched no route. */
   onUnknownRoute?(context: ServerContext, request: Request, error: ApiError): Promise<void>;
-  /** Starts per-process work, such as event listeners and timers. */
-  start?(context: ServerContext): void;
+  /**
+   * Starts per-process work, such as event listeners and timers. A loop returns its promise and ends when
+   * `context.shutdownSignal` aborts; the shutdown waits for it.
+   */
+  start?(context: ServerContext): void | Promise<void>;
   /** Runs after the last request has finished and before the database is closed. */
   stop?(context: ServerContext): Promise<void>;
 }

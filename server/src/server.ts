@@ -45,7 +45,7 @@ export async function startServer({ middleware = [], ...options }: ServerOptions
   const socketServer = attachSocketServer(context, httpServer);
   destroyStalledSockets(httpServer, context.logger);
   const stopMetrics = await startConfiguredMetrics(context, httpServer, socketServer);
-  for (const feature of features) feature.start?.(context);
+  const featureLoops = features.map(async (feature) => feature.start?.(context));
   const stopOutboxReader = await startOutboxReader(context, socketServer);
   const jobs = [pruneOutboxJob, ...features.flatMap((feature) => feature.jobs ?? [])];
   const stopJobRunner = await startJobRunner(context, jobs);
@@ -55,7 +55,7 @@ export async function startServer({ middleware = [], ...options }: ServerOptions
   async function stopServer() {
     shutdownController.abort();
     socketServer.closeConnections();
-    await Promise.all([closeHttpServer(httpServer), stopJobRunner(), stopMetrics?.()]);
+    await Promise.all([closeHttpServer(httpServer), stopJobRunner(), stopMetrics?.(), ...featureLoops]);
     for (const feature of features) await feature.stop?.(context);
     await stopOutboxReader();
     await context.database.pool.end();

@@ -9,7 +9,7 @@ export const botFeature: Feature = {
   routes: [...botRoutes, ...botGatewayRoutes],
   socketEvents: [botStatusEvent],
   onUnknownRoute: recordUnknownRoute,
-  start: (context) => void monitorBots(context),
+  start: monitorBots,
   stop: (context) =>
     flushBotBuffers(context).catch((error: unknown) =>
       context.logger.warn({ err: error }, 'Writing buffered bot activity failed'),

@@ -7,5 +7,5 @@ import { cleanUploadDirectoriesPeriodically } from './upload-directories.js';
 export const mediaFeature: Feature = {
   routes: mediaRoutes,
   jobs: [defineScheduledJob('delete_unattached_media', '20 3 * * *', deleteUnattachedMedia)],
-  start: (context) => void cleanUploadDirectoriesPeriodically(context),
+  start: cleanUploadDirectoriesPeriodically,
 };
