@@ -111,6 +111,16 @@ test('a refused photo reopens its step instead of completing the run', async () 
   expect(server.getRequests('POST /runs/:id/complete')).toEqual([]);
 });
 
+test('a step with a refused photo does not claim to be saved', async () => {
+  await renderRun({ steps: [PHOTO_STEP] });
+  server.handle('POST /media', new ErrorResponse(415, 'media_unsupported'));
+
+  await takePhotos(1);
+
+  await screen.findByText('Remove the photo that was not accepted');
+  expect(screen.queryByText(/saved/i)).not.toBeOnTheScreen();
+});
+
 test('a photo over the daily upload limit shows the reason until it has uploaded', async () => {
   await renderRun({ steps: [PHOTO_STEP] });
   server.handle('POST /media', new ErrorResponse(429, 'upload_limit_reached'));

@@ -17,7 +17,8 @@ export function SyncStatus({ run }: { run: Run }) {
 
   const answers = Object.values(draft.answers);
   const isSynced = answers.every((answer) => answer.isSynced);
-  const pendingPhotos = answers.flatMap(({ photos }) => photos).filter(needsUpload);
+  const photos = answers.flatMap((answer) => answer.photos);
+  const pendingPhotos = photos.filter(needsUpload);
   const uploadCount = pendingPhotos.length;
 
   if (draft.error) {
@@ -39,7 +40,7 @@ export function SyncStatus({ run }: { run: Run }) {
     return <Banner tone="info" icon="cloud-upload-outline" message={t('sync.waiting') + uploads} />;
   }
   if (!canAnswer) return isSynced ? null : <Banner tone="warning" message={t('sync.late')} />;
-  if (answers.length === 0) return null;
+  if (answers.length === 0 || photos.some(({ isRefused }) => isRefused)) return null;
   return isSynced ? (
     <IconCaption icon="cloud-done-outline" text={t('sync.saved')} />
   ) : (
