@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRetryableError } from '../api/apiError';
 import { markConversationRead, type Conversation } from '../api/conversations';
 import { runInBackground } from '../services/reportError';
+import { isOffline } from '../stores/connectionStore';
 import { getSession, type Session } from '../stores/sessionStore';
 import { getUserStorageKey } from '../stores/userStorageKey';
+import { getRetryDelayMs } from '../utils/retryDelay';
 import {
   cacheConversation,
   findCachedConversation,
@@ -18,12 +20,22 @@ const STORAGE_NAME = 'readMarks';
 /** The newest mark per conversation ID that the server has not confirmed. */
 let unsentMarks = new Map<string, string>();
 const sendingConversationIds = new Set<string>();
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let failureCount = 0;
 
 function storeUnsentMarks(): void {
   const session = getSession();
   if (!session) return;
   const json = JSON.stringify([...unsentMarks]);
   runInBackground(AsyncStorage.setItem(getUserStorageKey(session, STORAGE_NAME), json), 'Storing read marks');
+}
+
+/** Offline, the catch-up after reconnecting sends the marks instead. */
+function scheduleRetry(error: unknown): void {
+  clearTimeout(retryTimer);
+  if (isOffline()) return;
+  const sendAgain = () => runInBackground(sendUnsentReadMarks(), 'Sending read marks again');
+  retryTimer = setTimeout(sendAgain, getRetryDelayMs(failureCount++, error));
 }
 
 /** Keeps one request in flight per conversation, so a busy chat sends only its newest mark. */
@@ -36,9 +48,11 @@ async function sendReadMarks(conversationId: string): Promise<void> {
       if (findCachedConversation(conversation)) cacheConversation(conversation);
       if (unsentMarks.get(conversationId) === mark) unsentMarks.delete(conversationId);
       markCountsOutdated();
+      failureCount = 0;
     }
   } catch (error) {
-    if (!isRetryableError(error)) unsentMarks.delete(conversationId);
+    if (isRetryableError(error)) scheduleRetry(error);
+    else unsentMarks.delete(conversationId);
     throw error;
   } finally {
     sendingConversationIds.delete(conversationId);
@@ -72,6 +86,7 @@ export async function loadUnsentReadMarks(session: Session): Promise<void> {
 }
 
 export async function deleteUnsentReadMarks(session: Session): Promise<void> {
+  clearTimeout(retryTimer);
   unsentMarks.clear();
   await AsyncStorage.removeItem(getUserStorageKey(session, STORAGE_NAME));
 }

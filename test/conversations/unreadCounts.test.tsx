@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { advanceReadMark } from '../../src/sync/readMarks';
 import { createMessage, getMessageTime } from '../chat/messageFactories';
-import { goOffline, goOnline, renderInboxTab, restartApp, server, USER_ID } from '../support';
+import { ErrorResponse, goOffline, goOnline, renderInboxTab, restartApp, server, USER_ID } from '../support';
 import { createConversation } from './conversationFactories';
 
 const READ_ROUTE = 'POST /conversations/:id/read';
@@ -82,4 +82,14 @@ test('a read mark set offline is sent after a restart', async () => {
   await goOnline();
 
   expect(server.getRequests(READ_ROUTE).at(-1)?.body).toEqual({ lastReadAt: getMessageTime(2) });
+});
+
+test('a rate-limited read mark is sent again', async () => {
+  await renderChat(createChat(2, 0));
+  const responses = [new ErrorResponse(429, 'rate_limited'), createChat(2, 2)];
+  server.handle(READ_ROUTE, () => responses.shift());
+
+  await act(async () => advanceReadMark(createChat(2, 0), getMessageTime(2)));
+
+  await waitFor(() => expect(server.getRequests(READ_ROUTE)).toHaveLength(2));
 });
