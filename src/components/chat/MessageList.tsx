@@ -49,8 +49,7 @@ function getNewestTime(rows: readonly StreamRow[]): string | undefined {
 export function MessageList(props: MessageListProps) {
   const { rows, focus, older, newer, header, onMessageSeen, onTrim } = props;
   const { openedPostIds, openThread } = useOpenedThreads(props.onOpenThread);
-  const { listRef, isFollowingRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView } =
-    useStreamScroll(rows, focus, newer.hasMore);
+  const { listProps, isFollowingRef, isNearEnd, keepEndInView } = useStreamScroll(rows, focus, newer.hasMore);
   const showsLatest = isNearEnd && !newer.hasMore;
 
   const needsTrimming = showsLatest && rows.length > MAX_ROW_COUNT_AT_END;
@@ -96,13 +95,12 @@ export function MessageList(props: MessageListProps) {
   return (
     <View style={styles.frame} onLayout={keepEndInView}>
       <FlashList
-        ref={listRef}
+        {...listProps}
         testID="message-list"
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={getRowType}
-        initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={{ startRenderingFromBottom: !header }}
         ListHeaderComponent={older.hasMore ? <PageLoaderRow loader={older} /> : header}
         ListFooterComponent={
@@ -113,9 +111,6 @@ export function MessageList(props: MessageListProps) {
         onEndReached={newer.load}
         onEndReachedThreshold={PAGE_LOAD_THRESHOLD}
         onViewableItemsChanged={handleViewableRows}
-        onScroll={handleScroll}
-        onLoad={handleLoad}
-        onContentSizeChange={keepEndInView}
         keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'interactive'}
         keyboardShouldPersistTaps="handled"
       />

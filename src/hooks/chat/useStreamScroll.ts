@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { StreamRow } from '../../utils/chat/streamRows';
 import type { StreamFocus } from './useStreamFocus';
@@ -10,6 +11,11 @@ import type { StreamFocus } from './useStreamFocus';
 const FOLLOW_DISTANCE = 24;
 /** Beyond this distance from the end, the stream offers the jump to the latest message. */
 const JUMP_DISTANCE = 240;
+/**
+ * A new FlashList repeats its initial scroll from timers, which in a burst of messages fire with an outdated
+ * offset. That phase is over once the content has kept its size for this long.
+ */
+const INITIAL_SCROLL_DEBOUNCE_MS = 300;
 
 function findMessageIndex(rows: readonly StreamRow[], messageId: string | undefined): number {
   return rows.findIndex((row) => row.kind === 'message' && row.message.id === messageId);
@@ -38,6 +44,7 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
   const [initialScrollIndex] = useState(() => getInitialIndex(rows, focus));
   const [isNearEnd, setIsNearEnd] = useState(true);
   const isFollowingRef = useRef(initialScrollIndex === undefined);
+  const isInitialScrollRef = useRef(true);
   const lastScrollRef = useRef({ offset: 0, maxOffset: 0 });
   const animated = !useReducedMotion();
 
@@ -45,9 +52,26 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     if (isFollowingRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
+  function endInitialScroll() {
+    isInitialScrollRef.current = false;
+  }
+
+  const scheduleInitialScrollEnd = useDebouncedCallback(() => {
+    if (isInitialScrollRef.current) keepEndInView();
+    endInitialScroll();
+  }, INITIAL_SCROLL_DEBOUNCE_MS);
+
+  function handleContentSizeChange() {
+    keepEndInView();
+    if (isInitialScrollRef.current) scheduleInitialScrollEnd();
+  }
+
   const scrollToFocus = useEffectEvent(({ messageId }: StreamFocus) => {
     const index = findMessageIndex(rows, messageId);
-    if (index >= 0) return void listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.3 });
+    if (index >= 0) {
+      endInitialScroll();
+      return void listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.3 });
+    }
     isFollowingRef.current = true;
     keepEndInView();
   });
@@ -65,6 +89,7 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     const hasScrolledUp = previous.offset - offset > Math.max(previous.maxOffset - maxOffset, 0);
 
     if (maxOffset - offset <= FOLLOW_DISTANCE) isFollowingRef.current = !hasNewer;
+    else if (hasScrolledUp && isInitialScrollRef.current) keepEndInView();
     else if (hasScrolledUp) isFollowingRef.current = false;
     setIsNearEnd(isFollowingRef.current || maxOffset - offset < JUMP_DISTANCE);
   }
@@ -76,5 +101,13 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     keepEndInView();
   }
 
-  return { listRef, isFollowingRef, initialScrollIndex, isNearEnd, handleScroll, handleLoad, keepEndInView };
+  const listProps = {
+    ref: listRef,
+    initialScrollIndex,
+    onScroll: handleScroll,
+    onScrollBeginDrag: endInitialScroll,
+    onLoad: handleLoad,
+    onContentSizeChange: handleContentSizeChange,
+  };
+  return { listProps, isFollowingRef, isNearEnd, keepEndInView };
 }
