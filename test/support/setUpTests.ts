@@ -14,7 +14,7 @@ configure({ asyncUtilTimeout: 90_000 });
 // React captures a stack trace for every element, and reads the clock for every component. Jest's defaults
 // make both slow: 100 frames, and a mock that records each call.
 Error.stackTraceLimit = 10;
-performance.now = () => Date.now();
+performance.now = Date.now;
 
 const ignoredLogMessages = [
   // Responses and events from the fake server arrive outside act(), so tests wait with findBy and waitFor.
