@@ -40,8 +40,13 @@ export async function postNumberedMessages(user: TestUser, conversationId: strin
   for (let number = 1; number <= count; number++) await postMessage(user, conversationId, `Batch ${number}`);
 }
 
-export function longPress(locator: Locator): Promise<void> {
-  return locator.click({ delay: 700 });
+/** Holds the press until its menu is on screen. */
+export async function longPress(locator: Locator): Promise<void> {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
 }
 
 /** Draws the rings of a bearing, in a tint that depends on `index`. */

@@ -1,6 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useStreamScroll } from '../../src/hooks/chat/useStreamScroll';
+import type { StreamRow } from '../../src/utils/chat/streamRows';
 
 const END_OFFSET = 1_500;
 const FOCUS = {};
@@ -10,7 +11,11 @@ afterEach(() => jest.useRealTimers());
 
 /** A stream that has just opened at its end. */
 function renderStream() {
-  const { result } = renderHook(() => useStreamScroll([], FOCUS, false));
+  const rows: StreamRow[] = [];
+  const { result, rerender } = renderHook(() => useStreamScroll([...rows], FOCUS, false));
+  const getListProps = () => result.current.listProps;
+  const scrollToEnd = jest.fn();
+  getListProps().ref.current = { getNativeScrollRef: () => ({ scrollToEnd }) } as any;
 
   function scrollTo(y: number) {
     const nativeEvent = {
@@ -18,20 +23,25 @@ function renderStream() {
       contentSize: { height: END_OFFSET + 700 },
       layoutMeasurement: { height: 700 },
     };
-    act(() => result.current.listProps.onScroll({ nativeEvent } as any));
+    act(() => getListProps().onScroll({ nativeEvent } as any));
   }
 
-  const { listProps, isFollowingRef } = result.current;
-  listProps.onContentSizeChange();
+  function addRow() {
+    rows.push({ kind: 'day', key: `day-${rows.length}`, time: '2027-01-04T06:00:00.000Z' });
+    rerender({});
+    getListProps().onContentSizeChange();
+  }
+
+  getListProps().onContentSizeChange();
   scrollTo(END_OFFSET);
-  return { listProps, isFollowingRef, scrollTo };
+  return { getListProps, isFollowingRef: result.current.isFollowingRef, scrollTo, scrollToEnd, addRow };
 }
 
 test("the list's outdated initial scroll does not stop a burst from being followed", () => {
-  const { listProps, isFollowingRef, scrollTo } = renderStream();
-  for (let messageCount = 0; messageCount < 10; messageCount++) {
+  const { isFollowingRef, scrollTo, addRow } = renderStream();
+  for (let rowCount = 0; rowCount < 10; rowCount++) {
     jest.advanceTimersByTime(200);
-    listProps.onContentSizeChange();
+    addRow();
   }
 
   scrollTo(860);
@@ -39,20 +49,31 @@ test("the list's outdated initial scroll does not stop a burst from being follow
   expect(isFollowingRef.current).toBe(true);
 });
 
-test('dragging up stops following at once', () => {
-  const { listProps, isFollowingRef, scrollTo } = renderStream();
+test('dragging up during a burst stops following at once', () => {
+  const { getListProps, isFollowingRef, scrollTo, addRow } = renderStream();
+  addRow();
 
-  listProps.onScrollBeginDrag();
+  getListProps().onScrollBeginDrag();
   scrollTo(860);
 
   expect(isFollowingRef.current).toBe(false);
 });
 
-test('after the initial scroll, scrolling up without a drag stops following', () => {
-  const { isFollowingRef, scrollTo } = renderStream();
+test('after a burst, scrolling up without a drag stops following', () => {
+  const { isFollowingRef, scrollTo, addRow } = renderStream();
+  addRow();
   jest.advanceTimersByTime(1_000);
 
   scrollTo(860);
 
   expect(isFollowingRef.current).toBe(false);
+});
+
+test('a stream without new rows does not scroll again after it has opened', () => {
+  const { scrollToEnd } = renderStream();
+  scrollToEnd.mockClear();
+
+  jest.advanceTimersByTime(1_000);
+
+  expect(scrollToEnd).not.toHaveBeenCalled();
 });

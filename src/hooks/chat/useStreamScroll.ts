@@ -41,6 +41,7 @@ function getDistanceToEnd(list: FlashListRef<StreamRow>): number {
 export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, hasNewer: boolean) {
   const listRef = useRef<FlashListRef<StreamRow>>(null);
   const [initialFocus] = useState(focus);
+  const [initialRowCount] = useState(rows.length);
   const [initialScrollIndex] = useState(() => getInitialIndex(rows, focus));
   const [isNearEnd, setIsNearEnd] = useState(true);
   const isFollowingRef = useRef(initialScrollIndex === undefined);
@@ -52,12 +53,16 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     if (isFollowingRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
+  function isInitialScrollOutdated() {
+    return isInitialScrollRef.current && rows.length > initialRowCount;
+  }
+
   function endInitialScroll() {
     isInitialScrollRef.current = false;
   }
 
   const scheduleInitialScrollEnd = useDebouncedCallback(() => {
-    if (isInitialScrollRef.current) keepEndInView();
+    if (isInitialScrollOutdated()) keepEndInView();
     endInitialScroll();
   }, INITIAL_SCROLL_DEBOUNCE_MS);
 
@@ -89,7 +94,7 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     const hasScrolledUp = previous.offset - offset > Math.max(previous.maxOffset - maxOffset, 0);
 
     if (maxOffset - offset <= FOLLOW_DISTANCE) isFollowingRef.current = !hasNewer;
-    else if (hasScrolledUp && isInitialScrollRef.current) keepEndInView();
+    else if (hasScrolledUp && isInitialScrollOutdated()) keepEndInView();
     else if (hasScrolledUp) isFollowingRef.current = false;
     setIsNearEnd(isFollowingRef.current || maxOffset - offset < JUMP_DISTANCE);
   }
