@@ -36,6 +36,18 @@ test('chat: an unsent message', async ({ openDevice }) => {
   await captureScreen(page, 'chat/unsent-menu');
 });
 
+test('chat: a message that may have arrived', async ({ openDevice }) => {
+  const { operator, chat } = await createGroupPlant();
+  const { page, failRequests } = await openDevice(operator);
+  await openChat(page, chat.title);
+  await failRequests('POST /messages');
+  await sendText(page, 'The feeder jams');
+
+  await longPress(getStream(page).getByText('The feeder jams'));
+  await page.getByText(t('chat:menu.mayHaveArrived')).waitFor();
+  await captureScreen(page, 'chat/unconfirmed-menu');
+});
+
 test('chat: composer notices and lost access', async ({ openDevice }) => {
   const { operator, supervisor, chat } = await createGroupPlant();
   await postMessage(supervisor, chat.id, 'Handover is at 14:00 today.');
