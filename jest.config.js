@@ -13,7 +13,7 @@ const packagesShippedUntranspiled = [
   'internmap',
 ];
 
-function createProject(platform, testFilePattern) {
+function createProject(platform) {
   // The preset's caller names no engine, for which Babel would compile for a JavaScript older than Hermes.
   const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   const babelTransformer = ['babel-jest', { caller }];
@@ -21,7 +21,7 @@ function createProject(platform, testFilePattern) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: [`<rootDir>/test/**/${testFilePattern}`],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpTests.ts'],
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
@@ -43,9 +43,14 @@ function createProject(platform, testFilePattern) {
   };
 }
 
+// A .ts test renders no component, and the others test src/sync, which has no platform branch.
+const platformIndependentTests = ['\\.ts$', '/test/sync/', '/(catchUp|sending|unreadCounts)\\.test'];
+
 module.exports = {
-  // A .ts test renders no component, so one platform is enough for it.
-  projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
+  projects: [
+    createProject('ios'),
+    { ...createProject('android'), testPathIgnorePatterns: platformIndependentTests },
+  ],
   maxWorkers: '100%',
   // With a cold cache, the first test of a file also waits for Babel to transform the modules that load lazily.
   testTimeout: 300_000,
