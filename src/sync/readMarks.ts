@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRetryableError } from '../api/apiError';
 import { markConversationRead, type Conversation } from '../api/conversations';
 import { runInBackground } from '../services/reportError';
-import { isOffline } from '../stores/connectionStore';
+import { isConnected } from '../stores/connectionStore';
 import { getSession, type Session } from '../stores/sessionStore';
 import { getUserStorageKey } from '../stores/userStorageKey';
 import { getRetryDelayMs } from '../utils/retryDelay';
@@ -30,10 +30,10 @@ function storeUnsentMarks(): void {
   runInBackground(AsyncStorage.setItem(getUserStorageKey(session, STORAGE_NAME), json), 'Storing read marks');
 }
 
-/** Offline, the catch-up after reconnecting sends the marks instead. */
+/** Without a connection, the catch-up after the next one sends the marks instead. */
 function scheduleRetry(error: unknown): void {
   clearTimeout(retryTimer);
-  if (isOffline()) return;
+  if (!isConnected()) return;
   const sendAgain = () => runInBackground(sendUnsentReadMarks(), 'Sending read marks again');
   retryTimer = setTimeout(sendAgain, getRetryDelayMs(failureCount++, error));
 }
@@ -83,6 +83,7 @@ export async function loadUnsentReadMarks(session: Session): Promise<void> {
   const json = await AsyncStorage.getItem(getUserStorageKey(session, STORAGE_NAME));
   const entries: [string, string][] = JSON.parse(json ?? '[]');
   unsentMarks = new Map(entries);
+  failureCount = 0;
 }
 
 export async function deleteUnsentReadMarks(session: Session): Promise<void> {

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { advanceReadMark } from '../../src/sync/readMarks';
+import { advanceReadMark, sendUnsentReadMarks } from '../../src/sync/readMarks';
+import * as retryDelay from '../../src/utils/retryDelay';
 import { createMessage, getMessageTime } from '../chat/messageFactories';
 import { ErrorResponse, goOffline, goOnline, renderInboxTab, restartApp, server, USER_ID } from '../support';
 import { createConversation } from './conversationFactories';
@@ -92,4 +93,16 @@ test('a rate-limited read mark is sent again', async () => {
   await act(async () => advanceReadMark(createChat(2, 0), getMessageTime(2)));
 
   await waitFor(() => expect(server.getRequests(READ_ROUTE)).toHaveLength(2));
+});
+
+test('a read mark is not retried after the app has closed', async () => {
+  await renderChat(createChat(2, 0));
+  server.handle(READ_ROUTE, new ErrorResponse(429, 'rate_limited'));
+  await act(async () => advanceReadMark(createChat(2, 0), getMessageTime(2)));
+  screen.unmount();
+  const getRetryDelay = jest.spyOn(retryDelay, 'getRetryDelayMs');
+
+  await waitFor(() => expect(sendUnsentReadMarks()).rejects.toThrow());
+
+  expect(getRetryDelay).not.toHaveBeenCalled();
 });
