@@ -92,7 +92,7 @@ test('a deleted unsent message is never sent', async () => {
   await waitFor(() => expect(messages).toMatchObject([{ body: 'Right chat' }]));
 });
 
-test('a message written offline makes no request that could outlast its deletion', async () => {
+test('a message written offline waits without an attempt', async () => {
   await renderChat();
   await goOffline();
 
@@ -108,7 +108,7 @@ test('the menu of a message whose response was lost says that it may have arrive
   await sendText('Wrong chat');
   await waitFor(() => expect(getPostedRequests()).not.toEqual([]));
 
-  fireEvent(screen.getByText('Wrong chat'), 'longPress');
+  fireEvent(await screen.findByText('Wrong chat'), 'longPress');
 
   expect(await screen.findByText('It may have arrived already. If so, it stays.')).toBeOnTheScreen();
 });

@@ -32,26 +32,40 @@ function renderStream() {
     getListProps().onContentSizeChange();
   }
 
+  function receiveBurst(durationMs: number) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 200) {
+      jest.advanceTimersByTime(200);
+      addRow();
+    }
+  }
+
   getListProps().onContentSizeChange();
   scrollTo(END_OFFSET);
-  return { getListProps, isFollowingRef: result.current.isFollowingRef, scrollTo, scrollToEnd, addRow };
+  return { getListProps, isFollowingRef: result.current.isFollowingRef, scrollTo, scrollToEnd, receiveBurst };
 }
 
-test("the list's outdated initial scroll does not stop a burst from being followed", () => {
-  const { isFollowingRef, scrollTo, addRow } = renderStream();
-  for (let rowCount = 0; rowCount < 10; rowCount++) {
-    jest.advanceTimersByTime(200);
-    addRow();
-  }
+test("the list's outdated initial scroll is undone during a burst", () => {
+  const { scrollTo, scrollToEnd, receiveBurst } = renderStream();
+  receiveBurst(2_000);
+  scrollToEnd.mockClear();
 
   scrollTo(860);
 
-  expect(isFollowingRef.current).toBe(true);
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+});
+
+test('in a long burst, scrolling up without a drag stops following', () => {
+  const { isFollowingRef, scrollTo, receiveBurst } = renderStream();
+  receiveBurst(6_000);
+
+  scrollTo(860);
+
+  expect(isFollowingRef.current).toBe(false);
 });
 
 test('dragging up during a burst stops following at once', () => {
-  const { getListProps, isFollowingRef, scrollTo, addRow } = renderStream();
-  addRow();
+  const { getListProps, isFollowingRef, scrollTo, receiveBurst } = renderStream();
+  receiveBurst(400);
 
   getListProps().onScrollBeginDrag();
   scrollTo(860);
@@ -60,8 +74,8 @@ test('dragging up during a burst stops following at once', () => {
 });
 
 test('after a burst, scrolling up without a drag stops following', () => {
-  const { isFollowingRef, scrollTo, addRow } = renderStream();
-  addRow();
+  const { isFollowingRef, scrollTo, receiveBurst } = renderStream();
+  receiveBurst(400);
   jest.advanceTimersByTime(1_000);
 
   scrollTo(860);

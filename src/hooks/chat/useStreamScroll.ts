@@ -16,6 +16,7 @@ const JUMP_DISTANCE = 240;
  * offset. That phase is over once the content has kept its size for this long.
  */
 const INITIAL_SCROLL_DEBOUNCE_MS = 300;
+const MAX_INITIAL_SCROLL_MS = 5_000;
 
 function findMessageIndex(rows: readonly StreamRow[], messageId: string | undefined): number {
   return rows.findIndex((row) => row.kind === 'message' && row.message.id === messageId);
@@ -61,10 +62,14 @@ export function useStreamScroll(rows: readonly StreamRow[], focus: StreamFocus, 
     isInitialScrollRef.current = false;
   }
 
-  const scheduleInitialScrollEnd = useDebouncedCallback(() => {
-    if (isInitialScrollOutdated()) keepEndInView();
-    endInitialScroll();
-  }, INITIAL_SCROLL_DEBOUNCE_MS);
+  const scheduleInitialScrollEnd = useDebouncedCallback(
+    () => {
+      if (isInitialScrollOutdated()) keepEndInView();
+      endInitialScroll();
+    },
+    INITIAL_SCROLL_DEBOUNCE_MS,
+    { maxWait: MAX_INITIAL_SCROLL_MS },
+  );
 
   function handleContentSizeChange() {
     keepEndInView();
