@@ -44,7 +44,7 @@ function createProject(platform) {
 }
 
 // A .ts test renders no component, and the others test src/sync, which has no platform branch.
-const platformIndependentTests = ['\\.ts$', '/test/sync/', '/(catchUp|sending|unreadCounts)\\.test'];
+const platformIndependentTests = ['\\.ts$', '/test/sync/', '/(catchUp|unreadCounts)\\.test'];
 
 module.exports = {
   projects: [
