@@ -14,8 +14,8 @@ export function findFreePort() {
   return getPort({ host: '127.0.0.1', port: portNumbers(randomInt(20_000, 30_000), 32_000) });
 }
 
-/** Starts a process that ends with the test. */
-export function startProcess(command, commandArguments, options = {}) {
+/** Starts a process that the caller must stop. */
+export function spawnProcess(command, commandArguments, options = {}) {
   const child = spawn(command, commandArguments, options);
   const lines = [];
   for (const input of [child.stdout, child.stderr]) {
@@ -29,7 +29,6 @@ export function startProcess(command, commandArguments, options = {}) {
     child.kill(signal);
     return exitCode;
   }
-  onTestFinished(() => stop());
 
   async function waitForOutput(text) {
     const hasOutput = () => lines.some((line) => line.includes(text));
@@ -38,4 +37,11 @@ export function startProcess(command, commandArguments, options = {}) {
   }
 
   return { child, lines, exitCode, stop, waitForOutput };
+}
+
+/** Starts a process that ends with the test. */
+export function startProcess(command, commandArguments, options = {}) {
+  const startedProcess = spawnProcess(command, commandArguments, options);
+  onTestFinished(() => startedProcess.stop());
+  return startedProcess;
 }
